@@ -1,0 +1,20 @@
+const UNTRANSPILED = [
+  "(jest-)?react-native", "@react-native", "expo", "@expo", "standard-navigation",
+  "@shopify", "@gorhom", "gifted-charts-core", "immer", "@reduxjs", "react-redux",
+]
+
+module.exports = {
+  preset: "jest-expo",
+  testEnvironment: "<rootDir>/testing/environment.js",
+  resolver: "react-native-worklets/jest/resolver.js",
+  roots: ["<rootDir>/src", "<rootDir>/plugins"],
+  testMatch: ["**/__tests__/*.test.*"],
+  testTimeout: 60000,
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/setup.js"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@testing/(.*)$": "<rootDir>/testing/$1",
+    "^@shopify/react-native-skia$": "<rootDir>/testing/skia.js",
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
+}

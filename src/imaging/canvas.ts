@@ -1,0 +1,53 @@
+import { FilterMode, ImageFormat, MipmapMode, Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia"
+import type { EncodedImage, ImageExtension, Size } from "@/types"
+import { PlainError } from "@/utils/failures"
+
+const JPEG_QUALITY = 90
+
+interface Releasable {
+  dispose: () => void
+}
+
+export type Hold = <T extends Releasable>(resource: T) => T
+
+/** Skia's memory is invisible to the garbage collector, so whatever passes through `hold` is freed when `work` ends. */
+export const withSkia = <T>(work: (hold: Hold) => T): T => {
+  const held: Releasable[] = []
+  try {
+    return work((resource) => {
+      held.push(resource)
+      return resource
+    })
+  } finally {
+    held.reverse().forEach((resource) => resource.dispose())
+  }
+}
+
+export const decodeImage = (bytes: Uint8Array, hold: Hold): SkImage => {
+  const image = Skia.Image.MakeImageFromEncoded(hold(Skia.Data.fromBytes(bytes)))
+  if (!image) throw new PlainError("This image can't be read.")
+  return hold(image)
+}
+
+export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() })
+
+/** Draws on a new transparent surface, in main memory, and gives its picture. */
+export const drawOffscreen = (size: Size, hold: Hold, draw: (canvas: SkCanvas) => void): SkImage => {
+  const surface = Skia.Surface.Make(size.width, size.height)
+  if (!surface) throw new PlainError("There isn't enough memory to draw this image.")
+  draw(hold(surface).getCanvas())
+  return hold(surface.makeImageSnapshot())
+}
+
+export const encodeImage = (image: SkImage, extension: ImageExtension): EncodedImage => {
+  const bytes: Uint8Array | null = image.encodeToBytes(extension === "png" ? ImageFormat.PNG : ImageFormat.JPEG, JPEG_QUALITY)
+  if (!bytes) throw new PlainError("There isn't enough memory to save this image.")
+  return { bytes, extension, ...sizeOf(image) }
+}
+
+/** Draws the whole image into a box, with mipmaps so that shrinking doesn't alias. */
+export const drawScaled = (canvas: SkCanvas, image: SkImage, box: Size & { x?: number, y?: number }): void => {
+  const source = Skia.XYWHRect(0, 0, image.width(), image.height())
+  const target = Skia.XYWHRect(box.x ?? 0, box.y ?? 0, box.width, box.height)
+  canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear)
+}

@@ -1,0 +1,117 @@
+export const UNITS = ["KM", "MI"] as const
+export const DISTANCE_CATEGORIES = ["5K", "10K", "HALF", "MARATHON", "CUSTOM"] as const
+export const COURSE_TYPES = ["ROAD", "TRAIL", "TRACK", "CROSS_COUNTRY", "VIRTUAL"] as const
+export const BIB_STYLES = ["CLASSIC", "NIGHT", "PAPER"] as const
+export const SHAPE_MODES = ["CORNERS", "TRACE"] as const
+
+export type Unit = (typeof UNITS)[number]
+export type DistanceCategory = (typeof DISTANCE_CATEGORIES)[number]
+export type CourseType = (typeof COURSE_TYPES)[number]
+export type BibStyle = (typeof BIB_STYLES)[number]
+export type ShapeMode = (typeof SHAPE_MODES)[number]
+
+export type Point = [x: number, y: number]
+
+/** Clockwise from the top left. Stored corners and outlines run from 0 to 1 across the original photo. */
+export type Corners = [Point, Point, Point, Point]
+
+export type Shape = { mode: "CORNERS", corners: Corners } | { mode: "TRACE", outline: Point[] }
+
+export interface Size {
+  width: number
+  height: number
+}
+
+export interface Runner {
+  id: string
+  name: string
+  color: string
+  createdAt: string
+}
+
+export interface Distance {
+  distanceMeters: number
+  distanceCategory: DistanceCategory
+}
+
+/** What a person says about a race. */
+export interface RaceDetails extends Distance {
+  name: string
+  /** A calendar day, YYYY-MM-DD. It never passes through a time zone. */
+  date: string
+  location: string | null
+  courseType: CourseType
+  finishSeconds: number | null
+  placement: number | null
+  fieldSize: number | null
+  bibNumber: string | null
+  notes: string | null
+  resultsUrl: string | null
+}
+
+export interface Race extends RaceDetails {
+  id: string
+  runnerId: string
+  isFavorite: boolean
+  createdAt: string
+  updatedAt: string
+}
+
+/** What it takes to show a bib. File names have no folder part. */
+export interface BibFront extends Size {
+  kind: "PHOTO" | "GENERATED"
+  style: BibStyle | null
+  /** Null for a generated bib, which is drawn from its race. */
+  fileName: string | null
+  originalFileName: string | null
+  /** Null until it is made again. */
+  thumbnailFileName: string | null
+}
+
+export interface BibImage extends BibFront {
+  id: string
+  raceId: string
+  shapeMode: ShapeMode | null
+  corners: Corners | null
+  outline: Point[] | null
+}
+
+/** A race as the screens hold it. */
+export interface Bib extends Race {
+  front: BibFront
+}
+
+export interface Settings {
+  unit: Unit
+  lastRunnerId: string | null
+}
+
+export interface WallFilter {
+  runnerIds: string[]
+  year: number | null
+  distanceCategory: DistanceCategory | null
+  favoritesOnly: boolean
+  recordsOnly: boolean
+}
+
+export type ImageExtension = "jpg" | "png"
+
+export interface EncodedImage extends Size {
+  bytes: Uint8Array
+  extension: ImageExtension
+}
+
+/** A photo that is upright, at most 2000 px long and free of metadata. */
+export interface Photo extends EncodedImage {
+  uri: string
+}
+
+export interface ShapedPhoto {
+  shape: Shape
+  image: EncodedImage
+  thumbnail: EncodedImage
+  original: EncodedImage
+}
+
+/** The front of a bib that is about to be saved. */
+export type Artwork = { kind: "PHOTO", photo: ShapedPhoto } | { kind: "GENERATED", style: BibStyle }

@@ -1,0 +1,5 @@
+// Stands where @shopify/react-native-skia is imported under Node: the same API, drawn by CanvasKit.
+const types = require("@shopify/react-native-skia/lib/commonjs/skia/types")
+const { JsiSkApi } = require("@shopify/react-native-skia/lib/commonjs/skia/web")
+
+module.exports = { ...types, Skia: JsiSkApi(global.CanvasKit) }
