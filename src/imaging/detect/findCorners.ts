@@ -1,0 +1,48 @@
+import type { Corners, Size } from "@/types"
+import { gatherClues, type Evidence } from "./clues"
+import { findEdges } from "./edges"
+import { fromTopLeft, isSound } from "./geometry"
+import { grow } from "./grow"
+import { judge } from "./judge"
+import { findPatches } from "./patches"
+import { halve, planesOf, type Pixels } from "./planes"
+import { polish } from "./polish"
+import rules from "./rules.json"
+import { findSeeds } from "./seeds"
+import { studySurface } from "./surface"
+
+/** Every length in the detector is tuned to photos of this many pixels. */
+const WORKING_AREA = 256 * 192
+const SHORTEST_PHOTO_SIDE = 32
+const LEAST_SCORE = 0
+
+/** The size to scale a photo to before `findCorners` sees it, or null when it is too small or thin to hold a bib. */
+export const workingSize = ({ width, height }: Size): Size | null => {
+  const scale = Math.sqrt(WORKING_AREA / (width * height))
+  if (Math.min(width, height) * Math.min(1, scale) < SHORTEST_PHOTO_SIDE) return null
+  return { width: Math.round(width * scale), height: Math.round(height * scale) }
+}
+
+export function* gatherEvidence(pixels: Pixels): Generator<void, Evidence> {
+  const planes = planesOf(pixels), cells = halve(planes)
+  yield
+  const edges = yield* findEdges(planes)
+  yield
+  const patchwork = yield* findPatches(cells)
+  yield
+  return { cells, edges, patchwork, surface: studySurface(cells, patchwork) }
+}
+
+/** The bib's corners from 0 to 1, clockwise from the top left, or null when unsure. It yields wherever its caller may pause. */
+export function* findCorners(pixels: Pixels): Generator<void, Corners | null> {
+  const evidence = yield* gatherEvidence(pixels)
+  yield
+  const seeds = yield* findSeeds(evidence.patchwork, evidence.surface)
+  const [best] = yield* grow(evidence, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
+  if (!best || best.score < LEAST_SCORE) return null
+
+  const { width, height } = pixels
+  const within = (value: number, limit: number): number => Math.min(Math.max(value + 0.5, 0), limit)
+  const quad = polish(evidence.edges, best.quad).map(([x, y]) => [within(x, width), within(y, height)]) as Corners
+  return isSound(quad, pixels) ? (fromTopLeft(quad).map(([x, y]) => [x / width, y / height]) as Corners) : null
+}
