@@ -49,6 +49,12 @@ export interface RaceDetails extends Distance {
   resultsUrl: string | null
 }
 
+export interface RaceEntry {
+  details: RaceDetails
+  /** Null only while there are no runners. */
+  runnerId: string | null
+}
+
 export interface Race extends RaceDetails {
   id: string
   runnerId: string

@@ -1,14 +1,14 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia"
 import type { EncodedImage, ImageExtension, Size } from "@/types"
 import { PlainError } from "@/utils/failures"
-
-const JPEG_QUALITY = 90
+import { JPEG_QUALITY } from "@/utils/imageLimits"
 
 interface Releasable {
-  dispose: () => void
+  /** A paragraph builder has it in the browser only. */
+  dispose?: () => void
 }
 
-export type Hold = <T extends Releasable>(resource: T) => T
+export type Hold = <T extends object>(resource: T) => T
 
 /** Skia's memory is invisible to the garbage collector, so whatever passes through `hold` is freed when `work` ends. */
 export const withSkia = <T>(work: (hold: Hold) => T): T => {
@@ -19,12 +19,14 @@ export const withSkia = <T>(work: (hold: Hold) => T): T => {
       return resource
     })
   } finally {
-    held.reverse().forEach((resource) => resource.dispose())
+    held.reverse().forEach((resource) => resource.dispose?.())
   }
 }
 
 export const decodeImage = (bytes: Uint8Array, hold: Hold): SkImage => {
-  const image = Skia.Image.MakeImageFromEncoded(hold(Skia.Data.fromBytes(bytes)))
+  // On phones Skia reads the whole buffer behind a view, so a partial view is copied.
+  const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes)
+  const image = Skia.Image.MakeImageFromEncoded(hold(Skia.Data.fromBytes(whole)))
   if (!image) throw new PlainError("This image can't be read.")
   return hold(image)
 }
@@ -40,7 +42,7 @@ export const drawOffscreen = (size: Size, hold: Hold, draw: (canvas: SkCanvas) =
 }
 
 export const encodeImage = (image: SkImage, extension: ImageExtension): EncodedImage => {
-  const bytes: Uint8Array | null = image.encodeToBytes(extension === "png" ? ImageFormat.PNG : ImageFormat.JPEG, JPEG_QUALITY)
+  const bytes: Uint8Array | null = image.encodeToBytes(extension === "png" ? ImageFormat.PNG : ImageFormat.JPEG, JPEG_QUALITY * 100)
   if (!bytes) throw new PlainError("There isn't enough memory to save this image.")
   return { bytes, extension, ...sizeOf(image) }
 }

@@ -13,3 +13,18 @@ export const explainFailure = (error: unknown): string => {
   if (saysDiskIsFull(error)) return NOT_ENOUGH_SPACE
   return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`
 }
+
+export type StartupCause = "damaged" | "newer" | "open elsewhere"
+
+const STARTUP_EXPLANATIONS: Record<StartupCause, string> = {
+  "damaged": "The database that lists your bibs is damaged. It and your photos have been left exactly as they are.",
+  "newer": "Your bibs were saved by a newer version of Bib Wall. Update the app to open them. Nothing has been changed.",
+  "open elsewhere": "Bib Wall is open in another tab or window. Close that one, then try again.",
+}
+
+/** The stored collection can't be opened. It is left exactly as it is. */
+export class StartupError extends PlainError {
+  constructor(readonly reason: StartupCause) {
+    super(STARTUP_EXPLANATIONS[reason])
+  }
+}

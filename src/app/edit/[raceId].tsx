@@ -1,0 +1,11 @@
+import type { ReactElement } from "react"
+import EditRace from "@/components/forms/EditRace"
+import BackToWall from "@/components/shell/BackToWall"
+import { useRouteBib } from "@/hooks/useRouteBib"
+
+const EditRoute = (): ReactElement => {
+  const bib = useRouteBib()
+  return bib ? <EditRace bib={bib} /> : <BackToWall />
+}
+
+export default EditRoute

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import { PaperProvider } from "react-native-paper"
+import { useReducedMotion } from "react-native-reanimated"
+import { Provider } from "react-redux"
+import { paperTheme } from "@/components/shell/paperTheme"
+import Banner from "@/components/ui/Banner"
+import type { AppStore } from "@/store/createAppStore"
+import theme from "@/theme"
+
+const stillPaperTheme = { ...paperTheme, animation: { scale: 0 } }
+
+const AppProviders = ({ store, children }: { store: AppStore, children: ReactNode }): ReactElement => (
+  <GestureHandlerRootView style={styles.root}>
+    <Provider store={store}>
+      <KeyboardProvider preload={false}>
+        <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>
+          {children}
+          <Banner />
+        </PaperProvider>
+      </KeyboardProvider>
+    </Provider>
+  </GestureHandlerRootView>
+)
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: theme.colors.ground },
+})
+
+export default AppProviders

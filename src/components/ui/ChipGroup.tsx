@@ -1,0 +1,18 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import Copy from "@/components/ui/Copy"
+
+/** Chips under a label, wrapping onto as many lines as they need. */
+const ChipGroup = ({ label, children }: { label: string, children: ReactNode }): ReactElement => (
+  <View role="group" style={styles.group}>
+    <Copy variant="label">{label}</Copy>
+    <View style={styles.chips}>{children}</View>
+  </View>
+)
+
+const styles = StyleSheet.create({
+  group: { gap: 6, paddingBottom: 12 },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+})
+
+export default ChipGroup

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from "react"
+import { ScrollView, StyleSheet, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { Dialog, Portal } from "react-native-paper"
+import Copy from "@/components/ui/Copy"
+import theme from "@/theme"
+
+interface Props {
+  title: string
+  /** Leave it out where the dialog must stay, as while work is running. */
+  onDismiss?: () => void
+  actions?: ReactNode
+  children: ReactNode
+}
+
+/**
+ * The app's dialog. It is open while it is mounted.
+ * Its content is drawn a render late, so a text field in it keeps its own state.
+ */
+const Prompt = ({ title, onDismiss, actions, children }: Props): ReactElement => (
+  <Portal>
+    <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <View style={styles.room}>
+        <Dialog visible dismissable={Boolean(onDismiss)} dismissableBackButton={Boolean(onDismiss)} onDismiss={onDismiss} style={styles.dialog}>
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <Copy role="heading" variant="heading">{title}</Copy>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </Dialog>
+      </View>
+    </KeyboardAvoidingView>
+  </Portal>
+)
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  dialog: {
+    width: "92%",
+    maxWidth: 440,
+    maxHeight: "92%",
+    alignSelf: "center",
+    marginHorizontal: 0,
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.card,
+  },
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingHorizontal: 20, gap: 12 },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 4, padding: 12 },
+})
+
+export default Prompt

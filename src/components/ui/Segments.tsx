@@ -1,0 +1,46 @@
+import SegmentedControl from "@react-native-segmented-control/segmented-control"
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { useWindowClass } from "@/hooks/useWindowClass"
+import theme from "@/theme"
+
+interface Props<Option> {
+  options: readonly Option[]
+  labels: Record<Option & string, string>
+  chosen: Option
+  onChoose: (option: Option) => void
+}
+
+// The track can't grow with its text, so the text stops growing where three labels still fit a small phone.
+const LARGEST_FONT = theme.fontSizes.body > 22 ? 22 : theme.fontSizes.body
+
+const Segments = <Option extends string>({ options, labels, chosen, onChoose }: Props<Option>): ReactElement => {
+  const { textScale } = useWindowClass()
+  const values = options.map((option) => labels[option])
+  const font = { color: theme.colors.ink, fontSize: LARGEST_FONT, fontFamily: theme.fonts.medium, fontWeight: "normal" } as const
+  return (
+    <SegmentedControl
+      values={values}
+      // On Android the library reads these out as the labels.
+      testIDS={values}
+      selectedIndex={options.indexOf(chosen)}
+      onChange={({ nativeEvent }) => onChoose(options[nativeEvent.selectedSegmentIndex])}
+      appearance="light"
+      backgroundColor={theme.colors.card}
+      tintColor={theme.colors.row}
+      fontStyle={{ ...font, fontFamily: theme.fonts.regular }}
+      activeFontStyle={font}
+      sliderStyle={styles.slider}
+      tabStyle={styles.tab}
+      style={[styles.track, { height: Math.max(theme.touchTarget, 30 * textScale) }]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: theme.radii.banner, outlineWidth: 1, outlineColor: theme.colors.border, outlineStyle: "solid" },
+  slider: { borderRadius: theme.radii.control, borderWidth: 1, borderColor: theme.colors.ink },
+  tab: { alignSelf: "stretch" },
+})
+
+export default Segments

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react"
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
+import { Button } from "react-native-paper"
+import type { GlyphName } from "@/components/ui/Glyph"
+import theme from "@/theme"
+
+const { colors } = theme
+
+const LOOKS = {
+  /** A screen's main action. */
+  main: { mode: "contained", buttonColor: colors.action, textColor: colors.ink },
+  /** On the navy ground. */
+  outline: { mode: "outlined", buttonColor: undefined, textColor: colors.onGround },
+  /** On a card, a sheet or a dialog. */
+  link: { mode: "text", buttonColor: undefined, textColor: colors.link },
+  danger: { mode: "text", buttonColor: undefined, textColor: colors.danger },
+} as const
+
+interface Props {
+  label: string
+  onPress: () => void
+  look?: keyof typeof LOOKS
+  glyph?: GlyphName
+  isBusy?: boolean
+  isDisabled?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+const TextButton = ({ label, onPress, look = "main", glyph, isBusy, isDisabled, style }: Props): ReactElement => (
+  <Button
+    {...LOOKS[look]}
+    accessibilityLabel={label}
+    icon={glyph}
+    loading={isBusy}
+    disabled={isDisabled}
+    onPress={onPress}
+    theme={{ colors: { surfaceDisabled: LOOKS[look].buttonColor, onSurfaceDisabled: LOOKS[look].textColor } }}
+    style={[styles.button, look === "outline" && styles.outline, isDisabled && styles.disabled, style]}
+    contentStyle={styles.content}
+    labelStyle={[styles.label, !glyph && !isBusy && styles.labelAlone]}
+  >
+    {label}
+  </Button>
+)
+
+const styles = StyleSheet.create({
+  button: { borderRadius: theme.radii.control, maxWidth: "100%" },
+  outline: { borderColor: colors.onGroundMuted },
+  disabled: { opacity: theme.pressedOpacity },
+  content: { minHeight: theme.touchTarget },
+  label: { fontFamily: theme.fonts.medium, fontSize: theme.fontSizes.body, lineHeight: theme.fontSizes.body * 1.4, flexShrink: 1 },
+  labelAlone: { marginHorizontal: 12 },
+})
+
+export default TextButton

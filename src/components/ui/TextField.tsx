@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode, Ref } from "react"
+import { StyleSheet, View, type TextInput as NativeTextInput } from "react-native"
+import { TextInput, type TextInputProps } from "react-native-paper"
+import Copy from "@/components/ui/Copy"
+import theme from "@/theme"
+
+export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref"> {
+  label: string
+  isRequired?: boolean
+  problem?: string
+  /** How the text was understood, or a hint. A problem takes its place. */
+  note?: string
+  /** A control to the right of the box. */
+  beside?: ReactNode
+  ref?: Ref<NativeTextInput>
+}
+
+/** A labelled box, for a card or a dialog. The line below it is always there, so nothing jumps when a problem appears. */
+const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, ...rest }: TextFieldProps): ReactElement => (
+  <View style={styles.field}>
+    <Copy variant="label" aria-hidden>
+      {label}
+      {isRequired ? <Copy variant="small" color={theme.colors.inkMuted}> (required)</Copy> : null}
+    </Copy>
+    <View style={styles.line}>
+      <TextInput
+        {...rest}
+        ref={ref}
+        mode="outlined"
+        multiline={multiline}
+        aria-label={label}
+        accessibilityHint={problem ?? note}
+        error={Boolean(problem)}
+        placeholderTextColor={theme.colors.border}
+        outlineStyle={styles.outline}
+        style={[styles.box, multiline ? styles.tall : styles.oneLine]}
+      />
+      {beside}
+    </View>
+    <Copy variant="small" aria-live="polite" color={problem ? theme.colors.danger : theme.colors.inkMuted}>{problem ?? note ?? "\u00A0"}</Copy>
+  </View>
+)
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  line: { flexDirection: "row", alignItems: "center", gap: 8 },
+  box: { flex: 1, minWidth: 0, fontSize: theme.fontSizes.body, backgroundColor: theme.colors.card },
+  oneLine: { height: Math.max(theme.touchTarget, 2 * theme.fontSizes.body) },
+  tall: { minHeight: 96 },
+  outline: { borderRadius: theme.radii.control },
+})
+
+export default TextField

@@ -1,0 +1,98 @@
+import { inTransaction, type Sql } from "@/database/connection"
+import { StartupError } from "@/utils/failures"
+
+const VERSION_1 = `
+  CREATE TABLE runners (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    color TEXT NOT NULL,
+    createdAt TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE races (
+    id TEXT PRIMARY KEY NOT NULL,
+    runnerId TEXT NOT NULL REFERENCES runners (id),
+    name TEXT NOT NULL,
+    date TEXT NOT NULL,
+    location TEXT,
+    distanceMeters REAL NOT NULL,
+    distanceCategory TEXT NOT NULL,
+    distanceGroup TEXT NOT NULL,
+    courseType TEXT NOT NULL,
+    finishSeconds INTEGER,
+    placement INTEGER,
+    fieldSize INTEGER,
+    bibNumber TEXT,
+    notes TEXT,
+    resultsUrl TEXT,
+    isFavorite INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX racesByDay ON races (date, createdAt, id);
+  CREATE INDEX racesByTime ON races (runnerId, distanceGroup, courseType, finishSeconds, date, createdAt, id);
+
+  CREATE TABLE images (
+    id TEXT PRIMARY KEY NOT NULL,
+    raceId TEXT NOT NULL UNIQUE REFERENCES races (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    style TEXT,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    fileName TEXT,
+    originalFileName TEXT,
+    thumbnailFileName TEXT,
+    shapeMode TEXT,
+    corners TEXT,
+    outline TEXT
+  ) STRICT;
+
+  CREATE TABLE personalBests (
+    raceId TEXT PRIMARY KEY NOT NULL REFERENCES races (id) ON DELETE CASCADE,
+    runnerId TEXT NOT NULL,
+    distanceCategory TEXT NOT NULL,
+    courseType TEXT NOT NULL,
+    finishSeconds INTEGER NOT NULL
+  ) STRICT;
+
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    unit TEXT NOT NULL,
+    lastRunnerId TEXT REFERENCES runners (id) ON DELETE SET NULL
+  ) STRICT;
+
+  -- Files that may be on disk while no row names them. The triggers keep it in step with images.
+  CREATE TABLE pendingFiles (name TEXT PRIMARY KEY NOT NULL) STRICT;
+
+  CREATE TRIGGER claimFiles AFTER INSERT ON images BEGIN
+    DELETE FROM pendingFiles WHERE name IN (new.fileName, new.originalFileName, new.thumbnailFileName);
+  END;
+
+  CREATE TRIGGER releaseFiles AFTER DELETE ON images BEGIN
+    INSERT OR IGNORE INTO pendingFiles VALUES (old.fileName), (old.originalFileName), (old.thumbnailFileName);
+  END;
+
+  CREATE TRIGGER exchangeFiles AFTER UPDATE ON images BEGIN
+    INSERT INTO pendingFiles SELECT value FROM json_each(json_array(old.fileName, old.originalFileName, old.thumbnailFileName))
+      WHERE value IS NOT NULL;
+    DELETE FROM pendingFiles WHERE name IN (new.fileName, new.originalFileName, new.thumbnailFileName);
+  END;
+`
+
+/** A released step never changes. A new schema is a new step at the end. */
+const STEPS = [VERSION_1]
+
+export const SCHEMA_VERSION = STEPS.length
+
+/** Checks the database and brings it to this release's schema. One that is damaged or newer is left untouched. */
+export const migrate = async (sql: Sql): Promise<void> => {
+  const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>("PRAGMA user_version", [])
+  if (version > SCHEMA_VERSION) throw new StartupError("newer")
+
+  const [{ quick_check: verdict }] = await sql.getAllAsync<{ quick_check: string }>("PRAGMA quick_check(1)", [])
+  if (verdict !== "ok") throw new StartupError("damaged")
+
+  await sql.execAsync("PRAGMA foreign_keys = ON")
+  if (version === SCHEMA_VERSION) return
+  await inTransaction(sql, () => sql.execAsync(`${STEPS.slice(version).join("")} PRAGMA user_version = ${SCHEMA_VERSION}`))
+}

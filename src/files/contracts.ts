@@ -1,0 +1,58 @@
+import type { ImageExtension, Photo } from "@/types"
+
+/** A flat folder in the app's private storage. */
+export interface Folder {
+  write: (name: string, bytes: Uint8Array) => Promise<void>
+  /** Null where there is no such file. */
+  read: (name: string) => Promise<Uint8Array | null>
+  /** Null where there is no such file. */
+  size: (name: string) => Promise<number | null>
+  /** Succeeds where there is no such file. */
+  remove: (name: string) => Promise<void>
+  list: () => Promise<string[]>
+  /** The address that an image view can show: at once where it is known. */
+  locate: (name: string) => string | Promise<string>
+}
+
+export interface Disk {
+  /** Resolves when this is the only running copy of the app. */
+  claim: () => Promise<void>
+  /** Made where missing. */
+  folder: (name: string) => Promise<Folder>
+  freeBytes: () => Promise<number>
+}
+
+export interface OutgoingFile {
+  name: string
+  uri: string
+}
+
+export interface OutgoingWriter {
+  write: (bytes: Uint8Array) => Promise<void>
+  finish: () => Promise<OutgoingFile>
+  /** Leaves nothing behind. */
+  abandon: () => Promise<void>
+}
+
+/** A corner of the cache for files on their way to the share sheet. */
+export interface Outbox {
+  create: (name: string) => Promise<OutgoingWriter>
+  /** Resolves alike whether the person shares or cancels. */
+  share: (files: OutgoingFile[], mimeType: string) => Promise<void>
+  clear: () => Promise<void>
+}
+
+export interface Outboxes {
+  pages: Outbox
+  backups: Outbox
+}
+
+/** A photo as the camera or the picker hands it over. */
+export interface PhotoSource {
+  uri: string
+  mimeType?: string
+  fileSize?: number
+}
+
+/** Makes a photo upright, at most 2000 px long and free of metadata. Its address lasts until the next photo. */
+export type PhotoIntake = (uri: string, extension: ImageExtension) => Promise<Photo>

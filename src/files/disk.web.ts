@@ -1,0 +1,70 @@
+import type { Disk, Folder } from "@/files/contracts"
+import { nullIfMissing, openOriginFolder } from "@/files/originFiles.web"
+import { StartupError } from "@/utils/failures"
+
+// A reloaded page waits this long for its former self to let go.
+const LOCK_WAIT_MS = 1500
+
+const openFolder = async (folderName: string): Promise<Folder> => {
+  const directory = await openOriginFolder(folderName)
+  const open = async (name: string): Promise<File> => (await directory.getFileHandle(name)).getFile()
+  // Each address points at a file on disk and holds none of its bytes.
+  const addresses = new Map<string, string | Promise<string>>()
+
+  const findAddress = async (name: string): Promise<string> => {
+    try {
+      const address = URL.createObjectURL(await open(name))
+      addresses.set(name, address)
+      return address
+    } catch (error) {
+      addresses.delete(name)
+      throw error
+    }
+  }
+
+  return {
+    write: async (name, bytes) => {
+      const stream = await (await directory.getFileHandle(name, { create: true })).createWritable()
+      await stream.write(bytes as Uint8Array<ArrayBuffer>)
+      await stream.close()
+    },
+    read: (name) => nullIfMissing(open(name).then(async (file) => new Uint8Array(await file.arrayBuffer()))),
+    size: (name) => nullIfMissing(open(name).then((file) => file.size)),
+    remove: async (name) => {
+      await nullIfMissing(directory.removeEntry(name))
+      const address = addresses.get(name)
+      if (typeof address === "string") URL.revokeObjectURL(address)
+      addresses.delete(name)
+    },
+    list: () => Array.fromAsync(directory.keys()),
+    locate: (name) => {
+      const address = addresses.get(name) ?? findAddress(name)
+      addresses.set(name, address)
+      return address
+    },
+  }
+}
+
+let isClaimed = false
+
+/** Only one tab can hold the database. The lock is kept until the page closes. */
+const claim = (): Promise<void> => new Promise((resolve, reject) => {
+  if (isClaimed) return resolve()
+  const holdLock = (): Promise<never> => {
+    isClaimed = true
+    void navigator.storage.persist()
+    resolve()
+    return new Promise(() => undefined)
+  }
+  navigator.locks.request("bibwall", { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdLock)
+    .catch(() => reject(new StartupError("open elsewhere")))
+})
+
+export const disk: Disk = {
+  claim,
+  folder: openFolder,
+  freeBytes: async () => {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate()
+    return quota - usage
+  },
+}

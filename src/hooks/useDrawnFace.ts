@@ -1,0 +1,28 @@
+import { useEffect, useState } from "react"
+import { useAppDispatch } from "@/hooks/storeHooks"
+import type { BibFace } from "@/imaging/generatedBib"
+import { reportingFailure } from "@/reducers/bannerSlice"
+import { drawFace } from "@/reducers/imagesSlice"
+
+// Long enough that a word being typed is drawn once, not for each letter.
+const TYPING_PAUSE_MS = 120
+
+/** The address of a generated bib's picture. The last picture stays until the next is drawn. */
+export const useDrawnFace = ({ style, name, number, footer }: BibFace, longEdge: number): string | undefined => {
+  const dispatch = useAppDispatch()
+  const [address, setAddress] = useState<string>()
+
+  useEffect(() => {
+    let isWanted = true
+    const timer = setTimeout(async () => {
+      const drawn = await dispatch(reportingFailure(drawFace({ style, name, number, footer }, longEdge)))
+      if (isWanted) setAddress(drawn)
+    }, TYPING_PAUSE_MS)
+    return () => {
+      isWanted = false
+      clearTimeout(timer)
+    }
+  }, [dispatch, style, name, number, footer, longEdge])
+
+  return address
+}

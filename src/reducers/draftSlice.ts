@@ -1,0 +1,47 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
+import type { PhotoSource } from "@/files/contracts"
+import { reportingFailure } from "@/reducers/bannerSlice"
+import type { Thunk } from "@/reducers/thunk"
+import type { Services } from "@/services/createServices"
+import type { PhotoToShape } from "@/services/photoService"
+import type { Artwork } from "@/types"
+import type { RaceFormValues } from "@/utils/raceForm"
+
+/** A bib on its way to the wall. It is held in memory, where a full disk can't take it away. */
+interface DraftState {
+  toShape: PhotoToShape | null
+  artwork: Artwork | null
+  /** What the race form starts with, beyond its defaults. */
+  typed: Partial<RaceFormValues>
+}
+
+const initialState: DraftState = { toShape: null, artwork: null, typed: {} }
+
+const draftSlice = createSlice({
+  name: "draft",
+  initialState,
+  reducers: {
+    photoArrived: (_, { payload }: PayloadAction<PhotoToShape>) => ({ ...initialState, toShape: payload }),
+    artworkChosen: (draft, { payload }: PayloadAction<{ artwork: Artwork, typed?: Partial<RaceFormValues> }>) => {
+      draft.artwork = payload.artwork
+      draft.typed = payload.typed ?? {}
+    },
+    draftDropped: () => initialState,
+  },
+})
+
+export const { artworkChosen, draftDropped } = draftSlice.actions
+
+/** Resolves to true once the photo is ready for the shape editor. */
+export type Opening = Thunk<Promise<true | undefined>>
+
+const opening = (open: (services: Services) => Promise<PhotoToShape>): Opening => reportingFailure(async (dispatch, _, services) => {
+  dispatch(draftSlice.actions.photoArrived(await open(services)))
+  return true as const
+})
+
+export const openPhoto = (source: PhotoSource): Opening => opening(({ photos }) => photos.takeIn(source))
+
+export const reopenOriginal = (raceId: string): Opening => opening(({ photos }) => photos.reopen(raceId))
+
+export default draftSlice.reducer

@@ -1,0 +1,35 @@
+import { combineReducers, type Reducer } from "@reduxjs/toolkit"
+import banner from "@/reducers/bannerSlice"
+import bestIds from "@/reducers/bestsSlice"
+import bibs from "@/reducers/bibsSlice"
+import draft from "@/reducers/draftSlice"
+import images from "@/reducers/imagesSlice"
+import runners from "@/reducers/runnersSlice"
+import settings from "@/reducers/settingsSlice"
+import startup from "@/reducers/startupSlice"
+import wall, { filterApplied } from "@/reducers/wallSlice"
+import { pruneFilter } from "@/utils/wallFilter"
+
+const slices = combineReducers({
+  banner,
+  bestIds,
+  bibs,
+  draft,
+  images,
+  runners,
+  settings,
+  startup,
+  wall,
+})
+
+export type RootState = ReturnType<typeof slices>
+
+/** The slices, and the one rule that spans them: the wall's filter names nothing that is gone. */
+const rootReducer: Reducer<RootState> = (before, action) => {
+  const state = slices(before, action)
+  if (state.bibs === before?.bibs && state.runners === before.runners) return state
+  const filter = pruneFilter(state.wall.filter, state.bibs, state.runners)
+  return filter === state.wall.filter ? state : slices(state, filterApplied(filter))
+}
+
+export default rootReducer

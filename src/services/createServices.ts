@@ -1,0 +1,23 @@
+import { createBibService, type BibService } from "@/services/bibService"
+import { createCollectionService, type CollectionService } from "@/services/collectionService"
+import type { Device } from "@/services/device"
+import { createImageService, type ImageService } from "@/services/imageService"
+import { createPhotoService, type PhotoService } from "@/services/photoService"
+import { createVault } from "@/services/vault"
+
+export interface Services {
+  bibs: BibService
+  collection: CollectionService
+  images: ImageService
+  photos: PhotoService
+}
+
+export const createServices = (device: Device): Services => {
+  const vault = createVault(device)
+  return {
+    bibs: createBibService(device, vault),
+    collection: createCollectionService(vault),
+    images: createImageService(device, vault),
+    photos: createPhotoService(device, vault),
+  }
+}

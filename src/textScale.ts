@@ -1,0 +1,2 @@
+/** Phones enlarge text themselves; the browser's twin follows its font size setting. */
+export const TEXT_SCALE: number = 1

@@ -1,0 +1,3 @@
+const DEFAULT_FONT_SIZE = 16
+
+export const TEXT_SCALE: number = parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE

@@ -1,0 +1,24 @@
+// A day is text, YYYY-MM-DD. Where a Date is needed it is midnight UTC and is read in UTC, so no zone can move it.
+const MILLISECONDS_PER_DAY = 86_400_000
+
+const shortDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short", year: "numeric", timeZone: "UTC" })
+const longDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "long", year: "numeric", timeZone: "UTC" })
+
+const midnightOf = (day: string): Date => new Date(`${day}T00:00:00Z`)
+
+export const dayOf = (year: number, month: number, dayOfMonth: number): string =>
+  `${String(year).padStart(4, "0")}-${String(month).padStart(2, "0")}-${String(dayOfMonth).padStart(2, "0")}`
+
+/** The day that a wall calendar shows at that moment, where the device is. */
+export const localDay = (moment: Date = new Date()): string => dayOf(moment.getFullYear(), moment.getMonth() + 1, moment.getDate())
+
+export const daysLater = (day: string, days: number): string =>
+  new Date(midnightOf(day).getTime() + days * MILLISECONDS_PER_DAY).toISOString().slice(0, 10)
+
+export const yearOf = (day: string): number => Number(day.slice(0, 4))
+
+/** "Apr 2, 2023", in the device's locale. */
+export const shortDayText = (day: string): string => shortDay.format(midnightOf(day))
+
+/** "April 2, 2023", in the device's locale. */
+export const longDayText = (day: string): string => longDay.format(midnightOf(day))
