@@ -22,6 +22,11 @@ export interface Size {
   height: number
 }
 
+export interface Box extends Size {
+  left: number
+  top: number
+}
+
 export interface Runner {
   id: string
   name: string

@@ -1,5 +1,5 @@
 import { useMemo } from "react"
-import { useForm, type FieldErrors, type UseFormReturn } from "react-hook-form"
+import { useForm, type FieldErrors, type ResolverResult, type UseFormReturn } from "react-hook-form"
 import type { Race, RaceEntry } from "@/types"
 import { localDay } from "@/utils/days"
 import { detailsOf, readRaceFields, type RaceFormValues, type RaceReadings } from "@/utils/raceForm"
@@ -24,7 +24,7 @@ export const useRaceForm = (defaultValues: RaceFormValues, stored?: Race): RaceF
   const form = useForm<RaceFormValues, unknown, RaceEntry>({
     defaultValues,
     mode: "onTouched",
-    resolver: (values) => {
+    resolver: (values): ResolverResult<RaceFormValues, RaceEntry> => {
       const readings = read(values)
       const details = detailsOf(readings)
       return details ? { values: { details, runnerId: values.runnerId }, errors: {} } : { values: {}, errors: errorsOf(readings) }

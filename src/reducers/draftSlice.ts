@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { PhotoSource } from "@/files/contracts"
+import { shapePhoto } from "@/imaging/shapePhoto"
 import { reportingFailure } from "@/reducers/bannerSlice"
 import type { Thunk } from "@/reducers/thunk"
 import type { Services } from "@/services/createServices"
 import type { PhotoToShape } from "@/services/photoService"
-import type { Artwork } from "@/types"
+import type { Artwork, Photo, Shape } from "@/types"
 import type { RaceFormValues } from "@/utils/raceForm"
 
 /** A bib on its way to the wall. It is held in memory, where a full disk can't take it away. */
@@ -43,5 +44,9 @@ const opening = (open: (services: Services) => Promise<PhotoToShape>): Opening =
 export const openPhoto = (source: PhotoSource): Opening => opening(({ photos }) => photos.takeIn(source))
 
 export const reopenOriginal = (raceId: string): Opening => opening(({ photos }) => photos.reopen(raceId))
+
+/** Cuts the bib out of its photo. */
+export const cutArtwork = (photo: Photo, quarterTurns: number, shape: Shape): Thunk<Promise<Artwork | undefined>> =>
+  reportingFailure(async (): Promise<Artwork> => ({ kind: "PHOTO", photo: shapePhoto(photo, quarterTurns, shape) }))
 
 export default draftSlice.reducer

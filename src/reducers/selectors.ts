@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit"
 import type { RootState } from "@/reducers/rootReducer"
 import type { Bib, Runner, Unit, WallFilter } from "@/types"
-import { filterBibs } from "@/utils/wallFilter"
+import { yearOf } from "@/utils/days"
+import { filterBibs, passesFilter } from "@/utils/wallFilter"
 
 export const selectAllBibs = (state: RootState): Bib[] => state.bibs
 export const selectAllRunners = (state: RootState): Runner[] => state.runners
@@ -16,7 +17,15 @@ export const selectShownBibs = createSelector([selectAllBibs, selectFilter, sele
   devModeChecks: { identityFunctionCheck: "never" },
 })
 
+/** The years that have a race, newest first. */
+export const selectYears = createSelector([selectAllBibs], (bibs) => [...new Set(bibs.map(({ date }) => yearOf(date)))], { memoize: lruMemoize })
+
 export const selectBibById = createSelector(
-  [selectAllBibs, (_: RootState, raceId: string | null | undefined) => raceId],
+  [selectAllBibs, (_: RootState, raceId: string) => raceId],
   (bibs, raceId) => bibs.find(({ id }) => id === raceId),
 )
+
+export const selectHiddenNewcomer = (state: RootState): Bib | undefined => {
+  const bib = state.wall.newcomerId ? selectBibById(state, state.wall.newcomerId) : undefined
+  return bib && !passesFilter(bib, state.wall.filter, selectBestIdSet(state)) ? bib : undefined
+}

@@ -12,9 +12,7 @@ import type { Vault } from "@/services/vault"
 import theme from "@/theme"
 import type { Artwork, Bib, Race, RaceEntry, Runner } from "@/types"
 import { PlainError } from "@/utils/failures"
-import { raceRule } from "@/utils/recordRules"
-
-const FIRST_RUNNER_NAME = "Me"
+import { FIRST_RUNNER_NAME, raceRule } from "@/utils/recordRules"
 
 export interface StoredBib extends Overview {
   bib: Bib

@@ -3,6 +3,7 @@ const MILLISECONDS_PER_DAY = 86_400_000
 
 const shortDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short", year: "numeric", timeZone: "UTC" })
 const longDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "long", year: "numeric", timeZone: "UTC" })
+const shortMonth = new Intl.DateTimeFormat(undefined, { month: "short", calendar: "gregory", timeZone: "UTC" })
 
 const midnightOf = (day: string): Date => new Date(`${day}T00:00:00Z`)
 
@@ -16,6 +17,12 @@ export const daysLater = (day: string, days: number): string =>
   new Date(midnightOf(day).getTime() + days * MILLISECONDS_PER_DAY).toISOString().slice(0, 10)
 
 export const yearOf = (day: string): number => Number(day.slice(0, 4))
+
+/** From 1 to 12. */
+export const monthOf = (day: string): number => Number(day.slice(5, 7))
+
+/** "Apr", in the device's locale. */
+export const monthText = (month: number): string => shortMonth.format(Date.UTC(2001, month - 1, 15))
 
 /** "Apr 2, 2023", in the device's locale. */
 export const shortDayText = (day: string): string => shortDay.format(midnightOf(day))

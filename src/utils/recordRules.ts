@@ -63,6 +63,8 @@ export const raceRule: z.ZodType<Race> = z
     { path: ["distanceMeters"], error: "The distance doesn't match its preset" },
   )
 
+export const FIRST_RUNNER_NAME = "Me"
+
 export const runnerNameRule = requiredText("Name", LONGEST.runnerName)
 
 export const runnerRule: z.ZodType<Runner> = z.object({

@@ -12,7 +12,7 @@ interface Props<Option> {
 }
 
 // The track can't grow with its text, so the text stops growing where three labels still fit a small phone.
-const LARGEST_FONT = theme.fontSizes.body > 22 ? 22 : theme.fontSizes.body
+const LARGEST_FONT = Math.min(theme.fontSizes.body, 22)
 
 const Segments = <Option extends string>({ options, labels, chosen, onChoose }: Props<Option>): ReactElement => {
   const { textScale } = useWindowClass()
@@ -21,8 +21,8 @@ const Segments = <Option extends string>({ options, labels, chosen, onChoose }: 
   return (
     <SegmentedControl
       values={values}
-      // On Android the library reads these out as the labels.
-      testIDS={values}
+      // On Android the library reads these out as the labels. Its types leave the prop out.
+      {...{ testIDS: values }}
       selectedIndex={options.indexOf(chosen)}
       onChange={({ nativeEvent }) => onChoose(options[nativeEvent.selectedSegmentIndex])}
       appearance="light"

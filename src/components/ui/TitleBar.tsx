@@ -35,7 +35,7 @@ const TitleBar = ({ title, left, right }: Props): ReactElement => {
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", minHeight: theme.touchTarget, paddingHorizontal: 4 },
   roomy: { minHeight: 56 },
-  side: { width: theme.touchTarget },
+  side: { minWidth: theme.touchTarget },
   title: { flex: 1, textAlign: "center" },
 })
 

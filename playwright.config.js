@@ -1,0 +1,23 @@
+const { defineConfig } = require("@playwright/test")
+const { launchOptions } = require("./testing/chromium")
+
+module.exports = defineConfig({
+  testDir: "e2e",
+  tsconfig: "tsconfig.json",
+  globalSetup: "./e2e/support/forgetSeeds.ts",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: "en-US",
+    timezoneId: "America/Los_Angeles",
+    permissions: ["camera"],
+    actionTimeout: 20_000,
+    launchOptions: launchOptions(),
+  },
+})

@@ -1,0 +1,22 @@
+import { Image } from "expo-image"
+import type { ReactElement } from "react"
+import type { StoredImageProps } from "@/components/bibs/storedImageProps"
+import { useAppDispatch } from "@/hooks/storeHooks"
+import { locateImage } from "@/reducers/imagesSlice"
+
+/** An image from private storage. A recycled view is blanked before it takes the next one. */
+const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement => {
+  const address = useAppDispatch()(locateImage(fileName))
+  return (
+    <Image
+      source={typeof address === "string" ? { uri: address } : undefined}
+      recyclingKey={fileName}
+      contentFit="contain"
+      cachePolicy="memory"
+      onError={onFail}
+      style={{ position: "absolute", ...box }}
+    />
+  )
+}
+
+export default StoredImage

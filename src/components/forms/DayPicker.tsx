@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import MonthCalendar from "@/components/forms/MonthCalendar"
+import ChoiceChip from "@/components/ui/ChoiceChip"
+import Prompt from "@/components/ui/Prompt"
+import TextButton from "@/components/ui/TextButton"
+import { dayOf, localDay, monthOf, monthText, yearOf } from "@/utils/days"
+import { EARLIEST_DAY, latestRaceDay } from "@/utils/typedDay"
+
+// Earlier years can be typed.
+const YEARS_OFFERED = 72
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1)
+
+interface Props {
+  day: string | undefined
+  onPick: (day: string) => void
+  onClose: () => void
+}
+
+/** Year, month, day: three taps for any race, however long ago. */
+const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
+  const [year, setYear] = useState<number>()
+  const [month, setMonth] = useState<number>()
+  const latest = latestRaceDay(localDay())
+  const years = Array.from({ length: YEARS_OFFERED }, (_, index) => yearOf(latest) - index)
+
+  const stepBack = (): void => (month ? setMonth(undefined) : setYear(undefined))
+  const actions = (
+    <>
+      {year ? <TextButton look="link" label={month ? "Other month" : "Other year"} onPress={stepBack} /> : null}
+      <TextButton look="link" label="Cancel" onPress={onClose} />
+    </>
+  )
+  const choice = (label: string, isChosen: boolean, onPress: () => void): ReactElement => (
+    <ChoiceChip key={label} label={label} isChosen={isChosen} onPress={onPress} />
+  )
+
+  if (year && month) {
+    return (
+      <Prompt title={`${monthText(month)} ${year}`} onDismiss={onClose} actions={actions}>
+        <MonthCalendar year={year} month={month} day={day} earliest={EARLIEST_DAY} latest={latest} onPick={onPick} />
+      </Prompt>
+    )
+  }
+  return (
+    <Prompt title={year ? `Which month of ${year}?` : "Which year?"} onDismiss={onClose} actions={actions}>
+      <View style={styles.choices}>
+        {year
+          ? MONTHS.filter((option) => dayOf(year, option, 1) <= latest)
+            .map((option) => choice(monthText(option), !!day && yearOf(day) === year && monthOf(day) === option, () => setMonth(option)))
+          : years.map((option) => choice(String(option), !!day && yearOf(day) === option, () => setYear(option)))}
+      </View>
+    </Prompt>
+  )
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+})
+
+export default DayPicker

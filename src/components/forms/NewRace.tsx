@@ -1,0 +1,33 @@
+import { Image } from "expo-image"
+import { router } from "expo-router"
+import { useMemo, type ReactElement } from "react"
+import PreviewFrame from "@/components/forms/PreviewFrame"
+import RaceForm from "@/components/forms/RaceForm"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { addBib } from "@/reducers/bibsSlice"
+import { newcomerArrived } from "@/reducers/wallSlice"
+import type { Artwork, Bib } from "@/types"
+import { dataUriOf } from "@/utils/dataUri"
+
+const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
+  const dispatch = useAppDispatch()
+  const typed = useAppSelector((state) => state.draft.typed)
+
+  const preview = useMemo(() => {
+    if (artwork.kind === "GENERATED") return artwork.style
+    const { thumbnail } = artwork.photo
+    const source = { uri: dataUriOf(thumbnail) }
+    return <PreviewFrame of={thumbnail}>{(size) => <Image source={source} alt="" cachePolicy="none" style={size} />}</PreviewFrame>
+  }, [artwork])
+
+  // The finished flow leaves the stack, so Back from the new bib goes to the wall.
+  const showBib = ({ id }: Bib): void => {
+    dispatch(newcomerArrived(id))
+    router.dismissAll()
+    router.push({ pathname: "/bib/[raceId]", params: { raceId: id, added: "1" } })
+  }
+
+  return <RaceForm title="Race details" preview={preview} typed={typed} onSave={(entry) => dispatch(addBib(entry, artwork))} onSaved={showBib} />
+}
+
+export default NewRace

@@ -1,0 +1,103 @@
+import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { Keyboard, StyleSheet, View } from "react-native"
+import DateField from "@/components/forms/DateField"
+import DistanceFields from "@/components/forms/DistanceFields"
+import FinishField from "@/components/forms/FinishField"
+import FormPage from "@/components/forms/FormPage"
+import LiveFace from "@/components/forms/LiveFace"
+import RaceField from "@/components/forms/RaceField"
+import ChipGroup from "@/components/ui/ChipGroup"
+import ChoiceChip from "@/components/ui/ChoiceChip"
+import LeavePrompt from "@/components/ui/LeavePrompt"
+import Panel from "@/components/ui/Panel"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
+import { useOneAtATime } from "@/hooks/useOneAtATime"
+import { useRaceForm } from "@/hooks/useRaceForm"
+import { selectAllRunners } from "@/reducers/selectors"
+import { COURSE_TYPES, type Bib, type BibStyle, type RaceEntry } from "@/types"
+import { COURSE_LABELS } from "@/utils/courses"
+import { raceFormValues, type RaceFormValues } from "@/utils/raceForm"
+import { FIRST_RUNNER_NAME } from "@/utils/recordRules"
+
+interface Props {
+  title: string
+  /** A photo's picture, or the style of a bib that is drawn from the form. */
+  preview: ReactElement | BibStyle
+  stored?: Bib
+  typed?: Partial<RaceFormValues>
+  /** Resolves to undefined if the save failed. The form then stays as it is. */
+  onSave: (entry: RaceEntry) => Promise<Bib | undefined>
+  onSaved: (bib: Bib) => void
+}
+
+/** The one form for adding and editing a race. */
+const RaceForm = ({ title, preview, stored, typed, onSave, onSaved }: Props): ReactElement => {
+  const runners = useAppSelector(selectAllRunners)
+  const { unit, lastRunnerId } = useAppSelector((state) => state.settings)
+  const race = useRaceForm({ ...raceFormValues(stored, unit, lastRunnerId), ...typed }, stored)
+  const { form } = race
+  const [runnerId, courseType] = useWatch({ control: form.control, name: ["runnerId", "courseType"] })
+  const guard = useLeaveGuard(form.formState.isDirty)
+  const [isSaving, runSave] = useOneAtATime()
+
+  const save = form.handleSubmit(async (entry) => {
+    const bib = guard.isFinished ? undefined : await onSave(entry)
+    if (!bib) return
+    Keyboard.dismiss()
+    guard.finish(() => onSaved(bib))
+  })
+
+  return (
+    <FormPage title={title} submitLabel="Save" isBusy={isSaving} onSubmit={() => runSave(() => save())}>
+      {typeof preview === "string" ? <LiveFace race={race} style={preview} /> : preview}
+      <Panel>
+        <RaceField race={race} name="name" next="date" />
+        <DateField race={race} next="finishSeconds" />
+        <DistanceFields race={race} />
+        <FinishField race={race} />
+        <ChipGroup label="Runner">
+          {runners.length === 0 && <ChoiceChip label={FIRST_RUNNER_NAME} isChosen onPress={Keyboard.dismiss} />}
+          {runners.map(({ id, name, color }) => (
+            <ChoiceChip
+              key={id}
+              label={name}
+              dotColor={color}
+              isChosen={id === (runnerId ?? runners[0].id)}
+              onPress={() => form.setValue("runnerId", id, { shouldDirty: true })}
+            />
+          ))}
+        </ChipGroup>
+        <ChipGroup label="Course">
+          {COURSE_TYPES.map((option) => (
+            <ChoiceChip
+              key={option}
+              label={COURSE_LABELS[option]}
+              isChosen={option === courseType}
+              onPress={() => form.setValue("courseType", option, { shouldDirty: true })}
+            />
+          ))}
+        </ChipGroup>
+      </Panel>
+      <Panel>
+        <View style={styles.pair}>
+          <View style={styles.half}><RaceField race={race} name="placement" next="fieldSize" /></View>
+          <View style={styles.half}><RaceField race={race} name="fieldSize" next="location" /></View>
+        </View>
+        <RaceField race={race} name="location" next="bibNumber" />
+        <RaceField race={race} name="bibNumber" next="resultsUrl" />
+        <RaceField race={race} name="resultsUrl" next="notes" />
+        <RaceField race={race} name="notes" />
+      </Panel>
+      <LeavePrompt guard={guard} message="What you typed will be lost." />
+    </FormPage>
+  )
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: 12 },
+  half: { flex: 1 },
+})
+
+export default RaceForm

@@ -1,0 +1,35 @@
+import { Image } from "expo-image"
+import type { ReactElement } from "react"
+import theme from "@/theme"
+import type { Size } from "@/types"
+import { turnSize } from "@/utils/geometry"
+
+interface Props {
+  uri: string
+  quarterTurns: number
+  /** The box that the photo fills once it is turned. */
+  size: Size
+}
+
+const TurnedPhoto = ({ uri, quarterTurns, size }: Props): ReactElement => {
+  const unturned = turnSize(size, quarterTurns)
+  return (
+    <Image
+      source={{ uri }}
+      alt=""
+      contentFit="fill"
+      cachePolicy="none"
+      draggable={false}
+      style={{
+        position: "absolute",
+        left: (size.width - unturned.width) / 2,
+        top: (size.height - unturned.height) / 2,
+        ...unturned,
+        backgroundColor: theme.colors.paper,
+        transform: [{ rotate: `${90 * quarterTurns}deg` }],
+      }}
+    />
+  )
+}
+
+export default TurnedPhoto

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react"
+import { ScrollView, StyleSheet } from "react-native"
+import Copy from "@/components/ui/Copy"
+import Glyph from "@/components/ui/Glyph"
+import Tappable from "@/components/ui/Tappable"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { selectAllRunners, selectFilter } from "@/reducers/selectors"
+import { filterApplied } from "@/reducers/wallSlice"
+import theme from "@/theme"
+import { chipsOf } from "@/utils/filterChips"
+
+/** The way into the filter sheet, and a chip for each filter in force. A tap anywhere on a chip removes it. */
+const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
+  const dispatch = useAppDispatch()
+  const chips = chipsOf(useAppSelector(selectFilter), useAppSelector(selectAllRunners))
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.chips}>
+      <Tappable aria-label="Filters" onPress={onOpen} style={[styles.chip, styles.opener]}>
+        <Glyph name="tune-variant" size={18} color={theme.colors.onGround} />
+        <Copy variant="label" color={theme.colors.onGround}>Filters</Copy>
+      </Tappable>
+      {chips.map(({ key, label, without }) => (
+        <Tappable key={key} aria-label={`Remove filter ${label}`} onPress={() => dispatch(filterApplied(without))} style={[styles.chip, styles.active]}>
+          <Copy variant="label">{label}</Copy>
+          <Glyph name="close" size={18} />
+        </Tappable>
+      ))}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 8, paddingHorizontal: 14, alignItems: "center" },
+  chip: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 44, paddingHorizontal: 12, borderRadius: theme.radii.control },
+  opener: { borderWidth: 1, borderColor: theme.colors.onGroundMuted },
+  active: { backgroundColor: theme.colors.row },
+})
+
+export default FilterBar

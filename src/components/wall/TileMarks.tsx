@@ -1,0 +1,50 @@
+import type { ReactElement } from "react"
+import { StyleSheet, Text, View } from "react-native"
+import theme from "@/theme"
+import type { Box } from "@/types"
+import { clamp } from "@/utils/numbers"
+
+const OVERHANG = 2
+
+interface Props {
+  /** Where the bib lies in its tile. */
+  box: Box
+  tileWidth: number
+  isBest: boolean
+  isFavorite: boolean
+  runnerColor: string | undefined
+}
+
+/** Small marks on the bib's own corners. They scale with the tile, not with text: the tile's label says the same. */
+const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): ReactElement => {
+  const size = clamp(Math.round(tileWidth / 5), 13, 22)
+  const left = box.left - OVERHANG
+  const top = box.top - OVERHANG
+  const lettering = { top, height: size, lineHeight: size, fontSize: size * 0.66 }
+  const badgeWidth = size * 1.45
+  const dot = size * 0.85
+  return (
+    <>
+      {isFavorite && (
+        <Text allowFontScaling={false} style={[styles.mark, styles.star, lettering, { left, width: size, fontSize: size * 0.8 }]}>★</Text>
+      )}
+      {isBest && (
+        <Text allowFontScaling={false} style={[styles.mark, styles.badge, lettering, { left: box.left + box.width + OVERHANG - badgeWidth, width: badgeWidth }]}>
+          PR
+        </Text>
+      )}
+      {runnerColor ? (
+        <View style={[styles.dot, { left, top: box.top + box.height + OVERHANG - dot, width: dot, height: dot, backgroundColor: runnerColor }]} />
+      ) : null}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  mark: { position: "absolute", overflow: "hidden", textAlign: "center", fontFamily: theme.fonts.bold },
+  star: { borderRadius: 11, color: theme.colors.gold, backgroundColor: theme.colors.ground },
+  badge: { borderRadius: theme.radii.badge, color: theme.colors.ink, backgroundColor: theme.colors.gold },
+  dot: { position: "absolute", borderRadius: 11, borderWidth: 1.5, borderColor: theme.colors.ground },
+})
+
+export default TileMarks

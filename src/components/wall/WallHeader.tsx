@@ -1,0 +1,44 @@
+import { router } from "expo-router"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import Copy from "@/components/ui/Copy"
+import GlyphButton from "@/components/ui/GlyphButton"
+import TitleBar from "@/components/ui/TitleBar"
+import FilterBar from "@/components/wall/FilterBar"
+import { useWindowClass } from "@/hooks/useWindowClass"
+import theme from "@/theme"
+
+const TITLE = "Bib Wall"
+
+const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean, onFilter: () => void }): ReactElement => {
+  const { isShort } = useWindowClass()
+  const share = hasBibs && <GlyphButton glyph="share-variant-outline" label="Share" onPress={() => router.navigate("/share")} />
+  const settings = <GlyphButton glyph="cog-outline" label="Settings" onPress={() => router.navigate("/settings")} />
+  const filters = hasBibs && <FilterBar onOpen={onFilter} />
+
+  // A phone on its side has no height to spare for a second line.
+  if (isShort && hasBibs) {
+    return (
+      <View style={styles.oneLine}>
+        <Copy role="heading" variant="heading" color={theme.colors.gold}>{TITLE}</Copy>
+        <View style={styles.filters}>{filters}</View>
+        {share}
+        {settings}
+      </View>
+    )
+  }
+  return (
+    <View style={styles.twoLines}>
+      <TitleBar title={TITLE} left={share} right={settings} />
+      {filters}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  twoLines: { paddingBottom: 4 },
+  oneLine: { flexDirection: "row", alignItems: "center", paddingLeft: 14, paddingRight: 4, paddingTop: 4 },
+  filters: { flex: 1 },
+})
+
+export default WallHeader

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import SourceSheet from "@/components/bibs/SourceSheet"
+import Ground from "@/components/ui/Ground"
+import Notice from "@/components/ui/Notice"
+import PlusButton from "@/components/ui/PlusButton"
+import TextButton from "@/components/ui/TextButton"
+import AsleepWhileHidden from "@/components/wall/AsleepWhileHidden"
+import BibWall from "@/components/wall/BibWall"
+import EmptyWall from "@/components/wall/EmptyWall"
+import FilterSheet from "@/components/wall/FilterSheet"
+import { stripMetrics } from "@/components/wall/stripMetrics"
+import { useHiddenNewcomerNotice } from "@/components/wall/useHiddenNewcomerNotice"
+import WallHeader from "@/components/wall/WallHeader"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { useFrameSize } from "@/hooks/useFrameSize"
+import { useInterruptedPick } from "@/hooks/useInterruptedPick"
+import { useWindowClass } from "@/hooks/useWindowClass"
+import { selectShownBibs } from "@/reducers/selectors"
+import { filterApplied } from "@/reducers/wallSlice"
+import { NO_FILTER } from "@/utils/wallFilter"
+
+const WallScreen = (): ReactElement => {
+  const dispatch = useAppDispatch()
+  const hasBibs = useAppSelector((state) => state.bibs.length > 0)
+  const hasMatches = useAppSelector((state) => selectShownBibs(state).length > 0)
+  const [sheet, setSheet] = useState<"add" | "filter">()
+  const [frame, measureFrame] = useFrameSize()
+  const { isShort, isTablet, textScale } = useWindowClass()
+  const closeSheet = (): void => setSheet(undefined)
+  const add = (): void => setSheet("add")
+  useHiddenNewcomerNotice()
+  useInterruptedPick()
+
+  return (
+    <Ground isTab>
+      <WallHeader hasBibs={hasBibs} onFilter={() => setSheet("filter")} />
+      <View style={styles.frame} onLayout={measureFrame}>
+        {!hasBibs && <EmptyWall onAdd={add} />}
+        {hasBibs && !hasMatches && (
+          <Notice title="No bibs match" message="No race fits all of these filters at once.">
+            <TextButton look="outline" label="Clear filters" onPress={() => dispatch(filterApplied(NO_FILTER))} />
+          </Notice>
+        )}
+        <AsleepWhileHidden>{hasMatches && frame && <BibWall frame={frame} />}</AsleepWhileHidden>
+        {hasBibs && <PlusButton label="Add Bib" onPress={add} clearance={isShort ? stripMetrics(textScale, isTablet).width : 0} />}
+      </View>
+      {sheet === "add" && <SourceSheet onClose={closeSheet} />}
+      {sheet === "filter" && <FilterSheet onClose={closeSheet} />}
+    </Ground>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+})
+
+export default WallScreen

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
+import Copy from "@/components/ui/Copy"
+import { useWindowClass } from "@/hooks/useWindowClass"
+import theme from "@/theme"
+import { clamp, countText } from "@/utils/numbers"
+import type { YearSection } from "@/utils/wallLayout"
+
+const WIDTH = 116
+const HEIGHT = 72
+// Far enough from the strip that a thumb doesn't cover it.
+const REACH = 28
+
+interface Props {
+  section: YearSection
+  fingerY: SharedValue<number | null>
+  stripWidth: number
+  stripHeight: number
+}
+
+const YearBubble = ({ section, fingerY, stripWidth, stripHeight }: Props): ReactElement => {
+  const { textScale } = useWindowClass()
+  const height = HEIGHT * textScale
+  const following = useAnimatedStyle(() => {
+    const y = fingerY.get()
+    return { opacity: y === null ? 0 : 1, transform: [{ translateY: clamp((y ?? 0) - height / 2, 0, Math.max(0, stripHeight - height)) }] }
+  })
+  return (
+    <Animated.View testID="year-bubble" aria-hidden style={[styles.bubble, { right: stripWidth + REACH, width: WIDTH * textScale, height }, following]}>
+      <Copy variant="display">{section.year}</Copy>
+      <Copy variant="small" color={theme.colors.inkMuted}>{countText(section.count, "race")}</Copy>
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    position: "absolute",
+    top: 0,
+    zIndex: 2,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.card,
+    boxShadow: theme.shadow,
+    pointerEvents: "none",
+  },
+})
+
+export default YearBubble
