@@ -1,4 +1,3 @@
-import stylistic from "@stylistic/eslint-plugin"
 import expoConfig from "eslint-config-expo/flat.js"
 import { defineConfig } from "eslint/config"
 import globals from "globals"
@@ -6,27 +5,31 @@ import globals from "globals"
 // A folder may import only from the folders after it.
 const LAYERS = ["app", "components", "hooks", "store", "reducers", "services", "database", "files", "imaging", "backup", "utils"]
 const folder = (layer) => `./src/${layer}`
-const upwardImports = LAYERS.slice(1).map((layer, index) => ({ target: folder(layer), from: LAYERS.slice(0, index + 1).map(folder) }))
+const upwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: folder(layer),
+  from: LAYERS.slice(0, index + 1).map(folder),
+}))
 const storageInViews = { target: ["app", "components"].map(folder), from: ["services", "database", "files"].map(folder) }
 
 const MISSING_ON_HERMES = "Hermes, the phones' JavaScript engine, lacks this."
 const missingMethods = ["toSorted", "groupBy", "fromAsync", "formatToParts", "formatRange", "isWellFormed", "toWellFormed"]
 const missingIntl = ["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames", "Locale", "DurationFormat"]
-const missingGlobals = ["WebAssembly", "crypto", "Buffer", "document", "localStorage", "SharedArrayBuffer", "FinalizationRegistry"]
+const missingGlobals = [
+  "WebAssembly",
+  "crypto",
+  "Buffer",
+  "document",
+  "localStorage",
+  "SharedArrayBuffer",
+  "FinalizationRegistry",
+]
 
 export default defineConfig([
   { ignores: ["dist", ".cache", ".expo", "android", "ios", "test-results"] },
   expoConfig,
   {
-    plugins: { "@stylistic": stylistic },
     rules: {
-      "@stylistic/quotes": ["error", "double", { avoidEscape: true }],
-      "@stylistic/semi": ["error", "never"],
-      "@stylistic/indent": ["error", 2],
-      "@stylistic/no-trailing-spaces": "error",
-      "@stylistic/no-multiple-empty-lines": ["error", { max: 1 }],
-      "@stylistic/max-len": ["error", { code: 140, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
-      "eqeqeq": "error",
+      eqeqeq: "error",
       "prefer-const": "error",
     },
   },
@@ -39,7 +42,10 @@ export default defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: [...upwardImports, storageInViews] }],
       "no-console": ["error", { allow: ["warn", "error"] }],
-      "no-restricted-syntax": ["error", { selector: "Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]", message: "Take colours from the theme." }],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]", message: "Take colours from the theme." },
+      ],
     },
   },
   { files: ["src/theme.ts"], rules: { "no-restricted-syntax": "off" } },

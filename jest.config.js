@@ -1,6 +1,15 @@
 const UNTRANSPILED = [
-  "(jest-)?react-native", "@react-native", "expo", "@expo", "standard-navigation",
-  "@shopify", "@gorhom", "gifted-charts-core", "immer", "@reduxjs", "react-redux",
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify",
+  "@gorhom",
+  "gifted-charts-core",
+  "immer",
+  "@reduxjs",
+  "react-redux",
 ]
 
 module.exports = {

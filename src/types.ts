@@ -15,7 +15,7 @@ export type Point = [x: number, y: number]
 /** Clockwise from the top left. Stored corners and outlines run from 0 to 1 across the original photo. */
 export type Corners = [Point, Point, Point, Point]
 
-export type Shape = { mode: "CORNERS", corners: Corners } | { mode: "TRACE", outline: Point[] }
+export type Shape = { mode: "CORNERS"; corners: Corners } | { mode: "TRACE"; outline: Point[] }
 
 export interface Size {
   width: number
@@ -125,4 +125,4 @@ export interface ShapedPhoto {
 }
 
 /** The front of a bib that is about to be saved. */
-export type Artwork = { kind: "PHOTO", photo: ShapedPhoto } | { kind: "GENERATED", style: BibStyle }
+export type Artwork = { kind: "PHOTO"; photo: ShapedPhoto } | { kind: "GENERATED"; style: BibStyle }

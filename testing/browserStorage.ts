@@ -26,40 +26,50 @@ export const leaveApp = async (page) => {
 export const seeded = (plan) => {
   const file = `${SEED_CACHE}/${createHash("sha1").update(JSON.stringify(plan)).digest("hex")}`
   mkdirSync(SEED_CACHE, { recursive: true })
-  if (!existsSync(file)) execFileSync(process.execPath, ["scripts/run.mjs", "testing/seedToFile.ts", JSON.stringify(plan), file], { stdio: "inherit" })
+  if (!existsSync(file))
+    execFileSync(process.execPath, ["scripts/run.mjs", "testing/seedToFile.ts", JSON.stringify(plan), file], { stdio: "inherit" })
   return deserialize(readFileSync(file))
 }
 
 /** The app must have started once. */
-export const writeDatabase = (page, bytes) => page.evaluate(async ([finder, shelf, position, base64]) => {
-  const handle = await eval(finder)(shelf)
-  const data = await (await fetch(`data:;base64,${base64}`)).blob()
-  // The app's worker lets go of the file a moment after its page has closed.
-  for (let tries = 50; ; tries--) {
-    try {
-      const stream = await handle.createWritable({ keepExistingData: true })
-      await stream.truncate(position)
-      await stream.write({ type: "write", position, data })
-      return await stream.close()
-    } catch (error) {
-      if (tries === 0) throw error
-      await new Promise((resolve) => setTimeout(resolve, 100))
-    }
-  }
-}, [findDatabase, SHELF, HEADER_BYTES, Buffer.from(bytes).toString("base64")])
+export const writeDatabase = (page, bytes) =>
+  page.evaluate(
+    async ([finder, shelf, position, base64]) => {
+      const handle = await eval(finder)(shelf)
+      const data = await (await fetch(`data:;base64,${base64}`)).blob()
+      // The app's worker lets go of the file a moment after its page has closed.
+      for (let tries = 50; ; tries--) {
+        try {
+          const stream = await handle.createWritable({ keepExistingData: true })
+          await stream.truncate(position)
+          await stream.write({ type: "write", position, data })
+          return await stream.close()
+        } catch (error) {
+          if (tries === 0) throw error
+          await new Promise((resolve) => setTimeout(resolve, 100))
+        }
+      }
+    },
+    [findDatabase, SHELF, HEADER_BYTES, Buffer.from(bytes).toString("base64")],
+  )
 
 export const writeImages = async (page, images) => {
   const files = [...images]
   for (let start = 0; start < files.length; start += 200) {
     const batch = files.slice(start, start + 200).map(([name, bytes]) => [name, Buffer.from(bytes).toString("base64")])
-    await page.evaluate(async ([shelf, encoded]) => {
-      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`, { create: true })
-      await Promise.all(encoded.map(async ([name, base64]) => {
-        const stream = await (await folder.getFileHandle(name, { create: true })).createWritable()
-        await stream.write(Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)))
-        await stream.close()
-      }))
-    }, [SHELF, batch])
+    await page.evaluate(
+      async ([shelf, encoded]) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`, { create: true })
+        await Promise.all(
+          encoded.map(async ([name, base64]) => {
+            const stream = await (await folder.getFileHandle(name, { create: true })).createWritable()
+            await stream.write(Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)))
+            await stream.close()
+          }),
+        )
+      },
+      [SHELF, batch],
+    )
   }
 }
 
@@ -70,10 +80,17 @@ export const plant = async (page, { database, images }) => {
   await writeImages(page, images)
 }
 
-export const readDatabase = async (page, shelf = SHELF) => Buffer.from(await page.evaluate(async ([finder, name, start]) => {
-  const bytes = new Uint8Array(await (await (await eval(finder)(name)).getFile()).slice(start).arrayBuffer())
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
-}, [findDatabase, shelf, HEADER_BYTES]), "base64")
+export const readDatabase = async (page, shelf = SHELF) =>
+  Buffer.from(
+    await page.evaluate(
+      async ([finder, name, start]) => {
+        const bytes = new Uint8Array(await (await (await eval(finder)(name)).getFile()).slice(start).arrayBuffer())
+        return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
+      },
+      [findDatabase, shelf, HEADER_BYTES],
+    ),
+    "base64",
+  )
 
 export const readRows = async (page, query) => {
   const statement = new (await loadSqlJs()).Database(await readDatabase(page)).prepare(query)
@@ -82,18 +99,29 @@ export const readRows = async (page, query) => {
   return rows
 }
 
-export const listImages = (page) => page.evaluate(
-  async (shelf) => Array.fromAsync((await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)).keys()),
-  SHELF,
-)
+export const listImages = (page) =>
+  page.evaluate(
+    async (shelf) =>
+      Array.fromAsync((await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)).keys()),
+    SHELF,
+  )
 
-export const readImage = async (page, fileName) => Buffer.from(await page.evaluate(async ([shelf, name]) => {
-  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)
-  const bytes = new Uint8Array(await (await (await folder.getFileHandle(name)).getFile()).arrayBuffer())
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
-}, [SHELF, fileName]), "base64")
+export const readImage = async (page, fileName) =>
+  Buffer.from(
+    await page.evaluate(
+      async ([shelf, name]) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)
+        const bytes = new Uint8Array(await (await (await folder.getFileHandle(name)).getFile()).arrayBuffer())
+        return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
+      },
+      [SHELF, fileName],
+    ),
+    "base64",
+  )
 
-export const removeImage = (page, fileName) => page.evaluate(
-  async ([shelf, name]) => (await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)).removeEntry(name),
-  [SHELF, fileName],
-)
+export const removeImage = (page, fileName) =>
+  page.evaluate(
+    async ([shelf, name]) =>
+      (await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)).removeEntry(name),
+    [SHELF, fileName],
+  )

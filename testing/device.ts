@@ -76,11 +76,14 @@ const createOutbox = (beforeWrite, shared) => {
 export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
   const fault = { countdown: Infinity, kills: false, hasStruck: false, message: "" }
   const isKilled = () => fault.hasStruck && fault.kills
-  const beforeWrite = Object.assign((what) => {
-    if (!isKilled() && --fault.countdown !== 0) return
-    fault.hasStruck = true
-    throw new Error(`${fault.message} (${what.trim().slice(0, 40)})`)
-  }, { isKilled })
+  const beforeWrite = Object.assign(
+    (what) => {
+      if (!isKilled() && --fault.countdown !== 0) return
+      fault.hasStruck = true
+      throw new Error(`${fault.message} (${what.trim().slice(0, 40)})`)
+    },
+    { isKilled },
+  )
   const shared = []
   let clock = Date.parse("2026-12-01T10:00:00.000Z")
 
@@ -89,7 +92,8 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
     fault,
     /** One entry for each time the share sheet opened, with the files that it got. */
     shared,
-    failAt: (countdown, { kill = false, message = "injected failure" } = {}) => Object.assign(fault, { countdown, kills: kill, message }),
+    failAt: (countdown, { kill = false, message = "injected failure" } = {}) =>
+      Object.assign(fault, { countdown, kills: kill, message }),
 
     openDatabase: async (name) => {
       // Exporting closes the database, which drops whatever a killed app left uncommitted.

@@ -6,4 +6,5 @@ const fontFile = (weight) => readFileSync(`node_modules/@expo-google-fonts/inter
 
 let fonts
 
-export const testFonts = () => (fonts ??= createFonts(["400Regular", "700Bold"].map((weight) => Skia.Data.fromBytes(fontFile(weight)))))
+export const testFonts = () =>
+  (fonts ??= createFonts(["400Regular", "700Bold"].map((weight) => Skia.Data.fromBytes(fontFile(weight)))))

@@ -31,10 +31,25 @@ export const seededRandom = (seed) => {
   }
 }
 
-const PLACES = ["Riverside", "Harbour", "Old Town", "Quarry", "Foxhill", "Lakeside", "Northgate", "Saltmarsh", "Pine Ridge", "Castle Park"]
+const PLACES = [
+  "Riverside",
+  "Harbour",
+  "Old Town",
+  "Quarry",
+  "Foxhill",
+  "Lakeside",
+  "Northgate",
+  "Saltmarsh",
+  "Pine Ridge",
+  "Castle Park",
+]
 const DISTANCES = [
-  ["5K", { distanceCategory: "5K" }], ["10K", { distanceCategory: "10K" }], ["10K", { distanceCategory: "10K" }],
-  ["Half", { distanceCategory: "HALF" }], ["Marathon", { distanceCategory: "MARATHON" }], ["10 Mile", { distanceMeters: 16093.44 }],
+  ["5K", { distanceCategory: "5K" }],
+  ["10K", { distanceCategory: "10K" }],
+  ["10K", { distanceCategory: "10K" }],
+  ["Half", { distanceCategory: "HALF" }],
+  ["Marathon", { distanceCategory: "MARATHON" }],
+  ["10 Mile", { distanceMeters: 16093.44 }],
 ]
 
 /** Invented races, spread evenly over the years that end with `lastYear`. */
@@ -46,7 +61,13 @@ export const inventRaces = ({ count, years = 25, lastYear = 2026, runners = ["Me
     const [label, distance] = pick(DISTANCES)
     const place = pick(PLACES)
     const date = [lastYear - (index % years), upTo(12), upTo(28)].map((part) => String(part).padStart(2, "0")).join("-")
-    const details = raceDetails({ ...distance, name: `${place} ${label}`, date, location: place, bibNumber: String(upTo(pick([999, 9999, 49999]))) })
+    const details = raceDetails({
+      ...distance,
+      name: `${place} ${label}`,
+      date,
+      location: place,
+      bibNumber: String(upTo(pick([999, 9999, 49999]))),
+    })
     return {
       ...details,
       courseType: random() < 0.8 ? "ROAD" : "TRAIL",

@@ -10,6 +10,9 @@ const device = createTestDevice()
 seedCollection(device, JSON.parse(plan)).then(async (services) => {
   await services.collection.load()
   const [database] = device.storage.databases.values()
-  writeFileSync(`${file}.${process.pid}`, serialize({ database: database.export(), images: device.storage.folders.get("bibwall-1-images") }))
+  writeFileSync(
+    `${file}.${process.pid}`,
+    serialize({ database: database.export(), images: device.storage.folders.get("bibwall-1-images") }),
+  )
   renameSync(`${file}.${process.pid}`, file)
 })

@@ -12,8 +12,12 @@ import { inventRaces, raceDetails, seededRandom } from "@testing/races"
 export const seedCollection = async (device, plan) => {
   const races = plan.races ?? inventRaces(plan)
   const colors = Object.values(theme.runnerColors)
-  const runners = [...new Set(races.map(({ runner = "Me" }) => runner))]
-    .map((name, index) => ({ id: device.newId(), name, color: colors[index % colors.length], createdAt: device.now() }))
+  const runners = [...new Set(races.map(({ runner = "Me" }) => runner))].map((name, index) => ({
+    id: device.newId(),
+    name,
+    color: colors[index % colors.length],
+    createdAt: device.now(),
+  }))
   await createVault(device).change(({ sql }) => putRunners(sql, runners))
 
   const services = createServices(device)

@@ -59,11 +59,14 @@ export const driverFor = (page, origin) => {
 
 /** Every test also fails on a console error or warning, and on any request that leaves the app's own origin. */
 export const test = base.extend({
-  origin: [async ({ browserName: _ }, provide) => {
-    const server = await serveBuild()
-    await provide(server.origin)
-    server.close()
-  }, { scope: "worker" }],
+  origin: [
+    async ({ browserName: _ }, provide) => {
+      const server = await serveBuild()
+      await provide(server.origin)
+      server.close()
+    },
+    { scope: "worker" },
+  ],
 
   complaints: async ({ page, origin }, provide) => {
     const complaints = []

@@ -5,7 +5,8 @@ import { selectJson } from "@/database/jsonRows"
  * The rule for a personal best: the lowest time of a runner's races in one distance group and course type.
  * Ties go to the earlier date, then the earlier entry, then the lower id. The index answers each group in one step.
  */
-export const recomputeBests = (sql: Sql): Promise<void> => sql.execAsync(`
+export const recomputeBests = (sql: Sql): Promise<void> =>
+  sql.execAsync(`
   DELETE FROM personalBests;
   INSERT INTO personalBests (raceId, runnerId, distanceCategory, courseType, finishSeconds)
   SELECT best.id, best.runnerId, best.distanceCategory, best.courseType, best.finishSeconds

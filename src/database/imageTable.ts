@@ -10,4 +10,5 @@ export const IMAGE_JSON = `json_object(${jsonFields("images", PLAIN_COLUMNS)}, '
 export const selectImage = (sql: Sql, raceId: string): Promise<BibImage | null> =>
   selectJson(sql, `SELECT ${IMAGE_JSON} FROM images WHERE raceId = ?`, [raceId])
 
-export const putImages = (sql: Sql, images: BibImage[]): Promise<void> => putRows(sql, "images", [...PLAIN_COLUMNS, "corners", "outline"], images)
+export const putImages = (sql: Sql, images: BibImage[]): Promise<void> =>
+  putRows(sql, "images", [...PLAIN_COLUMNS, "corners", "outline"], images)

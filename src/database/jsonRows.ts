@@ -15,11 +15,19 @@ export const selectJson = async <T>(sql: Sql, expression: string, values: SqlVal
 }
 
 /** Inserts the rows, and updates those whose id is there already. */
-export const putRows = async <Row>(sql: Sql, table: string, columns: readonly (keyof Row & string)[], rows: Row[]): Promise<void> => {
+export const putRows = async <Row>(
+  sql: Sql,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: Row[],
+): Promise<void> => {
   const statement = `
     INSERT INTO ${table} (${columns.join(", ")})
     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?) WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${columns.filter((column) => column !== "id").map((column) => `${column} = excluded.${column}`).join(", ")}`
+    ON CONFLICT (id) DO UPDATE SET ${columns
+      .filter((column) => column !== "id")
+      .map((column) => `${column} = excluded.${column}`)
+      .join(", ")}`
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const batch = rows.slice(start, start + ROWS_PER_INSERT).map((row) => columns.map((column) => row[column]))
     await sql.runAsync(statement, [JSON.stringify(batch)])

@@ -5,6 +5,7 @@ export const addPendingFiles = async (sql: Sql, names: string[]): Promise<void> 
   await sql.runAsync("INSERT INTO pendingFiles SELECT value FROM json_each(?)", [JSON.stringify(names)])
 }
 
-export const selectPendingFiles = (sql: Sql): Promise<string[]> => selectJson(sql, "SELECT json_group_array(name) FROM pendingFiles")
+export const selectPendingFiles = (sql: Sql): Promise<string[]> =>
+  selectJson(sql, "SELECT json_group_array(name) FROM pendingFiles")
 
 export const clearPendingFiles = (sql: Sql): Promise<void> => sql.execAsync("DELETE FROM pendingFiles")

@@ -8,7 +8,8 @@ const COLUMNS = ["unit", "lastRunnerId"] as const
 export const selectSettings = (sql: Sql): Promise<Settings | null> =>
   selectJson(sql, `SELECT json_object(${jsonFields("settings", COLUMNS)}) FROM settings`)
 
-export const putSettings = (sql: Sql, settings: Settings): Promise<void> => putRows(sql, "settings", ["id", ...COLUMNS], [{ id: 1, ...settings }])
+export const putSettings = (sql: Sql, settings: Settings): Promise<void> =>
+  putRows(sql, "settings", ["id", ...COLUMNS], [{ id: 1, ...settings }])
 
 export const rememberRunner = async (sql: Sql, runnerId: string): Promise<void> => {
   await sql.runAsync("UPDATE settings SET lastRunnerId = ?", [runnerId])

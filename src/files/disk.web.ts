@@ -48,17 +48,19 @@ const openFolder = async (folderName: string): Promise<Folder> => {
 let isClaimed = false
 
 /** Only one tab can hold the database. The lock is kept until the page closes. */
-const claim = (): Promise<void> => new Promise((resolve, reject) => {
-  if (isClaimed) return resolve()
-  const holdLock = (): Promise<never> => {
-    isClaimed = true
-    void navigator.storage.persist()
-    resolve()
-    return new Promise(() => undefined)
-  }
-  navigator.locks.request("bibwall", { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdLock)
-    .catch(() => reject(new StartupError("open elsewhere")))
-})
+const claim = (): Promise<void> =>
+  new Promise((resolve, reject) => {
+    if (isClaimed) return resolve()
+    const holdLock = (): Promise<never> => {
+      isClaimed = true
+      void navigator.storage.persist()
+      resolve()
+      return new Promise(() => undefined)
+    }
+    navigator.locks
+      .request("bibwall", { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdLock)
+      .catch(() => reject(new StartupError("open elsewhere")))
+  })
 
 export const disk: Disk = {
   claim,

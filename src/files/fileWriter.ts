@@ -21,6 +21,6 @@ export const startFile = (file: File): FileWriter => {
   }
 }
 
-export const removeIfPresent = (entry: { exists: boolean, delete: () => void }): void => {
+export const removeIfPresent = (entry: { exists: boolean; delete: () => void }): void => {
   if (entry.exists) entry.delete()
 }

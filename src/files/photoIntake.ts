@@ -24,7 +24,10 @@ export const takeInPhoto: PhotoIntake = async (sourceUri, extension) => {
     removeIfPresent(new Directory(Paths.cache, "ImageManipulator"))
     // Android doesn't report a photo that was only partly written.
     if (Paths.availableDiskSpace < sized.width * sized.height * BYTES_PER_PIXEL) throw new PlainError(NOT_ENOUGH_SPACE)
-    const { uri, width, height } = await sized.saveAsync({ format: extension === "png" ? SaveFormat.PNG : SaveFormat.JPEG, compress: JPEG_QUALITY })
+    const { uri, width, height } = await sized.saveAsync({
+      format: extension === "png" ? SaveFormat.PNG : SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    })
     return { uri, width, height, extension, bytes: await new File(uri).bytes() }
   } finally {
     nativeObjects.forEach((object) => object.release())

@@ -34,9 +34,10 @@ export const usePhotoSources = (raceId: string | undefined, onLeave: () => void)
     router.navigate({ pathname, params: raceId ? { raceId } : {} })
   }
 
-  const shape = (opening: Opening): Promise<void> => prepare(async () => {
-    if (await dispatch(opening)) goTo("/shape")
-  })
+  const shape = (opening: Opening): Promise<void> =>
+    prepare(async () => {
+      if (await dispatch(opening)) goTo("/shape")
+    })
 
   return {
     refused,

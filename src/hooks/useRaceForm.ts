@@ -13,9 +13,10 @@ export interface RaceFormState {
   stored: Race | undefined
 }
 
-const errorsOf = (readings: RaceReadings): FieldErrors<RaceFormValues> => Object.fromEntries(
-  Object.entries(readings).flatMap(([field, { problem }]) => (problem ? [[field, { type: "rule", message: problem }]] : [])),
-)
+const errorsOf = (readings: RaceReadings): FieldErrors<RaceFormValues> =>
+  Object.fromEntries(
+    Object.entries(readings).flatMap(([field, { problem }]) => (problem ? [[field, { type: "rule", message: problem }]] : [])),
+  )
 
 export const useRaceForm = (defaultValues: RaceFormValues, stored?: Race): RaceFormState => {
   const dayHabits = useMemo(() => dayHabitsOf(), [])

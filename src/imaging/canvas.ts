@@ -42,13 +42,16 @@ export const drawOffscreen = (size: Size, hold: Hold, draw: (canvas: SkCanvas) =
 }
 
 export const encodeImage = (image: SkImage, extension: ImageExtension): EncodedImage => {
-  const bytes: Uint8Array | null = image.encodeToBytes(extension === "png" ? ImageFormat.PNG : ImageFormat.JPEG, JPEG_QUALITY * 100)
+  const bytes: Uint8Array | null = image.encodeToBytes(
+    extension === "png" ? ImageFormat.PNG : ImageFormat.JPEG,
+    JPEG_QUALITY * 100,
+  )
   if (!bytes) throw new PlainError("There isn't enough memory to save this image.")
   return { bytes, extension, ...sizeOf(image) }
 }
 
 /** Draws the whole image into a box, with mipmaps so that shrinking doesn't alias. */
-export const drawScaled = (canvas: SkCanvas, image: SkImage, box: Size & { x?: number, y?: number }): void => {
+export const drawScaled = (canvas: SkCanvas, image: SkImage, box: Size & { x?: number; y?: number }): void => {
   const source = Skia.XYWHRect(0, 0, image.width(), image.height())
   const target = Skia.XYWHRect(box.x ?? 0, box.y ?? 0, box.width, box.height)
   canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear)

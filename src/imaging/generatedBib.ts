@@ -23,47 +23,56 @@ export interface BibFace {
   footer: string
 }
 
-export type FaceDetails = Partial<Distance> & { name: string, bibNumber: string | null, date?: string }
+export type FaceDetails = Partial<Distance> & { name: string; bibNumber: string | null; date?: string }
 
 /** The date and the distance may be missing while a form is being filled in. */
-export const faceOf = ({ name, bibNumber, date, distanceCategory, distanceMeters }: FaceDetails, style: BibStyle, unit: Unit): BibFace => {
+export const faceOf = (
+  { name, bibNumber, date, distanceCategory, distanceMeters }: FaceDetails,
+  style: BibStyle,
+  unit: Unit,
+): BibFace => {
   const distance = distanceCategory && distanceMeters && distanceName({ distanceCategory, distanceMeters }, unit)
   return { style, name, number: bibNumber, footer: [date && shortDayText(date), distance].filter(Boolean).join("  ·  ") }
 }
 
 /** Draws the bib from the origin, that many pixels wide. */
-export const drawGeneratedBib = (canvas: SkCanvas, face: BibFace, drawnWidth: number, fonts: Fonts): void => withSkia((hold) => {
-  const { width, height } = GENERATED_SIZE
-  const { ground, ink } = theme.bibStyles[face.style]
-  const paint = hold(Skia.Paint())
-  paint.setAntiAlias(true)
-  const letter = (text: string, top: number, bottom: number, size: number, mostLines: number): void => {
-    const box = Skia.XYWHRect(MARGIN, top, width - 2 * MARGIN, bottom - top)
-    drawLettering(canvas, { text, box, color: ink, size, mostLines, isBold: true }, fonts)
-  }
+export const drawGeneratedBib = (canvas: SkCanvas, face: BibFace, drawnWidth: number, fonts: Fonts): void =>
+  withSkia((hold) => {
+    const { width, height } = GENERATED_SIZE
+    const { ground, ink } = theme.bibStyles[face.style]
+    const paint = hold(Skia.Paint())
+    paint.setAntiAlias(true)
+    const letter = (text: string, top: number, bottom: number, size: number, mostLines: number): void => {
+      const box = Skia.XYWHRect(MARGIN, top, width - 2 * MARGIN, bottom - top)
+      drawLettering(canvas, { text, box, color: ink, size, mostLines, isBold: true }, fonts)
+    }
 
-  canvas.save()
-  canvas.scale(drawnWidth / width, drawnWidth / width)
-  paint.setColor(Skia.Color(ground))
-  canvas.drawRect(Skia.XYWHRect(0, 0, width, height), paint)
+    canvas.save()
+    canvas.scale(drawnWidth / width, drawnWidth / width)
+    paint.setColor(Skia.Color(ground))
+    canvas.drawRect(Skia.XYWHRect(0, 0, width, height), paint)
 
-  paint.setColor(Skia.Color(ink))
-  canvas.drawRect(Skia.XYWHRect(MARGIN, FOOTER_TOP, width - 2 * MARGIN, 10), paint)
-  for (const x of [PIN_HOLE_INSET, width - PIN_HOLE_INSET]) {
-    for (const y of [PIN_HOLE_INSET, height - PIN_HOLE_INSET]) canvas.drawCircle(x, y, PIN_HOLE_RADIUS, paint)
-  }
+    paint.setColor(Skia.Color(ink))
+    canvas.drawRect(Skia.XYWHRect(MARGIN, FOOTER_TOP, width - 2 * MARGIN, 10), paint)
+    for (const x of [PIN_HOLE_INSET, width - PIN_HOLE_INSET]) {
+      for (const y of [PIN_HOLE_INSET, height - PIN_HOLE_INSET]) canvas.drawCircle(x, y, PIN_HOLE_RADIUS, paint)
+    }
 
-  if (face.number) {
-    letter(face.name, 70, 350, 150, 3)
-    letter(face.number, 350, FOOTER_TOP - 10, 500, 1)
-  } else {
-    letter(face.name, 100, FOOTER_TOP - 50, 250, 5)
-  }
-  letter(face.footer, FOOTER_TOP + 30, height - 60, 100, 1)
-  canvas.restore()
-})
+    if (face.number) {
+      letter(face.name, 70, 350, 150, 3)
+      letter(face.number, 350, FOOTER_TOP - 10, 500, 1)
+    } else {
+      letter(face.name, 100, FOOTER_TOP - 50, 250, 5)
+    }
+    letter(face.footer, FOOTER_TOP + 30, height - 60, 100, 1)
+    canvas.restore()
+  })
 
-export const renderGeneratedBib = (face: BibFace, longEdge: number, fonts: Fonts): EncodedImage => withSkia((hold) => {
-  const size = shrinkToEdge(GENERATED_SIZE, longEdge)
-  return encodeImage(drawOffscreen(size, hold, (canvas) => drawGeneratedBib(canvas, face, size.width, fonts)), "png")
-})
+export const renderGeneratedBib = (face: BibFace, longEdge: number, fonts: Fonts): EncodedImage =>
+  withSkia((hold) => {
+    const size = shrinkToEdge(GENERATED_SIZE, longEdge)
+    return encodeImage(
+      drawOffscreen(size, hold, (canvas) => drawGeneratedBib(canvas, face, size.width, fonts)),
+      "png",
+    )
+  })

@@ -1,5 +1,12 @@
 import {
-  FontWeight, Skia, TextAlign, type SkCanvas, type SkData, type SkParagraph, type SkRect, type SkTypefaceFontProvider,
+  FontWeight,
+  Skia,
+  TextAlign,
+  type SkCanvas,
+  type SkData,
+  type SkParagraph,
+  type SkRect,
+  type SkTypefaceFontProvider,
 } from "@shopify/react-native-skia"
 import { withSkia, type Hold } from "@/imaging/canvas"
 
@@ -49,13 +56,14 @@ const setParagraph = (lettering: Lettering, fontSize: number, fonts: Fonts, hold
 }
 
 /** Draws text whole, midway down its box. */
-export const drawLettering = (canvas: SkCanvas, lettering: Lettering, fonts: Fonts): void => withSkia((hold) => {
-  const { box, mostLines = 1 } = lettering
-  let size = lettering.size
-  let paragraph = setParagraph(lettering, size, fonts, hold)
-  while (size > SMALLEST_SIZE && (paragraph.getHeight() > box.height || paragraph.getLineMetrics().length > mostLines)) {
-    size *= SHRINK_STEP
-    paragraph = setParagraph(lettering, size, fonts, hold)
-  }
-  paragraph.paint(canvas, box.x, box.y + (box.height - paragraph.getHeight()) / 2)
-})
+export const drawLettering = (canvas: SkCanvas, lettering: Lettering, fonts: Fonts): void =>
+  withSkia((hold) => {
+    const { box, mostLines = 1 } = lettering
+    let size = lettering.size
+    let paragraph = setParagraph(lettering, size, fonts, hold)
+    while (size > SMALLEST_SIZE && (paragraph.getHeight() > box.height || paragraph.getLineMetrics().length > mostLines)) {
+      size *= SHRINK_STEP
+      paragraph = setParagraph(lettering, size, fonts, hold)
+    }
+    paragraph.paint(canvas, box.x, box.y + (box.height - paragraph.getHeight()) / 2)
+  })

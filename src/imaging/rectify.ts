@@ -25,6 +25,8 @@ export const rectify = (photo: SkImage, handles: Corners, hold: Hold): SkImage =
 
   // A shader is asked only for the rectangle's own pixels, so the photo's horizon can't cut it and its edge stays solid.
   const paint = hold(Skia.Paint())
-  paint.setShader(hold(photo.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, photoToRectangle)))
+  paint.setShader(
+    hold(photo.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, photoToRectangle)),
+  )
   return drawOffscreen(size, hold, (canvas) => canvas.drawPaint(paint))
 }

@@ -19,17 +19,18 @@ const turnOnPaper = (photo: SkImage, quarterTurns: number, hold: Hold): SkImage 
 }
 
 /** Makes a bib's three images. The shape lies on the photo as it stands after its clockwise quarter turns. */
-export const shapePhoto = (photo: EncodedImage, quarterTurns: number, shape: Shape): ShapedPhoto => withSkia((hold) => {
-  const decoded = decodeImage(photo.bytes, hold)
-  const isReadyToKeep = quarterTurns % 4 === 0 && photo.extension === "jpg"
-  const original = isReadyToKeep ? decoded : turnOnPaper(decoded, quarterTurns, hold)
+export const shapePhoto = (photo: EncodedImage, quarterTurns: number, shape: Shape): ShapedPhoto =>
+  withSkia((hold) => {
+    const decoded = decodeImage(photo.bytes, hold)
+    const isReadyToKeep = quarterTurns % 4 === 0 && photo.extension === "jpg"
+    const original = isReadyToKeep ? decoded : turnOnPaper(decoded, quarterTurns, hold)
 
-  const extension = shape.mode === "CORNERS" ? "jpg" : "png"
-  const shaped = shape.mode === "CORNERS" ? rectify(original, shape.corners, hold) : cutOut(original, shape.outline, hold)
-  return {
-    shape,
-    image: encodeImage(shaped, extension),
-    thumbnail: thumbnailOf(shaped, extension, hold),
-    original: isReadyToKeep ? photo : encodeImage(original, "jpg"),
-  }
-})
+    const extension = shape.mode === "CORNERS" ? "jpg" : "png"
+    const shaped = shape.mode === "CORNERS" ? rectify(original, shape.corners, hold) : cutOut(original, shape.outline, hold)
+    return {
+      shape,
+      image: encodeImage(shaped, extension),
+      thumbnail: thumbnailOf(shaped, extension, hold),
+      original: isReadyToKeep ? photo : encodeImage(original, "jpg"),
+    }
+  })

@@ -6,7 +6,10 @@ import { THUMBNAIL_EDGE } from "@/utils/imageLimits"
 
 export const thumbnailOf = (image: SkImage, extension: ImageExtension, hold: Hold): EncodedImage => {
   const size = shrinkToEdge(sizeOf(image), THUMBNAIL_EDGE)
-  return encodeImage(drawOffscreen(size, hold, (canvas) => drawScaled(canvas, image, size)), extension)
+  return encodeImage(
+    drawOffscreen(size, hold, (canvas) => drawScaled(canvas, image, size)),
+    extension,
+  )
 }
 
 /** A PNG gives a PNG, so a traced bib stays transparent. */

@@ -19,7 +19,8 @@ const bannerSlice = createSlice({
 export const { bannerShown, bannerDismissed } = bannerSlice.actions
 
 /** Runs a thunk, and shows its failure on the banner. Resolves to undefined if it failed. */
-export const reportingFailure = <Result, State>(thunk: Thunk<Promise<Result>, State>): Thunk<Promise<Result | undefined>, State> =>
+export const reportingFailure =
+  <Result, State>(thunk: Thunk<Promise<Result>, State>): Thunk<Promise<Result | undefined>, State> =>
   async (dispatch) => {
     try {
       return await dispatch(thunk)

@@ -25,35 +25,40 @@ const bibsSlice = createSlice({
   name: "bibs",
   initialState: [] as Bib[],
   reducers: {},
-  extraReducers: (builder) => builder
-    .addCase(collectionLoaded, (_, { payload }) => settled(payload.bibs))
-    .addCase(bibStored, (bibs, { payload }) => settled(withBib(bibs, payload.bib)))
-    .addCase(bibTouched, (bibs, { payload }) => settled(withBib(bibs, payload)))
-    .addCase(bibRemoved, (bibs, { payload }) => settled(without(bibs, payload.raceId))),
+  extraReducers: (builder) =>
+    builder
+      .addCase(collectionLoaded, (_, { payload }) => settled(payload.bibs))
+      .addCase(bibStored, (bibs, { payload }) => settled(withBib(bibs, payload.bib)))
+      .addCase(bibTouched, (bibs, { payload }) => settled(withBib(bibs, payload)))
+      .addCase(bibRemoved, (bibs, { payload }) => settled(without(bibs, payload.raceId))),
 })
 
 /** Resolves to the stored bib, or to undefined after the banner has said why not. */
 type Storing = Thunk<Promise<Bib | undefined>>
 
-const storing = (store: (services: Services) => Promise<StoredBib>): Storing => reportingFailure(async (dispatch, _, services) => {
-  const stored = await store(services)
-  dispatch(bibStored(stored))
-  return stored.bib
-})
+const storing = (store: (services: Services) => Promise<StoredBib>): Storing =>
+  reportingFailure(async (dispatch, _, services) => {
+    const stored = await store(services)
+    dispatch(bibStored(stored))
+    return stored.bib
+  })
 
 export const addBib = (entry: RaceEntry, artwork: Artwork): Storing => storing(({ bibs }) => bibs.add(entry, artwork))
 
 export const editBib = (raceId: string, entry: RaceEntry): Storing => storing(({ bibs }) => bibs.edit(raceId, entry))
 
-export const replaceArtwork = (raceId: string, artwork: Artwork): Storing => storing(({ bibs }) => bibs.replaceArtwork(raceId, artwork))
+export const replaceArtwork = (raceId: string, artwork: Artwork): Storing =>
+  storing(({ bibs }) => bibs.replaceArtwork(raceId, artwork))
 
-export const setFavorite = (raceId: string, isFavorite: boolean): Thunk<Promise<unknown>> => reportingFailure(async (dispatch, _, services) => {
-  dispatch(bibTouched(await services.bibs.setFavorite(raceId, isFavorite)))
-})
+export const setFavorite = (raceId: string, isFavorite: boolean): Thunk<Promise<unknown>> =>
+  reportingFailure(async (dispatch, _, services) => {
+    dispatch(bibTouched(await services.bibs.setFavorite(raceId, isFavorite)))
+  })
 
-export const deleteBib = (raceId: string): Thunk<Promise<true | undefined>> => reportingFailure(async (dispatch, _, services) => {
-  dispatch(bibRemoved({ ...(await services.bibs.remove(raceId)), raceId }))
-  return true as const
-})
+export const deleteBib = (raceId: string): Thunk<Promise<true | undefined>> =>
+  reportingFailure(async (dispatch, _, services) => {
+    dispatch(bibRemoved({ ...(await services.bibs.remove(raceId)), raceId }))
+    return true as const
+  })
 
 export default bibsSlice.reducer

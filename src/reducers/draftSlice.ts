@@ -23,7 +23,7 @@ const draftSlice = createSlice({
   initialState,
   reducers: {
     photoArrived: (_, { payload }: PayloadAction<PhotoToShape>) => ({ ...initialState, toShape: payload }),
-    artworkChosen: (draft, { payload }: PayloadAction<{ artwork: Artwork, typed?: Partial<RaceFormValues> }>) => {
+    artworkChosen: (draft, { payload }: PayloadAction<{ artwork: Artwork; typed?: Partial<RaceFormValues> }>) => {
       draft.artwork = payload.artwork
       draft.typed = payload.typed ?? {}
     },
@@ -36,10 +36,11 @@ export const { artworkChosen, draftDropped } = draftSlice.actions
 /** Resolves to true once the photo is ready for the shape editor. */
 export type Opening = Thunk<Promise<true | undefined>>
 
-const opening = (open: (services: Services) => Promise<PhotoToShape>): Opening => reportingFailure(async (dispatch, _, services) => {
-  dispatch(draftSlice.actions.photoArrived(await open(services)))
-  return true as const
-})
+const opening = (open: (services: Services) => Promise<PhotoToShape>): Opening =>
+  reportingFailure(async (dispatch, _, services) => {
+    dispatch(draftSlice.actions.photoArrived(await open(services)))
+    return true as const
+  })
 
 export const openPhoto = (source: PhotoSource): Opening => opening(({ photos }) => photos.takeIn(source))
 

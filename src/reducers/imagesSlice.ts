@@ -17,25 +17,33 @@ const imagesSlice = createSlice({
       images.repaired[payload] = true
     },
   },
-  extraReducers: (builder) => builder
-    .addCase(collectionLoaded, () => ({ repaired: {} }))
-    .addCase(bibStored, (images, { payload }) => {
-      delete images.repaired[payload.bib.id]
-    }),
+  extraReducers: (builder) =>
+    builder
+      .addCase(collectionLoaded, () => ({ repaired: {} }))
+      .addCase(bibStored, (images, { payload }) => {
+        delete images.repaired[payload.bib.id]
+      }),
 })
 
-export const locateImage = (fileName: string): Thunk<string | Promise<string>> => (_, __, services) => services.images.locate(fileName)
+export const locateImage =
+  (fileName: string): Thunk<string | Promise<string>> =>
+  (_, __, services) =>
+    services.images.locate(fileName)
 
 /** A failure needs no banner: the tile goes on showing the race's name. */
-export const repairThumbnail = (raceId: string): Thunk<Promise<void>, { images: ImagesState }> => async (dispatch, getState, services) => {
-  if (getState().images.repaired[raceId]) return
-  dispatch(imagesSlice.actions.repairStarted(raceId))
-  const bib = await services.images.remakeThumbnail(raceId).catch(() => null)
-  if (bib) dispatch(bibTouched(bib))
-}
+export const repairThumbnail =
+  (raceId: string): Thunk<Promise<void>, { images: ImagesState }> =>
+  async (dispatch, getState, services) => {
+    if (getState().images.repaired[raceId]) return
+    dispatch(imagesSlice.actions.repairStarted(raceId))
+    const bib = await services.images.remakeThumbnail(raceId).catch(() => null)
+    if (bib) dispatch(bibTouched(bib))
+  }
 
 /** Resolves to an address that an image view can show. */
-export const drawFace = (face: BibFace, longEdge: number): Thunk<Promise<string>> => async (_, __, services) =>
-  dataUriOf(await services.images.drawFace(face, longEdge))
+export const drawFace =
+  (face: BibFace, longEdge: number): Thunk<Promise<string>> =>
+  async (_, __, services) =>
+    dataUriOf(await services.images.drawFace(face, longEdge))
 
 export default imagesSlice.reducer

@@ -18,11 +18,12 @@ export const selectShownBibs = createSelector([selectAllBibs, selectFilter, sele
 })
 
 /** The years that have a race, newest first. */
-export const selectYears = createSelector([selectAllBibs], (bibs) => [...new Set(bibs.map(({ date }) => yearOf(date)))], { memoize: lruMemoize })
+export const selectYears = createSelector([selectAllBibs], (bibs) => [...new Set(bibs.map(({ date }) => yearOf(date)))], {
+  memoize: lruMemoize,
+})
 
-export const selectBibById = createSelector(
-  [selectAllBibs, (_: RootState, raceId: string) => raceId],
-  (bibs, raceId) => bibs.find(({ id }) => id === raceId),
+export const selectBibById = createSelector([selectAllBibs, (_: RootState, raceId: string) => raceId], (bibs, raceId) =>
+  bibs.find(({ id }) => id === raceId),
 )
 
 export const selectHiddenNewcomer = (state: RootState): Bib | undefined => {

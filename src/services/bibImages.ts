@@ -11,8 +11,10 @@ export interface NewImage {
 }
 
 /** Every file gets a new name, so nothing stored is ever overwritten. */
-export const asNewFile = (device: Device, { bytes, extension }: Pick<EncodedImage, "bytes" | "extension">): NewFile =>
-  ({ name: `${device.newId()}.${extension}`, bytes })
+export const asNewFile = (device: Device, { bytes, extension }: Pick<EncodedImage, "bytes" | "extension">): NewFile => ({
+  name: `${device.newId()}.${extension}`,
+  bytes,
+})
 
 export const drawGeneratedThumbnail = async (device: Device, race: Race, style: BibStyle, unit: Unit): Promise<EncodedImage> =>
   renderGeneratedBib(faceOf(race, style, unit), THUMBNAIL_EDGE, await device.fonts())

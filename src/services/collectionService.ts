@@ -30,7 +30,10 @@ export const readOverview = async (sql: Sql): Promise<Overview> => ({
   settings: await readSettings(sql),
 })
 
-export const readCollection = async (sql: Sql): Promise<Collection> => ({ ...(await readOverview(sql)), bibs: await selectBibs(sql) })
+export const readCollection = async (sql: Sql): Promise<Collection> => ({
+  ...(await readOverview(sql)),
+  bibs: await selectBibs(sql),
+})
 
 export interface CollectionService {
   load: () => Promise<Collection>

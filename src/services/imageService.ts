@@ -28,15 +28,16 @@ export const createImageService = (device: Device, vault: Vault): ImageService =
   return {
     locate: vault.locate,
 
-    remakeThumbnail: (raceId) => vault.change(async (shelf) => {
-      const thumbnail = await makeThumbnail(shelf, await readBib(shelf.sql, raceId))
-      const image = await selectImage(shelf.sql, raceId)
-      if (!thumbnail || !image) return null
-      const file = asNewFile(device, thumbnail)
-      await writeNewFiles(shelf, [file])
-      await putImages(shelf.sql, [{ ...image, thumbnailFileName: file.name }])
-      return readBib(shelf.sql, raceId)
-    }),
+    remakeThumbnail: (raceId) =>
+      vault.change(async (shelf) => {
+        const thumbnail = await makeThumbnail(shelf, await readBib(shelf.sql, raceId))
+        const image = await selectImage(shelf.sql, raceId)
+        if (!thumbnail || !image) return null
+        const file = asNewFile(device, thumbnail)
+        await writeNewFiles(shelf, [file])
+        await putImages(shelf.sql, [{ ...image, thumbnailFileName: file.name }])
+        return readBib(shelf.sql, raceId)
+      }),
 
     drawFace: async (face, longEdge) => renderGeneratedBib(face, longEdge, await device.fonts()),
   }

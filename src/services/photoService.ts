@@ -28,7 +28,8 @@ const shapeOf = ({ shapeMode, corners, outline }: BibImage): Shape | null => {
 
 export const createPhotoService = (device: Device, vault: Vault): PhotoService => ({
   takeIn: async ({ uri, mimeType = "", fileSize = 0 }) => {
-    if (fileSize > LARGEST_PHOTO_MEGABYTES * 1e6) throw new PlainError(`This photo is over ${LARGEST_PHOTO_MEGABYTES} MB. Choose a smaller one.`)
+    if (fileSize > LARGEST_PHOTO_MEGABYTES * 1e6)
+      throw new PlainError(`This photo is over ${LARGEST_PHOTO_MEGABYTES} MB. Choose a smaller one.`)
     try {
       return { photo: await device.takeInPhoto(uri, MAY_BE_TRANSPARENT.test(mimeType) ? "png" : "jpg"), shape: null }
     } catch (error) {
@@ -36,12 +37,13 @@ export const createPhotoService = (device: Device, vault: Vault): PhotoService =
     }
   },
 
-  reopen: (raceId) => vault.read(async ({ sql, images }) => {
-    const image = await selectImage(sql, raceId)
-    const name = image?.originalFileName
-    const bytes = name && (await images.read(name))
-    if (!bytes) throw new PlainError("The original photo is no longer on this device.")
-    const size = withSkia((hold) => sizeOf(decodeImage(bytes, hold)))
-    return { photo: { ...size, bytes, extension: extensionOf(name), uri: await images.locate(name) }, shape: shapeOf(image) }
-  }),
+  reopen: (raceId) =>
+    vault.read(async ({ sql, images }) => {
+      const image = await selectImage(sql, raceId)
+      const name = image?.originalFileName
+      const bytes = name && (await images.read(name))
+      if (!bytes) throw new PlainError("The original photo is no longer on this device.")
+      const size = withSkia((hold) => sizeOf(decodeImage(bytes, hold)))
+      return { photo: { ...size, bytes, extension: extensionOf(name), uri: await images.locate(name) }, shape: shapeOf(image) }
+    }),
 })

@@ -31,7 +31,10 @@ export const openShelf = async (device: Device, name: string): Promise<Shelf> =>
 /** Each name is recorded before its file is written, so that a sweep finds the file if no row ever claims it. */
 export const writeNewFiles = async ({ sql, images }: Shelf, files: NewFile[]): Promise<void> => {
   if (files.length === 0) return
-  await addPendingFiles(sql, files.map(({ name }) => name))
+  await addPendingFiles(
+    sql,
+    files.map(({ name }) => name),
+  )
   for (const { name, bytes } of files) await images.write(name, bytes)
 }
 

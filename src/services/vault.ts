@@ -45,13 +45,14 @@ export const createVault = (device: Device): Vault => {
     return isFull ? new PlainError(NOT_ENOUGH_SPACE) : error
   }
 
-  const read = <T>(job: Job<T>): Promise<T> => enqueue(async () => {
-    try {
-      return await job(shelf ?? (await open()))
-    } catch (error) {
-      throw await nameTheCause(error)
-    }
-  })
+  const read = <T>(job: Job<T>): Promise<T> =>
+    enqueue(async () => {
+      try {
+        return await job(shelf ?? (await open()))
+      } catch (error) {
+        throw await nameTheCause(error)
+      }
+    })
 
   return {
     read,

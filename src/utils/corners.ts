@@ -2,7 +2,12 @@ import type { Corners, Point, Size } from "@/types"
 import { distanceBetween, pointBetween, scalePoint, turnOf, turnPoint } from "@/utils/geometry"
 import { clamp } from "@/utils/numbers"
 
-export const INSET_CORNERS: Corners = [[0.1, 0.1], [0.9, 0.1], [0.9, 0.9], [0.1, 0.9]]
+export const INSET_CORNERS: Corners = [
+  [0.1, 0.1],
+  [0.9, 0.1],
+  [0.9, 0.9],
+  [0.1, 0.9],
+]
 
 /** How far, as a share of the photo, each corner stays from the line through its neighbours. */
 const CLEARANCE = 0.03
@@ -47,8 +52,12 @@ export const nearestCorner = (corners: Corners, point: Point, shown: Size): numb
 }
 
 /** The corners after a quarter turn clockwise, again starting at the top left. */
-export const turnCorners = ([topLeft, topRight, bottomRight, bottomLeft]: Corners): Corners =>
-  [turnPoint(bottomLeft), turnPoint(topLeft), turnPoint(topRight), turnPoint(bottomRight)]
+export const turnCorners = ([topLeft, topRight, bottomRight, bottomLeft]: Corners): Corners => [
+  turnPoint(bottomLeft),
+  turnPoint(topLeft),
+  turnPoint(topRight),
+  turnPoint(bottomRight),
+]
 
 /** The same shape, listed from the corner that begins its top side, so that the saved bib stands as it does in the photo. */
 export const fromTopLeft = (corners: Corners, photo: Size): Corners => {

@@ -11,7 +11,8 @@ export const dayOf = (year: number, month: number, dayOfMonth: number): string =
   `${String(year).padStart(4, "0")}-${String(month).padStart(2, "0")}-${String(dayOfMonth).padStart(2, "0")}`
 
 /** The day that a wall calendar shows at that moment, where the device is. */
-export const localDay = (moment: Date = new Date()): string => dayOf(moment.getFullYear(), moment.getMonth() + 1, moment.getDate())
+export const localDay = (moment: Date = new Date()): string =>
+  dayOf(moment.getFullYear(), moment.getMonth() + 1, moment.getDate())
 
 export const daysLater = (day: string, days: number): string =>
   new Date(midnightOf(day).getTime() + days * MILLISECONDS_PER_DAY).toISOString().slice(0, 10)

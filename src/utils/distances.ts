@@ -19,7 +19,8 @@ const MILE_REGIONS = ["US", "GB", "LR", "MM"]
 export const unitOfRegion = (regionCode: string | null): Unit => (MILE_REGIONS.includes(regionCode ?? "") ? "MI" : "KM")
 
 /** "26.2 mi". */
-export const distanceText = (meters: number, unit: Unit): string => `${decimalText(meters / METERS_PER[unit])} ${UNIT_LABELS[unit]}`
+export const distanceText = (meters: number, unit: Unit): string =>
+  `${decimalText(meters / METERS_PER[unit])} ${UNIT_LABELS[unit]}`
 
 /** A preset's name, or a custom distance's length. */
 export const distanceName = ({ distanceCategory, distanceMeters }: Distance, unit: Unit): string =>

@@ -14,7 +14,10 @@ interface Stop {
 // Far less than a pixel, and enough that no two segments overlap or meet at an end, as they do along a photo's border.
 const NUDGE = 1e-7
 
-const nudged = ([x, y]: Point, index: number): Point => [x + NUDGE * Math.sin(index * index + 1), y + NUDGE * Math.sin(index ** 3 + 2)]
+const nudged = ([x, y]: Point, index: number): Point => [
+  x + NUDGE * Math.sin(index * index + 1),
+  y + NUDGE * Math.sin(index ** 3 + 2),
+]
 
 const stopsAlong = (ring: Point[]): Stop[] => {
   const stops: Stop[] = ring.map((point, segment) => ({ point, segment, along: 0 }))

@@ -23,8 +23,10 @@ const spreadEvenly = (path: Point[]): Point[] => {
   return even
 }
 
-const relax = (ring: Point[]): Point[] => ring.map((point, index) =>
-  pointBetween(point, pointBetween(ring[(index + ring.length - 1) % ring.length], ring[(index + 1) % ring.length], 0.5), 0.5))
+const relax = (ring: Point[]): Point[] =>
+  ring.map((point, index) =>
+    pointBetween(point, pointBetween(ring[(index + ring.length - 1) % ring.length], ring[(index + 1) % ring.length], 0.5), 0.5),
+  )
 
 const stored = (value: number): number => clamp(Math.round(value * 10_000) / 10_000, 0, 1)
 
@@ -36,4 +38,5 @@ export const outlineOf = (trace: Point[]): Point[] => {
   return outerEdge(ring).map(([x, y]) => [stored(x), stored(y)])
 }
 
-export const isOutlineTooSmall = (trace: Point[], outline: Point[]): boolean => trace.length < FEWEST_POINTS || areaOf(outline) < SMALLEST_AREA
+export const isOutlineTooSmall = (trace: Point[], outline: Point[]): boolean =>
+  trace.length < FEWEST_POINTS || areaOf(outline) < SMALLEST_AREA

@@ -62,11 +62,14 @@ const held = <T>(reading: Reading<T>, rule: z.ZodType<T>): Reading<T> => {
 
 const asText = (typed: string): Reading<string> => ({ value: typed.trim() })
 
-const optional = <T>(typed: string, read: (typed: string) => Reading<T>): Reading<T | null> => (typed.trim() ? read(typed) : { value: null })
+const optional = <T>(typed: string, read: (typed: string) => Reading<T>): Reading<T | null> =>
+  typed.trim() ? read(typed) : { value: null }
 
 const readMeters = (values: RaceFormValues, stored: Race | undefined): Reading<number> => {
   if (values.distanceCategory !== "CUSTOM") return { value: PRESET_METERS[values.distanceCategory] }
-  return showsStoredDistance(values, stored) ? { value: stored.distanceMeters } : readDistance(values.distanceMeters, values.distanceUnit)
+  return showsStoredDistance(values, stored)
+    ? { value: stored.distanceMeters }
+    : readDistance(values.distanceMeters, values.distanceUnit)
 }
 
 const readRaceDay = (typed: string, { today, dayHabits, stored }: RaceFormContext): Reading<string> => {
@@ -87,7 +90,10 @@ export const readRaceFields = (values: RaceFormValues, context: RaceFormContext)
     distanceCategory: { value: values.distanceCategory },
     distanceMeters,
     courseType: { value: values.courseType },
-    finishSeconds: held(optional(values.finishSeconds, (typed) => readDuration(typed, distanceMeters.value)), rules.finishSeconds),
+    finishSeconds: held(
+      optional(values.finishSeconds, (typed) => readDuration(typed, distanceMeters.value)),
+      rules.finishSeconds,
+    ),
     placement: fitsField ? placement : { problem: PLACEMENT_OUTSIDE_FIELD },
     fieldSize,
     location: held(optional(values.location, asText), rules.location),

@@ -9,19 +9,26 @@ const MOST_METERS = 500_000
 const MOST_SECONDS = 99 * 3600 + 59 * 60 + 59
 const MOST_FINISHERS = 99_999_999
 
-const text = (label: string, longest: number): z.ZodString => z.string()
-  .refine((value) => value.length <= longest || [...value].length <= longest, `${label} can have at most ${wholeText(longest)} characters`)
-  .refine((value) => !value.includes("\0"), `${label} has a character that can't be stored`)
+const text = (label: string, longest: number): z.ZodString =>
+  z
+    .string()
+    .refine(
+      (value) => value.length <= longest || [...value].length <= longest,
+      `${label} can have at most ${wholeText(longest)} characters`,
+    )
+    .refine((value) => !value.includes("\0"), `${label} has a character that can't be stored`)
 
 const requiredText = (label: string, longest: number): z.ZodString =>
   text(label, longest).refine((value) => value.trim() !== "", `${label} is required`)
 
 export const orNull = <T>(rule: z.ZodType<T>): z.ZodType<T | null> => rule.nullish().transform((value) => value ?? null)
 
-const count = (label: string): z.ZodNumber => z.number()
-  .min(1, `${label} must be 1 or more`)
-  .max(MOST_FINISHERS, `${label} can be at most ${wholeText(MOST_FINISHERS)}`)
-  .int()
+const count = (label: string): z.ZodNumber =>
+  z
+    .number()
+    .min(1, `${label} must be 1 or more`)
+    .max(MOST_FINISHERS, `${label} can be at most ${wholeText(MOST_FINISHERS)}`)
+    .int()
 
 export const idRule = z.guid()
 
@@ -32,22 +39,24 @@ export const raceFieldRules = {
   name: requiredText("Race name", LONGEST.raceName),
   date: z.iso.date("The date isn't a real day"),
   location: orNull(text("Location", LONGEST.location)),
-  distanceMeters: z.number()
+  distanceMeters: z
+    .number()
     .positive("Distance must be more than 0")
     .max(MOST_METERS, "Distance can be at most 500 km (310.6 mi)"),
   distanceCategory: z.enum(DISTANCE_CATEGORIES),
   courseType: z.enum(COURSE_TYPES),
-  finishSeconds: orNull(z.number()
-    .min(1, "Finish time must be at least 1 second")
-    .max(MOST_SECONDS, "Finish time can be at most 99:59:59")
-    .int()),
+  finishSeconds: orNull(
+    z.number().min(1, "Finish time must be at least 1 second").max(MOST_SECONDS, "Finish time can be at most 99:59:59").int(),
+  ),
   placement: orNull(count("Placement")),
   fieldSize: orNull(count("Field size")),
   bibNumber: orNull(text("Bib number", LONGEST.bibNumber)),
   notes: orNull(text("Notes", LONGEST.notes)),
-  resultsUrl: orNull(text("The results link", LONGEST.resultsUrl)
-    .regex(/^https?:\/\//i, "The results link must start with http:// or https://")
-    .regex(/^\w+:\/\/[^\s/?#]+([/?#]|$)/, "The results link needs a web address, without spaces, after http:// or https://")),
+  resultsUrl: orNull(
+    text("The results link", LONGEST.resultsUrl)
+      .regex(/^https?:\/\//i, "The results link must start with http:// or https://")
+      .regex(/^\w+:\/\/[^\s/?#]+([/?#]|$)/, "The results link needs a web address, without spaces, after http:// or https://"),
+  ),
 }
 
 export const PLACEMENT_OUTSIDE_FIELD = "Placement can't be higher than the field size"
@@ -56,7 +65,14 @@ export const placementFitsField = ({ placement, fieldSize }: Partial<Pick<RaceDe
   !placement || !fieldSize || placement <= fieldSize
 
 export const raceRule: z.ZodType<Race> = z
-  .object({ id: idRule, runnerId: idRule, ...raceFieldRules, isFavorite: z.boolean(), createdAt: momentRule, updatedAt: momentRule })
+  .object({
+    id: idRule,
+    runnerId: idRule,
+    ...raceFieldRules,
+    isFavorite: z.boolean(),
+    createdAt: momentRule,
+    updatedAt: momentRule,
+  })
   .refine(placementFitsField, { path: ["placement"], error: PLACEMENT_OUTSIDE_FIELD })
   .refine(
     ({ distanceCategory, distanceMeters }) => distanceCategory === "CUSTOM" || distanceMeters === PRESET_METERS[distanceCategory],

@@ -23,9 +23,9 @@ export interface Editing {
 }
 
 export type Edit =
-  | { type: "chooseMode", mode: ShapeMode }
-  | { type: "detect" | "moveCorners", corners: Corners }
-  | { type: "trace", trace: Point[] }
+  | { type: "chooseMode"; mode: ShapeMode }
+  | { type: "detect" | "moveCorners"; corners: Corners }
+  | { type: "trace"; trace: Point[] }
   | { type: "touchHandle" | "rotate" | "undo" | "reset" }
 
 const freshSketch = (corners: Corners): Sketch => ({ quarterTurns: 0, corners, trace: [], outline: [] })
@@ -42,8 +42,12 @@ export const startEditing = (shape: Shape | null): Editing => {
   }
 }
 
-const turned = ({ quarterTurns, corners, trace, outline }: Sketch): Sketch =>
-  ({ quarterTurns: (quarterTurns + 1) % 4, corners: turnCorners(corners), trace: trace.map(turnPoint), outline: outline.map(turnPoint) })
+const turned = ({ quarterTurns, corners, trace, outline }: Sketch): Sketch => ({
+  quarterTurns: (quarterTurns + 1) % 4,
+  corners: turnCorners(corners),
+  trace: trace.map(turnPoint),
+  outline: outline.map(turnPoint),
+})
 
 const withDetected = (sketch: Sketch, detected: Corners): Sketch => {
   let corners = detected

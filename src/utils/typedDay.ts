@@ -23,8 +23,17 @@ const monthsIn = (locale: string | undefined): string[] => {
 }
 
 export const dayHabitsOf = (locale?: string): DayHabits => {
-  const format = new Intl.DateTimeFormat(locale, { day: "2-digit", month: "2-digit", year: "numeric", calendar: "gregory", timeZone: "UTC" })
-  const pattern = tidyTyped(format.format(Date.UTC(2033, 10, 22))).replace("2033", "YYYY").replace("11", "MM").replace("22", "DD")
+  const format = new Intl.DateTimeFormat(locale, {
+    day: "2-digit",
+    month: "2-digit",
+    year: "numeric",
+    calendar: "gregory",
+    timeZone: "UTC",
+  })
+  const pattern = tidyTyped(format.format(Date.UTC(2033, 10, 22)))
+    .replace("2033", "YYYY")
+    .replace("11", "MM")
+    .replace("22", "DD")
   const order = pattern.indexOf("Y") < pattern.indexOf("M") ? "YMD" : pattern.indexOf("D") < pattern.indexOf("M") ? "DMY" : "MDY"
   return { order, pattern, monthNames: [...monthsIn(locale), ...monthsIn("en")] }
 }
@@ -33,17 +42,21 @@ export const latestRaceDay = (today: string): string => daysLater(today, MOST_DA
 
 const splitEightDigits = (digits: string, order: DayOrder): string[] => {
   const startsWithYear = order === "YMD" || /^(19|20)\d\d(0[1-9]|1[0-2])/.test(digits)
-  return startsWithYear ? [digits.slice(0, 4), digits.slice(4, 6), digits.slice(6)] : [digits.slice(0, 2), digits.slice(2, 4), digits.slice(4)]
+  return startsWithYear
+    ? [digits.slice(0, 4), digits.slice(4, 6), digits.slice(6)]
+    : [digits.slice(0, 2), digits.slice(2, 4), digits.slice(4)]
 }
 
 const namedMonth = (text: string, monthNames: string[]): number | undefined => {
   const words = text.split(/[\d\s.,/-]+/).filter((word) => word.length >= 3)
-  const months = new Set(monthNames.flatMap((name, index) => (words.some((word) => name.startsWith(word)) ? [(index % 12) + 1] : [])))
+  const months = new Set(
+    monthNames.flatMap((name, index) => (words.some((word) => name.startsWith(word)) ? [(index % 12) + 1] : [])),
+  )
   return months.size === 1 ? [...months][0] : undefined
 }
 
 const findParts = (text: string, { order, monthNames }: DayHabits): Parts | undefined => {
-  const numbers = /^\d{8}$/.test(text) ? splitEightDigits(text, order) : text.match(/\d+/g) ?? []
+  const numbers = /^\d{8}$/.test(text) ? splitEightDigits(text, order) : (text.match(/\d+/g) ?? [])
   const [first, second, third] = numbers
   if (numbers.length === 2) {
     const month = namedMonth(text, monthNames)

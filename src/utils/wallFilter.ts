@@ -1,17 +1,23 @@
 import type { Bib, Runner, WallFilter } from "@/types"
 import { yearOf } from "@/utils/days"
 
-export const NO_FILTER: WallFilter = { runnerIds: [], year: null, distanceCategory: null, favoritesOnly: false, recordsOnly: false }
+export const NO_FILTER: WallFilter = {
+  runnerIds: [],
+  year: null,
+  distanceCategory: null,
+  favoritesOnly: false,
+  recordsOnly: false,
+}
 
 export const isFiltering = ({ runnerIds, year, distanceCategory, favoritesOnly, recordsOnly }: WallFilter): boolean =>
   runnerIds.length > 0 || year !== null || distanceCategory !== null || favoritesOnly || recordsOnly
 
 export const passesFilter = (bib: Bib, filter: WallFilter, bestIds: ReadonlySet<string>): boolean =>
-  (!filter.favoritesOnly || bib.isFavorite)
-  && (!filter.recordsOnly || bestIds.has(bib.id))
-  && (filter.distanceCategory === null || bib.distanceCategory === filter.distanceCategory)
-  && (filter.runnerIds.length === 0 || filter.runnerIds.includes(bib.runnerId))
-  && (filter.year === null || yearOf(bib.date) === filter.year)
+  (!filter.favoritesOnly || bib.isFavorite) &&
+  (!filter.recordsOnly || bestIds.has(bib.id)) &&
+  (filter.distanceCategory === null || bib.distanceCategory === filter.distanceCategory) &&
+  (filter.runnerIds.length === 0 || filter.runnerIds.includes(bib.runnerId)) &&
+  (filter.year === null || yearOf(bib.date) === filter.year)
 
 export const filterBibs = (bibs: Bib[], filter: WallFilter, bestIds: ReadonlySet<string>): Bib[] =>
   isFiltering(filter) ? bibs.filter((bib) => passesFilter(bib, filter, bestIds)) : bibs

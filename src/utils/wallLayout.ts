@@ -1,7 +1,11 @@
 import type { Bib, Size } from "@/types"
 import { yearOf } from "@/utils/days"
 
-const COLUMN_STEPS = [{ upTo: 6, columns: 2 }, { upTo: 24, columns: 3 }, { upTo: 60, columns: 4 }]
+const COLUMN_STEPS = [
+  { upTo: 6, columns: 2 },
+  { upTo: 24, columns: 3 },
+  { upTo: 60, columns: 4 },
+]
 const MOST_PHONE_COLUMNS = 5
 const TABLET_EXTRA_COLUMNS = 2
 
@@ -85,5 +89,11 @@ export const layOutWall = (bibs: Bib[], collectionSize: number, window: WallWind
     section.meters += bib.distanceMeters
   }
 
-  return { columns, cell, items, sections, contentHeight: Math.max(top + window.bottomRoom, (section?.top ?? 0) + Math.ceil(window.height)) }
+  return {
+    columns,
+    cell,
+    items,
+    sections,
+    contentHeight: Math.max(top + window.bottomRoom, (section?.top ?? 0) + Math.ceil(window.height)),
+  }
 }

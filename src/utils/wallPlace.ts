@@ -7,7 +7,7 @@ import type { WallLayout } from "@/utils/wallLayout"
 const SLACK = 1
 
 /** What is at the top of the wall, in terms that outlast a change of layout. `share` is how far it has scrolled out. */
-export type WallPlace = { year: number, share: number } | { bib: Bib, share: number }
+export type WallPlace = { year: number; share: number } | { bib: Bib; share: number }
 
 /** The index of the last of the parts that starts at or above the offset. */
 export const indexAtOffset = (parts: { top: number }[], offset: number): number => {
@@ -29,11 +29,16 @@ export const placeAt = ({ items }: WallLayout, offset: number): WallPlace | unde
 }
 
 /** The offset that shows the place again. Where its bib or year has gone, the next older one stands in. */
-export const offsetOfPlace = ({ items, sections, contentHeight }: WallLayout, place: WallPlace | undefined, viewHeight: number): number => {
+export const offsetOfPlace = (
+  { items, sections, contentHeight }: WallLayout,
+  place: WallPlace | undefined,
+  viewHeight: number,
+): number => {
   if (!place) return 0
-  const item = "year" in place
-    ? sections.find(({ year }) => year <= place.year)
-    : items.find((other) => other.type === "row" && newestFirst(other.bibs[other.bibs.length - 1], place.bib) >= 0)
+  const item =
+    "year" in place
+      ? sections.find(({ year }) => year <= place.year)
+      : items.find((other) => other.type === "row" && newestFirst(other.bibs[other.bibs.length - 1], place.bib) >= 0)
   return Math.min(item ? Math.round(item.top + place.share * item.height) : Infinity, Math.max(0, contentHeight - viewHeight))
 }
 

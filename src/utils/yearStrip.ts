@@ -9,8 +9,11 @@ export interface StripScale {
   step: number
 }
 
-export const stripScale = (count: number, height: number, labelHeight: number): StripScale =>
-  ({ count, labelHeight, step: clamp((height - labelHeight) / Math.max(1, count - 1), 0.01, Math.max(WIDEST_STEP, labelHeight)) })
+export const stripScale = (count: number, height: number, labelHeight: number): StripScale => ({
+  count,
+  labelHeight,
+  step: clamp((height - labelHeight) / Math.max(1, count - 1), 0.01, Math.max(WIDEST_STEP, labelHeight)),
+})
 
 /** The year nearest to a touch. */
 export const yearIndexAt = ({ count, labelHeight, step }: StripScale, y: number): number => {
@@ -32,7 +35,10 @@ export const stripLabels = ({ count, labelHeight, step }: StripScale, current: n
   // Beside an end, the current year's label moves just enough to leave that end readable.
   const currentTop = isEnd(current) ? current * step : clamp(current * step, labelHeight, lastTop - labelHeight)
 
-  return Array.from({ length: count }, (_, index) => ({ index, top: index === current ? currentTop : index * step }))
-    .filter(({ index, top }) => index === current || isEnd(index)
-      || (index % stride === 0 && last - index >= stride && Math.abs(top - currentTop) >= labelHeight))
+  return Array.from({ length: count }, (_, index) => ({ index, top: index === current ? currentTop : index * step })).filter(
+    ({ index, top }) =>
+      index === current ||
+      isEnd(index) ||
+      (index % stride === 0 && last - index >= stride && Math.abs(top - currentTop) >= labelHeight),
+  )
 }

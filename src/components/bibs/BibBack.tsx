@@ -15,7 +15,7 @@ import { factsOf } from "@/utils/raceFacts"
 
 const FACT_WIDTH = 130
 
-const BibBack = ({ bib, onPress }: { bib: Bib, onPress: () => void }): ReactElement => {
+const BibBack = ({ bib, onPress }: { bib: Bib; onPress: () => void }): ReactElement => {
   const dispatch = useAppDispatch()
   const unit = useAppSelector(selectUnit)
   const isBest = useAppSelector(selectBestIdSet).has(bib.id)
@@ -27,28 +27,38 @@ const BibBack = ({ bib, onPress }: { bib: Bib, onPress: () => void }): ReactElem
     <ScrollView testID="bib-back" nestedScrollEnabled tabIndex={0} style={styles.card}>
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
         <View style={styles.heading}>
-          <Copy variant="heading" style={styles.grow}>{bib.name}</Copy>
+          <Copy variant="heading" style={styles.grow}>
+            {bib.name}
+          </Copy>
           {isBest && <RecordBadge />}
         </View>
         <View style={styles.facts}>
           {factsOf(bib, runner?.name ?? "", unit).map(({ label, value }) => (
             <View key={label} accessible style={[styles.fact, { minWidth: Math.min(FACT_WIDTH * textScale, 240) }]}>
-              <Copy variant="small" color={theme.colors.inkMuted}>{label}</Copy>
+              <Copy variant="small" color={theme.colors.inkMuted}>
+                {label}
+              </Copy>
               <Copy variant="strong">{value}</Copy>
             </View>
           ))}
         </View>
         {notes ? (
           <View accessible>
-            <Copy variant="small" color={theme.colors.inkMuted}>Notes</Copy>
+            <Copy variant="small" color={theme.colors.inkMuted}>
+              Notes
+            </Copy>
             <Copy>{notes}</Copy>
           </View>
         ) : null}
         {resultsUrl ? (
           <Tappable role="link" onPress={() => dispatch(reportingFailure(() => openResults(resultsUrl)))} style={styles.link}>
             <View style={styles.grow}>
-              <Copy variant="strong" color={theme.colors.link}>Official results</Copy>
-              <Copy variant="small" color={theme.colors.link} numberOfLines={2}>{resultsUrl}</Copy>
+              <Copy variant="strong" color={theme.colors.link}>
+                Official results
+              </Copy>
+              <Copy variant="small" color={theme.colors.link} numberOfLines={2}>
+                {resultsUrl}
+              </Copy>
             </View>
             <Glyph name="open-in-new" color={theme.colors.link} />
           </Tappable>
@@ -59,9 +69,22 @@ const BibBack = ({ bib, onPress }: { bib: Bib, onPress: () => void }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 0, width: "100%", maxWidth: theme.contentWidth, borderRadius: theme.radii.card, backgroundColor: theme.colors.card },
+  card: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: theme.contentWidth,
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.card,
+  },
   content: { padding: 20, gap: 14 },
-  heading: { flexDirection: "row", alignItems: "flex-start", gap: 12, paddingBottom: 12, borderBottomWidth: 3, borderBottomColor: theme.colors.gold },
+  heading: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: 12,
+    paddingBottom: 12,
+    borderBottomWidth: 3,
+    borderBottomColor: theme.colors.gold,
+  },
   grow: { flex: 1 },
   facts: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   fact: { flexGrow: 1, flexBasis: "45%" },

@@ -18,7 +18,7 @@ import type { Bib } from "@/types"
 
 type Overlay = "add" | "replace" | "restyle" | "delete"
 
-const BibDetail = ({ bib, isJustAdded }: { bib: Bib, isJustAdded: boolean }): ReactElement => {
+const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): ReactElement => {
   const dispatch = useAppDispatch()
   const [overlay, setOverlay] = useState<Overlay>()
   const { isShort } = useWindowClass()
@@ -38,7 +38,9 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib, isJustAdded: boolean }): Re
       onPress={() => dispatch(setFavorite(bib.id, !bib.isFavorite))}
     />
   )
-  const replaceButton = <TextButton look={isGenerated ? "main" : "outline"} label="Replace photo" onPress={() => setOverlay("replace")} />
+  const replaceButton = (
+    <TextButton look={isGenerated ? "main" : "outline"} label="Replace photo" onPress={() => setOverlay("replace")} />
+  )
 
   return (
     <Page title={bib.name} right={favorite}>
@@ -48,10 +50,21 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib, isJustAdded: boolean }): Re
           {isGenerated && replaceButton}
           <ButtonRow>
             <TextButton look="outline" label="Edit" onPress={() => router.navigate(`/edit/${bib.id}`)} />
-            {isGenerated ? <TextButton look="outline" label="Change style" onPress={() => setOverlay("restyle")} /> : replaceButton}
+            {isGenerated ? (
+              <TextButton look="outline" label="Change style" onPress={() => setOverlay("restyle")} />
+            ) : (
+              replaceButton
+            )}
             <TextButton look="outline" label="Delete" onPress={() => setOverlay("delete")} />
           </ButtonRow>
-          {isJustAdded && <TextButton look={isGenerated ? "outline" : "main"} glyph="plus" label="Add another" onPress={() => setOverlay("add")} />}
+          {isJustAdded && (
+            <TextButton
+              look={isGenerated ? "outline" : "main"}
+              glyph="plus"
+              label="Add another"
+              onPress={() => setOverlay("add")}
+            />
+          )}
         </View>
       </ScrollView>
 

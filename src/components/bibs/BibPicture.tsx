@@ -10,14 +10,19 @@ import type { Bib, Box } from "@/types"
 const LARGE_FACE_EDGE = 1200
 
 /** A stored bib at full size. Where its image is missing the thumbnail stands in, and then the race's name. */
-const BibPicture = ({ bib, box }: { bib: Bib, box: Box }): ReactElement => {
+const BibPicture = ({ bib, box }: { bib: Bib; box: Box }): ReactElement => {
   const unit = useAppSelector(selectUnit)
   const [failed, setFailed] = useState<string[]>([])
   const { style, fileName, thumbnailFileName } = bib.front
-  if (style) return <FacePicture face={faceOf(bib, style, unit)} longEdge={LARGE_FACE_EDGE} style={{ position: "absolute", ...box }} />
+  if (style)
+    return <FacePicture face={faceOf(bib, style, unit)} longEdge={LARGE_FACE_EDGE} style={{ position: "absolute", ...box }} />
 
   const shown = [fileName, thumbnailFileName].find((name) => name && !failed.includes(name))
-  return shown ? <StoredImage fileName={shown} box={box} onFail={() => setFailed([...failed, shown])} /> : <NamePlate name={bib.name} box={box} />
+  return shown ? (
+    <StoredImage fileName={shown} box={box} onFail={() => setFailed([...failed, shown])} />
+  ) : (
+    <NamePlate name={bib.name} box={box} />
+  )
 }
 
 export default BibPicture

@@ -54,7 +54,9 @@ const FlipCard = ({ bib }: { bib: Bib }): ReactElement => {
       </View>
       <Tappable onPress={flip} style={styles.turnOver}>
         <Glyph name="rotate-3d-variant" size={20} color={theme.colors.onGroundMuted} />
-        <Copy variant="small" color={theme.colors.onGroundMuted} style={styles.turnOverLabel}>{showsBack ? "Show the bib" : "Show race details"}</Copy>
+        <Copy variant="small" color={theme.colors.onGroundMuted} style={styles.turnOverLabel}>
+          {showsBack ? "Show the bib" : "Show race details"}
+        </Copy>
       </Tappable>
     </View>
   )

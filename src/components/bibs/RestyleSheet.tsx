@@ -10,7 +10,7 @@ import { replaceArtwork } from "@/reducers/bibsSlice"
 import { selectUnit } from "@/reducers/selectors"
 import { BIB_STYLES, type Bib, type BibStyle } from "@/types"
 
-const RestyleSheet = ({ bib, onClose }: { bib: Bib, onClose: () => void }): ReactElement => {
+const RestyleSheet = ({ bib, onClose }: { bib: Bib; onClose: () => void }): ReactElement => {
   const dispatch = useAppDispatch()
   const unit = useAppSelector(selectUnit)
 

@@ -25,7 +25,13 @@ const SourceSheet = ({ bib, onClose }: Props): ReactElement => {
   }
 
   const row = (title: string, detail: string, glyph: GlyphName, onPress: () => void): ReactElement => (
-    <ChevronRow title={title} detail={detail} leading={<Glyph name={glyph} size={28} />} isDisabled={isPreparing} onPress={onPress} />
+    <ChevronRow
+      title={title}
+      detail={detail}
+      leading={<Glyph name={glyph} size={28} />}
+      isDisabled={isPreparing}
+      onPress={onPress}
+    />
   )
 
   return (
@@ -40,7 +46,9 @@ const SourceSheet = ({ bib, onClose }: Props): ReactElement => {
       {row("Camera", "Lay the bib flat and photograph it", "camera-outline", fromCamera)}
       {row("Photo library", "Use a photo that you already have", "image-outline", fromLibrary)}
       {!bib && row("Generate bib", "For a race whose bib is lost", "auto-fix", generate)}
-      {bib?.front.originalFileName ? row("Adjust shape", "Shape the original photo again", "vector-square", () => fromOriginal(bib.id)) : null}
+      {bib?.front.originalFileName
+        ? row("Adjust shape", "Shape the original photo again", "vector-square", () => fromOriginal(bib.id))
+        : null}
     </Sheet>
   )
 }

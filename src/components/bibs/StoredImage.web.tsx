@@ -29,7 +29,9 @@ const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement 
     }
   }, [dispatch, fileName])
 
-  return <img ref={element} alt="" draggable={false} onError={onFail} style={{ position: "absolute", objectFit: "contain", ...box }} />
+  return (
+    <img ref={element} alt="" draggable={false} onError={onFail} style={{ position: "absolute", objectFit: "contain", ...box }} />
+  )
 }
 
 export default StoredImage

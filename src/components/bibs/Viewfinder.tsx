@@ -28,17 +28,23 @@ const Viewfinder = ({ raceId }: { raceId?: string }): ReactElement => {
   const [isShooting, runShot] = useOneAtATime()
   const { isShort } = useWindowClass()
 
-  const shoot = (): Promise<void> => runShot(async () => {
-    const shot = await dispatch(reportingFailure(async () => camera.current?.takePictureAsync({ quality: 0.95, imageType: "jpg" })))
-    const isReady = shot && (await dispatch(openPhoto(shot)))
-    // The person may have gone back meanwhile.
-    if (isReady && camera.current) router.replace({ pathname: "/shape", params: raceId ? { raceId } : {} })
-  })
+  const shoot = (): Promise<void> =>
+    runShot(async () => {
+      const shot = await dispatch(
+        reportingFailure(async () => camera.current?.takePictureAsync({ quality: 0.95, imageType: "jpg" })),
+      )
+      const isReady = shot && (await dispatch(openPhoto(shot)))
+      // The person may have gone back meanwhile.
+      if (isReady && camera.current) router.replace({ pathname: "/shape", params: raceId ? { raceId } : {} })
+    })
 
   if (status === "failed") {
     return (
       <Page title={TITLE}>
-        <Notice title="The camera didn't start" message="Another app may be using it. You can also add the bib from your photo library.">
+        <Notice
+          title="The camera didn't start"
+          message="Another app may be using it. You can also add the bib from your photo library."
+        >
           <TextButton label="Go back" onPress={goBack} />
         </Notice>
       </Page>
@@ -57,7 +63,11 @@ const Viewfinder = ({ raceId }: { raceId?: string }): ReactElement => {
           onMountError={() => setStatus("failed")}
           style={styles.preview}
         />
-        {!isShort && <Copy variant="small" color={theme.colors.onGround} style={styles.hint}>Lay it flat, with all four corners in view</Copy>}
+        {!isShort && (
+          <Copy variant="small" color={theme.colors.onGround} style={styles.hint}>
+            Lay it flat, with all four corners in view
+          </Copy>
+        )}
         <View style={[styles.controls, isShort && styles.controlsBeside]}>
           <GlyphButton
             glyph={isTorchOn ? "flashlight" : "flashlight-off"}

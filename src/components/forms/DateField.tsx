@@ -8,7 +8,7 @@ import type { RaceFormState } from "@/hooks/useRaceForm"
 import theme from "@/theme"
 import { longDayText } from "@/utils/days"
 
-const DateField = ({ race, next }: { race: RaceFormState, next?: FieldName }): ReactElement => {
+const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): ReactElement => {
   const [isPicking, setPicking] = useState(false)
   const day = useReadings(race).date.value
 
@@ -30,7 +30,9 @@ const DateField = ({ race, next }: { race: RaceFormState, next?: FieldName }): R
         next={next}
         placeholder={race.dayHabits.pattern}
         note={day && longDayText(day)}
-        beside={<GlyphButton glyph="calendar-month-outline" label="Open calendar" color={theme.colors.link} onPress={openPicker} />}
+        beside={
+          <GlyphButton glyph="calendar-month-outline" label="Open calendar" color={theme.colors.link} onPress={openPicker} />
+        }
       />
       {isPicking && <DayPicker day={day} onPick={take} onClose={() => setPicking(false)} />}
     </>

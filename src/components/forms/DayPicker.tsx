@@ -46,8 +46,9 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
     <Prompt title={year ? `Which month of ${year}?` : "Which year?"} onDismiss={onClose} actions={actions}>
       <View style={styles.choices}>
         {year
-          ? MONTHS.filter((option) => dayOf(year, option, 1) <= latest)
-            .map((option) => choice(monthText(option), !!day && yearOf(day) === year && monthOf(day) === option, () => setMonth(option)))
+          ? MONTHS.filter((option) => dayOf(year, option, 1) <= latest).map((option) =>
+              choice(monthText(option), !!day && yearOf(day) === year && monthOf(day) === option, () => setMonth(option)),
+            )
           : years.map((option) => choice(String(option), !!day && yearOf(day) === option, () => setYear(option)))}
       </View>
     </Prompt>

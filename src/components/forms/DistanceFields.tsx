@@ -25,7 +25,8 @@ const DistanceFields = ({ race }: { race: RaceFormState }): ReactElement => {
 
   const chooseUnit = (unit: Unit): void => {
     // A stored distance is shown in the other unit. A typed number keeps its digits.
-    if (showsStoredDistance(form.getValues(), stored)) form.setValue("distanceMeters", editableDistance(stored.distanceMeters, unit))
+    if (showsStoredDistance(form.getValues(), stored))
+      form.setValue("distanceMeters", editableDistance(stored.distanceMeters, unit))
     form.setValue("distanceUnit", unit, { shouldDirty: true })
     readAgain()
   }
@@ -34,7 +35,12 @@ const DistanceFields = ({ race }: { race: RaceFormState }): ReactElement => {
     <>
       <ChipGroup label="Distance">
         {DISTANCE_CATEGORIES.map((option) => (
-          <ChoiceChip key={option} label={CATEGORY_LABELS[option]} isChosen={option === category} onPress={() => chooseCategory(option)} />
+          <ChoiceChip
+            key={option}
+            label={CATEGORY_LABELS[option]}
+            isChosen={option === category}
+            onPress={() => chooseCategory(option)}
+          />
         ))}
       </ChipGroup>
       {category === "CUSTOM" && (
@@ -42,7 +48,9 @@ const DistanceFields = ({ race }: { race: RaceFormState }): ReactElement => {
           race={race}
           name="distanceMeters"
           note={meters ? UNITS.map((unit) => distanceText(meters, unit)).join(" = ") : undefined}
-          beside={UNITS.map((unit) => <ChoiceChip key={unit} label={UNIT_LABELS[unit]} isChosen={unit === chosenUnit} onPress={() => chooseUnit(unit)} />)}
+          beside={UNITS.map((unit) => (
+            <ChoiceChip key={unit} label={UNIT_LABELS[unit]} isChosen={unit === chosenUnit} onPress={() => chooseUnit(unit)} />
+          ))}
         />
       )}
     </>

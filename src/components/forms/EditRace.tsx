@@ -9,9 +9,17 @@ import type { Bib } from "@/types"
 
 const EditRace = ({ bib }: { bib: Bib }): ReactElement => {
   const dispatch = useAppDispatch()
-  const picture = <PreviewFrame of={bib.front}>{(size) => <BibPicture bib={bib} box={{ left: 0, top: 0, ...size }} />}</PreviewFrame>
+  const picture = (
+    <PreviewFrame of={bib.front}>{(size) => <BibPicture bib={bib} box={{ left: 0, top: 0, ...size }} />}</PreviewFrame>
+  )
   return (
-    <RaceForm title="Edit race" preview={bib.front.style ?? picture} stored={bib} onSave={(entry) => dispatch(editBib(bib.id, entry))} onSaved={goBack} />
+    <RaceForm
+      title="Edit race"
+      preview={bib.front.style ?? picture}
+      stored={bib}
+      onSave={(entry) => dispatch(editBib(bib.id, entry))}
+      onSaved={goBack}
+    />
   )
 }
 

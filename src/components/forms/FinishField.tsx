@@ -8,9 +8,14 @@ import { durationText, paceText } from "@/utils/durations"
 
 const FinishField = ({ race }: { race: RaceFormState }): ReactElement => {
   const unit = useAppSelector(selectUnit)
-  const { finishSeconds: { value: seconds }, distanceMeters: { value: meters } } = useReadings(race)
+  const {
+    finishSeconds: { value: seconds },
+    distanceMeters: { value: meters },
+  } = useReadings(race)
   const understood = seconds && [durationText(seconds), meters && paceText(seconds, meters, unit)].filter(Boolean).join(" · ")
-  return <RaceField race={race} name="finishSeconds" next="placement" note={understood || "Digits are enough: 14507 is 1:45:07"} />
+  return (
+    <RaceField race={race} name="finishSeconds" next="placement" note={understood || "Digits are enough: 14507 is 1:45:07"} />
+  )
 }
 
 export default FinishField

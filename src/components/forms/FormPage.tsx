@@ -29,7 +29,7 @@ const FormPage = ({ title, submitLabel, isBusy, onSubmit, children }: Props): Re
   return (
     <Page title={title} right={isShort && button}>
       <KeyboardAwareScrollView
-        bottomOffset={(isShort ? 0 : footer?.height ?? 0) + NOTE_ROOM}
+        bottomOffset={(isShort ? 0 : (footer?.height ?? 0)) + NOTE_ROOM}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >

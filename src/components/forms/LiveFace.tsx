@@ -9,7 +9,7 @@ import { selectUnit } from "@/reducers/selectors"
 import type { BibStyle } from "@/types"
 
 /** A generated bib that follows the form as it is typed. */
-const LiveFace = ({ race, style }: { race: RaceFormState, style: BibStyle }): ReactElement => {
+const LiveFace = ({ race, style }: { race: RaceFormState; style: BibStyle }): ReactElement => {
   const unit = useAppSelector(selectUnit)
   const { name, bibNumber, date, distanceCategory, distanceMeters } = useReadings(race)
   const details = {
@@ -19,7 +19,9 @@ const LiveFace = ({ race, style }: { race: RaceFormState, style: BibStyle }): Re
     distanceCategory: distanceCategory.value,
     distanceMeters: distanceMeters.value,
   }
-  return <PreviewFrame of={GENERATED_SIZE}>{(size) => <FacePicture face={faceOf(details, style, unit)} style={size} />}</PreviewFrame>
+  return (
+    <PreviewFrame of={GENERATED_SIZE}>{(size) => <FacePicture face={faceOf(details, style, unit)} style={size} />}</PreviewFrame>
+  )
 }
 
 export default LiveFace

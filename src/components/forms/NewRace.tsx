@@ -17,7 +17,9 @@ const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
     if (artwork.kind === "GENERATED") return artwork.style
     const { thumbnail } = artwork.photo
     const source = { uri: dataUriOf(thumbnail) }
-    return <PreviewFrame of={thumbnail}>{(size) => <Image source={source} alt="" cachePolicy="none" style={size} />}</PreviewFrame>
+    return (
+      <PreviewFrame of={thumbnail}>{(size) => <Image source={source} alt="" cachePolicy="none" style={size} />}</PreviewFrame>
+    )
   }, [artwork])
 
   // The finished flow leaves the stack, so Back from the new bib goes to the wall.
@@ -27,7 +29,15 @@ const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
     router.push({ pathname: "/bib/[raceId]", params: { raceId: id, added: "1" } })
   }
 
-  return <RaceForm title="Race details" preview={preview} typed={typed} onSave={(entry) => dispatch(addBib(entry, artwork))} onSaved={showBib} />
+  return (
+    <RaceForm
+      title="Race details"
+      preview={preview}
+      typed={typed}
+      onSave={(entry) => dispatch(addBib(entry, artwork))}
+      onSaved={showBib}
+    />
+  )
 }
 
 export default NewRace

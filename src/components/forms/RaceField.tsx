@@ -9,7 +9,12 @@ const NOT_WORDS = { autoCapitalize: "none", autoCorrect: false } as const
 const FIELDS = {
   name: { label: "Race name", isRequired: true, autoCapitalize: "words" },
   // The keypads that have digits along with "/", "-" and ".".
-  date: { label: "Date", isRequired: true, keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" }), ...NOT_WORDS },
+  date: {
+    label: "Date",
+    isRequired: true,
+    keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" }),
+    ...NOT_WORDS,
+  },
   distanceMeters: { label: "Custom distance", keyboardType: "decimal-pad" },
   finishSeconds: { label: "Finish time", placeholder: "H:MM:SS", keyboardType: "decimal-pad" },
   placement: { label: "Placement", keyboardType: "number-pad" },
@@ -33,7 +38,10 @@ interface Props extends Pick<TextFieldProps, "note" | "beside" | "placeholder"> 
 }
 
 const RaceField = ({ race: { form }, name, next, ...rest }: Props): ReactElement => {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control: form.control, name, rules: { deps: DEPENDANTS[name] } })
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name, rules: { deps: DEPENDANTS[name] } })
   return (
     <TextField
       {...FIELDS[name]}

@@ -82,8 +82,12 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved }: Props): Re
       </Panel>
       <Panel>
         <View style={styles.pair}>
-          <View style={styles.half}><RaceField race={race} name="placement" next="fieldSize" /></View>
-          <View style={styles.half}><RaceField race={race} name="fieldSize" next="location" /></View>
+          <View style={styles.half}>
+            <RaceField race={race} name="placement" next="fieldSize" />
+          </View>
+          <View style={styles.half}>
+            <RaceField race={race} name="fieldSize" next="location" />
+          </View>
         </View>
         <RaceField race={race} name="location" next="bibNumber" />
         <RaceField race={race} name="bibNumber" next="resultsUrl" />

@@ -21,7 +21,9 @@ interface Props {
 const CornerHandle = ({ index, corners, grabbed, size, onMove }: Props): ReactElement => {
   const placement = useAnimatedStyle(() => {
     const [x, y] = corners.get()[index]
-    return { transform: [{ translateX: x * size.width }, { translateY: y * size.height }, { scale: grabbed.get() === index ? 1.4 : 1 }] }
+    return {
+      transform: [{ translateX: x * size.width }, { translateY: y * size.height }, { scale: grabbed.get() === index ? 1.4 : 1 }],
+    }
   })
 
   const nudge = ({ nativeEvent }: AccessibilityActionEvent): void => {

@@ -48,24 +48,32 @@ const ShapeEditor = ({ photo, earlierShape, raceId }: Props): ReactElement => {
     if (shouldDetect) void detectCorners(photo).then((corners) => corners && edit({ type: "detect", corners }), console.warn)
   }, [photo, shouldDetect])
 
-  const save = (): Promise<void> => runSave(async () => {
-    const shape = finishedShape(editing)
-    if (!shape) return setRefused(editing)
-    if (guard.isFinished) return
-    // What was on screen is what is saved, and what Back returns to.
-    edit({ type: "touchHandle" })
-    const artwork = await dispatch(cutArtwork(photo, editing.sketch.quarterTurns, shape))
-    if (!artwork) return
-    if (!raceId) {
-      dispatch(artworkChosen({ artwork }))
-      router.navigate("/new-race")
-    } else if (await dispatch(replaceArtwork(raceId, artwork))) {
-      guard.finish(goBack)
-    }
-  })
+  const save = (): Promise<void> =>
+    runSave(async () => {
+      const shape = finishedShape(editing)
+      if (!shape) return setRefused(editing)
+      if (guard.isFinished) return
+      // What was on screen is what is saved, and what Back returns to.
+      edit({ type: "touchHandle" })
+      const artwork = await dispatch(cutArtwork(photo, editing.sketch.quarterTurns, shape))
+      if (!artwork) return
+      if (!raceId) {
+        dispatch(artworkChosen({ artwork }))
+        router.navigate("/new-race")
+      } else if (await dispatch(replaceArtwork(raceId, artwork))) {
+        guard.finish(goBack)
+      }
+    })
 
   const isTooSmall = refused?.sketch.outline === editing.sketch.outline && editing.mode === "TRACE"
-  const modes = <Segments options={SHAPE_MODES} labels={MODE_LABELS} chosen={editing.mode} onChoose={(mode) => edit({ type: "chooseMode", mode })} />
+  const modes = (
+    <Segments
+      options={SHAPE_MODES}
+      labels={MODE_LABELS}
+      chosen={editing.mode}
+      onChoose={(mode) => edit({ type: "chooseMode", mode })}
+    />
+  )
 
   return (
     <Page title="Shape your bib">
@@ -76,12 +84,22 @@ const ShapeEditor = ({ photo, earlierShape, raceId }: Props): ReactElement => {
         </View>
         <ScrollView style={isShort ? styles.sidePanel : styles.bottomPanel} contentContainerStyle={styles.controls}>
           {isShort && modes}
-          <Copy aria-live="polite" variant={isTooSmall ? "label" : "small"} color={isTooSmall ? theme.colors.gold : theme.colors.onGround} style={styles.hint}>
+          <Copy
+            aria-live="polite"
+            variant={isTooSmall ? "label" : "small"}
+            color={isTooSmall ? theme.colors.gold : theme.colors.onGround}
+            style={styles.hint}
+          >
             {isTooSmall ? "Outline too small" : HINTS[editing.mode]}
           </Copy>
           <ButtonRow>
             <TextButton look="outline" label="Rotate" onPress={() => edit({ type: "rotate" })} />
-            <TextButton look="outline" label="Undo" isDisabled={editing.earlier.length === 0} onPress={() => edit({ type: "undo" })} />
+            <TextButton
+              look="outline"
+              label="Undo"
+              isDisabled={editing.earlier.length === 0}
+              onPress={() => edit({ type: "undo" })}
+            />
             <TextButton look="outline" label="Reset" onPress={() => edit({ type: "reset" })} />
           </ButtonRow>
           <TextButton label="Save" isBusy={isSaving} onPress={save} />
@@ -95,7 +113,15 @@ const ShapeEditor = ({ photo, earlierShape, raceId }: Props): ReactElement => {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: "row" },
-  controls: { width: "100%", maxWidth: theme.contentWidth, alignSelf: "center", gap: 12, paddingHorizontal: theme.gap, paddingTop: 2, paddingBottom: 12 },
+  controls: {
+    width: "100%",
+    maxWidth: theme.contentWidth,
+    alignSelf: "center",
+    gap: 12,
+    paddingHorizontal: theme.gap,
+    paddingTop: 2,
+    paddingBottom: 12,
+  },
   bottomPanel: { flexGrow: 0, flexShrink: 0, maxHeight: "55%" },
   sidePanel: { flexGrow: 0, width: "40%" },
   hint: { textAlign: "center" },

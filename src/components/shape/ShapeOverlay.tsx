@@ -9,7 +9,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path)
 
 interface Props {
   /** An open line is a stroke still being drawn. */
-  drawing: Readonly<SharedValue<{ points: Point[], isClosed: boolean }>>
+  drawing: Readonly<SharedValue<{ points: Point[]; isClosed: boolean }>>
   size: Size
 }
 

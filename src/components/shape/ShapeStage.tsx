@@ -39,9 +39,10 @@ const ShapeStage = ({ photo, editing: { mode, sketch }, stage, onEdit }: Props):
           <View style={StyleSheet.absoluteFill}>
             <ShapeOverlay key={mode} drawing={isTracing ? traced : quadrilateral} size={frame} />
           </View>
-          {!isTracing && sketch.corners.map((_, index) => (
-            <CornerHandle key={index} index={index} corners={corners} grabbed={grabbed} size={frame} onMove={placeCorners} />
-          ))}
+          {!isTracing &&
+            sketch.corners.map((_, index) => (
+              <CornerHandle key={index} index={index} corners={corners} grabbed={grabbed} size={frame} onMove={placeCorners} />
+            ))}
         </View>
         <Magnifier uri={photo.uri} quarterTurns={quarterTurns} frame={frame} aim={aim} />
       </View>

@@ -12,14 +12,16 @@ export const frameOnStage = (photo: Size, stage: Size): Box => {
 }
 
 /** A touch on the stage, from 0 to 1 across the photo. */
-export const pointOnPhoto = ({ x, y }: { x: number, y: number }, frame: Box): Point => {
+export const pointOnPhoto = ({ x, y }: { x: number; y: number }, frame: Box): Point => {
   "worklet"
   return [(x - frame.left) / frame.width, (y - frame.top) / frame.height]
 }
 
 export const svgLine = (points: Point[], size: Size): string => {
   "worklet"
-  return points.map(([x, y], index) => `${index === 0 ? "M" : "L"}${(x * size.width).toFixed(1)} ${(y * size.height).toFixed(1)}`).join("")
+  return points
+    .map(([x, y], index) => `${index === 0 ? "M" : "L"}${(x * size.width).toFixed(1)} ${(y * size.height).toFixed(1)}`)
+    .join("")
 }
 
 /** With the even-odd rule, this fills the photo outside the shape. */

@@ -14,11 +14,16 @@ const SMALLEST_STEP = 3
 
 interface Tracing {
   gesture: PanGesture
-  drawing: SharedValue<{ points: Point[], isClosed: boolean }>
+  drawing: SharedValue<{ points: Point[]; isClosed: boolean }>
 }
 
 /** Records a finger's path on the UI thread. Each stroke carries on from the last. */
-export const useTracing = ({ trace, outline }: Sketch, frame: Box, aim: SharedValue<Aim | null>, onEdit: (edit: Edit) => void): Tracing => {
+export const useTracing = (
+  { trace, outline }: Sketch,
+  frame: Box,
+  aim: SharedValue<Aim | null>,
+  onEdit: (edit: Edit) => void,
+): Tracing => {
   const drawing = useSharedValue({ points: outline, isClosed: true })
   const recorded = useSharedValue(trace)
   const strokeStart = useSharedValue(0)
@@ -30,13 +35,17 @@ export const useTracing = ({ trace, outline }: Sketch, frame: Box, aim: SharedVa
   }, [trace, outline, aim, drawing, recorded])
 
   const gesture = useMemo(() => {
-    const record = (touch: { x: number, y: number }): void => {
+    const record = (touch: { x: number; y: number }): void => {
       "worklet"
       const finger = pointOnPhoto(touch, frame)
       const at: Point = [clamp(finger[0], 0, 1), clamp(finger[1], 0, 1)]
       aim.set({ at, finger })
       const points = recorded.get()
-      if (points.length > 0 && distanceBetween(scalePoint(points[points.length - 1], frame), scalePoint(at, frame)) < SMALLEST_STEP) return
+      if (
+        points.length > 0 &&
+        distanceBetween(scalePoint(points[points.length - 1], frame), scalePoint(at, frame)) < SMALLEST_STEP
+      )
+        return
       recorded.set([...points, at])
       if (recorded.get().length > strokeStart.get() + 1) drawing.set({ points: recorded.get(), isClosed: false })
     }

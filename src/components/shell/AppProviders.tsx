@@ -12,7 +12,7 @@ import theme from "@/theme"
 
 const stillPaperTheme = { ...paperTheme, animation: { scale: 0 } }
 
-const AppProviders = ({ store, children }: { store: AppStore, children: ReactNode }): ReactElement => (
+const AppProviders = ({ store, children }: { store: AppStore; children: ReactNode }): ReactElement => (
   <GestureHandlerRootView style={styles.root}>
     <Provider store={store}>
       <KeyboardProvider preload={false}>

@@ -34,7 +34,11 @@ const TabBar = (): ReactElement => {
         <Tabs.Screen
           key={route}
           name={route}
-          options={{ title, tabBarAccessibilityLabel: title, tabBarIcon: ({ color }) => <Glyph name={glyph} size={26} color={String(color)} /> }}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ color }) => <Glyph name={glyph} size={26} color={String(color)} />,
+          }}
         />
       ))}
     </Tabs>

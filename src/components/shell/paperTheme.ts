@@ -4,13 +4,24 @@ import theme from "@/theme"
 
 const { colors, fonts } = theme
 
-const inOurTypefaces = Object.fromEntries(Object.entries(MD3LightTheme.fonts).flatMap(([variant, font]) => ("fontSize" in font ? [[variant, {
-  fontFamily: font.fontWeight === "400" ? fonts.regular : fonts.medium,
-  fontWeight: "400" as const,
-  fontSize: font.fontSize * TEXT_SCALE,
-  lineHeight: font.lineHeight * TEXT_SCALE,
-  letterSpacing: 0,
-}]] : [])))
+const inOurTypefaces = Object.fromEntries(
+  Object.entries(MD3LightTheme.fonts).flatMap(([variant, font]) =>
+    "fontSize" in font
+      ? [
+          [
+            variant,
+            {
+              fontFamily: font.fontWeight === "400" ? fonts.regular : fonts.medium,
+              fontWeight: "400" as const,
+              fontSize: font.fontSize * TEXT_SCALE,
+              lineHeight: font.lineHeight * TEXT_SCALE,
+              letterSpacing: 0,
+            },
+          ],
+        ]
+      : [],
+  ),
+)
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,

@@ -38,9 +38,15 @@ const Banner = (): ReactElement | null => {
   return (
     <Portal>
       <View role="alert" style={[styles.place, { top: top + BELOW_TITLE }]}>
-        <Tappable accessibilityHint="Dismisses the message" onPress={() => dispatch(bannerDismissed())} style={[styles.banner, { backgroundColor: ground }]}>
+        <Tappable
+          accessibilityHint="Dismisses the message"
+          onPress={() => dispatch(bannerDismissed())}
+          style={[styles.banner, { backgroundColor: ground }]}
+        >
           <Glyph name={glyph} color={ink} />
-          <Copy color={ink} style={styles.text}>{message.text}</Copy>
+          <Copy color={ink} style={styles.text}>
+            {message.text}
+          </Copy>
           <Glyph name="close" size={20} color={ink} />
         </Tappable>
       </View>

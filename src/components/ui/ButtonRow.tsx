@@ -3,9 +3,7 @@ import { StyleSheet, View } from "react-native"
 
 /** Buttons that share a row's width, and wrap where large text needs it. */
 const ButtonRow = ({ children }: { children: ReactNode }): ReactElement => (
-  <View style={styles.row}>
-    {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
-  </View>
+  <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}</View>
 )
 
 const styles = StyleSheet.create({

@@ -22,7 +22,11 @@ const ChevronRow = ({ title, detail, label = title, leading, trailing, isDisable
     {leading}
     <View style={styles.words}>
       <Copy variant="strong">{title}</Copy>
-      {detail ? <Copy variant="small" color={theme.colors.inkMuted}>{detail}</Copy> : null}
+      {detail ? (
+        <Copy variant="small" color={theme.colors.inkMuted}>
+          {detail}
+        </Copy>
+      ) : null}
     </View>
     {trailing}
     <Glyph name="chevron-right" />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import Copy from "@/components/ui/Copy"
 
 /** Chips under a label, wrapping onto as many lines as they need. */
-const ChipGroup = ({ label, children }: { label: string, children: ReactNode }): ReactElement => (
+const ChipGroup = ({ label, children }: { label: string; children: ReactNode }): ReactElement => (
   <View role="group" style={styles.group}>
     <Copy variant="label">{label}</Copy>
     <View style={styles.chips}>{children}</View>

@@ -17,12 +17,12 @@ const ConfirmPrompt = ({ title, message, confirmLabel, cancelLabel = "Cancel", o
   <Prompt
     title={title}
     onDismiss={onCancel}
-    actions={(
+    actions={
       <>
         <TextButton look="link" label={cancelLabel} onPress={onCancel} />
         <TextButton look="danger" label={confirmLabel} onPress={onConfirm} />
       </>
-    )}
+    }
   >
     <Copy>{message}</Copy>
   </Prompt>

@@ -15,8 +15,14 @@ interface Props {
 const Notice = ({ picture, title, message, children }: Props): ReactElement => (
   <ScrollView contentContainerStyle={styles.content}>
     {picture}
-    <Copy role="heading" variant="title" color={theme.colors.onGround} style={styles.text}>{title}</Copy>
-    {message ? <Copy color={theme.colors.onGroundMuted} style={styles.text}>{message}</Copy> : null}
+    <Copy role="heading" variant="title" color={theme.colors.onGround} style={styles.text}>
+      {title}
+    </Copy>
+    {message ? (
+      <Copy color={theme.colors.onGroundMuted} style={styles.text}>
+        {message}
+      </Copy>
+    ) : null}
     <View style={styles.buttons}>{children}</View>
   </ScrollView>
 )

@@ -21,9 +21,17 @@ const Prompt = ({ title, onDismiss, actions, children }: Props): ReactElement =>
   <Portal>
     <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <View style={styles.room}>
-        <Dialog visible dismissable={Boolean(onDismiss)} dismissableBackButton={Boolean(onDismiss)} onDismiss={onDismiss} style={styles.dialog}>
+        <Dialog
+          visible
+          dismissable={Boolean(onDismiss)}
+          dismissableBackButton={Boolean(onDismiss)}
+          onDismiss={onDismiss}
+          style={styles.dialog}
+        >
           <ScrollView style={styles.scroller} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <Copy role="heading" variant="heading">{title}</Copy>
+            <Copy role="heading" variant="heading">
+              {title}
+            </Copy>
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>

@@ -65,7 +65,9 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
         >
           <BottomSheetScrollView contentContainerStyle={StyleSheet.flatten([styles.content, !footer && clearOfHomeBar])}>
             <View style={styles.titleRow}>
-              <Copy role="heading" variant="heading" style={styles.title}>{title}</Copy>
+              <Copy role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Copy>
               <GlyphButton glyph="close" label="Close" color={theme.colors.ink} onPress={onClose} />
             </View>
             {children}
@@ -78,7 +80,12 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  backing: { backgroundColor: theme.colors.card, borderTopLeftRadius: theme.radii.card, borderTopRightRadius: theme.radii.card, pointerEvents: "none" },
+  backing: {
+    backgroundColor: theme.colors.card,
+    borderTopLeftRadius: theme.radii.card,
+    borderTopRightRadius: theme.radii.card,
+    pointerEvents: "none",
+  },
   grip: { alignSelf: "center", width: 36, height: 4, marginTop: 8, borderRadius: 2, backgroundColor: theme.colors.border },
   content: { paddingHorizontal: theme.gap, gap: 8 },
   titleRow: { flexDirection: "row", alignItems: "center", marginRight: -10 },

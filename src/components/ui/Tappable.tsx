@@ -8,7 +8,12 @@ interface Props extends Omit<PressableProps, "style"> {
 
 /** A button of any shape, at half opacity while pressed or disabled. */
 const Tappable = ({ style, disabled, ...rest }: Props): ReactElement => (
-  <Pressable role="button" {...rest} disabled={disabled} style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]} />
+  <Pressable
+    role="button"
+    {...rest}
+    disabled={disabled}
+    style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
+  />
 )
 
 const styles = StyleSheet.create({

@@ -48,7 +48,12 @@ const styles = StyleSheet.create({
   outline: { borderColor: colors.onGroundMuted },
   disabled: { opacity: theme.pressedOpacity },
   content: { minHeight: theme.touchTarget },
-  label: { fontFamily: theme.fonts.medium, fontSize: theme.fontSizes.body, lineHeight: theme.fontSizes.body * 1.4, flexShrink: 1 },
+  label: {
+    fontFamily: theme.fonts.medium,
+    fontSize: theme.fontSizes.body,
+    lineHeight: theme.fontSizes.body * 1.4,
+    flexShrink: 1,
+  },
   labelAlone: { marginHorizontal: 12 },
 })
 

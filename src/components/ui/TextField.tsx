@@ -20,7 +20,12 @@ const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, .
   <View style={styles.field}>
     <Copy variant="label" aria-hidden>
       {label}
-      {isRequired ? <Copy variant="small" color={theme.colors.inkMuted}> (required)</Copy> : null}
+      {isRequired ? (
+        <Copy variant="small" color={theme.colors.inkMuted}>
+          {" "}
+          (required)
+        </Copy>
+      ) : null}
     </Copy>
     <View style={styles.line}>
       <TextInput
@@ -37,7 +42,9 @@ const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, .
       />
       {beside}
     </View>
-    <Copy variant="small" aria-live="polite" color={problem ? theme.colors.danger : theme.colors.inkMuted}>{problem ?? note ?? "\u00A0"}</Copy>
+    <Copy variant="small" aria-live="polite" color={problem ? theme.colors.danger : theme.colors.inkMuted}>
+      {problem ?? note ?? "\u00A0"}
+    </Copy>
   </View>
 )
 

@@ -35,7 +35,9 @@ const BibTile = ({ bib, isBest, runner, width, height }: Props): ReactElement =>
   const gap = clamp(Math.round(width / 11), 5, 14)
   const size = fitInside(bib.front, { width: width - gap, height: height - gap })
   const box = { ...size, left: (width - size.width) / 2, top: (height - size.height) / 2 }
-  const label = [bib.name, longDayText(bib.date), runner?.name, isBest && "personal record", bib.isFavorite && "favorite"].filter(Boolean).join(", ")
+  const label = [bib.name, longDayText(bib.date), runner?.name, isBest && "personal record", bib.isFavorite && "favorite"]
+    .filter(Boolean)
+    .join(", ")
 
   return (
     <Pressable
@@ -45,7 +47,11 @@ const BibTile = ({ bib, isBest, runner, width, height }: Props): ReactElement =>
       onPress={() => router.navigate(`/bib/${bib.id}`)}
       style={({ pressed }) => [{ width, height }, pressed && styles.pressed]}
     >
-      {thumbnail ? <StoredImage fileName={thumbnail} box={box} onFail={() => setFailedName(thumbnail)} /> : <NamePlate name={bib.name} box={box} />}
+      {thumbnail ? (
+        <StoredImage fileName={thumbnail} box={box} onFail={() => setFailedName(thumbnail)} />
+      ) : (
+        <NamePlate name={bib.name} box={box} />
+      )}
       <TileMarks box={box} tileWidth={width} isBest={isBest} isFavorite={bib.isFavorite} runnerColor={runner?.color} />
     </Pressable>
   )

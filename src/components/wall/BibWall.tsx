@@ -48,7 +48,13 @@ const BibWall = ({ frame }: { frame: Size }): ReactElement => {
       <View testID="wall" style={styles.list}>
         <WallList ref={list} layout={layout} onOffset={onOffset} onContentResize={onContentResize} />
       </View>
-      <YearStrip sections={layout.sections} current={section} metrics={strip} height={height - (isShort ? 4 : PLUS_BUTTON_ROOM)} onPick={goToYear} />
+      <YearStrip
+        sections={layout.sections}
+        current={section}
+        metrics={strip}
+        height={height - (isShort ? 4 : PLUS_BUTTON_ROOM)}
+        onPick={goToYear}
+      />
     </View>
   )
 }

@@ -17,10 +17,17 @@ const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.chips}>
       <Tappable aria-label="Filters" onPress={onOpen} style={[styles.chip, styles.opener]}>
         <Glyph name="tune-variant" size={18} color={theme.colors.onGround} />
-        <Copy variant="label" color={theme.colors.onGround}>Filters</Copy>
+        <Copy variant="label" color={theme.colors.onGround}>
+          Filters
+        </Copy>
       </Tappable>
       {chips.map(({ key, label, without }) => (
-        <Tappable key={key} aria-label={`Remove filter ${label}`} onPress={() => dispatch(filterApplied(without))} style={[styles.chip, styles.active]}>
+        <Tappable
+          key={key}
+          aria-label={`Remove filter ${label}`}
+          onPress={() => dispatch(filterApplied(without))}
+          style={[styles.chip, styles.active]}
+        >
           <Copy variant="label">{label}</Copy>
           <Glyph name="close" size={18} />
         </Tappable>
@@ -32,7 +39,14 @@ const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: 8, paddingHorizontal: 14, alignItems: "center" },
-  chip: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 44, paddingHorizontal: 12, borderRadius: theme.radii.control },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: 44,
+    paddingHorizontal: 12,
+    borderRadius: theme.radii.control,
+  },
   opener: { borderWidth: 1, borderColor: theme.colors.onGroundMuted },
   active: { backgroundColor: theme.colors.row },
 })

@@ -22,7 +22,10 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const years = useAppSelector(selectYears)
   const bestIds = useAppSelector(selectBestIdSet)
   const [filter, setFilter] = useState(useAppSelector(selectFilter))
-  const categories = useMemo(() => DISTANCE_CATEGORIES.filter((category) => bibs.some((bib) => bib.distanceCategory === category)), [bibs])
+  const categories = useMemo(
+    () => DISTANCE_CATEGORIES.filter((category) => bibs.some((bib) => bib.distanceCategory === category)),
+    [bibs],
+  )
   const matches = filterBibs(bibs, filter, bestIds).length
 
   const apply = (): void => {
@@ -41,7 +44,11 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
 
   const footer = (
     <View style={styles.footer}>
-      <Copy variant="strong" aria-live="polite" style={styles.matches}>{`${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}</Copy>
+      <Copy
+        variant="strong"
+        aria-live="polite"
+        style={styles.matches}
+      >{`${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}</Copy>
       <View style={styles.buttons}>
         <ButtonRow>
           <TextButton look="link" label="Reset" isDisabled={!isFiltering(filter)} onPress={() => setFilter(NO_FILTER)} />
@@ -55,14 +62,22 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
     <Sheet title="Filter the wall" onClose={onClose} footer={footer}>
       <ChipGroup label="Runner">
         {runners.map(({ id, name, color }) => (
-          <ChoiceChip key={id} label={name} dotColor={color} isChosen={filter.runnerIds.includes(id)} onPress={() => setFilter((before) => toggleRunner(before, id))} />
+          <ChoiceChip
+            key={id}
+            label={name}
+            dotColor={color}
+            isChosen={filter.runnerIds.includes(id)}
+            onPress={() => setFilter((before) => toggleRunner(before, id))}
+          />
         ))}
       </ChipGroup>
       <ChipGroup label="Only">
         {choice(FAVORITES_LABEL, "favoritesOnly", true)}
         {choice(RECORDS_LABEL, "recordsOnly", true)}
       </ChipGroup>
-      <ChipGroup label="Distance">{categories.map((category) => choice(CATEGORY_LABELS[category], "distanceCategory", category))}</ChipGroup>
+      <ChipGroup label="Distance">
+        {categories.map((category) => choice(CATEGORY_LABELS[category], "distanceCategory", category))}
+      </ChipGroup>
       <ChipGroup label="Year">{years.map((year) => choice(String(year), "year", year))}</ChipGroup>
     </Sheet>
   )

@@ -9,7 +9,12 @@ const BIBS = [
   { number: "21", color: runnerColors.Pink, place: "translate(214 92) rotate(12)" },
   { number: "42", color: colors.gold, place: "translate(140 66) scale(1.2) rotate(-2)" },
 ]
-const PIN_HOLES = [[-44, -32], [44, -32], [-44, 33], [44, 33]]
+const PIN_HOLES = [
+  [-44, -32],
+  [44, -32],
+  [-44, 33],
+  [44, 33],
+]
 
 /** The drawing on the empty wall. */
 const SampleBibs = (): ReactElement => (
@@ -18,8 +23,12 @@ const SampleBibs = (): ReactElement => (
       <G key={number} transform={place}>
         <Rect x={-56} y={-43} width={112} height={86} rx={7} fill={color} stroke={colors.ground} strokeWidth={3} />
         <Rect x={-54.5} y={-22} width={109} height={46} fill={colors.card} />
-        {PIN_HOLES.map(([x, y]) => <Circle key={`${x} ${y}`} cx={x} cy={y} r={3} fill={colors.ground} />)}
-        <Text y={14} textAnchor="middle" fontFamily={fonts.bold} fontSize={36} fill={colors.ink}>{number}</Text>
+        {PIN_HOLES.map(([x, y]) => (
+          <Circle key={`${x} ${y}`} cx={x} cy={y} r={3} fill={colors.ground} />
+        ))}
+        <Text y={14} textAnchor="middle" fontFamily={fonts.bold} fontSize={36} fill={colors.ink}>
+          {number}
+        </Text>
       </G>
     ))}
   </Svg>

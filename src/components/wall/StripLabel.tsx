@@ -12,7 +12,11 @@ interface Props {
 
 // The strip works its own text size into fontSize, since its gutter can only grow so far.
 const StripLabel = ({ year, top, height, fontSize, isCurrent }: Props): ReactElement => (
-  <Text testID={`year-jump-${year}`} allowFontScaling={false} style={[styles.label, isCurrent && styles.current, { top, fontSize, lineHeight: height }]}>
+  <Text
+    testID={`year-jump-${year}`}
+    allowFontScaling={false}
+    style={[styles.label, isCurrent && styles.current, { top, fontSize, lineHeight: height }]}
+  >
     {year}
   </Text>
 )

@@ -26,15 +26,30 @@ const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): 
   return (
     <>
       {isFavorite && (
-        <Text allowFontScaling={false} style={[styles.mark, styles.star, lettering, { left, width: size, fontSize: size * 0.8 }]}>★</Text>
+        <Text allowFontScaling={false} style={[styles.mark, styles.star, lettering, { left, width: size, fontSize: size * 0.8 }]}>
+          ★
+        </Text>
       )}
       {isBest && (
-        <Text allowFontScaling={false} style={[styles.mark, styles.badge, lettering, { left: box.left + box.width + OVERHANG - badgeWidth, width: badgeWidth }]}>
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.mark,
+            styles.badge,
+            lettering,
+            { left: box.left + box.width + OVERHANG - badgeWidth, width: badgeWidth },
+          ]}
+        >
           PR
         </Text>
       )}
       {runnerColor ? (
-        <View style={[styles.dot, { left, top: box.top + box.height + OVERHANG - dot, width: dot, height: dot, backgroundColor: runnerColor }]} />
+        <View
+          style={[
+            styles.dot,
+            { left, top: box.top + box.height + OVERHANG - dot, width: dot, height: dot, backgroundColor: runnerColor },
+          ]}
+        />
       ) : null}
     </>
   )

@@ -10,7 +10,7 @@ import theme from "@/theme"
 
 const TITLE = "Bib Wall"
 
-const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean, onFilter: () => void }): ReactElement => {
+const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean; onFilter: () => void }): ReactElement => {
   const { isShort } = useWindowClass()
   const share = hasBibs && <GlyphButton glyph="share-variant-outline" label="Share" onPress={() => router.navigate("/share")} />
   const settings = <GlyphButton glyph="cog-outline" label="Settings" onPress={() => router.navigate("/settings")} />
@@ -20,7 +20,9 @@ const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean, onFilter: () => v
   if (isShort && hasBibs) {
     return (
       <View style={styles.oneLine}>
-        <Copy role="heading" variant="heading" color={theme.colors.gold}>{TITLE}</Copy>
+        <Copy role="heading" variant="heading" color={theme.colors.gold}>
+          {TITLE}
+        </Copy>
         <View style={styles.filters}>{filters}</View>
         {share}
         {settings}

@@ -15,10 +15,11 @@ const typeOf = (item: WallItem): string => item.type
  * FlashList takes no row heights: it guesses them, and corrects itself as rows are drawn.
  * Ours are known, so they are written into its layouts, and any offset is exact before it has ever been seen.
  */
-const correctGuesses = (list: FlashListRef<WallItem> | null, items: WallItem[]): void => items.forEach(({ top, height }, index) => {
-  const guess = list?.getLayout(index)
-  if (guess) Object.assign(guess, { y: top, height, isHeightMeasured: true, isWidthMeasured: true })
-})
+const correctGuesses = (list: FlashListRef<WallItem> | null, items: WallItem[]): void =>
+  items.forEach(({ top, height }, index) => {
+    const guess = list?.getLayout(index)
+    if (guess) Object.assign(guess, { y: top, height, isHeightMeasured: true, isWidthMeasured: true })
+  })
 
 const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): ReactElement => {
   const list = useRef<FlashListRef<WallItem>>(null)
@@ -50,7 +51,10 @@ const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): Re
       drawDistance={DRAW_DISTANCE}
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={1}
-      onScroll={useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => onOffset(nativeEvent.contentOffset.y), [onOffset])}
+      onScroll={useCallback(
+        ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => onOffset(nativeEvent.contentOffset.y),
+        [onOffset],
+      )}
       onContentSizeChange={onContentResize}
       onCommitLayoutEffect={finishFirstDraw}
     />

@@ -43,7 +43,9 @@ const WallScreen = (): ReactElement => {
           </Notice>
         )}
         <AsleepWhileHidden>{hasMatches && frame && <BibWall frame={frame} />}</AsleepWhileHidden>
-        {hasBibs && <PlusButton label="Add Bib" onPress={add} clearance={isShort ? stripMetrics(textScale, isTablet).width : 0} />}
+        {hasBibs && (
+          <PlusButton label="Add Bib" onPress={add} clearance={isShort ? stripMetrics(textScale, isTablet).width : 0} />
+        )}
       </View>
       {sheet === "add" && <SourceSheet onClose={closeSheet} />}
       {sheet === "filter" && <FilterSheet onClose={closeSheet} />}

@@ -24,12 +24,21 @@ const YearBubble = ({ section, fingerY, stripWidth, stripHeight }: Props): React
   const height = HEIGHT * textScale
   const following = useAnimatedStyle(() => {
     const y = fingerY.get()
-    return { opacity: y === null ? 0 : 1, transform: [{ translateY: clamp((y ?? 0) - height / 2, 0, Math.max(0, stripHeight - height)) }] }
+    return {
+      opacity: y === null ? 0 : 1,
+      transform: [{ translateY: clamp((y ?? 0) - height / 2, 0, Math.max(0, stripHeight - height)) }],
+    }
   })
   return (
-    <Animated.View testID="year-bubble" aria-hidden style={[styles.bubble, { right: stripWidth + REACH, width: WIDTH * textScale, height }, following]}>
+    <Animated.View
+      testID="year-bubble"
+      aria-hidden
+      style={[styles.bubble, { right: stripWidth + REACH, width: WIDTH * textScale, height }, following]}
+    >
       <Copy variant="display">{section.year}</Copy>
-      <Copy variant="small" color={theme.colors.inkMuted}>{countText(section.count, "race")}</Copy>
+      <Copy variant="small" color={theme.colors.inkMuted}>
+        {countText(section.count, "race")}
+      </Copy>
     </Animated.View>
   )
 }

@@ -13,13 +13,25 @@ interface Props {
 
 const YearHeader = ({ year, summary, height, isPinned }: Props): ReactElement => (
   <View testID={`year-header-${year}`} accessible role="heading" aria-hidden={isPinned} style={[styles.header, { height }]}>
-    <Copy variant="title" color={theme.colors.gold}>{year}</Copy>
-    <Copy variant="small" color={theme.colors.onGroundMuted} numberOfLines={2} style={styles.summary}>{summary}</Copy>
+    <Copy variant="title" color={theme.colors.gold}>
+      {year}
+    </Copy>
+    <Copy variant="small" color={theme.colors.onGroundMuted} numberOfLines={2} style={styles.summary}>
+      {summary}
+    </Copy>
   </View>
 )
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 4, paddingTop: 6, overflow: "hidden", backgroundColor: theme.colors.ground },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingLeft: 4,
+    paddingTop: 6,
+    overflow: "hidden",
+    backgroundColor: theme.colors.ground,
+  },
   summary: { flex: 1, marginTop: 4, lineHeight: theme.fontSizes.small * 1.15 },
 })
 

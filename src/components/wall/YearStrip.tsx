@@ -14,8 +14,16 @@ const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
 
 /** How far down the strip a screen reader's action or a key moves. The newest year is at the top. */
 const STEPS: Record<string, number> = {
-  increment: -1, ArrowUp: -1, ArrowRight: -1, PageUp: -5, Home: -Infinity,
-  decrement: 1, ArrowDown: 1, ArrowLeft: 1, PageDown: 5, End: Infinity,
+  increment: -1,
+  ArrowUp: -1,
+  ArrowRight: -1,
+  PageUp: -5,
+  Home: -Infinity,
+  decrement: 1,
+  ArrowDown: 1,
+  ArrowLeft: 1,
+  PageDown: 5,
+  End: Infinity,
 }
 
 interface Props {
@@ -57,7 +65,14 @@ const YearStrip = ({ sections, current, metrics: { width, fontSize, labelHeight 
           style={styles.strip}
         >
           {stripLabels(scale, current).map(({ index, top }) => (
-            <StripLabel key={index} year={sections[index].year} top={top} height={labelHeight} fontSize={fontSize} isCurrent={index === current} />
+            <StripLabel
+              key={index}
+              year={sections[index].year}
+              top={top}
+              height={labelHeight}
+              fontSize={fontSize}
+              isCurrent={index === current}
+            />
           ))}
         </View>
       </GestureDetector>

@@ -13,5 +13,9 @@ export interface StripMetrics {
 
 export const stripMetrics = (textScale: number, isTablet: boolean): StripMetrics => {
   const scale = Math.min(textScale * (isTablet ? 1.2 : 1), LARGEST_TEXT_SCALE)
-  return { width: Math.round(LABEL_WIDTH * Math.max(1, scale) + MARGINS), fontSize: FONT_SIZE * scale, labelHeight: Math.round(LABEL_HEIGHT * scale) }
+  return {
+    width: Math.round(LABEL_WIDTH * Math.max(1, scale) + MARGINS),
+    fontSize: FONT_SIZE * scale,
+    labelHeight: Math.round(LABEL_HEIGHT * scale),
+  }
 }

@@ -4,5 +4,7 @@ import { Platform } from "react-native"
 /** One notch of a dial. A device without a motor stays still. */
 export const tickHaptic = (): void => {
   if (Platform.OS === "web") return
-  void (Platform.OS === "android" ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync()).catch(() => undefined)
+  void (Platform.OS === "android" ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync()).catch(
+    () => undefined,
+  )
 }

@@ -15,29 +15,35 @@ interface Scrub {
 export const useScrub = (scale: StripScale, onPick: (index: number) => void): Scrub => {
   const fingerY = useSharedValue<number | null>(null)
   const touched = useSharedValue(-1)
-  const pace = useRef<{ frame?: number, waiting?: number }>({})
+  const pace = useRef<{ frame?: number; waiting?: number }>({})
 
   // At most one jump a frame, and the latest wins, so a fast drag leaves no backlog.
-  const pick = useCallback(function pickNowOrNext(index: number): void {
-    if (pace.current.frame !== undefined) {
-      pace.current.waiting = index
-      return
-    }
-    tickHaptic()
-    onPick(index)
-    pace.current = {
-      frame: requestAnimationFrame(() => {
-        const { waiting } = pace.current
-        pace.current = {}
-        if (waiting !== undefined) pickNowOrNext(waiting)
-      }),
-    }
-  }, [onPick])
+  const pick = useCallback(
+    function pickNowOrNext(index: number): void {
+      if (pace.current.frame !== undefined) {
+        pace.current.waiting = index
+        return
+      }
+      tickHaptic()
+      onPick(index)
+      pace.current = {
+        frame: requestAnimationFrame(() => {
+          const { waiting } = pace.current
+          pace.current = {}
+          if (waiting !== undefined) pickNowOrNext(waiting)
+        }),
+      }
+    },
+    [onPick],
+  )
 
-  useEffect(() => () => {
-    if (pace.current.frame !== undefined) cancelAnimationFrame(pace.current.frame)
-    pace.current = {}
-  }, [pick])
+  useEffect(
+    () => () => {
+      if (pace.current.frame !== undefined) cancelAnimationFrame(pace.current.frame)
+      pace.current = {}
+    },
+    [pick],
+  )
 
   const gesture = useMemo(() => {
     const follow = ({ y }: { y: number }): void => {
@@ -49,11 +55,16 @@ export const useScrub = (scale: StripScale, onPick: (index: number) => void): Sc
       scheduleOnRN(pick, index)
     }
     // A finger rolls a little as it taps. That must not pick the next year.
-    return Gesture.Pan().minDistance(6).onBegin(follow).onStart(follow).onUpdate(follow).onFinalize(() => {
-      "worklet"
-      fingerY.set(null)
-      touched.set(-1)
-    })
+    return Gesture.Pan()
+      .minDistance(6)
+      .onBegin(follow)
+      .onStart(follow)
+      .onUpdate(follow)
+      .onFinalize(() => {
+        "worklet"
+        fingerY.set(null)
+        touched.set(-1)
+      })
   }, [fingerY, pick, scale, touched])
 
   return { gesture, fingerY }

@@ -8,7 +8,7 @@ import { distanceText } from "@/utils/distances"
 import { countText } from "@/utils/numbers"
 import type { WallItem } from "@/utils/wallLayout"
 
-type DrawItem = (info: { item: WallItem, target?: string }) => ReactElement
+type DrawItem = (info: { item: WallItem; target?: string }) => ReactElement
 
 /** Draws a header or a row of tiles. Tiles are keyed by column, so a recycled row reuses them. */
 export const useWallItem = (cellWidth: number): DrawItem => {
@@ -16,26 +16,29 @@ export const useWallItem = (cellWidth: number): DrawItem => {
   const runners = useAppSelector(selectAllRunners)
   const unit = useAppSelector(selectUnit)
 
-  return useCallback(({ item, target }) => {
-    if (item.type === "header") {
-      const summary = `${countText(item.count, "race")} · ${distanceText(item.meters, unit)}`
-      return <YearHeader year={item.year} summary={summary} height={item.height} isPinned={target === "StickyHeader"} />
-    }
-    return (
-      <View style={styles.row}>
-        {item.bibs.map((bib, column) => (
-          <BibTile
-            key={column}
-            bib={bib}
-            isBest={bestIds.has(bib.id)}
-            runner={runners.length > 1 ? runners.find(({ id }) => id === bib.runnerId) : undefined}
-            width={cellWidth}
-            height={item.height}
-          />
-        ))}
-      </View>
-    )
-  }, [bestIds, runners, unit, cellWidth])
+  return useCallback(
+    ({ item, target }) => {
+      if (item.type === "header") {
+        const summary = `${countText(item.count, "race")} · ${distanceText(item.meters, unit)}`
+        return <YearHeader year={item.year} summary={summary} height={item.height} isPinned={target === "StickyHeader"} />
+      }
+      return (
+        <View style={styles.row}>
+          {item.bibs.map((bib, column) => (
+            <BibTile
+              key={column}
+              bib={bib}
+              isBest={bestIds.has(bib.id)}
+              runner={runners.length > 1 ? runners.find(({ id }) => id === bib.runnerId) : undefined}
+              width={cellWidth}
+              height={item.height}
+            />
+          ))}
+        </View>
+      )
+    },
+    [bestIds, runners, unit, cellWidth],
+  )
 }
 
 const styles = StyleSheet.create({

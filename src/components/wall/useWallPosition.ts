@@ -25,18 +25,24 @@ export const useWallPosition = (layout: WallLayout, viewHeight: number, filter: 
     setSection(indexAtOffset(now.current.layout.sections, offset))
   }, [])
 
-  const onOffset = useCallback((offset: number) => {
-    // Only a real move changes the place, so turning the phone back and forth doesn't creep.
-    if (now.current.isResizing || Math.abs(offset - now.current.offset) < 1) return
-    now.current.place = placeAt(now.current.layout, offset)
-    note(offset)
-  }, [note])
+  const onOffset = useCallback(
+    (offset: number) => {
+      // Only a real move changes the place, so turning the phone back and forth doesn't creep.
+      if (now.current.isResizing || Math.abs(offset - now.current.offset) < 1) return
+      now.current.place = placeAt(now.current.layout, offset)
+      note(offset)
+    },
+    [note],
+  )
 
-  const goTo = useCallback((offset: number) => {
-    now.current.place = placeAt(now.current.layout, offset)
-    note(offset)
-    list.current?.jumpTo(offset)
-  }, [note])
+  const goTo = useCallback(
+    (offset: number) => {
+      now.current.place = placeAt(now.current.layout, offset)
+      note(offset)
+      list.current?.jumpTo(offset)
+    },
+    [note],
+  )
 
   useLayoutEffect(() => {
     const before = now.current
@@ -54,10 +60,13 @@ export const useWallPosition = (layout: WallLayout, viewHeight: number, filter: 
     now.current.isResizing = false
   }, [])
 
-  const reveal = useCallback((raceId: string) => {
-    const offset = offsetShowing(now.current.layout, raceId, now.current.offset, now.current.viewHeight)
-    if (offset !== undefined) goTo(offset)
-  }, [goTo])
+  const reveal = useCallback(
+    (raceId: string) => {
+      const offset = offsetShowing(now.current.layout, raceId, now.current.offset, now.current.viewHeight)
+      if (offset !== undefined) goTo(offset)
+    },
+    [goTo],
+  )
 
   return { list, section: Math.min(section, layout.sections.length - 1), onOffset, onContentResize, goTo, reveal }
 }
