@@ -14,3 +14,9 @@ export const putSettings = (sql: Sql, settings: Settings): Promise<void> =>
 export const rememberRunner = async (sql: Sql, runnerId: string): Promise<void> => {
   await sql.runAsync("UPDATE settings SET lastRunnerId = ?", [runnerId])
 }
+
+/** A generated bib prints a custom distance in the unit, so its thumbnail is dropped and the wall draws it again. */
+export const dropThumbnailsWithUnit = (sql: Sql): Promise<void> =>
+  sql.execAsync(`
+  UPDATE images SET thumbnailFileName = NULL
+  WHERE kind = 'GENERATED' AND raceId IN (SELECT id FROM races WHERE distanceCategory = 'CUSTOM')`)

@@ -7,8 +7,9 @@ import type { Bib } from "@/types"
 export const collectionLoaded = createAction<Collection>("collection/loaded")
 export const bibStored = createAction<StoredBib>("collection/bibStored")
 export const bibRemoved = createAction<Overview & { raceId: string }>("collection/bibRemoved")
+export const runnerStored = createAction<Overview>("collection/runnerStored")
 
 /** A change to one bib that can't affect anything else. */
 export const bibTouched = createAction<Bib>("collection/bibTouched")
 
-export const carriesOverview = isAnyOf(collectionLoaded, bibStored, bibRemoved)
+export const carriesOverview = isAnyOf(collectionLoaded, bibStored, bibRemoved, runnerStored)

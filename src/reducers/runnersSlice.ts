@@ -1,7 +1,10 @@
 import { createSlice } from "@reduxjs/toolkit"
-import { carriesOverview } from "@/reducers/collectionEvents"
+import { reportingFailure } from "@/reducers/bannerSlice"
+import { carriesOverview, collectionLoaded, runnerStored } from "@/reducers/collectionEvents"
 import { keepIfSame } from "@/reducers/keepIfSame"
+import type { Thunk } from "@/reducers/thunk"
 import type { Runner } from "@/types"
+import type { RunnerEntry } from "@/utils/runners"
 
 /** Every runner, oldest first. */
 const runnersSlice = createSlice({
@@ -10,5 +13,20 @@ const runnersSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => builder.addMatcher(carriesOverview, (runners, { payload }) => keepIfSame(runners, payload.runners)),
 })
+
+/** Resolves to true, or to undefined after the banner has said why not. */
+type Changing = Thunk<Promise<true | undefined>>
+
+export const saveRunner = (entry: RunnerEntry): Changing =>
+  reportingFailure(async (dispatch, _, services) => {
+    dispatch(runnerStored(await services.runners.save(entry)))
+    return true as const
+  })
+
+export const deleteRunner = (runnerId: string, heirId: string | null): Changing =>
+  reportingFailure(async (dispatch, _, services) => {
+    dispatch(collectionLoaded(await services.runners.remove(runnerId, heirId)))
+    return true as const
+  })
 
 export default runnersSlice.reducer

@@ -3,6 +3,8 @@ import { createCollectionService, type CollectionService } from "@/services/coll
 import type { Device } from "@/services/device"
 import { createImageService, type ImageService } from "@/services/imageService"
 import { createPhotoService, type PhotoService } from "@/services/photoService"
+import { createRunnerService, type RunnerService } from "@/services/runnerService"
+import { createSettingsService, type SettingsService } from "@/services/settingsService"
 import { createVault } from "@/services/vault"
 
 export interface Services {
@@ -10,6 +12,8 @@ export interface Services {
   collection: CollectionService
   images: ImageService
   photos: PhotoService
+  runners: RunnerService
+  settings: SettingsService
 }
 
 export const createServices = (device: Device): Services => {
@@ -19,5 +23,7 @@ export const createServices = (device: Device): Services => {
     collection: createCollectionService(vault),
     images: createImageService(device, vault),
     photos: createPhotoService(device, vault),
+    runners: createRunnerService(device, vault),
+    settings: createSettingsService(vault),
   }
 }

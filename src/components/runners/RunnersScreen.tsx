@@ -1,0 +1,76 @@
+import { useMemo, useState, type ReactElement } from "react"
+import { FlatList, StyleSheet, View } from "react-native"
+import DeleteRunnerPrompt from "@/components/runners/DeleteRunnerPrompt"
+import RunnerPrompt from "@/components/runners/RunnerPrompt"
+import ChevronRow from "@/components/ui/ChevronRow"
+import { columnStyle } from "@/components/ui/columnStyle"
+import Notice from "@/components/ui/Notice"
+import Page from "@/components/ui/Page"
+import PlusButton, { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
+import RunnerDot from "@/components/ui/RunnerDot"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { selectAllBibs, selectAllRunners } from "@/reducers/selectors"
+import type { Runner } from "@/types"
+import { countText } from "@/utils/numbers"
+import { FIRST_RUNNER_NAME } from "@/utils/recordRules"
+import { raceCountsByRunner } from "@/utils/runners"
+
+type Task = { kind: "add" } | { kind: "edit" | "delete"; runner: Runner }
+
+const RunnersScreen = (): ReactElement => {
+  const runners = useAppSelector(selectAllRunners)
+  const bibs = useAppSelector(selectAllBibs)
+  const raceCounts = useMemo(() => raceCountsByRunner(bibs), [bibs])
+  const [task, setTask] = useState<Task>()
+  const close = (): void => setTask(undefined)
+
+  const drawRow = ({ item: runner }: { item: Runner }): ReactElement => {
+    const races = countText(raceCounts.get(runner.id) ?? 0, "race")
+    return (
+      <View style={styles.row}>
+        <ChevronRow
+          title={runner.name}
+          detail={races}
+          label={`${runner.name}, ${races}`}
+          leading={<RunnerDot color={runner.color} size={22} />}
+          onPress={() => setTask({ kind: "edit", runner })}
+        />
+      </View>
+    )
+  }
+
+  return (
+    <Page title="Runners">
+      <View style={styles.frame}>
+        <FlatList
+          data={runners}
+          keyExtractor={({ id }) => id}
+          renderItem={drawRow}
+          ListEmptyComponent={
+            <Notice
+              title="No runners yet"
+              message={`Add one with +, or save a bib and “${FIRST_RUNNER_NAME}” is made for you.`}
+            />
+          }
+          contentContainerStyle={[columnStyle, styles.list]}
+        />
+        <PlusButton label="Add runner" onPress={() => setTask({ kind: "add" })} />
+      </View>
+      {task?.kind === "add" && <RunnerPrompt onClose={close} />}
+      {task?.kind === "edit" && (
+        <RunnerPrompt runner={task.runner} onClose={close} onDelete={() => setTask({ ...task, kind: "delete" })} />
+      )}
+      {task?.kind === "delete" && (
+        <DeleteRunnerPrompt runner={task.runner} raceCount={raceCounts.get(task.runner.id) ?? 0} onClose={close} />
+      )}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  list: { flexGrow: 1, gap: 0, paddingTop: 0, paddingBottom: PLUS_BUTTON_ROOM },
+  row: { paddingTop: 8 },
+})
+
+export default RunnersScreen

@@ -1,0 +1,25 @@
+import { router } from "expo-router"
+import type { ReactElement } from "react"
+import { ScrollView } from "react-native"
+import StorageNote from "@/components/settings/StorageNote"
+import UnitPanel from "@/components/settings/UnitPanel"
+import ChevronRow from "@/components/ui/ChevronRow"
+import { columnStyle } from "@/components/ui/columnStyle"
+import Page from "@/components/ui/Page"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { countText } from "@/utils/numbers"
+
+const SettingsScreen = (): ReactElement => {
+  const runnerCount = useAppSelector((state) => state.runners.length)
+  return (
+    <Page title="Settings">
+      <ScrollView contentContainerStyle={columnStyle}>
+        <UnitPanel />
+        <ChevronRow title="Runners" detail={countText(runnerCount, "runner")} onPress={() => router.navigate("/runners")} />
+        <StorageNote />
+      </ScrollView>
+    </Page>
+  )
+}
+
+export default SettingsScreen

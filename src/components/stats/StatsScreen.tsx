@@ -1,0 +1,69 @@
+import { useMemo, useState, type ReactElement } from "react"
+import { FlatList, StyleSheet, View } from "react-native"
+import RunnerPicker from "@/components/runners/RunnerPicker"
+import DistanceChart from "@/components/stats/DistanceChart"
+import FinishTimesPanel from "@/components/stats/FinishTimesPanel"
+import TotalsPanel from "@/components/stats/TotalsPanel"
+import { columnStyle } from "@/components/ui/columnStyle"
+import Notice from "@/components/ui/Notice"
+import Page from "@/components/ui/Page"
+import YearPicker from "@/components/ui/YearPicker"
+import { useRecordsInView } from "@/hooks/useRecordsInView"
+import { useRunnerScope } from "@/hooks/useRunnerScope"
+import { statisticsOf } from "@/utils/statistics"
+
+const StatsScreen = (): ReactElement => {
+  const { bibs, runners, unit, wallRunnerIds } = useRecordsInView()
+  const [scope, chooseRunners] = useRunnerScope(runners, wallRunnerIds)
+  const [wantedYear, chooseYear] = useState<number | null>(null)
+  const { years, year, all, timed, periods, finishTimes } = useMemo(
+    () => statisticsOf(bibs, scope, wantedYear),
+    [bibs, scope, wantedYear],
+  )
+
+  const overview = (
+    <View style={styles.overview}>
+      {bibs.length > 0 && (
+        <View style={styles.pickers}>
+          <RunnerPicker runners={runners} scope={scope} onChoose={chooseRunners} />
+          <YearPicker title="Year" years={years} chosen={year} otherwise="All years" onChoose={chooseYear} />
+        </View>
+      )}
+      {all.count > 0 && (
+        <>
+          <TotalsPanel all={all} timed={timed} unit={unit} />
+          <DistanceChart periods={periods} period={year === null ? "year" : "month"} unit={unit} />
+        </>
+      )}
+    </View>
+  )
+
+  return (
+    <Page title="Stats" isTab>
+      <FlatList
+        testID="stats"
+        data={finishTimes}
+        keyExtractor={({ group }) => group}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <FinishTimesPanel times={item} unit={unit} />
+          </View>
+        )}
+        ListHeaderComponent={overview}
+        ListEmptyComponent={all.count === 0 ? <Notice title="Add a race to see stats" /> : null}
+        initialNumToRender={6}
+        windowSize={5}
+        contentContainerStyle={[columnStyle, styles.list]}
+      />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: 0, paddingTop: 0 },
+  overview: { gap: 12 },
+  pickers: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  row: { paddingTop: 12 },
+})
+
+export default StatsScreen

@@ -1,0 +1,30 @@
+import { memo, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import Figure from "@/components/stats/Figure"
+import Copy from "@/components/ui/Copy"
+import Panel from "@/components/ui/Panel"
+import theme from "@/theme"
+import type { Unit } from "@/types"
+import { distanceText } from "@/utils/distances"
+import { countText, wholeText } from "@/utils/numbers"
+import type { Totals } from "@/utils/statistics"
+
+const TotalsPanel = ({ all, timed, unit }: { all: Totals; timed: Totals; unit: Unit }): ReactElement => (
+  <Panel testID="totals">
+    <View style={styles.figures}>
+      <Figure isLarge label="Races" value={wholeText(all.count)} />
+      <Figure isLarge label="Total distance" value={distanceText(all.meters, unit)} />
+    </View>
+    {timed.count < all.count && (
+      <Copy variant="small" color={theme.colors.inkMuted}>
+        {`With a finish time: ${countText(timed.count, "race")}, ${distanceText(timed.meters, unit)}`}
+      </Copy>
+    )}
+  </Panel>
+)
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+})
+
+export default memo(TotalsPanel)

@@ -1,0 +1,42 @@
+import { recomputeBests } from "@/database/bestTable"
+import { inTransaction } from "@/database/connection"
+import { deleteRunnerRow, handOverRaces, hasRaces, putRunners, selectRunners } from "@/database/runnerTable"
+import { readCollection, readOverview, type Collection, type Overview } from "@/services/collectionService"
+import type { Device } from "@/services/device"
+import type { Vault } from "@/services/vault"
+import { PlainError } from "@/utils/failures"
+import { runnerRule } from "@/utils/recordRules"
+import { readRunnerName, type RunnerEntry } from "@/utils/runners"
+
+export interface RunnerService {
+  save: (entry: RunnerEntry) => Promise<Overview>
+  /** The heir takes over the races. Only a runner without any can go without one. */
+  remove: (runnerId: string, heirId: string | null) => Promise<Collection>
+}
+
+export const createRunnerService = (device: Device, vault: Vault): RunnerService => ({
+  save: (entry) =>
+    vault.change(async ({ sql }) => {
+      const runners = await selectRunners(sql)
+      const stored = entry.id ? runners.find(({ id }) => id === entry.id) : { id: device.newId(), createdAt: device.now() }
+      if (!stored) throw new PlainError("This runner has been deleted.")
+      const { value: name, problem } = readRunnerName(entry, runners)
+      if (problem) throw new PlainError(problem)
+      await putRunners(sql, [runnerRule.parse({ ...stored, name, color: entry.color })])
+      return readOverview(sql)
+    }),
+
+  remove: (runnerId, heirId) =>
+    vault.change(({ sql }) =>
+      inTransaction(sql, async () => {
+        if (await hasRaces(sql, runnerId)) {
+          const heir = (await selectRunners(sql)).find(({ id }) => id === heirId && id !== runnerId)
+          if (!heir) throw new PlainError("This runner still has races. Choose another runner to take them.")
+          await handOverRaces(sql, runnerId, heir.id, device.now())
+          await recomputeBests(sql)
+        }
+        await deleteRunnerRow(sql, runnerId)
+        return readCollection(sql)
+      }),
+    ),
+})

@@ -1,0 +1,23 @@
+import { inTransaction } from "@/database/connection"
+import { dropThumbnailsWithUnit, putSettings } from "@/database/settingsTable"
+import { readCollection, readSettings, type Collection } from "@/services/collectionService"
+import type { Vault } from "@/services/vault"
+import type { Unit } from "@/types"
+
+export interface SettingsService {
+  setUnit: (unit: Unit) => Promise<Collection>
+}
+
+export const createSettingsService = (vault: Vault): SettingsService => ({
+  setUnit: (unit) =>
+    vault.change(({ sql }) =>
+      inTransaction(sql, async () => {
+        const settings = await readSettings(sql)
+        if (settings.unit !== unit) {
+          await putSettings(sql, { ...settings, unit })
+          await dropThumbnailsWithUnit(sql)
+        }
+        return readCollection(sql)
+      }),
+    ),
+})
