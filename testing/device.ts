@@ -96,7 +96,8 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
       Object.assign(fault, { countdown, kills: kill, message }),
 
     openDatabase: async (name) => {
-      // Exporting closes the database, which drops whatever a killed app left uncommitted.
+      // What a killed app left uncommitted is gone. The savepoint gives the rollback something to end in either case.
+      storage.databases.get(name)?.exec?.("SAVEPOINT restart; ROLLBACK")
       const database = new globalThis.SqlJs.Database(storage.databases.get(name)?.export())
       storage.databases.set(name, database)
       return sqlOver(database, beforeWrite)
