@@ -6,6 +6,7 @@ import draft from "@/reducers/draftSlice"
 import images from "@/reducers/imagesSlice"
 import runners from "@/reducers/runnersSlice"
 import settings from "@/reducers/settingsSlice"
+import sharing from "@/reducers/sharingSlice"
 import startup from "@/reducers/startupSlice"
 import wall, { filterApplied } from "@/reducers/wallSlice"
 import { pruneFilter } from "@/utils/wallFilter"
@@ -18,6 +19,7 @@ const slices = combineReducers({
   images,
   runners,
   settings,
+  sharing,
   startup,
   wall,
 })

@@ -5,6 +5,7 @@ import { createImageService, type ImageService } from "@/services/imageService"
 import { createPhotoService, type PhotoService } from "@/services/photoService"
 import { createRunnerService, type RunnerService } from "@/services/runnerService"
 import { createSettingsService, type SettingsService } from "@/services/settingsService"
+import { createSharingService, type SharingService } from "@/services/sharingService"
 import { createVault } from "@/services/vault"
 
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   photos: PhotoService
   runners: RunnerService
   settings: SettingsService
+  sharing: SharingService
 }
 
 export const createServices = (device: Device): Services => {
@@ -25,5 +27,6 @@ export const createServices = (device: Device): Services => {
     photos: createPhotoService(device, vault),
     runners: createRunnerService(device, vault),
     settings: createSettingsService(vault),
+    sharing: createSharingService(device, vault),
   }
 }

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from "react"
-import { FlatList, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import BestRow from "@/components/runners/BestRow"
 import RunnerPicker from "@/components/runners/RunnerPicker"
-import { columnStyle } from "@/components/ui/columnStyle"
+import ColumnList from "@/components/ui/ColumnList"
 import Copy from "@/components/ui/Copy"
 import Notice from "@/components/ui/Notice"
 import Page from "@/components/ui/Page"
@@ -21,42 +21,34 @@ const BestsScreen = (): ReactElement => {
     [bibs, bestIds, scope],
   )
 
-  const drawRow = ({ item }: { item: Runner | TimedRace }): ReactElement => (
-    <View style={styles.row}>
-      {"runnerId" in item ? (
-        <BestRow race={item} unit={unit} />
-      ) : (
-        <View style={styles.runner}>
-          <RunnerDot color={item.color} />
-          <Copy role="heading" variant="heading" color={theme.colors.gold} style={styles.name}>
-            {item.name}
-          </Copy>
-        </View>
-      )}
-    </View>
-  )
+  const drawRow = ({ item }: { item: Runner | TimedRace }): ReactElement =>
+    "runnerId" in item ? (
+      <BestRow race={item} unit={unit} />
+    ) : (
+      <View style={styles.runner}>
+        <RunnerDot color={item.color} />
+        <Copy role="heading" variant="heading" color={theme.colors.gold} style={styles.name}>
+          {item.name}
+        </Copy>
+      </View>
+    )
 
   const picker = runners.length > 1 ? <RunnerPicker runners={runners} scope={scope} onChoose={chooseRunners} /> : null
   return (
     <Page title="Personal bests" isTab>
-      <FlatList
+      <ColumnList
         testID="bests"
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={drawRow}
         ListHeaderComponent={picker}
         ListEmptyComponent={<Notice title="No bests yet" message="Add a race with a finish time, and it shows up here." />}
-        windowSize={5}
-        contentContainerStyle={[columnStyle, styles.list]}
       />
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  // The rows carry the spacing, since the list leaves a gap out of its sums.
-  list: { flexGrow: 1, gap: 0, paddingTop: 0 },
-  row: { paddingTop: 8 },
   runner: { flexDirection: "row", alignItems: "center", gap: 8, paddingTop: 8 },
   name: { flex: 1 },
 })

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from "react"
-import { FlatList, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import DeleteRunnerPrompt from "@/components/runners/DeleteRunnerPrompt"
 import RunnerPrompt from "@/components/runners/RunnerPrompt"
 import ChevronRow from "@/components/ui/ChevronRow"
-import { columnStyle } from "@/components/ui/columnStyle"
+import ColumnList from "@/components/ui/ColumnList"
 import Notice from "@/components/ui/Notice"
 import Page from "@/components/ui/Page"
 import PlusButton, { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
@@ -27,22 +27,20 @@ const RunnersScreen = (): ReactElement => {
   const drawRow = ({ item: runner }: { item: Runner }): ReactElement => {
     const races = countText(raceCounts.get(runner.id) ?? 0, "race")
     return (
-      <View style={styles.row}>
-        <ChevronRow
-          title={runner.name}
-          detail={races}
-          label={`${runner.name}, ${races}`}
-          leading={<RunnerDot color={runner.color} size={22} />}
-          onPress={() => setTask({ kind: "edit", runner })}
-        />
-      </View>
+      <ChevronRow
+        title={runner.name}
+        detail={races}
+        label={`${runner.name}, ${races}`}
+        leading={<RunnerDot color={runner.color} size={22} />}
+        onPress={() => setTask({ kind: "edit", runner })}
+      />
     )
   }
 
   return (
     <Page title="Runners">
       <View style={styles.frame}>
-        <FlatList
+        <ColumnList
           data={runners}
           keyExtractor={({ id }) => id}
           renderItem={drawRow}
@@ -52,7 +50,7 @@ const RunnersScreen = (): ReactElement => {
               message={`Add one with +, or save a bib and “${FIRST_RUNNER_NAME}” is made for you.`}
             />
           }
-          contentContainerStyle={[columnStyle, styles.list]}
+          roomBelow={PLUS_BUTTON_ROOM}
         />
         <PlusButton label="Add runner" onPress={() => setTask({ kind: "add" })} />
       </View>
@@ -69,8 +67,6 @@ const RunnersScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  list: { flexGrow: 1, gap: 0, paddingTop: 0, paddingBottom: PLUS_BUTTON_ROOM },
-  row: { paddingTop: 8 },
 })
 
 export default RunnersScreen

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from "react"
-import { FlatList, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import RunnerPicker from "@/components/runners/RunnerPicker"
 import DistanceChart from "@/components/stats/DistanceChart"
 import FinishTimesPanel from "@/components/stats/FinishTimesPanel"
 import TotalsPanel from "@/components/stats/TotalsPanel"
-import { columnStyle } from "@/components/ui/columnStyle"
+import ColumnList from "@/components/ui/ColumnList"
 import Notice from "@/components/ui/Notice"
 import Page from "@/components/ui/Page"
 import YearPicker from "@/components/ui/YearPicker"
@@ -40,30 +40,23 @@ const StatsScreen = (): ReactElement => {
 
   return (
     <Page title="Stats" isTab>
-      <FlatList
+      <ColumnList
         testID="stats"
         data={finishTimes}
         keyExtractor={({ group }) => group}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <FinishTimesPanel times={item} unit={unit} />
-          </View>
-        )}
+        renderItem={({ item }) => <FinishTimesPanel times={item} unit={unit} />}
         ListHeaderComponent={overview}
         ListEmptyComponent={all.count === 0 ? <Notice title="Add a race to see stats" /> : null}
         initialNumToRender={6}
-        windowSize={5}
-        contentContainerStyle={[columnStyle, styles.list]}
+        rowGap={12}
       />
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: 0, paddingTop: 0 },
   overview: { gap: 12 },
   pickers: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  row: { paddingTop: 12 },
 })
 
 export default StatsScreen

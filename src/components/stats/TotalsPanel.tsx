@@ -17,7 +17,7 @@ const TotalsPanel = ({ all, timed, unit }: { all: Totals; timed: Totals; unit: U
     </View>
     {timed.count < all.count && (
       <Copy variant="small" color={theme.colors.inkMuted}>
-        {`With a finish time: ${countText(timed.count, "race")}, ${distanceText(timed.meters, unit)}`}
+        {`${countText(timed.count, "timed race")} · ${distanceText(timed.meters, unit)}`}
       </Copy>
     )}
   </Panel>

@@ -1,0 +1,79 @@
+import type { OutgoingFile } from "@/files/contracts"
+import { renderSharePage } from "@/imaging/sharePage"
+import type { Device } from "@/services/device"
+import type { Vault } from "@/services/vault"
+import type { Bib, EncodedImage, Unit } from "@/types"
+import { pageFileName, type SharePage } from "@/utils/sharePages"
+
+/** Drawing rejects soon after its signal is aborted. */
+export interface SharingService {
+  drawPage: (page: SharePage, unit: Unit, signal: AbortSignal) => Promise<EncodedImage>
+  /** Replaces the pages in the cache. Leaves none there if it fails. */
+  writePages: (pages: SharePage[], unit: Unit, signal: AbortSignal, onPage: (page: SharePage) => void) => Promise<OutgoingFile[]>
+  openShareSheet: (files: OutgoingFile[]) => Promise<void>
+}
+
+// React Native's AbortSignal has no throwIfAborted.
+const stopIfAborted = (signal: AbortSignal): void => {
+  if (signal.aborted) throw new Error("The page is no longer wanted.")
+}
+
+export const createSharingService = (device: Device, vault: Vault): SharingService => {
+  const outbox = device.outboxes.pages
+  // Leftovers only take up room, so failing to clear them stops nothing.
+  const clearOldPages = (): Promise<void> => outbox.clear().catch(() => undefined)
+
+  // Pages outlast their share sheet, since the app that gets them may read them later. They go at the next start or share.
+  let lastJob: Promise<unknown> = clearOldPages()
+
+  const inTurn = <T>(job: () => Promise<T>): Promise<T> => {
+    const outcome = lastJob.then(job)
+    lastJob = Promise.allSettled([outcome]).then(() => undefined)
+    return outcome
+  }
+
+  const draw = async (page: SharePage, unit: Unit, signal: AbortSignal): Promise<EncodedImage> => {
+    stopIfAborted(signal)
+    const readPhoto = async ({ front: { fileName } }: Bib): Promise<Uint8Array | null> => {
+      // Skia draws on the JavaScript thread. Touches and progress get their turn between bibs.
+      await new Promise((resolve) => setTimeout(resolve))
+      stopIfAborted(signal)
+      return fileName ? vault.read(({ images }) => images.read(fileName)) : null
+    }
+    return renderSharePage(page, { unit, readPhoto, fonts: await device.fonts() })
+  }
+
+  const write = async (name: string, { bytes }: EncodedImage): Promise<OutgoingFile> => {
+    const writer = await outbox.create(name)
+    try {
+      await writer.write(bytes)
+      return await writer.finish()
+    } catch (error) {
+      await writer.abandon().catch(() => undefined)
+      throw error
+    }
+  }
+
+  return {
+    drawPage: (page, unit, signal) => inTurn(() => draw(page, unit, signal)),
+
+    writePages: (pages, unit, signal, onPage) =>
+      inTurn(async () => {
+        await clearOldPages()
+        try {
+          const files: OutgoingFile[] = []
+          for (const page of pages) {
+            onPage(page)
+            files.push(await write(pageFileName(page), await draw(page, unit, signal)))
+          }
+          stopIfAborted(signal)
+          return files
+        } catch (error) {
+          await clearOldPages()
+          throw error
+        }
+      }),
+
+    openShareSheet: (files) => outbox.share(files, "image/jpeg"),
+  }
+}
