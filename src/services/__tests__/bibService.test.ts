@@ -8,12 +8,17 @@ const entry = (details) => ({ details: raceDetails(details), runnerId: null })
 const filesOf = (device) => device.storage.folders.get("bibwall-1-images")
 const databaseOf = (device) => device.storage.databases.get("bibwall-1")
 
+/** The second load waits for the sweep that follows the first, so that no write is still to come. */
+const settle = async ({ collection }) => {
+  await collection.load()
+  return collection.load()
+}
+
 /** The collection after a restart, with each file's bytes in place of its name. It fails on a missing or stray file. */
 const afterRestart = async (storage) => {
   const device = createTestDevice(storage)
   const services = createServices(device)
-  await services.collection.load()
-  const { bibs, runners, bestIds } = await services.collection.load()
+  const { bibs, runners, bestIds } = await settle(services)
   const namesOf = ({ front }) => [front.fileName, front.originalFileName, front.thumbnailFileName].filter(Boolean)
   expect([...filesOf(device).keys()].sort()).toEqual(bibs.flatMap(namesOf).sort())
   return {
@@ -83,7 +88,7 @@ describe.each([
     const attempt = async (write) => {
       const device = createTestDevice(copyStorage(seed.storage))
       const services = createServices(device)
-      const { bibs } = await services.collection.load()
+      const { bibs } = await settle(services)
       device.failAt(write, { kill })
       const succeeded = await change(services, bibs).then(
         () => true,
@@ -105,10 +110,10 @@ describe.each([
 })
 
 test("a failed first save leaves no runner behind", async () => {
-  for (let write = 1; write <= 9; write++) {
+  for (let write = 1; write <= 10; write++) {
     const device = createTestDevice()
     const services = createServices(device)
-    await services.collection.load()
+    await settle(services)
     device.failAt(write)
     await expect(services.bibs.add(entry({}), inventArtwork())).rejects.toThrow("injected")
     expect(await afterRestart(device.storage)).toEqual({ runners: [], bibs: [] })
@@ -119,7 +124,7 @@ describe("a full disk", () => {
   test("in SQLite says Not enough space, and the same save works once there is room", async () => {
     const device = createTestDevice()
     const services = createServices(device)
-    await services.collection.load()
+    await settle(services)
     const save = () => services.bibs.add(entry({ notes: "東".repeat(2000) }), inventArtwork())
 
     databaseOf(device).exec("PRAGMA max_page_count = 1")
@@ -132,7 +137,7 @@ describe("a full disk", () => {
   test("is recognised by the free space where the system's message is in another language", async () => {
     const device = createTestDevice()
     const services = createServices(device)
-    await services.collection.load()
+    await settle(services)
     device.disk.freeBytes = async () => 4096
     device.failAt(2, { message: "Die Datei konnte nicht gesichert werden" })
     await expect(services.bibs.add(entry({}), inventArtwork())).rejects.toThrow("Not enough space")
