@@ -44,6 +44,11 @@ const folderOver = (files, beforeWrite) => ({
   locate: (name) => `memory:${name}`,
 })
 
+export const sourceOver = (bytes) => ({
+  size: bytes.length,
+  read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+})
+
 const createOutbox = (beforeWrite, shared) => {
   const files = new Map()
   return {
@@ -85,6 +90,8 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
     { isKilled },
   )
   const shared = []
+  const picks = []
+  const copies = []
   let clock = Date.parse("2026-12-01T10:00:00.000Z")
 
   return {
@@ -92,6 +99,8 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
     fault,
     /** One entry for each time the share sheet opened, with the files that it got. */
     shared,
+    /** The files that the person will choose, in turn. With none left, they cancel the picker. */
+    picks,
     failAt: (countdown, { kill = false, message = "injected failure" } = {}) =>
       Object.assign(fault, { countdown, kills: kill, message }),
 
@@ -109,6 +118,15 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
         return folderOver(storage.folders.get(name), beforeWrite)
       },
       freeBytes: async () => 2 ** 40,
+    },
+    inbox: {
+      pick: async () => {
+        if (picks.length === 0) return null
+        copies.push(picks.shift())
+        return sourceOver(copies.at(-1))
+      },
+      clear: async () => void copies.splice(0),
+      copies,
     },
     outboxes: { pages: createOutbox(beforeWrite, shared), backups: createOutbox(beforeWrite, shared) },
     takeInPhoto: async () => {

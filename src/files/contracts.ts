@@ -1,3 +1,4 @@
+import type { ByteSource } from "@/backup/zipReader"
 import type { ImageExtension, Photo } from "@/types"
 
 /** A flat folder in the app's private storage. */
@@ -45,6 +46,14 @@ export interface Outbox {
 export interface Outboxes {
   pages: Outbox
   backups: Outbox
+}
+
+/** Where a file that the person picks comes in. */
+export interface Inbox {
+  /** Null where the person cancels. The file can be read until `clear`. */
+  pick: () => Promise<ByteSource | null>
+  /** Removes the app's copies of picked files, never the files themselves. */
+  clear: () => Promise<void>
 }
 
 /** A photo as the camera or the picker hands it over. */

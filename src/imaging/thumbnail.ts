@@ -4,8 +4,8 @@ import type { EncodedImage, ImageExtension } from "@/types"
 import { shrinkToEdge } from "@/utils/geometry"
 import { THUMBNAIL_EDGE } from "@/utils/imageLimits"
 
-export const thumbnailOf = (image: SkImage, extension: ImageExtension, hold: Hold): EncodedImage => {
-  const size = shrinkToEdge(sizeOf(image), THUMBNAIL_EDGE)
+export const thumbnailOf = (image: SkImage, extension: ImageExtension, hold: Hold, longEdge = THUMBNAIL_EDGE): EncodedImage => {
+  const size = shrinkToEdge(sizeOf(image), longEdge)
   return encodeImage(
     drawOffscreen(size, hold, (canvas) => drawScaled(canvas, image, size)),
     extension,
@@ -13,5 +13,5 @@ export const thumbnailOf = (image: SkImage, extension: ImageExtension, hold: Hol
 }
 
 /** A PNG gives a PNG, so a traced bib stays transparent. */
-export const thumbnailFromFile = (bytes: Uint8Array, extension: ImageExtension): EncodedImage =>
-  withSkia((hold) => thumbnailOf(decodeImage(bytes, hold), extension, hold))
+export const thumbnailFromFile = (bytes: Uint8Array, extension: ImageExtension, longEdge = THUMBNAIL_EDGE): EncodedImage =>
+  withSkia((hold) => thumbnailOf(decodeImage(bytes, hold), extension, hold, longEdge))

@@ -1,4 +1,5 @@
 import { combineReducers, type Reducer } from "@reduxjs/toolkit"
+import backup from "@/reducers/backupSlice"
 import banner from "@/reducers/bannerSlice"
 import bestIds from "@/reducers/bestsSlice"
 import bibs from "@/reducers/bibsSlice"
@@ -12,6 +13,7 @@ import wall, { filterApplied } from "@/reducers/wallSlice"
 import { pruneFilter } from "@/utils/wallFilter"
 
 const slices = combineReducers({
+  backup,
   banner,
   bestIds,
   bibs,

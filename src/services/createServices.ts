@@ -1,7 +1,9 @@
 import { createBibService, type BibService } from "@/services/bibService"
 import { createCollectionService, type CollectionService } from "@/services/collectionService"
 import type { Device } from "@/services/device"
+import { createExportService, type ExportService } from "@/services/exportService"
 import { createImageService, type ImageService } from "@/services/imageService"
+import { createImportService, type ImportService } from "@/services/importService"
 import { createPhotoService, type PhotoService } from "@/services/photoService"
 import { createRunnerService, type RunnerService } from "@/services/runnerService"
 import { createSettingsService, type SettingsService } from "@/services/settingsService"
@@ -11,7 +13,9 @@ import { createVault } from "@/services/vault"
 export interface Services {
   bibs: BibService
   collection: CollectionService
+  exporter: ExportService
   images: ImageService
+  importer: ImportService
   photos: PhotoService
   runners: RunnerService
   settings: SettingsService
@@ -23,7 +27,9 @@ export const createServices = (device: Device): Services => {
   return {
     bibs: createBibService(device, vault),
     collection: createCollectionService(vault),
+    exporter: createExportService(device, vault),
     images: createImageService(device, vault),
+    importer: createImportService(device, vault),
     photos: createPhotoService(device, vault),
     runners: createRunnerService(device, vault),
     settings: createSettingsService(vault),

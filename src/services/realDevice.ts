@@ -3,6 +3,7 @@ import { getLocales } from "expo-localization"
 import { openDatabase } from "@/database/openDatabase"
 import { loadFontFiles } from "@/files/bundledFonts"
 import { disk } from "@/files/disk"
+import { inbox } from "@/files/inbox"
 import { createOutbox } from "@/files/outbox"
 import { takeInPhoto } from "@/files/photoIntake"
 import { createFonts, type Fonts } from "@/imaging/lettering"
@@ -13,6 +14,7 @@ export const createRealDevice = (): Device => {
   let fonts: Fonts | undefined
   return {
     disk,
+    inbox,
     outboxes: { pages: createOutbox("outbox-pages"), backups: createOutbox("outbox-backups") },
     openDatabase,
     takeInPhoto,

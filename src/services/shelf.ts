@@ -2,8 +2,10 @@ import { inTransaction, type Sql } from "@/database/connection"
 import { migrate } from "@/database/migrations"
 import { addPendingFiles, clearPendingFiles, selectPendingFiles } from "@/database/pendingFileTable"
 import { putSettings, selectSettings } from "@/database/settingsTable"
-import type { Folder } from "@/files/contracts"
+import type { Disk, Folder } from "@/files/contracts"
 import type { Device } from "@/services/device"
+import { NOT_ENOUGH_SPACE, PlainError } from "@/utils/failures"
+import { wholeText } from "@/utils/numbers"
 
 /** One database and the folder of its images. */
 export interface Shelf {
@@ -45,4 +47,13 @@ export const sweepFiles = async ({ sql, images }: Shelf): Promise<void> => {
   if (names.length === 0) return
   for (const name of names) await images.remove(name)
   await clearPendingFiles(sql)
+}
+
+// For the database's journal, and the blocks that small files round up to.
+const SPARE_BYTES = 4e6
+
+/** Stops a long job before it starts, where it couldn't finish. */
+export const requireSpace = async (disk: Disk, bytes: number): Promise<void> => {
+  const lacking = bytes + SPARE_BYTES - (await disk.freeBytes())
+  if (lacking > 0) throw new PlainError(`${NOT_ENOUGH_SPACE}. Free ${wholeText(Math.ceil(lacking / 1e6))} MB, then try again.`)
 }

@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller"
 import { PaperProvider } from "react-native-paper"
 import { useReducedMotion } from "react-native-reanimated"
 import { Provider } from "react-redux"
+import BackupFlow from "@/components/backup/BackupFlow"
 import { paperTheme } from "@/components/shell/paperTheme"
 import Banner from "@/components/ui/Banner"
 import type { AppStore } from "@/store/createAppStore"
@@ -18,6 +19,7 @@ const AppProviders = ({ store, children }: { store: AppStore; children: ReactNod
       <KeyboardProvider preload={false}>
         <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>
           {children}
+          <BackupFlow />
           <Banner />
         </PaperProvider>
       </KeyboardProvider>

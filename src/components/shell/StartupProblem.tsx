@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import ImportButton from "@/components/backup/ImportButton"
 import Glyph from "@/components/ui/Glyph"
 import Ground from "@/components/ui/Ground"
 import Notice from "@/components/ui/Notice"
@@ -17,6 +18,7 @@ const StartupProblem = ({ failure }: { failure: StartupFailure }): ReactElement 
         message={failure.explanation}
       >
         <TextButton label="Try again" onPress={() => dispatch(loadCollection())} />
+        {failure.cause === "damaged" && <ImportButton />}
       </Notice>
     </Ground>
   )

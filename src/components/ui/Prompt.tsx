@@ -10,6 +10,7 @@ interface Props {
   /** Leave it out where the dialog must stay, as while work is running. */
   onDismiss?: () => void
   actions?: ReactNode
+  testID?: string
   children: ReactNode
 }
 
@@ -17,7 +18,7 @@ interface Props {
  * The app's dialog. It is open while it is mounted.
  * Its content is drawn a render late, so a text field in it keeps its own state.
  */
-const Prompt = ({ title, onDismiss, actions, children }: Props): ReactElement => (
+const Prompt = ({ title, onDismiss, actions, testID, children }: Props): ReactElement => (
   <Portal>
     <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <View style={styles.room}>
@@ -28,7 +29,12 @@ const Prompt = ({ title, onDismiss, actions, children }: Props): ReactElement =>
           onDismiss={onDismiss}
           style={styles.dialog}
         >
-          <ScrollView style={styles.scroller} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            testID={testID}
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             <Copy role="heading" variant="heading">
               {title}
             </Copy>

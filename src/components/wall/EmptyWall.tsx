@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import ImportButton from "@/components/backup/ImportButton"
 import Notice from "@/components/ui/Notice"
 import TextButton from "@/components/ui/TextButton"
 import SampleBibs from "@/components/wall/SampleBibs"
@@ -13,6 +14,7 @@ const EmptyWall = ({ onAdd }: { onAdd: () => void }): ReactElement => {
       message="Photograph a race bib and hang it here, with your time on its back."
     >
       <TextButton label="Add Bib" onPress={onAdd} />
+      <ImportButton />
     </Notice>
   )
 }

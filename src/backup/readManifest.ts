@@ -1,0 +1,81 @@
+import { z } from "zod"
+import { LIMITS } from "@/backup/limits"
+import { FORMAT, FORMAT_VERSION, imageRule, type Manifest } from "@/backup/manifest"
+import { mapInTurn, stretchOf, type Progress } from "@/backup/progress"
+import { quoted, Refusal } from "@/backup/refusal"
+import { wholeText } from "@/utils/numbers"
+import { momentRule, raceRule, runnerRule } from "@/utils/recordRules"
+
+const formatRule = z.object({ format: z.literal(FORMAT) })
+const versionRule = z.object({ version: z.int().positive() })
+const records = z.array(z.unknown())
+const listsRule = z.object({ exportedAt: momentRule, runners: records, races: records, images: records })
+const namedRule = z.object({ name: z.string().trim().min(1) })
+
+// For the rules that have no words of their own, since a form can't break them.
+const plainWords: z.core.$ZodErrorMap = ({ path, input }) =>
+  path?.length
+    ? `Its ${path.join(".")} is ${input === undefined || input === null ? "missing" : "not valid"}`
+    : "It isn't a record"
+
+const checked = <Value>(rule: z.ZodType<Value>, value: unknown, subject: () => string): Value => {
+  const result = rule.safeParse(value, { error: plainWords })
+  if (!result.success) throw new Refusal(`${subject()}: ${result.error.issues[0].message}.`)
+  return result.data
+}
+
+const checkedList = <Row extends { id: string }>(
+  noun: string,
+  rule: z.ZodType<Row>,
+  rows: unknown[],
+  progress: Progress,
+): Promise<Row[]> => {
+  const ids = new Set<string>()
+  return mapInTurn(rows, progress, (given, index) => {
+    const subject = (): string => {
+      const name = namedRule.safeParse(given).data?.name
+      return `${noun} ${wholeText(index + 1)}${name ? `, ${quoted(name)}` : ""}`
+    }
+    const row = checked(rule, given, subject)
+    if (ids.has(row.id)) throw new Refusal(`${subject()}: Its id is used twice.`)
+    ids.add(row.id)
+    return row
+  })
+}
+
+const checkReferences = ({ runners, races, images }: Manifest): void => {
+  const runnerIds = new Set(runners.map(({ id }) => id))
+  const orphan = races.find(({ runnerId }) => !runnerIds.has(runnerId))
+  if (orphan) throw new Refusal(`The runner of ${quoted(orphan.name)} isn't in the backup.`)
+
+  const bareRaceIds = new Set(races.map(({ id }) => id))
+  const spare = images.findIndex(({ raceId }) => !bareRaceIds.delete(raceId))
+  if (spare !== -1) throw new Refusal(`Image ${wholeText(spare + 1)}: Its race isn't in the backup, or has another image.`)
+}
+
+const parseJson = (bytes: Uint8Array): unknown => {
+  try {
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes))
+  } catch {
+    throw new Refusal("The manifest isn't JSON in UTF-8.")
+  }
+}
+
+/** Holds every record to the rules for stored values, and refuses the whole at the first that breaks one. */
+export const readManifest = async (bytes: Uint8Array, progress: Progress): Promise<Manifest> => {
+  const json = parseJson(bytes)
+  if (!formatRule.safeParse(json).success) throw new Refusal("The file wasn't made by Bib Wall.")
+  if (checked(versionRule, json, () => "The manifest").version > FORMAT_VERSION)
+    throw new Refusal("It was made by a newer version of Bib Wall. Update the app, then try again.")
+
+  const { exportedAt, runners, races, images } = checked(listsRule, json, () => "The manifest")
+  if (races.length > LIMITS.races) throw new Refusal(`It holds more than ${wholeText(LIMITS.races)} races.`)
+  const manifest = {
+    exportedAt,
+    runners: await checkedList("Runner", runnerRule, runners, stretchOf(progress, 0, 0.02)),
+    races: await checkedList("Race", raceRule, races, stretchOf(progress, 0.02, 0.6)),
+    images: await checkedList("Image", imageRule, images, stretchOf(progress, 0.6, 1)),
+  }
+  checkReferences(manifest)
+  return manifest
+}

@@ -1,0 +1,77 @@
+import { Inflate } from "pako/lib/inflate"
+import { unzipRaw, type ZipEntry } from "unzipit"
+import { crc32 } from "@/backup/crc32"
+import { quoted, Refusal } from "@/backup/refusal"
+
+/** A file that can be read in pieces, in any order. */
+export interface ByteSource {
+  size: number
+  read: (offset: number, length: number) => Promise<Uint8Array>
+}
+
+export interface ZippedFile {
+  path: string
+  /** Unpacked, as the archive states it. `read` gives exactly this many bytes, with the stated checksum, or refuses. */
+  size: number
+  read: () => Promise<Uint8Array>
+}
+
+// unzipit reads the directory, but checks no CRC, and its inflater neither stops at the stated size nor ends on
+// damaged data. So entries are read here, from fields that it keeps to itself. Its version is pinned.
+type ListedEntry = ZipEntry & { compressionMethod: number; _rawEntry: { crc32: number; relativeOffsetOfLocalHeader: number } }
+
+const STORED = 0
+const DEFLATED = 8
+const LOCAL_HEADER_BYTES = 30
+
+// More than any entry or directory within the limits needs.
+const LONGEST_READ = 2 ** 26
+
+const readExactly = async (source: ByteSource, offset: number, length: number): Promise<Uint8Array> => {
+  if (offset < 0 || length > LONGEST_READ || offset + length > source.size)
+    throw new Refusal("The file is damaged: its list of contents is wrong.")
+  return source.read(offset, length)
+}
+
+const inflate = (packed: Uint8Array, { name, size }: ListedEntry): Uint8Array | null => {
+  const bytes = new Uint8Array(size)
+  let filled = 0
+  const inflater = new Inflate({ raw: true })
+  inflater.onData = (chunk) => {
+    if (filled + chunk.length > size) throw new Refusal(`${quoted(name)} unpacks to more than its stated size.`)
+    bytes.set(chunk, filled)
+    filled += chunk.length
+  }
+  return inflater.push(packed, true) && filled === size ? bytes : null
+}
+
+const readEntry = async (source: ByteSource, entry: ListedEntry): Promise<Uint8Array> => {
+  if (entry.encrypted) throw new Refusal("The file is protected by a password. Unzip it, and zip it again without one.")
+  if (![STORED, DEFLATED].includes(entry.compressionMethod))
+    throw new Refusal("The file is compressed in a way that can't be read. Unzip it, and zip it again with Deflate.")
+
+  const { crc32: statedCrc, relativeOffsetOfLocalHeader: start } = entry._rawEntry
+  const header = await readExactly(source, start, LOCAL_HEADER_BYTES)
+  const nameAndExtraBytes = header[26] + header[28] + (header[27] + header[29]) * 0x100
+  const packed = await readExactly(source, start + LOCAL_HEADER_BYTES + nameAndExtraBytes, entry.compressedSize)
+  const bytes = entry.compressionMethod === DEFLATED ? inflate(packed, entry) : packed
+  if (!bytes || crc32(bytes) !== statedCrc) throw new Refusal(`${quoted(entry.name)} is damaged.`)
+  return bytes
+}
+
+/** Reads only the archive's directory. */
+export const listZip = async (source: ByteSource): Promise<ZippedFile[]> => {
+  const { entries } = await unzipRaw({
+    getLength: async () => source.size,
+    read: (offset, length) => readExactly(source, offset, length),
+  }).catch(async () => {
+    const startsAsZip = String.fromCharCode(...(await source.read(0, Math.min(2, source.size)))) === "PK"
+    throw new Refusal(startsAsZip ? "The file is damaged or was cut short." : "The file isn't a zip archive.")
+  })
+  return (entries as ListedEntry[]).map((entry) => ({
+    // Some Windows tools write backslashes.
+    path: entry.name.replace(/\\/g, "/"),
+    size: entry.size,
+    read: () => readEntry(source, entry),
+  }))
+}

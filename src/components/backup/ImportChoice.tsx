@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from "react"
+import ReplaceConfirmation from "@/components/backup/ReplaceConfirmation"
+import Copy from "@/components/ui/Copy"
+import Prompt from "@/components/ui/Prompt"
+import TextButton from "@/components/ui/TextButton"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { closeImport, importBackup, type BackupSummary } from "@/reducers/backupSlice"
+import theme from "@/theme"
+import { localDay, longDayText } from "@/utils/days"
+import { countText } from "@/utils/numbers"
+
+const SET_ASIDE = "The damaged database and its photos are set aside, and nothing is deleted."
+
+const ImportChoice = ({ summary }: { summary: BackupSummary }): ReactElement => {
+  const dispatch = useAppDispatch()
+  const isDamaged = useAppSelector((state) => state.startup.status === "failed")
+  const presentCount = useAppSelector((state) => state.bibs.length)
+  const [isConfirming, setConfirming] = useState(false)
+  const { exportedAt, bibCount, photoCount, runnerCount } = summary
+  const cancel = (): void => void dispatch(closeImport())
+
+  if (isConfirming) {
+    const exchange = `This deletes the ${countText(presentCount, "bib")} and all runners on this device, and puts the backup's ${countText(bibCount, "bib")} in their place. It can't be undone.`
+    const arrival = `The backup's ${countText(bibCount, "bib")} and its runners replace everything on this device, which has no bibs.`
+    return (
+      <ReplaceConfirmation
+        message={isDamaged ? SET_ASIDE : presentCount > 0 ? exchange : arrival}
+        onConfirm={() => dispatch(importBackup("replace"))}
+        onCancel={() => setConfirming(false)}
+      />
+    )
+  }
+
+  return (
+    <Prompt
+      title="Import this backup?"
+      onDismiss={cancel}
+      actions={
+        <>
+          <TextButton look="link" label="Cancel" onPress={cancel} />
+          <TextButton look="danger" label="Replace all" onPress={() => setConfirming(true)} />
+          <TextButton look="link" label="Merge" onPress={() => dispatch(importBackup("merge"))} />
+        </>
+      }
+    >
+      <Copy variant="strong">
+        {[countText(bibCount, "bib"), countText(photoCount, "photo"), countText(runnerCount, "runner")].join(", ")}
+      </Copy>
+      <Copy color={theme.colors.inkMuted}>Created {longDayText(localDay(new Date(exportedAt)))}</Copy>
+      <Copy>
+        {isDamaged
+          ? `Either choice starts again from this backup. ${SET_ASIDE}`
+          : "Merge adds the bibs that you don't have yet. Replace all keeps only what is in the backup."}
+      </Copy>
+    </Prompt>
+  )
+}
+
+export default ImportChoice

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react"
+import ChevronRow from "@/components/ui/ChevronRow"
+import { useAppDispatch } from "@/hooks/storeHooks"
+import { chooseBackup, exportBackup } from "@/reducers/backupSlice"
+
+const BackupRows = (): ReactElement => {
+  const dispatch = useAppDispatch()
+  return (
+    <>
+      <ChevronRow
+        title="Export backup"
+        detail="All your bibs and photos in a zip file"
+        onPress={() => dispatch(exportBackup())}
+      />
+      <ChevronRow title="Import backup" detail="From this device or another" onPress={() => dispatch(chooseBackup())} />
+    </>
+  )
+}
+
+export default BackupRows
