@@ -1,7 +1,6 @@
 import type { Runner } from "@/types"
 import { LONGEST } from "@/utils/recordRules"
-
-const spelling = (name: string): string => name.normalize("NFC").trim().toLowerCase()
+import { runnerNameKey } from "@/utils/runners"
 
 const numbered = (name: string, number: number): string => {
   const ending = ` (${number})`
@@ -13,15 +12,15 @@ const numbered = (name: string, number: number): string => {
 export const newRunners = (incoming: Runner[], present: Runner[]): Runner[] => {
   const presentIds = new Set(present.map(({ id }) => id))
   const newcomers = incoming.filter(({ id }) => !presentIds.has(id))
-  const presentNames = new Set(present.map(({ name }) => spelling(name)))
-  const takenNames = new Set([...presentNames, ...newcomers.map(({ name }) => spelling(name))])
+  const presentNames = new Set(present.map(({ name }) => runnerNameKey(name)))
+  const takenNames = new Set([...presentNames, ...newcomers.map(({ name }) => runnerNameKey(name))])
 
   return newcomers.map((runner) => {
-    if (!presentNames.has(spelling(runner.name))) return runner
+    if (!presentNames.has(runnerNameKey(runner.name))) return runner
     let number = 2
-    while (takenNames.has(spelling(numbered(runner.name, number)))) number++
+    while (takenNames.has(runnerNameKey(numbered(runner.name, number)))) number++
     const name = numbered(runner.name, number)
-    takenNames.add(spelling(name))
+    takenNames.add(runnerNameKey(name))
     return { ...runner, name }
   })
 }

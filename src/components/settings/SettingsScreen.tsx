@@ -1,6 +1,7 @@
 import { router } from "expo-router"
 import type { ReactElement } from "react"
 import { ScrollView } from "react-native"
+import BackupRows from "@/components/settings/BackupRows"
 import StorageNote from "@/components/settings/StorageNote"
 import UnitPanel from "@/components/settings/UnitPanel"
 import ChevronRow from "@/components/ui/ChevronRow"
@@ -16,6 +17,7 @@ const SettingsScreen = (): ReactElement => {
       <ScrollView contentContainerStyle={columnStyle}>
         <UnitPanel />
         <ChevronRow title="Runners" detail={countText(runnerCount, "runner")} onPress={() => router.navigate("/runners")} />
+        <BackupRows />
         <StorageNote />
       </ScrollView>
     </Page>

@@ -1,0 +1,149 @@
+import { contentsOf, launch, launchWith, sampleBackup } from "@testing/backupRig"
+import { copyStorage, createTestDevice } from "@testing/device"
+import { VARIED_RACES } from "@testing/variedRaces"
+
+const PLAIN = sampleBackup("same/plain.zip")
+
+let start
+beforeAll(async () => {
+  start = (await launchWith(VARIED_RACES)).device
+})
+
+const restart = ({ storage }) => launch(createTestDevice(storage))
+const launchCopy = ({ storage }) => restart({ storage: copyStorage(storage) })
+
+/** Runs the job on a copy of the device once for each write that it makes, with that write failing. */
+const failingEachWrite = async (device, options, job, check) => {
+  for (let write = 1; ; write++) {
+    const app = await launchCopy(device)
+    app.device.failAt(write, options)
+    const result = await job(app)
+    if (!app.device.fault.hasStruck) return write - 1
+    await check(app, result)
+  }
+}
+
+describe.each([{ kill: false }, { kill: true }])("a failure at each write (%j)", (options) => {
+  test.each(["merge", "replace"])("of a %s leaves the old collection or, past the commit, the new one", async (mode) => {
+    const finished = await launchCopy(start)
+    await finished.importFile(PLAIN, mode)
+    const wanted = { failed: contentsOf(start), imported: contentsOf(finished.device) }
+
+    const stages = []
+    await failingEachWrite(
+      start,
+      options,
+      (app) => app.importFile(PLAIN, mode),
+      async (app, { stage }) => {
+        stages.push(stage)
+        expect(app.store.getState().bibs).toHaveLength(wanted[stage].races.length)
+        if (stage === "failed" && !options.kill) expect(contentsOf(app.device)).toEqual(wanted.failed)
+        expect(contentsOf((await restart(app.device)).device)).toEqual(wanted[stage])
+      },
+    )
+    expect(stages.lastIndexOf("failed")).toBeGreaterThan(15)
+    expect(stages.indexOf("imported")).toBe(stages.lastIndexOf("failed") + 1)
+  })
+
+  test("of an export shares nothing and leaves no file", async () => {
+    const writes = await failingEachWrite(
+      start,
+      options,
+      (app) => app.exportFiles(),
+      (app, shared) => {
+        expect(shared).toBeUndefined()
+        expect(app.device.outboxes.backups.files.size).toBe(0)
+        expect(app.store.getState()).toMatchObject({ banner: { tone: "failure" }, backup: { stage: "idle" } })
+      },
+    )
+    expect(writes).toBeGreaterThan(9)
+  })
+})
+
+describe("a full disk", () => {
+  test("stops an import and an export before their first write", async () => {
+    const app = await launchCopy(start)
+    app.device.disk.freeBytes = async () => 4e6
+    expect((await app.importFile(PLAIN, "replace")).reason).toBe("Not enough space. Free 1 MB, then try again.")
+    expect(await app.exportFiles()).toBeUndefined()
+    expect(app.store.getState().banner.text).toContain("Not enough space")
+    expect(contentsOf(app.device)).toEqual(contentsOf(start))
+  })
+
+  test("that SQLite meets inside the transaction changes nothing", async () => {
+    const app = await launchCopy(start)
+    const database = app.device.storage.databases.get("bibwall-1")
+    database.exec(`PRAGMA max_page_count = ${database.exec("PRAGMA page_count")[0].values[0][0] + 16}`)
+    expect((await app.importFile(sampleBackup("family.zip"), "replace")).reason).toBe("Not enough space")
+    expect(contentsOf(app.device)).toEqual(contentsOf(start))
+  })
+})
+
+test("archives left by an earlier run are removed at the start", async () => {
+  const device = createTestDevice()
+  await device.outboxes.backups.create("half-written.zip")
+  device.inbox.copies.push(PLAIN)
+  await launch(device)
+  expect([device.outboxes.backups.files.size, device.inbox.copies.length]).toEqual([0, 0])
+})
+
+describe("a damaged database", () => {
+  const damage = (storage, shelf) => {
+    const bytes = storage.databases
+      .get(shelf)
+      .export()
+      .fill(0x55, 4096, 3 * 4096)
+    storage.databases.set(shelf, new globalThis.SqlJs.Database(bytes))
+  }
+  const firstShelf = ({ storage }) => [
+    Buffer.from(storage.databases.get("bibwall-1").export()).toString("base64"),
+    [...storage.folders.get("bibwall-1-images").keys()],
+  ]
+
+  let damaged, restored
+  beforeAll(async () => {
+    damaged = { storage: copyStorage(start.storage) }
+    damage(damaged.storage, "bibwall-1")
+    const reference = await launch()
+    await reference.importFile(PLAIN)
+    restored = contentsOf(reference.device)
+  })
+
+  test("is set aside whole by an import, and so is the next one", async () => {
+    const app = await launchCopy(damaged)
+    expect(app.store.getState().startup.cause).toBe("damaged")
+    await app.importFile(PLAIN)
+    expect(app.store.getState().startup.status).toBe("ready")
+    expect(await app.exportFiles()).toHaveLength(1)
+    expect((await restart(app.device)).store.getState().bibs).toHaveLength(7)
+    expect(firstShelf(app.device)).toEqual(firstShelf(damaged))
+
+    damage(app.device.storage, "bibwall-2")
+    await (await restart(app.device)).importFile(PLAIN)
+    expect(contentsOf(app.device, "bibwall-3")).toEqual(restored)
+    expect(app.device.storage.folders.get("bibwall-2-images").size).toBe(13)
+  })
+
+  test("is passed over where it lies on the next shelf", async () => {
+    const storage = copyStorage(damaged.storage)
+    storage.databases.set("bibwall-2", storage.databases.get("bibwall-1"))
+    await (await restart({ storage })).importFile(PLAIN)
+    expect(contentsOf({ storage }, "bibwall-3")).toEqual(restored)
+  })
+
+  test.each([{ kill: false }, { kill: true }])("stays current after a failure at each write (%j)", async (options) => {
+    const writes = await failingEachWrite(
+      damaged,
+      options,
+      (app) => app.importFile(PLAIN),
+      async ({ device }, { stage }) => {
+        const next = await restart(device)
+        expect(next.store.getState().startup.status).toBe(stage === "imported" ? "ready" : "failed")
+        if (stage === "failed") await next.importFile(PLAIN)
+        expect(contentsOf(next.device, "bibwall-2")).toEqual(restored)
+        expect(firstShelf(device)).toEqual(firstShelf(damaged))
+      },
+    )
+    expect(writes).toBeGreaterThan(20)
+  })
+})

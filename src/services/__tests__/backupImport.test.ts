@@ -1,0 +1,169 @@
+import { readdirSync } from "node:fs"
+import { identifyImage } from "@/backup/imageHeader"
+import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
+import { chooseBackup, closeImport, importBackup } from "@/reducers/backupSlice"
+import { distanceGroup } from "@/utils/distances"
+import { contentsOf, editedBackup, launch, launchWith, manifestIn, sampleBackup } from "@testing/backupRig"
+import { createTestDevice } from "@testing/device"
+import { VARIED_RACES } from "@testing/variedRaces"
+
+const PLAIN = sampleBackup("same/plain.zip")
+
+const storedImage = ({ device }, name) => identifyImage(device.storage.folders.get("bibwall-1-images").get(name))
+const frontOf = ({ store }, raceName) => store.getState().bibs.find(({ name }) => name === raceName).front
+
+const importedAfter = async (edit) => {
+  const app = await launch()
+  expect((await app.importFile(await editedBackup(PLAIN, edit))).stage).toBe("imported")
+  return app
+}
+
+test("the family's backup imports as its 150 bibs, and merging it again adds nothing", async () => {
+  const expected = JSON.parse(sampleBackup("family.expected.json"))
+  const app = await launch()
+  const { counts } = await app.importFile(sampleBackup("family.zip"))
+  expect(counts).toEqual({ addedBibs: 150, skippedBibs: 0, addedRunners: 3, skippedRunners: 0 })
+
+  const { bibs, bestIds, runners } = app.store.getState()
+  const byYear = {}
+  for (const { date } of bibs) byYear[date.slice(0, 4)] = (byYear[date.slice(0, 4)] ?? 0) + 1
+  const bests = bibs
+    .filter(({ id }) => bestIds.includes(id))
+    .map((bib) => [
+      [runners.find(({ id }) => id === bib.runnerId).name, distanceGroup(bib), bib.courseType].join(" | "),
+      { raceId: bib.id, finishSeconds: bib.finishSeconds },
+    ])
+  expect(byYear).toEqual(expected.racesByYear)
+  expect(Object.fromEntries(bests)).toEqual(expected.bests)
+  expect(bibs.filter(({ finishSeconds }) => finishSeconds)).toHaveLength(expected.timedRaces)
+  expect(Math.abs(bibs.reduce((sum, bib) => sum + bib.distanceMeters, 0) - expected.totalMeters)).toBeLessThan(1)
+  expect(bibs.filter(({ front }) => front.kind === "GENERATED")).toHaveLength(12)
+  for (const { front } of bibs) {
+    const { width, height } = storedImage(app, front.thumbnailFileName)
+    expect(Math.max(width, height)).toBe(400)
+  }
+
+  const before = contentsOf(app.device)
+  const again = await app.importFile(sampleBackup("family.zip"))
+  expect(again.counts).toEqual({ addedBibs: 0, skippedBibs: 150, addedRunners: 0, skippedRunners: 3 })
+  expect(contentsOf(app.device)).toEqual(before)
+})
+
+test.each(readdirSync("testing/backups/same"))("%s imports as the same 7 bibs", async (name) => {
+  const [app, reference] = [await launch(), await launch()]
+  await reference.importFile(PLAIN)
+  expect((await app.importFile(sampleBackup(`same/${name}`))).counts.addedBibs).toBe(7)
+  expect(contentsOf(app.device)).toEqual(contentsOf(reference.device))
+})
+
+test("the counts come before any change, and cancelling drops the picker's copy", async () => {
+  const { device, store } = await launch()
+  device.picks.push(PLAIN)
+  await store.dispatch(chooseBackup())
+  expect(store.getState().backup.summary).toMatchObject({ bibCount: 7, photoCount: 6, runnerCount: 3 })
+  await store.dispatch(closeImport())
+  await store.dispatch(importBackup("merge"))
+  expect(contentsOf(device).races).toEqual([])
+  expect(device.inbox.copies).toEqual([])
+})
+
+test("a cancelled picker shows nothing", async () => {
+  const { store } = await launch()
+  await store.dispatch(chooseBackup())
+  expect(store.getState().backup).toEqual({ stage: "idle" })
+})
+
+test("a double tap on Merge imports once", async () => {
+  const { device, store } = await launch()
+  device.picks.push(PLAIN)
+  await store.dispatch(chooseBackup())
+  await Promise.all([store.dispatch(importBackup("merge")), store.dispatch(importBackup("merge"))])
+  expect(store.getState().backup.counts.addedBibs).toBe(7)
+})
+
+describe("Merge", () => {
+  test("keeps the device's bibs, and numbers a runner whose name is taken", async () => {
+    const app = await launchWith(VARIED_RACES)
+    const before = contentsOf(app.device)
+    await app.importFile(PLAIN)
+    const after = contentsOf(app.device)
+    expect(after.races).toHaveLength(11)
+    expect(after.images).toEqual(expect.arrayContaining(before.images))
+    expect(after.runners.map(({ name }) => name).sort()).toEqual(["Me", "Me (2)", "Zoë", "Zoë 🏃", "Łukasz"])
+  })
+
+  test("leaves a race that the device has as it is, even where the backup's differs", async () => {
+    const app = await importedAfter(({ races }) => (races[0].name = "Renamed since"))
+    const before = contentsOf(app.device)
+    await app.importFile(PLAIN)
+    expect(contentsOf(app.device)).toEqual(before)
+  })
+
+  test("gives a new id to an image whose id another race's image has", async () => {
+    const app = await launchWith(VARIED_RACES)
+    const before = contentsOf(app.device)
+    await app.importFile(await editedBackup(PLAIN, ({ images }) => (images[0].id = before.images[0].id)))
+    expect(contentsOf(app.device).images).toEqual(expect.arrayContaining(before.images))
+    expect(app.store.getState().bibs).toHaveLength(11)
+  })
+})
+
+test("Replace all leaves only the backup's rows and files, and the device's unit", async () => {
+  const reference = await launch()
+  await reference.importFile(PLAIN)
+  const app = await launch(createTestDevice(undefined, { regionUnit: () => "MI" }))
+  await app.importFile((await (await launchWith(VARIED_RACES)).exportFiles())[0].bytes)
+  await app.importFile(PLAIN, "replace")
+
+  const withoutThumbnails = ({ images, ...rest }) => ({ ...rest, images: images.map(({ thumbnailFileName, ...image }) => image) })
+  expect(withoutThumbnails(contentsOf(app.device))).toEqual(withoutThumbnails(contentsOf(reference.device)))
+  expect(app.store.getState().settings).toEqual({ unit: "MI", lastRunnerId: null })
+})
+
+describe("an unusual backup", () => {
+  const FIRST_RACE = "Three Bridges Marathon"
+
+  test("a race without an image becomes a Classic bib", async () => {
+    const app = await importedAfter(({ images }) => images.shift())
+    expect(frontOf(app, FIRST_RACE)).toMatchObject({ kind: "GENERATED", style: "CLASSIC", thumbnailFileName: expect.any(String) })
+  })
+
+  test("two bibs that name one file each get their own, under names that the archive didn't choose", async () => {
+    const app = await importedAfter(({ images }) => (images[1].fileName = images[0].fileName))
+    const names = app.store.getState().bibs.flatMap(({ front }) => front.fileName ?? [])
+    const givenNames = (await manifestIn(PLAIN)).images.map(({ fileName }) => fileName)
+    expect(new Set(names).size).toBe(6)
+    expect(names.filter((name) => givenNames.includes(name))).toEqual([])
+  })
+
+  test("the bytes decide an image's type and size", async () => {
+    const app = await importedAfter(async ({ images: [image] }, zip) => {
+      zip.file("images/wrong.jpg", await zip.file(`images/${image.fileName}`).async("uint8array"))
+      Object.assign(image, { fileName: "wrong.jpg", width: 1, height: 9000, thumbnailFileName: "absent.jpg" })
+    })
+    const png = expect.stringMatching(/\.png$/)
+    expect(frontOf(app, FIRST_RACE)).toMatchObject({ width: 400, height: 301, fileName: png, thumbnailFileName: png })
+  })
+
+  test("an image longer than 2000 px is shrunk", async () => {
+    const { bytes } = withSkia((hold) =>
+      encodeImage(
+        drawOffscreen({ width: 3000, height: 300 }, hold, () => undefined),
+        "png",
+      ),
+    )
+    const app = await importedAfter(({ images }, zip) => zip.file(`images/${images[0].fileName}`, bytes))
+    const front = frontOf(app, FIRST_RACE)
+    expect(front).toMatchObject({ width: 2000, height: 200 })
+    expect(storedImage(app, front.fileName).width).toBe(2000)
+  })
+
+  test("a runner without races and a date far ahead are kept", async () => {
+    const app = await importedAfter(({ runners, races }) => {
+      runners.push({ ...runners[0], id: "00000000-0000-4000-8000-000000000001", name: "Idle" })
+      races[0].date = "2099-01-01"
+    })
+    expect(app.store.getState().runners.map(({ name }) => name)).toContain("Idle")
+    expect(app.store.getState().bibs[0].date).toBe("2099-01-01")
+  })
+})
