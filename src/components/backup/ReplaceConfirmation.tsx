@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from "react"
-import Copy from "@/components/ui/Copy"
-import Prompt from "@/components/ui/Prompt"
-import TextButton from "@/components/ui/TextButton"
+import ConfirmPrompt from "@/components/ui/ConfirmPrompt"
 import TextField from "@/components/ui/TextField"
 import { tidyTyped } from "@/utils/typedText"
 
@@ -14,17 +12,14 @@ interface Props {
 const ReplaceConfirmation = ({ message, onConfirm, onCancel }: Props): ReactElement => {
   const [isTyped, setTyped] = useState(false)
   return (
-    <Prompt
+    <ConfirmPrompt
       title="Replace everything?"
-      onDismiss={onCancel}
-      actions={
-        <>
-          <TextButton look="link" label="Cancel" onPress={onCancel} />
-          <TextButton look="danger" label="Replace all" isDisabled={!isTyped} onPress={onConfirm} />
-        </>
-      }
+      message={message}
+      confirmLabel="Replace all"
+      isLocked={!isTyped}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
     >
-      <Copy>{message}</Copy>
       <TextField
         label="Type REPLACE to confirm"
         autoCapitalize="characters"
@@ -33,7 +28,7 @@ const ReplaceConfirmation = ({ message, onConfirm, onCancel }: Props): ReactElem
         onChangeText={(typed) => setTyped(tidyTyped(typed) === "replace")}
         onSubmitEditing={() => isTyped && onConfirm()}
       />
-    </Prompt>
+    </ConfirmPrompt>
   )
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import Copy from "@/components/ui/Copy"
 import Prompt from "@/components/ui/Prompt"
 import TextButton from "@/components/ui/TextButton"
@@ -8,23 +8,36 @@ interface Props {
   message: string
   confirmLabel: string
   cancelLabel?: string
+  /** Holds back the confirming button, as until something is typed into `children`. */
+  isLocked?: boolean
+  children?: ReactNode
   onConfirm: () => void
   onCancel: () => void
 }
 
 /** Asks before something that can't be undone. */
-const ConfirmPrompt = ({ title, message, confirmLabel, cancelLabel = "Cancel", onConfirm, onCancel }: Props): ReactElement => (
+const ConfirmPrompt = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isLocked,
+  children,
+  onConfirm,
+  onCancel,
+}: Props): ReactElement => (
   <Prompt
     title={title}
     onDismiss={onCancel}
     actions={
       <>
         <TextButton look="link" label={cancelLabel} onPress={onCancel} />
-        <TextButton look="danger" label={confirmLabel} onPress={onConfirm} />
+        <TextButton look="danger" label={confirmLabel} isDisabled={isLocked} onPress={onConfirm} />
       </>
     }
   >
     <Copy>{message}</Copy>
+    {children}
   </Prompt>
 )
 
