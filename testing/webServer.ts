@@ -1,7 +1,7 @@
 import { createServer } from "node:http"
 import sirv from "sirv"
 
-const filesOf = (folder) => sirv(folder, { single: true, etag: true })
+const filesOf = (folder) => sirv(folder, { single: true, etag: true, maxAge: 0 })
 
 /** Serves a web build on a free port of this machine. `serve` swaps the build and keeps the origin, and so the data. */
 export const serveBuild = (folder = "dist") =>
