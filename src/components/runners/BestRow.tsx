@@ -18,11 +18,13 @@ const BestRow = ({ race, unit }: { race: TimedRace; unit: Unit }): ReactElement 
   const time = durationText(race.finishSeconds)
   const pace = paceText(race.finishSeconds, race.distanceMeters, unit)
   const day = shortDayText(race.date)
+  const title = hasRoomBeside ? [contest] : [contest, time]
+  const detail = hasRoomBeside ? [race.name, day] : [pace, race.name, day]
   return (
     <ChevronRow
-      title={hasRoomBeside ? contest : `${contest}\n${time}`}
-      detail={[!hasRoomBeside && pace, race.name, day].filter(Boolean).join("\n")}
-      label={[contest, time, pace, race.name, day].join(", ")}
+      title={title.join("\n")}
+      detail={detail.join("\n")}
+      label={[...title, ...detail, ...(hasRoomBeside ? [time, pace] : [])].join(", ")}
       onPress={() => router.navigate(`/bib/${race.id}`)}
       trailing={
         hasRoomBeside && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import ChipGroup from "@/components/ui/ChipGroup"
 import RunnerDot from "@/components/ui/RunnerDot"
 import Tappable from "@/components/ui/Tappable"
@@ -7,25 +7,28 @@ import theme from "@/theme"
 
 const ColorChoice = ({ chosen, onChoose }: { chosen: string; onChoose: (color: string) => void }): ReactElement => (
   <ChipGroup label="Color">
-    {Object.entries(theme.runnerColors).map(([name, color]) => {
-      const isChosen = color === chosen.toUpperCase()
-      return (
-        <Tappable
-          key={name}
-          role="radio"
-          aria-label={name}
-          aria-checked={isChosen}
-          onPress={() => onChoose(color)}
-          style={[styles.swatch, isChosen && styles.chosen]}
-        >
-          <RunnerDot color={color} size={36} />
-        </Tappable>
-      )
-    })}
+    <View style={styles.swatches}>
+      {Object.entries(theme.runnerColors).map(([name, color]) => {
+        const isChosen = color === chosen.toUpperCase()
+        return (
+          <Tappable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={isChosen}
+            onPress={() => onChoose(color)}
+            style={[styles.swatch, isChosen && styles.chosen]}
+          >
+            <RunnerDot color={color} size={36} />
+          </Tappable>
+        )
+      })}
+    </View>
   </ChipGroup>
 )
 
 const styles = StyleSheet.create({
+  swatches: { flexDirection: "row", flexWrap: "wrap", gap: 8, width: 4 * (theme.touchTarget + 8) },
   swatch: {
     width: theme.touchTarget,
     height: theme.touchTarget,

@@ -59,7 +59,7 @@ const DeleteRunnerPrompt = ({ runner, raceCount, onClose }: Props): ReactElement
       actions={
         <>
           <TextButton look="link" label="Cancel" onPress={onClose} />
-          <TextButton look="danger" label="Reassign and delete" isDisabled={!heirId} onPress={remove} />
+          <TextButton look="danger" label="Delete runner" isDisabled={!heirId} onPress={remove} />
         </>
       }
     >

@@ -7,21 +7,16 @@ import UnitPanel from "@/components/settings/UnitPanel"
 import ChevronRow from "@/components/ui/ChevronRow"
 import { columnStyle } from "@/components/ui/columnStyle"
 import Page from "@/components/ui/Page"
-import { useAppSelector } from "@/hooks/storeHooks"
-import { countText } from "@/utils/numbers"
 
-const SettingsScreen = (): ReactElement => {
-  const runnerCount = useAppSelector((state) => state.runners.length)
-  return (
-    <Page title="Settings">
-      <ScrollView contentContainerStyle={columnStyle}>
-        <UnitPanel />
-        <ChevronRow title="Runners" detail={countText(runnerCount, "runner")} onPress={() => router.navigate("/runners")} />
-        <BackupRows />
-        <StorageNote />
-      </ScrollView>
-    </Page>
-  )
-}
+const SettingsScreen = (): ReactElement => (
+  <Page title="Settings">
+    <ScrollView contentContainerStyle={columnStyle}>
+      <UnitPanel />
+      <ChevronRow title="Runners" onPress={() => router.navigate("/runners")} />
+      <BackupRows />
+      <StorageNote />
+    </ScrollView>
+  </Page>
+)
 
 export default SettingsScreen

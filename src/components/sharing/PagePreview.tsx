@@ -29,7 +29,7 @@ const PagePreview = ({ page, ...room }: Size & { page: SharePage }): ReactElemen
     <View style={[styles.centred, room]}>
       <View testID="share-page" style={[styles.centred, styles.sheet]}>
         {address ? (
-          <Image source={{ uri: address }} accessible alt={description} cachePolicy="none" style={size} />
+          <Image source={{ uri: address }} accessible accessibilityLabel={description} cachePolicy="none" style={size} />
         ) : (
           <ActivityIndicator size="large" color={theme.colors.gold} aria-label={CREATING_IMAGE} style={size} />
         )}

@@ -35,7 +35,7 @@ const ShareButton = ({ pages }: { pages: SharePage[] }): ReactElement => {
   const cancel = <TextButton look="link" label="Cancel" onPress={stop} />
   return (
     <>
-      <TextButton label="Share" glyph="share-variant-outline" isBusy={isBusy} isDisabled={pages.length === 0} onPress={share} />
+      <TextButton label="Share" isBusy={isBusy} isDisabled={pages.length === 0} onPress={share} />
       {sharing.status === "drawing" && (
         <Prompt title={CREATING_IMAGE} actions={cancel}>
           <Copy aria-live="polite">{`${sharing.number} of ${sharing.pageCount}`}</Copy>

@@ -84,7 +84,7 @@ const DistanceBars = ({ periods, unit, width, endsOnLabel }: Props): ReactElemen
         (period, index) =>
           (endsOnLabel ? periods.length - 1 - index : index) % stride === 0 && label(period.label, overBar(index, BASELINE + 4)),
       )}
-      {valuesFit && values.map((value, index) => value > 0 && label(decimalText(value), overBar(index, topOf(value) - LINE)))}
+      {valuesFit && values.map((value, index) => value > 0 && label(decimalText(value), overBar(index, topOf(value) - LINE - 2)))}
     </>
   )
 }
