@@ -1,4 +1,5 @@
 import type { Disk, Folder } from "@/files/contracts"
+import { findImageAddress } from "@/files/imageAddresses.web"
 import { nullIfMissing, openOriginFolder } from "@/files/originFiles.web"
 import { StartupError } from "@/utils/failures"
 
@@ -8,19 +9,6 @@ const LOCK_WAIT_MS = 1500
 const openFolder = async (folderName: string): Promise<Folder> => {
   const directory = await openOriginFolder(folderName)
   const open = async (name: string): Promise<File> => (await directory.getFileHandle(name)).getFile()
-  // Each address points at a file on disk and holds none of its bytes.
-  const addresses = new Map<string, string | Promise<string>>()
-
-  const findAddress = async (name: string): Promise<string> => {
-    try {
-      const address = URL.createObjectURL(await open(name))
-      addresses.set(name, address)
-      return address
-    } catch (error) {
-      addresses.delete(name)
-      throw error
-    }
-  }
 
   return {
     write: async (name, bytes) => {
@@ -32,16 +20,9 @@ const openFolder = async (folderName: string): Promise<Folder> => {
     size: (name) => nullIfMissing(open(name).then((file) => file.size)),
     remove: async (name) => {
       await nullIfMissing(directory.removeEntry(name))
-      const address = addresses.get(name)
-      if (typeof address === "string") URL.revokeObjectURL(address)
-      addresses.delete(name)
     },
     list: () => Array.fromAsync(directory.keys()),
-    locate: (name) => {
-      const address = addresses.get(name) ?? findAddress(name)
-      addresses.set(name, address)
-      return address
-    },
+    locate: (name) => findImageAddress(folderName, name),
   }
 }
 

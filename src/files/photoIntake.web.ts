@@ -10,11 +10,11 @@ export const takeInPhoto: PhotoIntake = async (sourceUri, extension) => {
   URL.revokeObjectURL(sourceUri)
   const upright = await createImageBitmap(source)
   const { width, height } = shrinkToEdge(upright, IMAGE_EDGE)
-  const sized = await createImageBitmap(upright, { resizeWidth: width, resizeHeight: height, resizeQuality: "medium" })
-  upright.close()
-
   const canvas = new OffscreenCanvas(width, height)
-  canvas.getContext("bitmaprenderer")?.transferFromImageBitmap(sized)
+  const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D
+  context.imageSmoothingQuality = "medium"
+  context.drawImage(upright, 0, 0, width, height)
+  upright.close()
   const blob = await canvas.convertToBlob({ type: extension === "png" ? "image/png" : "image/jpeg", quality: JPEG_QUALITY })
 
   URL.revokeObjectURL(lastAddress)

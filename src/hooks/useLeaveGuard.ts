@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "expo-router"
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation"
 import { useEffect, useState } from "react"
+import { useBrowserExits } from "@/hooks/useBrowserExits"
 
 export interface LeaveGuard {
   isAsking: boolean
@@ -19,7 +20,9 @@ export const useLeaveGuard = (hasUnsavedWork: boolean): LeaveGuard => {
   const [heldAction, setHeldAction] = useState<NavigationAction>()
   const [exit, setExit] = useState<{ navigate: () => void }>()
 
-  usePreventRemove(hasUnsavedWork && isFocused && !exit, ({ data }) => setHeldAction(data.action))
+  const isGuarding = hasUnsavedWork && isFocused && !exit
+  usePreventRemove(isGuarding, ({ data }) => setHeldAction(data.action))
+  useBrowserExits(isGuarding)
   useEffect(() => exit?.navigate(), [exit])
 
   return {

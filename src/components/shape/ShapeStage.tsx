@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { GestureDetector } from "react-native-gesture-handler"
 import { useDerivedValue, useSharedValue } from "react-native-reanimated"
 import CornerHandle from "@/components/shape/CornerHandle"
 import Magnifier, { type Aim } from "@/components/shape/Magnifier"
@@ -9,6 +8,7 @@ import { frameOnStage } from "@/components/shape/stageFrame"
 import TurnedPhoto from "@/components/shape/TurnedPhoto"
 import { useCornerDrag } from "@/components/shape/useCornerDrag"
 import { useTracing } from "@/components/shape/useTracing"
+import DragSurface from "@/components/ui/DragSurface"
 import type { Corners, Photo, Point, Size } from "@/types"
 import { turnSize } from "@/utils/geometry"
 import type { Edit, Editing } from "@/utils/shapeEditing"
@@ -32,21 +32,19 @@ const ShapeStage = ({ photo, editing: { mode, sketch }, stage, onEdit }: Props):
   const placeCorners = (moved: Corners): void => onEdit({ type: "moveCorners", corners: moved })
 
   return (
-    <GestureDetector gesture={isTracing ? tracing : drag}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <View testID="shape-photo" style={[styles.photo, frame]}>
-          <TurnedPhoto uri={photo.uri} quarterTurns={quarterTurns} size={frame} />
-          <View style={StyleSheet.absoluteFill}>
-            <ShapeOverlay key={mode} drawing={isTracing ? traced : quadrilateral} size={frame} />
-          </View>
-          {!isTracing &&
-            sketch.corners.map((_, index) => (
-              <CornerHandle key={index} index={index} corners={corners} grabbed={grabbed} size={frame} onMove={placeCorners} />
-            ))}
+    <DragSurface gesture={isTracing ? tracing : drag} style={StyleSheet.absoluteFill}>
+      <View testID="shape-photo" style={[styles.photo, frame]}>
+        <TurnedPhoto uri={photo.uri} quarterTurns={quarterTurns} size={frame} />
+        <View style={StyleSheet.absoluteFill}>
+          <ShapeOverlay key={mode} drawing={isTracing ? traced : quadrilateral} size={frame} />
         </View>
-        <Magnifier uri={photo.uri} quarterTurns={quarterTurns} frame={frame} aim={aim} />
+        {!isTracing &&
+          sketch.corners.map((_, index) => (
+            <CornerHandle key={index} index={index} corners={corners} grabbed={grabbed} size={frame} onMove={placeCorners} />
+          ))}
       </View>
-    </GestureDetector>
+      <Magnifier uri={photo.uri} quarterTurns={quarterTurns} frame={frame} aim={aim} />
+    </DragSurface>
   )
 }
 

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { GestureDetector } from "react-native-gesture-handler"
+import DragSurface from "@/components/ui/DragSurface"
 import StripLabel from "@/components/wall/StripLabel"
 import type { StripMetrics } from "@/components/wall/stripMetrics"
 import { useScrub } from "@/components/wall/useScrub"
@@ -48,34 +48,33 @@ const YearStrip = ({ sections, current, metrics: { width, fontSize, labelHeight 
 
   return (
     <View style={[styles.gutter, { width, height: length }]}>
-      <GestureDetector gesture={gesture}>
-        <View
-          testID="year-strip"
-          accessible
-          role="slider"
-          tabIndex={0}
-          aria-label="Year"
-          aria-valuemin={sections[last].year}
-          aria-valuemax={sections[0].year}
-          aria-valuenow={section.year}
-          aria-valuetext={`${section.year}, ${countText(section.count, "race")}`}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-          {...keyboard}
-          style={styles.strip}
-        >
-          {stripLabels(scale, current).map(({ index, top }) => (
-            <StripLabel
-              key={index}
-              year={sections[index].year}
-              top={top}
-              height={labelHeight}
-              fontSize={fontSize}
-              isCurrent={index === current}
-            />
-          ))}
-        </View>
-      </GestureDetector>
+      <DragSurface
+        gesture={gesture}
+        testID="year-strip"
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label="Year"
+        aria-valuemin={sections[last].year}
+        aria-valuemax={sections[0].year}
+        aria-valuenow={section.year}
+        aria-valuetext={`${section.year}, ${countText(section.count, "race")}`}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+        {...keyboard}
+        style={styles.strip}
+      >
+        {stripLabels(scale, current).map(({ index, top }) => (
+          <StripLabel
+            key={index}
+            year={sections[index].year}
+            top={top}
+            height={labelHeight}
+            fontSize={fontSize}
+            isCurrent={index === current}
+          />
+        ))}
+      </DragSurface>
       <YearBubble section={section} fingerY={fingerY} stripWidth={width} stripHeight={length} />
     </View>
   )
