@@ -1,4 +1,23 @@
 import { openDatabaseAsync } from "expo-sqlite"
-import type { Sql } from "@/database/connection"
+import type { Sql, SqlValue } from "@/database/connection"
 
-export const openDatabase = (shelfName: string): Promise<Sql> => openDatabaseAsync(`${shelfName}.db`)
+export const openDatabase = async (shelfName: string): Promise<Sql> => {
+  const database = await openDatabaseAsync(`${shelfName}.db`)
+
+  // expo-sqlite's own shortcuts hide a failed statement's error behind the one that finalizing it then throws.
+  const getAllAsync = async <Row>(source: string, values: SqlValue[]): Promise<Row[]> => {
+    const statement = await database.prepareAsync(source)
+    try {
+      return await (await statement.executeAsync<Row>(values)).getAllAsync()
+    } finally {
+      await statement.finalizeAsync().catch(() => undefined)
+    }
+  }
+
+  return {
+    getAllAsync,
+    runAsync: getAllAsync,
+    execAsync: (statements) => database.execAsync(statements),
+    closeAsync: () => database.closeAsync(),
+  }
+}

@@ -1,7 +1,7 @@
 import type { Disk, Folder } from "@/files/contracts"
 import { findImageAddress } from "@/files/imageAddresses.web"
 import { nullIfMissing, openOriginFolder } from "@/files/originFiles.web"
-import { StartupError } from "@/utils/failures"
+import { saysDiskIsFull, StartupError } from "@/utils/failures"
 
 // A reloaded page waits this long for its former self to let go.
 const LOCK_WAIT_MS = 1500
@@ -43,11 +43,25 @@ const claim = (): Promise<void> =>
       .catch(() => reject(new StartupError("open elsewhere")))
   })
 
+const PROBE_BYTES = 2 ** 20
+
+// Chromium's estimate always shows room, so that a page can't learn the disk's size. Only a write tells.
+const isFull = async (): Promise<boolean> => {
+  try {
+    const probe = await (await (await navigator.storage.getDirectory()).getFileHandle("probe", { create: true })).createWritable()
+    await probe.truncate(PROBE_BYTES)
+    await probe.abort()
+    return false
+  } catch (error) {
+    return saysDiskIsFull(error)
+  }
+}
+
 export const disk: Disk = {
   claim,
   folder: openFolder,
   freeBytes: async () => {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate()
-    return quota - usage
+    return (await isFull()) ? 0 : quota - usage
   },
 }
