@@ -12,11 +12,17 @@ const records = z.array(z.unknown())
 const listsRule = z.object({ exportedAt: momentRule, runners: records, races: records, images: records })
 const namedRule = z.object({ name: z.string().trim().min(1) })
 
+const faultOf = (issue: z.core.$ZodRawIssue): string => {
+  if (issue.input === undefined || issue.input === null) return "is missing"
+  if (issue.code === "invalid_value") return `isn't one of ${issue.values.join(", ")}`
+  if (issue.code === "invalid_type") return `isn't of type ${issue.expected}`
+  if (issue.code !== "invalid_format") return "is out of range"
+  return issue.format === "datetime" ? "isn't written like 2026-12-01T10:00:00Z" : "isn't a UUID"
+}
+
 // For the rules that have no words of their own, since a form can't break them.
-const plainWords: z.core.$ZodErrorMap = ({ path, input }) =>
-  path?.length
-    ? `Its ${path.join(".")} is ${input === undefined || input === null ? "missing" : "not valid"}`
-    : "It isn't a record"
+const plainWords: z.core.$ZodErrorMap = (issue) =>
+  issue.path?.length ? `Its ${issue.path.join(".")} field ${faultOf(issue)}` : "It isn't a record"
 
 const checked = <Value>(rule: z.ZodType<Value>, value: unknown, subject: () => string): Value => {
   const result = rule.safeParse(value, { error: plainWords })

@@ -7,11 +7,7 @@ const BackupRows = (): ReactElement => {
   const dispatch = useAppDispatch()
   return (
     <>
-      <ChevronRow
-        title="Export backup"
-        detail="All your bibs and photos in a zip file"
-        onPress={() => dispatch(exportBackup())}
-      />
+      <ChevronRow title="Export backup" detail="Every bib and photo, zipped" onPress={() => dispatch(exportBackup())} />
       <ChevronRow title="Import backup" detail="From this device or another" onPress={() => dispatch(chooseBackup())} />
     </>
   )
