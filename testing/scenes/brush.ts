@@ -25,6 +25,8 @@ export interface Brush {
   text: (words: string, x: number, y: number, size: number, color: Rgb) => void
   /** Darkens what is there with noise whose blobs have the given size. */
   mottle: (blobWidth: number, blobHeight: number, depth: number) => void
+  /** Multiplies the photo by a colour that changes from one point to another. */
+  tint: (from: Point, fromColor: Rgb, to: Point, toColor: Rgb) => void
   turned: (origin: Point, degrees: number, draw: () => void) => void
 }
 
@@ -75,6 +77,13 @@ export const brushFor = (canvas: SkCanvas, dice: Dice, hold: Hold): Brush => {
       const paint = hold(Skia.Paint())
       paint.setShader(hold(hold(noise).makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None, stretch)))
       paint.setBlendMode(BlendMode.SrcATop)
+      canvas.drawPaint(paint)
+    },
+    tint: (from, fromColor, to, toColor) => {
+      const colors = [fromColor, toColor].map((color) => Float32Array.of(...color.map((value) => value / 255), 1))
+      const paint = hold(Skia.Paint())
+      paint.setShader(hold(Skia.Shader.MakeLinearGradient(Skia.Point(...from), Skia.Point(...to), colors, null, TileMode.Mirror)))
+      paint.setBlendMode(BlendMode.Modulate)
       canvas.drawPaint(paint)
     },
     turned: ([x, y], degrees, draw) => {

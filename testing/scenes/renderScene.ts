@@ -8,7 +8,8 @@ import { addGlare, addHand, addMedal, addPen, addShadow } from "./props"
 import { paintBib, paintPage } from "./sheets"
 import { SURFACES, type SurfaceName } from "./surfaces"
 
-export const SURFACE_NAMES = Object.keys(SURFACES) as SurfaceName[]
+// The kinds that vary the most come up twice.
+const SURFACE_NAMES = [...Object.keys(SURFACES), "room", "desk"] as SurfaceName[]
 
 const FRAMES = [[1000, 750], [1000, 750], [750, 1000], [750, 1000], [1000, 562], [562, 1000]].map(([width, height]) => ({ width, height }))
 const MESH_CELLS = 12
@@ -62,9 +63,11 @@ const drawSurface = (brush: Brush, dice: Dice, frame: Size, surface: SurfaceName
 }
 
 const drawLighting = (brush: Brush, dice: Dice): void => {
-  brush.mottle(900, 900, dice.between(0.05, 0.45))
-  const [red, green, blue] = blend(WHITE, anyColor(dice), dice.between(0, 0.25))
-  brush.canvas.drawColor(Float32Array.of(red / 255, green / 255, blue / 255, 1), BlendMode.Modulate)
+  const [angle, reach] = [dice.between(0, 2 * Math.PI), dice.between(500, 1200)]
+  const [x, y] = [dice.between(0, 1000), dice.between(0, 1000)]
+  const lit = blend(WHITE, anyColor(dice), dice.between(0, 0.25))
+  const dim = blend(lit, blend(anyColor(dice), BLACK, 0.5), dice.between(0.05, 0.55))
+  brush.tint([x, y], lit, [x + reach * Math.cos(angle), y + reach * Math.sin(angle)], dim)
   const exposure = dice.between(0.05, 0.3)
   brush.canvas.drawColor(Float32Array.of(exposure, exposure, exposure, 1), BlendMode.ColorDodge)
   if (dice.chance(0.3)) brush.box(0, 0, 1000, 1000, [150, 145, 140], { alpha: dice.between(0.05, 0.3) })
@@ -80,7 +83,7 @@ export const renderScene = (seed: number, options: SceneOptions = {}): Scene => 
     ? { width: Math.round(dice.between(340, 480)), height: 600 }
     : { width: 560, height: Math.round(560 / dice.between(1, 1.65)) }
   const isHeld = surface === "room"
-  const place = randomView(dice, sheet, frame, isHeld ? 55 : dice.pick([0, 12, 35]))
+  const place = randomView(dice, sheet, frame, isHeld ? dice.pick([35, 80]) : dice.pick([0, 12, 35]))
 
   const picture = drawOffscreen({ width: sheet.width + 2 * RIM, height: sheet.height + 2 * RIM }, hold, (canvas) => {
     canvas.translate(RIM, RIM)
@@ -94,7 +97,7 @@ export const renderScene = (seed: number, options: SceneOptions = {}): Scene => 
     canvas.scale(scale, scale)
     drawSurface(brush, dice, frame, surface, place)
     if (subject !== "nothing") {
-      if (!isHeld && (surface === "pale" || dice.chance(0.75))) drawContactShadow(brush, dice, place)
+      if (!isHeld && dice.chance(0.7)) drawContactShadow(brush, dice, place)
       drawSheet(brush, picture, sheet, place, hold)
     }
     if (isHeld || dice.chance(0.1)) dice.repeat(1, 2, () => addHand(brush, dice, place))

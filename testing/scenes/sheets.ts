@@ -13,10 +13,11 @@ const legibleOn = ([red, green, blue]: Rgb, dice: Dice): Rgb => (
 
 const creases: Painter = (brush, dice, { width, height }) => {
   brush.mottle(dice.between(10, 50), dice.between(10, 50), dice.between(0, 0.12))
-  dice.repeat(0, 3, () => {
+  const depth = dice.pick([0.06, 0.11, 0.22])
+  dice.repeat(0, 4, () => {
     const angle = dice.chance(0.6) ? dice.pick([0, 90, 180, 270]) : dice.between(0, 360)
     brush.turned([width * (0.5 + dice.around(0.3)), height * (0.5 + dice.around(0.3))], angle, () => {
-      brush.box(0, -900, 900, 1800, BLACK, { alpha: dice.between(0.01, 0.11) })
+      brush.box(0, -900, 900, 1800, BLACK, { alpha: dice.between(0.01, depth), blur: dice.pick([0, 0, 12]) })
       brush.box(0, -900, 1.5, 1800, BLACK, { alpha: dice.between(0, 0.2) })
     })
   })
@@ -34,16 +35,17 @@ export const paintBib: Painter = (brush, dice, size) => {
   let [behindTitle, behindNumber, behindSponsors] = isInked ? [ink, ink, ink] : [paper, paper, paper]
   const margin = dice.chance(0.25) ? dice.between(5, 22) : 0
 
-  brush.fill(paper)
+  brush.fill(dice.chance(0.8) ? paper : inkColor(dice))
   brush.canvas.save()
   brush.canvas.clipRect(Skia.XYWHRect(margin, margin, width - 2 * margin, height - 2 * margin), ClipOp.Intersect, true)
-  if (isInked) brush.fill(ink)
+  brush.fill(isInked ? ink : paper)
   if (layout === "artwork") {
     dice.repeat(3, 12, () => {
       const spot = (): Point => [dice.between(-0.3, 1.3) * width, dice.between(-0.3, 1.3) * height]
       if (dice.chance(0.5)) brush.polygon([spot(), spot(), spot()], dice.pick([inkColor, anyColor])(dice))
       else brush.disc(spot(), dice.between(30, 200), inkColor(dice), { blur: dice.pick([0, 30]) })
     })
+    if (dice.chance(0.5)) brush.mottle(dice.between(8, 40), dice.between(8, 40), 0.5)
   }
   if (layout === "bands" || dice.chance(0.2)) {
     if (dice.chance(0.9)) brush.box(0, 0, width, top, behindTitle = isInked ? dice.pick([paper, inkColor(dice)]) : ink)
@@ -64,7 +66,11 @@ export const paintBib: Painter = (brush, dice, size) => {
     if (dice.chance(0.25)) brush.box(width * (share - 0.07), height - bottom * 0.8, width * 0.14, bottom * 0.5, inkColor(dice))
     else brush.text(dice.pick(WORDS), width * share, height - bottom * 0.35, width / 26, legibleOn(behindSponsors, dice))
   }
-  if (dice.chance(0.15)) brush.box(0, height - bottom, width, 1.5, BLACK, { alpha: 0.5 })
+  if (dice.chance(0.25)) {
+    // Tear-off tags.
+    brush.box(0, height - bottom, width, 1.5, BLACK, { alpha: 0.5 })
+    for (const share of [0.36, 0.64]) brush.box(width * share, height - bottom, 1.5, bottom, BLACK, { alpha: 0.5 })
+  }
   creases(brush, dice, size)
 
   const hole = Skia.Paint()

@@ -27,7 +27,7 @@ const plain: Painter = (brush, dice) => {
 }
 
 const pale: Painter = (brush, dice) => {
-  brush.fill(blend(paperColor(dice), roomColor(dice), dice.between(0.03, 0.25)))
+  brush.fill(blend(paperColor(dice), roomColor(dice), dice.between(0.06, 0.4)))
   brush.mottle(200, 200, 0.04)
 }
 
@@ -102,10 +102,15 @@ const print: Painter = (brush, dice) => {
 }
 
 const thing: Painter = (brush, dice) => {
-  const [color, size] = [dice.pick([roomColor, anyColor])(dice), dice.between(30, 220)]
+  const [color, size] = [dice.pick([roomColor, roomColor, anyColor, inkColor, paperColor])(dice), dice.between(30, 220)]
   brush.turned(somewhere(dice), dice.chance(0.5) ? dice.around(10) : dice.between(0, 360), () => dice.pick([
     () => brush.disc([0, 0], size / 2, color),
     () => brush.box(0, 0, size, size * dice.between(0.3, 1.5), color),
+    () => {
+      brush.box(0, 0, size * 1.4, size, color)
+      brush.text("Aa 12", size * 0.7, size * 0.6, size / 3, anyColor(dice))
+    },
+    () => dice.repeat(3, 8, (row) => brush.box(0, (row * size) / 5, size * 2, size / 9, color)),
     () => brush.stroke([[0, 0], [size * 2, 0]], dice.between(3, 25), color),
     () => brush.stroke(Array.from({ length: 16 }, (_, i): Point => [i * 45, size * Math.sin(i / 3)]), dice.between(3, 9), color),
   ])())
@@ -120,7 +125,7 @@ const beyond = (brush: Brush, dice: Dice, distance: number, paint: Painter): voi
 }
 
 const desk: Painter = (brush, dice) => {
-  dice.pick([plain, pale, wood, wood])(brush, dice)
+  dice.pick([plain, pale, pale, wood])(brush, dice)
   dice.repeat(0, 3, () => beyond(brush, dice, dice.between(300, 500), dice.pick([plain, speckled, slats])))
   dice.repeat(2, 16, () => thing(brush, dice))
 }

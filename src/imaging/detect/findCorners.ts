@@ -1,15 +1,13 @@
 import type { Corners, Size } from "@/types"
-import { gatherClues, type Evidence } from "./clues"
-import { findEdges } from "./edges"
+import { gatherClues } from "./clues"
+import { gatherEvidence } from "./evidence"
 import { fromTopLeft, isSound } from "./geometry"
 import { grow } from "./grow"
 import { judge } from "./judge"
-import { findPatches } from "./patches"
-import { halve, planesOf, type Pixels } from "./planes"
+import type { Pixels } from "./planes"
 import { polish } from "./polish"
 import rules from "./rules.json"
 import { findSeeds } from "./seeds"
-import { studySurface } from "./surface"
 
 /** Every length in the detector is tuned to photos of this many pixels. */
 const WORKING_AREA = 256 * 192
@@ -21,16 +19,6 @@ export const workingSize = ({ width, height }: Size): Size | null => {
   const scale = Math.sqrt(WORKING_AREA / (width * height))
   if (Math.min(width, height) * Math.min(1, scale) < SHORTEST_PHOTO_SIDE) return null
   return { width: Math.round(width * scale), height: Math.round(height * scale) }
-}
-
-export function* gatherEvidence(pixels: Pixels): Generator<void, Evidence> {
-  const planes = planesOf(pixels), cells = halve(planes)
-  yield
-  const edges = yield* findEdges(planes)
-  yield
-  const patchwork = yield* findPatches(cells)
-  yield
-  return { cells, edges, patchwork, surface: studySurface(cells, patchwork) }
 }
 
 /** The bib's corners from 0 to 1, clockwise from the top left, or null when unsure. It yields wherever its caller may pause. */

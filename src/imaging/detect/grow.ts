@@ -1,6 +1,6 @@
 import type { Corners } from "@/types"
-import type { Evidence } from "./clues"
 import type { Edges } from "./edges"
+import type { Evidence } from "./evidence"
 import { distance, fromTopLeft, isNear, isSound, quadBetween, sideOf, SIDES, withSide } from "./geometry"
 import { bestStops, slideSide, snap } from "./slide"
 
@@ -43,14 +43,14 @@ export function* grow({ edges }: Evidence, seeds: Corners[], scoreOf: (quad: Cor
   const bestFirst = (): Candidate[] => tried.sort((a, b) => b.score - a.score)
 
   for (const seed of seeds) {
-    consider(snap(edges, seed))
+    snap(edges, seed).forEach(consider)
     yield
   }
   for (let round = 0; round < ROUNDS; round++) {
     const next = bestFirst().find(({ quad }) => !grown.some((other) => isNear(other, quad, ALREADY_GROWN)))
     if (!next) break
     grown.push(next.quad)
-    consider(snap(edges, next.quad))
+    snap(edges, next.quad).forEach(consider)
     movesFrom(edges, next.quad).forEach(consider)
     yield
   }

@@ -8,7 +8,7 @@ const SMALLEST_SHARE = 0.012
 /** Patches merge across ever steeper seams, and the blobs at each stage are tried. */
 const MERGE_STEPS = [0, 7, 14, 28, 56]
 const STRANGENESS_FLOORS = [0.5, 0.85]
-const BARRIER_FLOORS = [4, 10, 25]
+const ENCLOSURE_FLOORS = [85, 140, 195]
 
 interface Patch {
   area: number
@@ -100,7 +100,7 @@ export function* findSeeds(patchwork: Patchwork, surface: Surface): Generator<vo
   const patches = describePatches(patchwork, surface), smallest = SMALLEST_SHARE * width * height
   const foreignness = [
     ...STRANGENESS_FLOORS.map((floor) => patches.map((patch) => patch.strangeness > floor)),
-    ...BARRIER_FLOORS.map((floor) => patches.map((_, label) => surface.barriers[label] > floor)),
+    ...ENCLOSURE_FLOORS.map((floor) => patches.map((_, label) => surface.enclosure[label] > floor)),
   ]
   const blobs = [
     ...foreignness.flatMap((isForeign) => foreignBlobs(patches, seams, smallest, isForeign)),

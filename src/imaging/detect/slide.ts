@@ -1,13 +1,14 @@
 import type { Corners, Point } from "@/types"
 import { FULL_SUPPORT, supportTable, type Edges } from "./edges"
-import { distance, normalOf, quadBetween, sideOf, SIDES, type Line } from "./geometry"
+import { distance, isSound, normalOf, quadBetween, sideOf, SIDES, withSide, type Line } from "./geometry"
 
 const STATIONS = 16
 /** A side may tilt by this many steps either way. */
 const TILTS = 5
 const TILT_STEP = 0.024
 const SNAP_REACH = 7
-const WEAKEST_STOP = 0.24
+const WEAKEST_STOP = 0.2
+const FIRM_STOP = 0.55
 /** Positions are held in 1024ths of a pixel, because fractions are slow without a JIT. */
 const ONE = 1024
 
@@ -86,7 +87,21 @@ export const bestStops = (stops: Stop[], count: number, toll: number): Stop[] =>
   [...stops].sort((a, b) => b.support - a.support + toll * (Math.abs(a.offset) - Math.abs(b.offset))).slice(0, count)
 )
 
-/** Lays each side on the best edge close to it. */
-export const snap = (edges: Edges, quad: Corners): Corners => quadBetween(SIDES.map((side) => (
-  bestStops(slideSide(edges, quad, side, SNAP_REACH, SNAP_REACH), 1, 0.03)[0]?.line ?? sideOf(quad, side)
-)))
+/** A medal, a hand or a shadow can pull a side far askew. This turns it parallel to the opposite side and slides it from there. */
+const reaim = (edges: Edges, quad: Corners, side: number): Stop | undefined => {
+  const [from, to] = sideOf(quad, side), [farTo, farFrom] = sideOf(quad, side + 2)
+  const middle: Point = [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2]
+  const squared = withSide(quad, side, [middle, [middle[0] + farTo[0] - farFrom[0], middle[1] + farTo[1] - farFrom[1]]])
+  if (!isSound(squared, edges)) return undefined
+  const depth = distance(...sideOf(squared, side + 1))
+  return bestStops(slideSide(edges, squared, side, Math.round(0.45 * depth), Math.round(0.25 * depth)), 1, 0.006)[0]
+}
+
+/** Lays each side on the best edge close to it, and looks further for the side that finds the least. */
+export const snap = (edges: Edges, quad: Corners): Corners[] => {
+  const stops = SIDES.map((side) => bestStops(slideSide(edges, quad, side, SNAP_REACH, SNAP_REACH), 1, 0.03).at(0))
+  const snapped = quadBetween(SIDES.map((side) => stops[side]?.line ?? sideOf(quad, side)))
+  const supports = stops.map((stop) => stop?.support ?? 0), least = Math.min(...supports), weakest = supports.indexOf(least)
+  const better = least < FIRM_STOP && isSound(snapped, edges) && reaim(edges, snapped, weakest)
+  return better && better.support > least ? [snapped, withSide(snapped, weakest, better.line)] : [snapped]
+}

@@ -6,14 +6,15 @@ const BINS = 24
 const BORDER = 3
 /** A colour is the surface's once it is this common at the border, compared with the whole photo. */
 const USUAL_SHARE = 0.7
+const HALF_ENCLOSING_STEP = 8
 
 /** What the photo's border says about the surface under the bib. */
 export interface Surface {
   /** For each cell, from 0 for a colour of the border to 255 for one that the border lacks. */
   strangeness: Uint8Array
   meanStrangeness: number
-  /** For each patch, the colour step that must be crossed on the gentlest way in from the border. */
-  barriers: Float32Array
+  /** For each patch, from 0 to 255: how steep a colour step the gentlest way in from the border must cross. */
+  enclosure: Uint8Array
   /** For each patch, how many of its cells are outermost in the photo. */
   borderContact: Int32Array
 }
@@ -98,5 +99,6 @@ const measureBarriers = ({ seams }: Patchwork, borderContact: Int32Array): Float
 export const studySurface = (cells: Planes, patchwork: Patchwork): Surface => {
   const borderContact = new Int32Array(patchwork.count)
   for (const cell of borderCells(cells.width, cells.height, 1)) borderContact[patchwork.labels[cell]]++
-  return { ...measureStrangeness(cells), barriers: measureBarriers(patchwork, borderContact), borderContact }
+  const enclosure = Uint8Array.from(measureBarriers(patchwork, borderContact), (step) => (255 * step) / (step + HALF_ENCLOSING_STEP))
+  return { ...measureStrangeness(cells), enclosure, borderContact }
 }
