@@ -2,7 +2,7 @@ import { areaOf, sideOf, SIDES, turn } from "@/imaging/detect/geometry"
 import type { Corners, Point } from "@/types"
 
 export const FOUND_OVERLAP = 0.9
-export const WRONG_OVERLAP = 0.5
+const WRONG_OVERLAP = 0.5
 
 /** Intersection over union of two convex, clockwise quadrilaterals. */
 export const overlap = (a: Corners, b: Corners): number => {
@@ -21,4 +21,20 @@ export const overlap = (a: Corners, b: Corners): number => {
     common = inside
   }
   return areaOf(common) / (areaOf(a) + areaOf(b) - areaOf(common))
+}
+
+export interface Attempt {
+  truth: Corners
+  answer: Corners | null
+}
+
+/** The rest, neither found nor wrong nor declined, are near misses that need a handle or two moved. */
+export const tally = (attempts: Attempt[]): Record<"found %" | "wrong %" | "declined %", number> => {
+  const overlaps = attempts.flatMap(({ truth, answer }) => (answer ? [overlap(answer, truth)] : []))
+  const percent = (count: number): number => Number(((100 * count) / attempts.length).toFixed(1))
+  return {
+    "found %": percent(overlaps.filter((share) => share >= FOUND_OVERLAP).length),
+    "wrong %": percent(overlaps.filter((share) => share < WRONG_OVERLAP).length),
+    "declined %": percent(attempts.length - overlaps.length),
+  }
 }

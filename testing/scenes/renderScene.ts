@@ -8,8 +8,12 @@ import { addGlare, addHand, addMedal, addPen, addShadow } from "./props"
 import { paintBib, paintPage } from "./sheets"
 import { SURFACES, type SurfaceName } from "./surfaces"
 
+export const SURFACE_NAMES = Object.keys(SURFACES) as SurfaceName[]
+/** The detector's rules are fitted only to seeds below this. */
+export const UNSEEN_SEED = 20000
+
 // The kinds that vary the most come up twice.
-const SURFACE_NAMES = [...Object.keys(SURFACES), "room", "desk"] as SurfaceName[]
+const ROTA: SurfaceName[] = [...SURFACE_NAMES, "room", "desk"]
 
 const FRAMES = [[1000, 750], [1000, 750], [750, 1000], [750, 1000], [1000, 562], [562, 1000]].map(([width, height]) => ({ width, height }))
 const MESH_CELLS = 12
@@ -77,7 +81,7 @@ const drawLighting = (brush: Brush, dice: Dice): void => {
 /** An invented photo and its true corners. The same seed always gives the same scene. */
 export const renderScene = (seed: number, options: SceneOptions = {}): Scene => withSkia((hold) => {
   const dice = seededDice(seed)
-  const { surface = SURFACE_NAMES[seed % SURFACE_NAMES.length], subject = "bib", longSide = 1000 } = options
+  const { surface = ROTA[seed % ROTA.length], subject = "bib", longSide = 1000 } = options
   const frame = dice.pick(FRAMES)
   const sheet = subject === "page"
     ? { width: Math.round(dice.between(340, 480)), height: 600 }

@@ -85,3 +85,19 @@ export function* findEdges({ width, height, light, redness, blueness }: Planes):
   gradeCrests(edges)
   return edges
 }
+
+/** The angle, up to a right angle, that most edges in the middle of the photo run along or across. */
+export const mainDirection = ({ width, height, codes }: Edges): number => {
+  const grades = new Int32Array(DIRECTIONS)
+  for (let row = height >> 2; row < height * 0.75; row += 2) {
+    for (let column = width >> 2; column < width * 0.75; column++) {
+      const code = codes[row * width + column]
+      grades[code % DIRECTIONS] += (code / DIRECTIONS) | 0
+    }
+  }
+  // Four times the angle is the same for both.
+  const pull = (wave: (angle: number) => number): number => (
+    grades.reduce((sum, grade, direction) => sum + grade * wave((4 * Math.PI * direction) / DIRECTIONS), 0)
+  )
+  return Math.atan2(pull(Math.sin), pull(Math.cos)) / 4
+}

@@ -26,7 +26,7 @@ export function* findCorners(pixels: Pixels): Generator<void, Corners | null> {
   const evidence = yield* gatherEvidence(pixels)
   yield
   const seeds = yield* findSeeds(evidence.patchwork, evidence.surface)
-  const [best] = yield* grow(evidence, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
+  const [best] = yield* grow(evidence.edges, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
   if (!best || best.score < LEAST_SCORE) return null
 
   const { width, height } = pixels

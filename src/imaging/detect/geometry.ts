@@ -21,7 +21,7 @@ export const normalOf = ([from, to]: Line): Point => {
   return [(to[1] - from[1]) / length, (from[0] - to[0]) / length]
 }
 
-const crossing = ([a, b]: Line, [c, d]: Line): Point => {
+export const crossing = ([a, b]: Line, [c, d]: Line): Point => {
   const share = turn(c, d, a) / (turn(c, d, a) - turn(c, d, b))
   return [a[0] + (b[0] - a[0]) * share, a[1] + (b[1] - a[1]) * share]
 }

@@ -1,39 +1,54 @@
 import type { Corners } from "@/types"
-import type { Edges } from "./edges"
-import type { Evidence } from "./evidence"
+import { mainDirection, type Edges } from "./edges"
 import { distance, fromTopLeft, isNear, isSound, quadBetween, sideOf, SIDES, withSide } from "./geometry"
 import { bestStops, slideSide, snap } from "./slide"
 
-const ROUNDS = 6
+const FIRST_SEEDS = 12
+const FIRST_ROUNDS = 4
+const FURTHER_ROUNDS = 9
+/** Below this score the search goes on, for about as long again. */
+const SURE = 3
 /** Corners this close, in pixels, make the same shape. */
 const SAME = 2
-const ALREADY_GROWN = 6
+const ALREADY_GROWN = 8
+/** Half the side of each square that is tried in the photo's middle, as a share of the photo's short side. */
+const MIDDLE_SQUARES = [0.17, 0.3]
 
 export interface Candidate {
   quad: Corners
   score: number
 }
 
-/** The shapes one move away: a side goes out past a band or in from a shadow, or all go out past a frame. */
-const movesFrom = (edges: Edges, quad: Corners): Corners[] => {
+/** The shapes one move away. One side goes out past a band or in from a shadow, or several go out past a frame. */
+const movesFrom = (edges: Edges, quad: Corners): { oneSide: Corners[], severalSides: Corners[] } => {
   const stopsBySide = SIDES.map((side) => {
     const length = distance(...sideOf(quad, side)), depth = distance(...sideOf(quad, side + 1))
-    return slideSide(edges, quad, side, Math.round(0.35 * depth), Math.round(Math.max(0.6 * depth, length - 0.6 * depth)))
+    // A narrow shape may be one band of the bib, so its long sides go further.
+    return slideSide(edges, quad, side, Math.round(depth / 2), Math.round(Math.max(0.9 * depth, length - depth / 2)))
   })
   const outer = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => offset > 1), 3, 0.004))
-  const inner = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => offset < -1), 1, 0.01))
+  const inner = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => offset < -1), 2, 0.01))
   const level = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => Math.abs(offset) <= 1), 1, 0))
   const pushed = (sides: number[]): Corners => (
     quadBetween(SIDES.map((side) => (sides.includes(side) && outer[side][0]?.line) || sideOf(quad, side)))
   )
-  return [
-    ...SIDES.flatMap((side) => [...outer[side], ...inner[side], ...level[side]].map(({ line }) => withSide(quad, side, line))),
-    pushed(SIDES), pushed([0, 2]), pushed([1, 3]),
-  ]
+  return {
+    oneSide: SIDES.flatMap((side) => [...outer[side], ...inner[side], ...level[side]].map(({ line }) => withSide(quad, side, line))),
+    severalSides: [pushed(SIDES), pushed([0, 2]), pushed([1, 3])],
+  }
+}
+
+/** Seeds for a bib that no patch gives away: squares in the middle, turned as the print there is. */
+const middleSquares = (edges: Edges): Corners[] => {
+  const { width, height } = edges, angle = mainDirection(edges)
+  return MIDDLE_SQUARES.map((share) => SIDES.map((corner) => {
+    const radius = Math.SQRT2 * share * Math.min(width, height), bearing = angle + ((corner + 0.5) * Math.PI) / 2
+    return [width / 2 + radius * Math.cos(bearing), height / 2 + radius * Math.sin(bearing)]
+  }) as Corners)
 }
 
 /** Snaps the seeds to edges, then keeps moving the sides of the best shape so far. Gives all it tried, best first. */
-export function* grow({ edges }: Evidence, seeds: Corners[], scoreOf: (quad: Corners) => number): Generator<void, Candidate[]> {
+export function* grow(edges: Edges, seeds: Corners[], scoreOf: (quad: Corners) => number): Generator<void, Candidate[]> {
   const tried: Candidate[] = [], grown: Corners[] = []
   const consider = (shape: Corners): void => {
     if (!isSound(shape, edges)) return
@@ -42,17 +57,26 @@ export function* grow({ edges }: Evidence, seeds: Corners[], scoreOf: (quad: Cor
   }
   const bestFirst = (): Candidate[] => tried.sort((a, b) => b.score - a.score)
 
-  for (const seed of seeds) {
-    snap(edges, seed).forEach(consider)
-    yield
+  function* search(starts: Corners[], rounds: number): Generator<void, void> {
+    for (const start of starts) {
+      snap(edges, start).forEach(consider)
+      yield
+    }
+    for (let round = 0; round < rounds; round++) {
+      const next = bestFirst().find(({ quad }) => !grown.some((other) => isNear(other, quad, ALREADY_GROWN)))
+      if (!next) return
+      grown.push(next.quad)
+      snap(edges, next.quad).forEach(consider)
+      const { oneSide, severalSides } = movesFrom(edges, next.quad)
+      yield
+      oneSide.concat(severalSides).forEach(consider)
+      yield
+    }
   }
-  for (let round = 0; round < ROUNDS; round++) {
-    const next = bestFirst().find(({ quad }) => !grown.some((other) => isNear(other, quad, ALREADY_GROWN)))
-    if (!next) break
-    grown.push(next.quad)
-    snap(edges, next.quad).forEach(consider)
-    movesFrom(edges, next.quad).forEach(consider)
-    yield
-  }
+
+  yield* search(seeds.slice(0, FIRST_SEEDS), FIRST_ROUNDS)
+  if (tried.some(({ score }) => score >= SURE)) return bestFirst()
+  const guesses = middleSquares(edges).flatMap((square) => movesFrom(edges, square).severalSides).filter((quad) => isSound(quad, edges))
+  yield* search([...seeds.slice(FIRST_SEEDS), ...guesses], FURTHER_ROUNDS)
   return bestFirst()
 }

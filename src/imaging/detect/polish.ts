@@ -1,43 +1,110 @@
 import type { Corners, Point } from "@/types"
-import { supportTable, type Edges } from "./edges"
-import { normalOf, quadBetween, sideOf, SIDES, type Line } from "./geometry"
+import { FULL_SUPPORT, supportTable, type Edges } from "./edges"
+import { pixelAt } from "./evidence"
+import { crossing, distance, normalOf, sideOf, SIDES, type Line } from "./geometry"
 
-const STATIONS = 32
-/** Each pass looks this many pixels either way from the line of the pass before. */
-const REACHES = [3, 2]
+const STATIONS = 28
+/** How far a curled side may stray from its line, as a share of its length. */
+const CURL_REACH = 0.07
+/** The support that a path gives up to move one pixel sideways between stations. */
+const BEND_COST = 5
+/** A side counts as curled when a bent path finds this much more edge than the straight one. */
+const CURL_GAIN = 0.15
+const CREST_REACH = 2
+/** How sharply the fit at a corner favours the stations near it. */
+const END_EMPHASIS = 6
 
-/** Fits a line, by weighted least squares, through the crests of the edge along it. */
-const fitToCrests = ({ width, height, codes, steepness }: Edges, line: Line, reach: number): Line => {
-  const [from, to] = line, [outX, outY] = normalOf(line), table = supportTable([outX, outY])
-  const pointAt = (along: number, offset: number): Point => [
-    from[0] + (to[0] - from[0]) * along + outX * offset, from[1] + (to[1] - from[1]) * along + outY * offset,
-  ]
-  // Two weak anchors hold a side in place where it has no edge.
-  let total = 2, sumAlong = 1, sumAlongSquared = 1, sumOffset = 0, sumProduct = 0
-  for (let station = 0; station < STATIONS; station++) {
-    const along = (station + 0.5) / STATIONS, [x, y] = pointAt(along, 0)
-    let mass = 0, moment = 0, support = 0
-    for (let step = -reach; step <= reach; step++) {
-      const column = Math.round(x + outX * step), row = Math.round(y + outY * step), pixel = row * width + column
-      if (column < 0 || row < 0 || column >= width || row >= height) continue
-      const pull = (table[codes[pixel]] * steepness[pixel]) / (1 + (step * step) / reach)
-      mass += pull
-      moment += pull * ((column - x) * outX + (row - y) * outY)
-      support = Math.max(support, table[codes[pixel]])
-    }
-    if (mass === 0) continue
-    total += support
-    sumAlong += support * along
-    sumAlongSquared += support * along * along
-    sumOffset += (support * moment) / mass
-    sumProduct += (support * along * moment) / mass
-  }
-  const slope = (total * sumProduct - sumAlong * sumOffset) / (total * sumAlongSquared - sumAlong * sumAlong)
-  const start = (sumOffset - slope * sumAlong) / total
-  return [pointAt(0, start), pointAt(1, start + slope)]
+/** A point of the edge: its share of the way along the side, its distance outside it, and how much to trust it. */
+interface Crest {
+  along: number
+  offset: number
+  weight: number
 }
 
-/** Places the sides to a fraction of a pixel, which is several pixels of the full photo. */
-export const polish = (edges: Edges, quad: Corners): Corners => quadBetween(SIDES.map((side) => (
-  REACHES.reduce((line, reach) => fitToCrests(edges, line, reach), sideOf(quad, side))
-)))
+const ALONG = Array.from({ length: STATIONS }, (_, station) => (station + 0.5) / STATIONS)
+
+const pointOff = ([from, to]: Line, along: number, offset: number, [outX, outY]: Point): Point => (
+  [from[0] + (to[0] - from[0]) * along + outX * offset, from[1] + (to[1] - from[1]) * along + outY * offset]
+)
+
+/** The offset at each station of the gently bending path with the most edge under it, or null where straight does as well. */
+const traceCurl = ({ width, height, codes }: Edges, line: Line): number[] | null => {
+  const normal = normalOf(line), table = supportTable(normal), reach = Math.ceil(CURL_REACH * distance(...line)), span = 2 * reach + 1
+  const cameFrom = new Int16Array(STATIONS * span)
+  let totals = new Int32Array(span), straight = 0
+  ALONG.forEach((along, station) => {
+    const [x, y] = pointOff(line, along, -reach, normal), next = new Int32Array(span)
+    for (let place = 0; place < span; place++) {
+      let best = -Infinity
+      for (let before = Math.max(0, place - 2), last = Math.min(span - 1, place + 2); before <= last; before++) {
+        const total = totals[before] - BEND_COST * (place - before) * (place - before)
+        if (total <= best) continue
+        best = total
+        cameFrom[station * span + place] = before
+      }
+      const support = table[codes[pixelAt(width, height, x + normal[0] * place, y + normal[1] * place)]]
+      next[place] = best + support - (Math.abs(place - reach) >> 1)
+      if (place === reach) straight += support
+    }
+    totals = next
+  })
+
+  const most = Math.max(...totals)
+  if (most - straight < CURL_GAIN * STATIONS * FULL_SUPPORT) return null
+  const offsets: number[] = []
+  for (let station = STATIONS - 1, place = totals.indexOf(most); station >= 0; place = cameFrom[station-- * span + place]) {
+    offsets.unshift(place - reach)
+  }
+  return offsets
+}
+
+const crestsNear = ({ width, height, codes, steepness }: Edges, line: Line, offsets: number[]): Crest[] => {
+  const normal = normalOf(line), [outX, outY] = normal, table = supportTable(normal)
+  return ALONG.map((along, station) => {
+    const [x, y] = pointOff(line, along, offsets[station], normal)
+    let mass = 0, moment = 0, weight = 0
+    for (let step = -CREST_REACH; step <= CREST_REACH; step++) {
+      const pixel = pixelAt(width, height, x + outX * step, y + outY * step), support = table[codes[pixel]]
+      const pull = (support * steepness[pixel]) / (2 + step * step)
+      mass += pull
+      moment += pull * (((pixel % width) - x) * outX + (Math.floor(pixel / width) - y) * outY)
+      weight = Math.max(weight, support)
+    }
+    // Where there is no edge, a light weight holds the side where it was.
+    return { along, offset: offsets[station] + (mass > 0 ? moment / mass : 0), weight: weight + 0.5 }
+  })
+}
+
+/** Weighted least squares. */
+const lineThrough = (line: Line, crests: Crest[], emphasis: (along: number) => number): Line => {
+  let total = 0, sumAlong = 0, sumAlongSquared = 0, sumOffset = 0, sumProduct = 0
+  for (const { along, offset, weight: trust } of crests) {
+    const weight = trust * emphasis(along)
+    total += weight
+    sumAlong += weight * along
+    sumAlongSquared += weight * along * along
+    sumOffset += weight * offset
+    sumProduct += weight * along * offset
+  }
+  const slope = (total * sumProduct - sumAlong * sumOffset) / (total * sumAlongSquared - sumAlong * sumAlong)
+  const start = (sumOffset - slope * sumAlong) / total, normal = normalOf(line)
+  return [pointOff(line, 0, start, normal), pointOff(line, 1, start + slope, normal)]
+}
+
+/** The lines along which a side leaves its first corner and reaches its second. They differ only if it is curled. */
+const endsOf = (edges: Edges, side: Line): { start: Line, end: Line } => {
+  const fitStraight = (line: Line): Line => lineThrough(line, crestsNear(edges, line, ALONG.map(() => 0)), () => 1)
+  const line = fitStraight(fitStraight(side)), curl = traceCurl(edges, line)
+  if (!curl) return { start: line, end: line }
+  const crests = crestsNear(edges, line, curl)
+  return {
+    start: lineThrough(line, crests, (along) => (1 - along) ** END_EMPHASIS),
+    end: lineThrough(line, crests, (along) => along ** END_EMPHASIS),
+  }
+}
+
+/** Places the corners to a fraction of a pixel, which is several pixels of the full photo, and follows curled sides to their ends. */
+export const polish = (edges: Edges, quad: Corners): Corners => {
+  const ends = SIDES.map((side) => endsOf(edges, sideOf(quad, side)))
+  return SIDES.map((side) => crossing(ends[(side + 3) % 4].end, ends[side].start)) as Corners
+}

@@ -3,7 +3,7 @@ import { areaOf, fromTopLeft, hullOf, isNear, isSound, quadAround } from "./geom
 import { addToSeam, type Patchwork, type Seam } from "./patches"
 import type { Surface } from "./surface"
 
-const MOST_SEEDS = 14
+const MOST_SEEDS = 24
 const SMALLEST_SHARE = 0.012
 /** Patches merge across ever steeper seams, and the blobs at each stage are tried. */
 const MERGE_STEPS = [0, 7, 14, 28, 56]
