@@ -4,6 +4,7 @@ import { areaOf, distance, sideOf, SIDES, turn } from "./geometry"
 import { colorClues, edgeClues } from "./sideClues"
 
 const GRID = 5
+const HALF_MISS = 20
 const PRINT_STEEPNESS = 50
 /** In long sides of the photo. */
 const USUAL_FOCAL_LENGTH = 0.85
@@ -31,22 +32,31 @@ const shapeClues = ([a, b, c, d]: Corners, { width, height }: Size): number[] =>
   return [squash(skew, 0.1), lean, Math.min(1, Math.max(0, excess))]
 }
 
-/** Its size and place, whether it is printed on, and how much of what isn't surface it holds. */
-const contentClues = ({ edges, patchwork: { width, height }, surface }: Evidence, quad: Corners): number[] => {
-  const [a, b, c, d] = quad, { strangeness, meanStrangeness } = surface
-  let strange = 0, printed = 0
+/** People aim at the bib: how far its centre is from the photo's middle, and how far the middle is outside it. */
+const aimClues = (quad: Corners, { width, height }: Size): number[] => {
+  const [a, b, c, d] = quad, middle: Point = [width / 2, height / 2]
+  const centre: Point = [(a[0] + b[0] + c[0] + d[0]) / (4 * width), (a[1] + b[1] + c[1] + d[1]) / (4 * height)]
+  const misses = SIDES.map((side) => -turn(...sideOf(quad, side), middle) / distance(...sideOf(quad, side)))
+  return [3 * distance(centre, [0.5, 0.5]), Math.max(0, ...misses) / HALF_MISS]
+}
+
+/** Its size, whether it is printed on, and how much of what isn't surface it holds. */
+const contentClues = ({ edges, patchwork: { width, height, labels }, surface }: Evidence, quad: Corners): number[] => {
+  const [a, b, c, d] = quad, { strangeness, meanStrangeness, enclosure } = surface
+  let strange = 0, enclosed = 0, printed = 0
   for (let row = 0; row < GRID; row++) {
     const down = (row + 0.5) / GRID, leftX = a[0] + (d[0] - a[0]) * down, leftY = a[1] + (d[1] - a[1]) * down
     const stepX = (b[0] + (c[0] - b[0]) * down - leftX) / GRID, stepY = (b[1] + (c[1] - b[1]) * down - leftY) / GRID
     for (let column = 0, x = leftX + stepX / 2, y = leftY + stepY / 2; column < GRID; column++, x += stepX, y += stepY) {
-      strange += strangeness[cellAt(width, height, x, y)]
+      const cell = cellAt(width, height, x, y)
+      strange += strangeness[cell]
+      enclosed += enclosure[labels[cell]]
       if (edges.steepness[pixelAt(edges.width, edges.height, x, y)] > PRINT_STEEPNESS) printed++
     }
   }
   const share = areaOf(quad) / (edges.width * edges.height), strangeWithin = strange / (255 * GRID * GRID)
-  const centre: Point = [(a[0] + b[0] + c[0] + d[0]) / (4 * edges.width), (a[1] + b[1] + c[1] + d[1]) / (4 * edges.height)]
   const held = Math.min(1.2, (strangeWithin * share) / (meanStrangeness + 0.01))
-  return [Math.sqrt(share), squash(share, 0.08), 3 * distance(centre, [0.5, 0.5]), squash(printed, GRID), strangeWithin, held]
+  return [Math.sqrt(share), squash(share, 0.08), squash(printed, GRID), strangeWithin, enclosed / (255 * GRID * GRID), held]
 }
 
 export const gatherClues = (evidence: Evidence, quad: Corners): Clues => {
@@ -55,15 +65,20 @@ export const gatherClues = (evidence: Evidence, quad: Corners): Clues => {
   const sides = SIDES.map((side) => {
     const edge = edges[side], color = colors[side], crossings = [edges[(side + 3) % 4].afterEnd, edges[(side + 1) % 4].beforeStart]
     return [
-      edge.exact, edge.close, edge.loose, edge.covered, 2 * edge.echo,
+      edge.exact, edge.close, edge.loose, edge.covered, edge.bold, 2 * edge.echo,
       Math.min(edge.atStart, edge.atEnd), Math.max(edge.atStart, edge.atEnd),
       Math.min(edge.beforeStart, edge.afterEnd), Math.max(edge.beforeStart, edge.afterEnd),
       Math.min(...crossings), Math.max(...crossings),
       color.strangeInside, color.strangeOutside, color.strangeBeyond, color.enclosedInside, color.enclosedOutside,
-      color.samePatchAcross, color.samePatchBeyond, color.lighter, color.recolored, color.steady, color.patterned,
+      color.samePatchAcross, color.samePatchBeyond, color.lighter, color.recolored, color.steady,
+      color.patternedInside, color.patternedOutside,
     ]
   })
   const mean = (clueOf: (side: number) => number): number => (clueOf(0) + clueOf(1) + clueOf(2) + clueOf(3)) / 4
-  const overall = [mean((side) => edges[side].close), mean((side) => colors[side].strangeBeyond), mean((side) => colors[side].enclosedOutside)]
-  return { whole: [...contentClues(evidence, quad), ...shapeClues(quad, evidence.edges), ...overall], sides }
+  const whole = [
+    ...contentClues(evidence, quad), ...aimClues(quad, evidence.edges), ...shapeClues(quad, evidence.edges),
+    mean((side) => edges[side].close), mean((side) => edges[side].bold), mean((side) => colors[side].lighter),
+    mean((side) => colors[side].strangeBeyond), mean((side) => colors[side].enclosedOutside),
+  ]
+  return { whole, sides }
 }

@@ -8,6 +8,7 @@ const COLOR_STATIONS = 8
 const OVERRUNS = [4, 8, 13]
 const FAINT_SUPPORT = 8
 const FIRM_SUPPORT = 20
+const BOLD_STEEPNESS = 120
 
 /** How much of a side lies on an edge, each from 0 to 1. */
 export interface EdgeClues {
@@ -18,6 +19,8 @@ export interface EdgeClues {
   loose: number
   /** However faintly. */
   covered: number
+  /** How steep the edge is where there is one. */
+  bold: number
   /** Edges that run alongside further out, as stripes and boards do. */
   echo: number
   atStart: number
@@ -41,11 +44,12 @@ export interface ColorClues {
   recolored: number
   /** The colour changes the same way all along the side, however little. */
   steady: number
-  /** How much the colour outside varies along the side. */
-  patterned: number
+  /** How much the brightness varies along the side. */
+  patternedInside: number
+  patternedOutside: number
 }
 
-export const edgeClues = ({ width, height, codes }: Edges, side: Line): EdgeClues => {
+export const edgeClues = ({ width, height, codes, steepness }: Edges, side: Line): EdgeClues => {
   const [from, to] = side, normal = normalOf(side), table = supportTable(normal), outX = normal[0], outY = normal[1]
   const stride = Math.round(outX) + Math.round(outY) * width
   const orBeside = (support: number, pixel: number, reach: number): number => {
@@ -58,7 +62,7 @@ export const edgeClues = ({ width, height, codes }: Edges, side: Line): EdgeClue
   }
 
   const stepX = (to[0] - from[0]) / EDGE_STATIONS, stepY = (to[1] - from[1]) / EDGE_STATIONS
-  let exact = 0, close = 0, loose = 0, covered = 0, atStart = 0, atEnd = 0, echo = 0, beforeStart = 0, afterEnd = 0
+  let exact = 0, close = 0, loose = 0, covered = 0, bold = 0, atStart = 0, atEnd = 0, echo = 0, beforeStart = 0, afterEnd = 0
   for (let station = 0, x = from[0] + stepX / 2, y = from[1] + stepY / 2; station < EDGE_STATIONS; station++, x += stepX, y += stepY) {
     const pixel = pixelAt(width, height, x, y), on = table[codes[pixel]]
     const near = on === FULL_SUPPORT ? on : orBeside(on, pixel, 1)
@@ -67,6 +71,7 @@ export const edgeClues = ({ width, height, codes }: Edges, side: Line): EdgeClue
     close += near
     loose += far
     if (near > FAINT_SUPPORT) covered++
+    bold += (near * steepness[pixel]) / (steepness[pixel] + BOLD_STEEPNESS)
     if (station < 2) atStart += far
     if (station >= EDGE_STATIONS - 2) atEnd += far
     echo += table[codes[pixel + (5 + station) * stride] | 0]
@@ -78,7 +83,7 @@ export const edgeClues = ({ width, height, codes }: Edges, side: Line): EdgeClue
 
   const full = EDGE_STATIONS * FULL_SUPPORT, fullEnd = 2 * FULL_SUPPORT, fullOverrun = OVERRUNS.length * FULL_SUPPORT
   return {
-    exact: exact / full, close: close / full, loose: loose / full, covered: covered / EDGE_STATIONS, echo: echo / full,
+    exact: exact / full, close: close / full, loose: loose / full, covered: covered / EDGE_STATIONS, bold: bold / full, echo: echo / full,
     atStart: atStart / fullEnd, atEnd: atEnd / fullEnd, beforeStart: beforeStart / fullOverrun, afterEnd: afterEnd / fullOverrun,
   }
 }
@@ -88,12 +93,12 @@ export const colorClues = ({ cells, patchwork, surface }: Evidence, side: Line):
   const [from, to] = side, [outX, outY] = normalOf(side), count = COLOR_STATIONS, { abs } = Math
   const stepX = (to[0] - from[0]) / count, stepY = (to[1] - from[1]) / count
   let strangeInside = 0, strangeOutside = 0, strangeBeyond = 0, enclosedInside = 0, enclosedOutside = 0
-  let sameAcross = 0, sameBeyond = 0, lighter = 0, recolored = 0, patterned = 0
-  let netLight = 0, netRed = 0, netBlue = 0, lastLight = 0
+  let sameAcross = 0, sameBeyond = 0, lighter = 0, recolored = 0, patternedInside = 0, patternedOutside = 0
+  let netLight = 0, netRed = 0, netBlue = 0, lastInside = 0, lastOutside = 0
   for (let station = 0, x = from[0] + stepX / 2, y = from[1] + stepY / 2; station < count; station++, x += stepX, y += stepY) {
     const inside = cellAt(width, height, x - 3 * outX, y - 3 * outY), outside = cellAt(width, height, x + 3.5 * outX, y + 3.5 * outY)
     const beyond = cellAt(width, height, x + (8 + station) * outX, y + (8 + station) * outY)
-    const patchInside = labels[inside], patchOutside = labels[outside], lightOutside = light[outside]
+    const patchInside = labels[inside], patchOutside = labels[outside]
     strangeInside += strangeness[inside]
     strangeOutside += strangeness[outside]
     strangeBeyond += strangeness[beyond]
@@ -102,22 +107,27 @@ export const colorClues = ({ cells, patchwork, surface }: Evidence, side: Line):
     if (patchInside === patchOutside) sameAcross++
     if (patchOutside === labels[beyond]) sameBeyond++
 
-    const rise = light[inside] - lightOutside, red = redness[inside] - redness[outside], blue = blueness[inside] - blueness[outside]
-    const tint = abs(red) + abs(blue), change = abs(rise) + tint + 2, unevenness = station > 0 ? abs(lightOutside - lastLight) : 0
+    const lightInside = light[inside], lightOutside = light[outside]
+    const rise = lightInside - lightOutside, red = redness[inside] - redness[outside], blue = blueness[inside] - blueness[outside]
+    const tint = abs(red) + abs(blue), change = abs(rise) + tint + 2
     lighter += rise / (abs(rise) + 15)
     recolored += tint / (tint + 15)
-    patterned += unevenness / (unevenness + 12)
     netLight += rise / change
     netRed += red / change
     netBlue += blue / change
-    lastLight = lightOutside
+    if (station > 0) {
+      patternedInside += 1 - 12 / (abs(lightInside - lastInside) + 12)
+      patternedOutside += 1 - 12 / (abs(lightOutside - lastOutside) + 12)
+    }
+    lastInside = lightInside
+    lastOutside = lightOutside
   }
   const full = 255 * count
   return {
     strangeInside: strangeInside / full, strangeOutside: strangeOutside / full, strangeBeyond: strangeBeyond / full,
     enclosedInside: enclosedInside / full, enclosedOutside: enclosedOutside / full,
     samePatchAcross: sameAcross / count, samePatchBeyond: sameBeyond / count,
-    lighter: lighter / count, recolored: recolored / count, patterned: patterned / count,
-    steady: (abs(netLight) + abs(netRed) + abs(netBlue)) / count,
+    lighter: lighter / count, recolored: recolored / count, steady: (abs(netLight) + abs(netRed) + abs(netBlue)) / count,
+    patternedInside: patternedInside / count, patternedOutside: patternedOutside / count,
   }
 }
