@@ -2,12 +2,12 @@ import type { Corners, Point, Size } from "@/types"
 
 // Lengths are in long sides of the photo. A phone's main camera has a focal length of about 0.75; zooming and cropping lengthen it.
 const USUAL_FOCAL_LENGTH = 0.75
-const FOCAL_LOG_SPREAD = 0.25
+const FOCAL_LOG_SPREAD = 0.15
 const FOCAL_LENGTHS = Array.from({ length: 121 }, (_, step) => 0.35 * 1.025 ** step)
 /** How far a corner placed by a finger is from the true one. */
-const CORNER_ERROR = 0.002
+const CORNER_ERROR = 0.003
 /** How far the lens axis is from the photo's middle. */
-const AXIS_ERROR = 0.02
+const AXIS_ERROR = 0.03
 /** A shape that is close to a triangle would otherwise stretch without limit. */
 const MAX_STRETCH = 3
 

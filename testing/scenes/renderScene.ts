@@ -53,7 +53,8 @@ const drawContactShadow = (brush: Brush, dice: Dice, place: Placement): void => 
   ]
   const gap = dice.pick([3, 6, 16])
   const [dx, dy] = [dice.around(gap), dice.around(gap)]
-  brush.polygon(outline.map(([x, y]): Point => [x + dx, y + dy]), BLACK, { alpha: dice.between(0.08, 0.5), blur: dice.between(1, gap) })
+  const finish = { alpha: dice.between(0.08, 0.5), blur: dice.between(gap / 3, gap) }
+  brush.polygon(outline.map(([x, y]): Point => [x + dx, y + dy]), BLACK, finish)
 }
 
 const drawSurface = (brush: Brush, dice: Dice, frame: Size, surface: SurfaceName, place: Placement): void => {

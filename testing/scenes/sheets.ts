@@ -33,9 +33,9 @@ export const paintBib: Painter = (brush, dice, size) => {
   const isInked = ["panel", "solid", "artwork"].includes(layout)
   const [top, bottom] = [height * dice.between(0.13, 0.33), height * dice.between(0.1, 0.28)]
   let [behindTitle, behindNumber, behindSponsors] = isInked ? [ink, ink, ink] : [paper, paper, paper]
-  const margin = dice.chance(0.25) ? dice.between(5, 22) : 0
+  const margin = dice.chance(0.35) ? dice.between(5, 30) : 0
 
-  brush.fill(dice.chance(0.8) ? paper : inkColor(dice))
+  brush.fill(dice.pick([paper, paper, paper, inkColor(dice), blend(ink, BLACK, 0.85)]))
   brush.canvas.save()
   brush.canvas.clipRect(Skia.XYWHRect(margin, margin, width - 2 * margin, height - 2 * margin), ClipOp.Intersect, true)
   brush.fill(isInked ? ink : paper)

@@ -133,8 +133,9 @@ const desk: Painter = (brush, dice) => {
 const room: Painter = (brush, dice) => {
   plain(brush, dice)
   dice.repeat(2, 5, () => beyond(brush, dice, dice.between(0, 420), dice.pick([plain, plain, plain, pale, wood, tiles, speckled, slats])))
-  dice.repeat(4, 40, () => thing(brush, dice))
-  brush.mottle(120, 120, 0.25)
+  dice.repeat(4, dice.pick([30, 30, 150]), () => thing(brush, dice))
+  const shade = dice.between(25, 120)
+  brush.mottle(shade, shade, dice.between(0.15, 0.55))
 }
 
 export const SURFACES = { plain, pale, wood, slats, tiles, speckled, gingham, stripes, print, desk, room }

@@ -4,7 +4,8 @@ import { areaOf, distance, sideOf, SIDES, turn } from "./geometry"
 import { colorClues, edgeClues } from "./sideClues"
 
 const GRID = 5
-const HALF_MISS = 20
+/** In pixels. */
+const CLEAR_MISS = 20
 const PRINT_STEEPNESS = 50
 /** In long sides of the photo. */
 const USUAL_FOCAL_LENGTH = 0.85
@@ -37,7 +38,7 @@ const aimClues = (quad: Corners, { width, height }: Size): number[] => {
   const [a, b, c, d] = quad, middle: Point = [width / 2, height / 2]
   const centre: Point = [(a[0] + b[0] + c[0] + d[0]) / (4 * width), (a[1] + b[1] + c[1] + d[1]) / (4 * height)]
   const misses = SIDES.map((side) => -turn(...sideOf(quad, side), middle) / distance(...sideOf(quad, side)))
-  return [3 * distance(centre, [0.5, 0.5]), Math.max(0, ...misses) / HALF_MISS]
+  return [3 * distance(centre, [0.5, 0.5]), Math.max(0, ...misses) / CLEAR_MISS]
 }
 
 /** Its size, whether it is printed on, and how much of what isn't surface it holds. */
@@ -65,7 +66,7 @@ export const gatherClues = (evidence: Evidence, quad: Corners): Clues => {
   const sides = SIDES.map((side) => {
     const edge = edges[side], color = colors[side], crossings = [edges[(side + 3) % 4].afterEnd, edges[(side + 1) % 4].beforeStart]
     return [
-      edge.exact, edge.close, edge.loose, edge.covered, edge.bold, 2 * edge.echo,
+      edge.exact, edge.close, edge.loose, edge.covered, edge.bold, 2 * edge.echo, edge.rim,
       Math.min(edge.atStart, edge.atEnd), Math.max(edge.atStart, edge.atEnd),
       Math.min(edge.beforeStart, edge.afterEnd), Math.max(edge.beforeStart, edge.afterEnd),
       Math.min(...crossings), Math.max(...crossings),
@@ -77,8 +78,8 @@ export const gatherClues = (evidence: Evidence, quad: Corners): Clues => {
   const mean = (clueOf: (side: number) => number): number => (clueOf(0) + clueOf(1) + clueOf(2) + clueOf(3)) / 4
   const whole = [
     ...contentClues(evidence, quad), ...aimClues(quad, evidence.edges), ...shapeClues(quad, evidence.edges),
-    mean((side) => edges[side].close), mean((side) => edges[side].bold), mean((side) => colors[side].lighter),
-    mean((side) => colors[side].strangeBeyond), mean((side) => colors[side].enclosedOutside),
+    mean((side) => edges[side].close), mean((side) => edges[side].bold), mean((side) => edges[side].rim),
+    mean((side) => colors[side].lighter), mean((side) => colors[side].strangeBeyond), mean((side) => colors[side].enclosedOutside),
   ]
   return { whole, sides }
 }

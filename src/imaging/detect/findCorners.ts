@@ -3,15 +3,16 @@ import { gatherClues } from "./clues"
 import { gatherEvidence } from "./evidence"
 import { fromTopLeft, isSound } from "./geometry"
 import { grow } from "./grow"
-import { judge } from "./judge"
+import { judge, type Rule } from "./judge"
 import type { Pixels } from "./planes"
 import { polish } from "./polish"
-import rules from "./rules.json"
+import fittedRules from "./rules.json"
 import { findSeeds } from "./seeds"
 
 /** Every length in the detector is tuned to photos of this many pixels. */
 const WORKING_AREA = 256 * 192
 const SHORTEST_PHOTO_SIDE = 32
+/** Even odds. A wrong shape is worse than none. */
 const LEAST_SCORE = 0
 
 /** The size to scale a photo to before `findCorners` sees it, or null when it is too small or thin to hold a bib. */
@@ -22,7 +23,7 @@ export const workingSize = ({ width, height }: Size): Size | null => {
 }
 
 /** The bib's corners from 0 to 1, clockwise from the top left, or null when unsure. It yields wherever its caller may pause. */
-export function* findCorners(pixels: Pixels): Generator<void, Corners | null> {
+export function* findCorners(pixels: Pixels, rules: Rule[] = fittedRules): Generator<void, Corners | null> {
   const evidence = yield* gatherEvidence(pixels)
   yield
   const seeds = yield* findSeeds(evidence.patchwork, evidence.surface)

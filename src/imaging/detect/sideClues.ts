@@ -1,3 +1,4 @@
+import type { Point } from "@/types"
 import { FULL_SUPPORT, supportTable, type Edges } from "./edges"
 import { cellAt, pixelAt, type Evidence } from "./evidence"
 import { normalOf, type Line } from "./geometry"
@@ -6,6 +7,8 @@ const EDGE_STATIONS = 12
 const COLOR_STATIONS = 8
 /** Pixels beyond a corner at which a side's edge should have ended. */
 const OVERRUNS = [4, 8, 13]
+const RIM_WIDTHS = [3, 5, 7, 9]
+const RIM_STATIONS = 6
 const FAINT_SUPPORT = 8
 const FIRM_SUPPORT = 20
 const BOLD_STEEPNESS = 120
@@ -23,6 +26,8 @@ export interface EdgeClues {
   bold: number
   /** Edges that run alongside further out, as stripes and boards do. */
   echo: number
+  /** A second edge just outside, as where a thin margin or frame has been left out. */
+  rim: number
   atStart: number
   atEnd: number
   /** The edge goes on past the corner, so the next side may be only the border of a band. */
@@ -49,7 +54,19 @@ export interface ColorClues {
   patternedOutside: number
 }
 
-export const edgeClues = ({ width, height, codes, steepness }: Edges, side: Line): EdgeClues => {
+const rimSupport = ({ width, height, codes }: Edges, [from, to]: Line, [outX, outY]: Point, table: Uint8Array): number => {
+  const stepX = (to[0] - from[0]) / RIM_STATIONS, stepY = (to[1] - from[1]) / RIM_STATIONS
+  let most = 0
+  for (const offset of RIM_WIDTHS) {
+    let sum = 0, x = from[0] + stepX / 2 + offset * outX, y = from[1] + stepY / 2 + offset * outY
+    for (let station = 0; station < RIM_STATIONS; station++, x += stepX, y += stepY) sum += table[codes[pixelAt(width, height, x, y)]]
+    if (sum > most) most = sum
+  }
+  return most / (RIM_STATIONS * FULL_SUPPORT)
+}
+
+export const edgeClues = (edges: Edges, side: Line): EdgeClues => {
+  const { width, height, codes, steepness } = edges
   const [from, to] = side, normal = normalOf(side), table = supportTable(normal), outX = normal[0], outY = normal[1]
   const stride = Math.round(outX) + Math.round(outY) * width
   const orBeside = (support: number, pixel: number, reach: number): number => {
@@ -83,7 +100,8 @@ export const edgeClues = ({ width, height, codes, steepness }: Edges, side: Line
 
   const full = EDGE_STATIONS * FULL_SUPPORT, fullEnd = 2 * FULL_SUPPORT, fullOverrun = OVERRUNS.length * FULL_SUPPORT
   return {
-    exact: exact / full, close: close / full, loose: loose / full, covered: covered / EDGE_STATIONS, bold: bold / full, echo: echo / full,
+    exact: exact / full, close: close / full, loose: loose / full, covered: covered / EDGE_STATIONS, bold: bold / full,
+    echo: echo / full, rim: rimSupport(edges, side, normal, table),
     atStart: atStart / fullEnd, atEnd: atEnd / fullEnd, beforeStart: beforeStart / fullOverrun, afterEnd: afterEnd / fullOverrun,
   }
 }

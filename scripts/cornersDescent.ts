@@ -2,13 +2,13 @@ import type { Clues } from "@/imaging/detect/clues"
 import { judge, type Rule } from "@/imaging/detect/judge"
 import { seededDice, type Dice } from "@testing/scenes/dice"
 
-const RULES = +(process.env.H ?? 14)
-const EPOCHS = +(process.env.EP ?? 24)
+const RULES = 20
+const EPOCHS = 30
 const BATCH = 8
 const FIRST_RATE = 0.02
 /** Small weights and noisy clues keep the rules from learning the renderer's habits. */
-const DECAY = +(process.env.WD ?? 0.002)
-const CLUE_NOISE = +(process.env.NZ ?? 0.12)
+const DECAY = 0.0006
+const CLUE_NOISE = 0.12
 
 /** The shapes tried on one photo, each with its overlap with the true outline. */
 export type Lesson = { clues: Clues, overlap: number }[]
@@ -56,7 +56,8 @@ const errorsOf = (lesson: Lesson, scores: number[]): number[] => {
 
 /** Shifts each clue by the same amount for every shape and side, as another camera or surface might. */
 const disturb = (lesson: Lesson, dice: Dice): Clues[] => {
-  const [sideShifts, wholeShifts] = [lesson[0].clues.sides[0], lesson[0].clues.whole].map((clues) => clues.map(() => dice.around(CLUE_NOISE)))
+  const { sides, whole } = lesson[0].clues
+  const [sideShifts, wholeShifts] = [sides[0], whole].map((clues) => clues.map(() => dice.around(CLUE_NOISE)))
   return lesson.map(({ clues }) => ({
     whole: clues.whole.map((clue, index) => clue + wholeShifts[index]),
     sides: clues.sides.map((side) => side.map((clue, index) => clue + sideShifts[index] + dice.around(CLUE_NOISE / 2))),
@@ -65,7 +66,7 @@ const disturb = (lesson: Lesson, dice: Dice): Clues[] => {
 
 /** Gradient descent with Adam's step sizes. The same lessons always give the same rules. */
 export const fitRules = (lessons: Lesson[]): Rule[] => {
-  const dice = seededDice(+(process.env.SEED ?? 1)), example = lessons[0][0].clues
+  const dice = seededDice(1), example = lessons[0][0].clues
   const weights = Array.from({ length: RULES * (example.sides[0].length + example.whole.length + 2) }, () => dice.around(0.5))
   const momentum = weights.map(() => 0), variance = weights.map(() => 1)
   const steps = Math.ceil((EPOCHS * lessons.length) / BATCH)
