@@ -33,7 +33,10 @@ const main = async (files: string[]): Promise<void> => {
       return []
     }
   })
-  const answers = await runWithoutJit<TimedAnswer[]>("scripts/cornersTimed.ts", photos.map(({ pixels }) => pixels))
+  const answers = await runWithoutJit<TimedAnswer[]>(
+    "scripts/cornersTimed.ts",
+    photos.map(({ pixels }) => pixels),
+  )
   for (const [index, { corners, ms }] of answers.entries()) {
     const rounded = corners && corners.map((corner) => corner.map((share) => Number(share.toFixed(5))))
     console.log(JSON.stringify({ file: photos[index].file, corners: rounded, ms: Math.round(ms) }))

@@ -11,21 +11,24 @@ const DECAY = 0.0006
 const CLUE_NOISE = 0.12
 
 /** The shapes tried on one photo, each with its overlap with the true outline. */
-export type Lesson = { clues: Clues, overlap: number }[]
+export type Lesson = { clues: Clues; overlap: number }[]
 
 const flatten = (rules: Rule[]): number[] => rules.flatMap(({ side, whole, bias, say }) => [...side, ...whole, bias, say])
 
-const unflatten = (weights: number[], { sides, whole }: Clues): Rule[] => Array.from({ length: RULES }, (_, index) => {
-  const size = sides[0].length + whole.length + 2
-  const own = weights.slice(index * size, (index + 1) * size)
-  return { side: own.slice(0, sides[0].length), whole: own.slice(sides[0].length, -2), bias: own[size - 2], say: own[size - 1] }
-})
+const unflatten = (weights: number[], { sides, whole }: Clues): Rule[] =>
+  Array.from({ length: RULES }, (_, index) => {
+    const size = sides[0].length + whole.length + 2
+    const own = weights.slice(index * size, (index + 1) * size)
+    return { side: own.slice(0, sides[0].length), whole: own.slice(sides[0].length, -2), bias: own[size - 2], say: own[size - 1] }
+  })
 
 const dot = (weights: number[], clues: number[]): number => clues.reduce((sum, clue, index) => sum + clue * weights[index], 0)
 
 const addGradient = (gradient: Rule[], rules: Rule[], { whole, sides }: Clues, error: number): void => {
   rules.forEach((rule, index) => {
-    const slope = gradient[index], shared = rule.bias + dot(rule.whole, whole), blame = error * rule.say
+    const slope = gradient[index]
+    const shared = rule.bias + dot(rule.whole, whole)
+    const blame = error * rule.say
     for (const side of sides) {
       const verdict = shared + dot(rule.side, side)
       if (verdict <= 0) continue
@@ -38,14 +41,16 @@ const addGradient = (gradient: Rule[], rules: Rule[], { whole, sides }: Clues, e
 }
 
 const shares = (logits: number[]): number[] => {
-  const most = Math.max(...logits), powers = logits.map((logit) => Math.exp(logit - most))
+  const most = Math.max(...logits)
+  const powers = logits.map((logit) => Math.exp(logit - most))
   const total = powers.reduce((sum, power) => sum + power, 0)
   return powers.map((power) => power / total)
 }
 
 /** The closest shape of a photo should score highest, and any shape's score should be the log odds that it is right. */
 const errorsOf = (lesson: Lesson, scores: number[]): number[] => {
-  const chosen = shares(scores), deserved = shares(lesson.map(({ overlap }) => 60 * overlap))
+  const chosen = shares(scores)
+  const deserved = shares(lesson.map(({ overlap }) => 60 * overlap))
   const hasAnswer = lesson.some(({ overlap }) => overlap > 0.85)
   return lesson.map(({ overlap }, index) => {
     const rightness = Math.min(1, Math.max(0, (overlap - 0.84) / 0.1))
@@ -66,15 +71,25 @@ const disturb = (lesson: Lesson, dice: Dice): Clues[] => {
 
 /** Gradient descent with Adam's step sizes. The same lessons always give the same rules. */
 export const fitRules = (lessons: Lesson[]): Rule[] => {
-  const dice = seededDice(1), example = lessons[0][0].clues
+  const dice = seededDice(1)
+  const example = lessons[0][0].clues
   const weights = Array.from({ length: RULES * (example.sides[0].length + example.whole.length + 2) }, () => dice.around(0.5))
-  const momentum = weights.map(() => 0), variance = weights.map(() => 1)
+  const momentum = weights.map(() => 0)
+  const variance = weights.map(() => 1)
   const steps = Math.ceil((EPOCHS * lessons.length) / BATCH)
   for (let step = 0; step < steps; step++) {
-    const rules = unflatten(weights, example), gradient = unflatten(weights.map(() => 0), example)
+    const rules = unflatten(weights, example)
+    const gradient = unflatten(
+      weights.map(() => 0),
+      example,
+    )
     for (let count = 0; count < BATCH; count++) {
-      const lesson = dice.pick(lessons), clues = disturb(lesson, dice)
-      errorsOf(lesson, clues.map((shape) => judge(rules, shape))).forEach((error, index) => {
+      const lesson = dice.pick(lessons)
+      const clues = disturb(lesson, dice)
+      errorsOf(
+        lesson,
+        clues.map((shape) => judge(rules, shape)),
+      ).forEach((error, index) => {
         if (Math.abs(error) > 0.002) addGradient(gradient, rules, clues[index], error / BATCH)
       })
     }
@@ -85,5 +100,8 @@ export const fitRules = (lessons: Lesson[]): Rule[] => {
       weights[index] -= (FIRST_RATE * (1 - step / steps) * momentum[index]) / (Math.sqrt(variance[index]) + 1e-6)
     })
   }
-  return unflatten(weights.map((weight) => Number(weight.toFixed(3))), example)
+  return unflatten(
+    weights.map((weight) => Number(weight.toFixed(3))),
+    example,
+  )
 }

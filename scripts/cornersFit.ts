@@ -28,11 +28,13 @@ const lessonFrom = (seed: number, rules: Rule[] | null): Lesson => {
   const truth = corners && (corners.map(([x, y]) => [x * pixels.width - 0.5, y * pixels.height - 0.5]) as Corners)
   const evidence = runAtOnce(gatherEvidence(pixels))
   const lesson: Lesson = []
-  runAtOnce(grow(evidence.edges, runAtOnce(findSeeds(evidence.patchwork, evidence.surface)), (quad) => {
-    const shape = { clues: gatherClues(evidence, quad), overlap: truth ? overlap(quad, truth) : 0 }
-    lesson.push(shape)
-    return rules ? judge(rules, shape.clues) : shape.overlap
-  }))
+  runAtOnce(
+    grow(evidence.edges, runAtOnce(findSeeds(evidence.patchwork, evidence.surface)), (quad) => {
+      const shape = { clues: gatherClues(evidence, quad), overlap: truth ? overlap(quad, truth) : 0 }
+      lesson.push(shape)
+      return rules ? judge(rules, shape.clues) : shape.overlap
+    }),
+  )
   return lesson
 }
 
@@ -41,7 +43,11 @@ const fit = (): Rule[] => {
   for (const [pass, count] of SCENES_BY_PASS.entries()) {
     console.log(`Fitting to ${count} scenes`)
     const guide = pass === 0 ? null : rules
-    rules = fitRules(seedsFrom(0, count).map((seed) => lessonFrom(seed, guide)).filter((lesson) => lesson.length > 0))
+    rules = fitRules(
+      seedsFrom(0, count)
+        .map((seed) => lessonFrom(seed, guide))
+        .filter((lesson) => lesson.length > 0),
+    )
   }
   writeFileSync(RULES_FILE, `[\n${rules.map((rule) => `  ${JSON.stringify(rule)}`).join(",\n")}\n]\n`)
   return rules
@@ -53,7 +59,9 @@ const check = (rules: Rule[]): void => {
     return { surface, truth: corners, answer: runAtOnce(findCorners(pixels, rules)) }
   })
   const rowOf = (surfaces: string[]) => {
-    const attempts = results.flatMap(({ surface, truth, answer }) => (truth && surfaces.includes(surface) ? [{ truth, answer }] : []))
+    const attempts = results.flatMap(({ surface, truth, answer }) =>
+      truth && surfaces.includes(surface) ? [{ truth, answer }] : [],
+    )
     return { scenes: attempts.length, ...tally(attempts) }
   }
   console.table({ ...Object.fromEntries(SURFACE_NAMES.map((surface) => [surface, rowOf([surface])])), all: rowOf(SURFACE_NAMES) })

@@ -7,8 +7,12 @@ import { runAtOnce } from "@/imaging/detect/stages"
 
 const photos: (Pixels | null)[] = deserialize(readFileSync(0))
 
-console.log(JSON.stringify(photos.map((pixels) => {
-  const start = performance.now()
-  const corners = pixels && runAtOnce(findCorners(pixels))
-  return { corners, ms: performance.now() - start }
-})))
+console.log(
+  JSON.stringify(
+    photos.map((pixels) => {
+      const start = performance.now()
+      const corners = pixels && runAtOnce(findCorners(pixels))
+      return { corners, ms: performance.now() - start }
+    }),
+  ),
+)

@@ -13,6 +13,10 @@ export interface TimedAnswer {
 export const runWithoutJit = async <T>(entry: string, input: unknown): Promise<T> => {
   // The bundler finds the project from its own path, so it can't be bundled into this script.
   const { bundle } = await import(pathToFileURL(resolve(dirname(process.argv[1]), "bundle.mjs")).href)
-  const output = execFileSync(process.execPath, ["--jitless", await bundle(entry)], { input: serialize(input), stdio: "pipe", maxBuffer: Infinity })
+  const output = execFileSync(process.execPath, ["--jitless", await bundle(entry)], {
+    input: serialize(input),
+    stdio: "pipe",
+    maxBuffer: Infinity,
+  })
   return JSON.parse(output.toString())
 }

@@ -1,5 +1,6 @@
-import { areaOf, sideOf, SIDES, turn } from "@/imaging/detect/geometry"
+import { sideOf, SIDES } from "@/imaging/detect/geometry"
 import type { Corners, Point } from "@/types"
+import { areaOf, turnOf } from "@/utils/geometry"
 
 export const FOUND_OVERLAP = 0.9
 const WRONG_OVERLAP = 0.5
@@ -12,7 +13,7 @@ export const overlap = (a: Corners, b: Corners): number => {
     const inside: Point[] = []
     for (const [index, point] of common.entries()) {
       const next = common[(index + 1) % common.length]
-      const [depth, nextDepth] = [turn(from, to, point), turn(from, to, next)]
+      const [depth, nextDepth] = [turnOf(from, to, point), turnOf(from, to, next)]
       if (depth > 0) inside.push(point)
       if (depth > 0 === nextDepth > 0) continue
       const share = depth / (depth - nextDepth)

@@ -6,21 +6,23 @@ import type { Pixels } from "./detect/planes"
 import { runInTurns } from "./detect/stages"
 
 /** Null when Skia has no memory for them. */
-export const scaledPixels = (image: SkImage, size: Size): Pixels | null => withSkia((hold) => {
-  // Mipmaps alone blur away thin margins and faint edges, so they go only as far as twice the size.
-  const double = { width: 2 * size.width, height: 2 * size.height }
-  const larger = drawOffscreen(double, hold, (canvas) => drawScaled(canvas, image, double))
-  const scaled = drawOffscreen(size, hold, (canvas) => drawScaled(canvas, larger, size))
-  const rgba = scaled.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })
-  return rgba instanceof Uint8Array ? { ...size, rgba } : null
-})
+export const scaledPixels = (image: SkImage, size: Size): Pixels | null =>
+  withSkia((hold) => {
+    // Mipmaps alone blur away thin margins and faint edges, so they go only as far as twice the size.
+    const double = { width: 2 * size.width, height: 2 * size.height }
+    const larger = drawOffscreen(double, hold, (canvas) => drawScaled(canvas, image, double))
+    const scaled = drawOffscreen(size, hold, (canvas) => drawScaled(canvas, larger, size))
+    const rgba = scaled.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })
+    return rgba instanceof Uint8Array ? { ...size, rgba } : null
+  })
 
 /** What the detector sees of a photo, or null for one that is too small. Throws if the bytes are no image. */
-export const workingPixels = (bytes: Uint8Array): Pixels | null => withSkia((hold) => {
-  const image = decodeImage(bytes, hold)
-  const size = workingSize(sizeOf(image))
-  return size && scaledPixels(image, size)
-})
+export const workingPixels = (bytes: Uint8Array): Pixels | null =>
+  withSkia((hold) => {
+    const image = decodeImage(bytes, hold)
+    const size = workingSize(sizeOf(image))
+    return size && scaledPixels(image, size)
+  })
 
 /** The bib's corners, or null when the detector is unsure. The JavaScript thread stays free for most frames meanwhile. */
 export const detectCorners = async (photo: EncodedImage): Promise<Corners | null> => {

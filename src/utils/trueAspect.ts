@@ -1,4 +1,5 @@
 import type { Corners, Point, Size } from "@/types"
+import { distanceBetween, turnOf } from "@/utils/geometry"
 
 // Lengths are in long sides of the photo. A phone's main camera has a focal length of about 0.75; zooming and cropping lengthen it.
 const USUAL_FOCAL_LENGTH = 0.75
@@ -15,34 +16,36 @@ const MAX_STRETCH = 3
 type Sides = [across: number[], down: number[]]
 
 const sidesOf = ([a, b, c, d]: Point[]): Sides => {
-  const doubleArea = (p: Point, q: Point, r: Point): number => (q[0] - p[0]) * (r[1] - p[1]) - (q[1] - p[1]) * (r[0] - p[0])
   // In space the diagonals halve each other, so a corner's depth is as the triangle of the other three.
-  const depthOfA = doubleArea(b, c, d)
+  const depthOfA = turnOf(b, c, d)
   const fromA = (end: Point, depth: number): number[] => [end[0] * depth - a[0], end[1] * depth - a[1], depth - 1]
-  return [fromA(b, doubleArea(a, c, d) / depthOfA), fromA(d, doubleArea(a, b, c) / depthOfA)]
+  return [fromA(b, turnOf(a, c, d) / depthOfA), fromA(d, turnOf(a, b, c) / depthOfA)]
 }
 
 /** The parallelogram that a lens of this focal length would have seen. `skew` is the cosine of its corner. */
-const seenThrough = ([across, down]: Sides, focal: number): { aspect: number, skew: number } => {
+const seenThrough = ([across, down]: Sides, focal: number): { aspect: number; skew: number } => {
   const dot = (u: number[], v: number[]): number => u[0] * v[0] + u[1] * v[1] + u[2] * v[2] * focal * focal
   const [width, height] = [Math.sqrt(dot(across, across)), Math.sqrt(dot(down, down))]
   return { aspect: width / height, skew: dot(across, down) / (width * height) }
 }
 
 /** The same corners with each source of error applied in turn. */
-const disturbed = (points: Point[]): Point[][] => [[1, 0], [0, 1]].flatMap(([dx, dy]) => [
-  points.map(([x, y]): Point => [x + dx * AXIS_ERROR, y + dy * AXIS_ERROR]),
-  ...points.map((moved) => points.map((point): Point => (
-    point === moved ? [point[0] + dx * CORNER_ERROR, point[1] + dy * CORNER_ERROR] : point
-  ))),
-])
+const disturbed = (points: Point[]): Point[][] =>
+  [
+    [1, 0],
+    [0, 1],
+  ].flatMap(([dx, dy]) => [
+    points.map(([x, y]): Point => [x + dx * AXIS_ERROR, y + dy * AXIS_ERROR]),
+    ...points.map((moved) =>
+      points.map((point): Point => (point === moved ? [point[0] + dx * CORNER_ERROR, point[1] + dy * CORNER_ERROR] : point)),
+    ),
+  ])
 
 // Heavy tails let strong evidence overrule the usual lens, and let the usual lens overrule a shape that is no rectangle.
 const plausibility = (deviations: number): number => (1 + (deviations * deviations) / 4) ** -2.5
 
 const aspectOfSideLengths = ([a, b, c, d]: Point[]): number => {
-  const length = (p: Point, q: Point): number => Math.hypot(q[0] - p[0], q[1] - p[1])
-  const aspect = (length(a, b) + length(d, c)) / (length(a, d) + length(b, c))
+  const aspect = (distanceBetween(a, b) + distanceBetween(d, c)) / (distanceBetween(a, d) + distanceBetween(b, c))
   return aspect > 0 && Number.isFinite(aspect) ? aspect : 1
 }
 

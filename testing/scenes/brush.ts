@@ -1,7 +1,18 @@
 import { readFileSync } from "node:fs"
 import {
-  AlphaType, BlendMode, BlurStyle, ColorType, FilterMode, MipmapMode, PaintStyle, Skia, StrokeCap, TileMode,
-  type SkCanvas, type SkPaint, type SkTypeface,
+  AlphaType,
+  BlendMode,
+  BlurStyle,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  TileMode,
+  type SkCanvas,
+  type SkPaint,
+  type SkTypeface,
 } from "@shopify/react-native-skia"
 import type { Hold } from "@/imaging/canvas"
 import type { Point } from "@/types"
@@ -75,7 +86,9 @@ export const brushFor = (canvas: SkCanvas, dice: Dice, hold: Hold): Brush => {
       if (!noise) throw new Error("Skia made no noise image.")
       const stretch = Skia.Matrix([blobWidth, 0, 0, 0, blobHeight, 0, 0, 0, 1])
       const paint = hold(Skia.Paint())
-      paint.setShader(hold(hold(noise).makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None, stretch)))
+      paint.setShader(
+        hold(hold(noise).makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None, stretch)),
+      )
       paint.setBlendMode(BlendMode.SrcATop)
       canvas.drawPaint(paint)
     },

@@ -16,33 +16,43 @@ export interface Pose {
   focalLength: number
 }
 
-const rotate = (a: number, b: number, angle: number): Point => (
-  [a * Math.cos(angle) - b * Math.sin(angle), a * Math.sin(angle) + b * Math.cos(angle)]
-)
+const rotate = (a: number, b: number, angle: number): Point => [
+  a * Math.cos(angle) - b * Math.sin(angle),
+  a * Math.sin(angle) + b * Math.cos(angle),
+]
 
 type Lift = (across: number, down: number) => number
 
 /** A pinhole camera's view of a sheet, which `lift` may raise off its plane. */
-export const viewOf = (sheet: Size, frame: Size, pose: Pose, lift: Lift = () => 0): Placement => (across, down) => {
-  const [pitchedY, pitchedZ] = rotate((down - 0.5) * sheet.height, -lift(across, down), pose.pitch)
-  const [yawedX, z] = rotate((across - 0.5) * sheet.width, pitchedZ, pose.yaw)
-  const [x, y] = rotate(yawedX, pitchedY, pose.roll)
-  const scale = (pose.focalLength * Math.max(frame.width, frame.height)) / (pose.distance + z)
-  return [frame.width / 2 + (x + pose.shift[0]) * scale, frame.height / 2 + (y + pose.shift[1]) * scale]
-}
+export const viewOf =
+  (sheet: Size, frame: Size, pose: Pose, lift: Lift = () => 0): Placement =>
+  (across, down) => {
+    const [pitchedY, pitchedZ] = rotate((down - 0.5) * sheet.height, -lift(across, down), pose.pitch)
+    const [yawedX, z] = rotate((across - 0.5) * sheet.width, pitchedZ, pose.yaw)
+    const [x, y] = rotate(yawedX, pitchedY, pose.roll)
+    const scale = (pose.focalLength * Math.max(frame.width, frame.height)) / (pose.distance + z)
+    return [frame.width / 2 + (x + pose.shift[0]) * scale, frame.height / 2 + (y + pose.shift[1]) * scale]
+  }
 
 export const cornersOf = (place: Placement): Corners => [place(0, 0), place(1, 0), place(1, 1), place(0, 1)]
 
-export const asShares = (corners: Corners, { width, height }: Size): Corners => corners.map(([x, y]) => [x / width, y / height]) as Corners
+export const asShares = (corners: Corners, { width, height }: Size): Corners =>
+  corners.map(([x, y]) => [x / width, y / height]) as Corners
 
 /** A curl, a fold and a ripple, each up to `depth` high. */
 const randomLift = (dice: Dice, depth: number): Lift => {
-  const [curlAcross, curlDown, fold, ripple] = [dice.around(depth), dice.around(depth), dice.around(depth), dice.around(depth / 4)]
+  const [curlAcross, curlDown, fold, ripple] = [
+    dice.around(depth),
+    dice.around(depth),
+    dice.around(depth),
+    dice.around(depth / 4),
+  ]
   const [waves, phase] = [dice.between(5, 14), dice.between(0, 7)]
-  return (across, down) => (
-    curlAcross * (2 * across - 1) ** 2 + curlDown * (2 * down - 1) ** 2 + fold * Math.abs(2 * down - 1)
-    + ripple * Math.sin(waves * across + phase) * Math.cos(waves * down - phase)
-  )
+  return (across, down) =>
+    curlAcross * (2 * across - 1) ** 2 +
+    curlDown * (2 * down - 1) ** 2 +
+    fold * Math.abs(2 * down - 1) +
+    ripple * Math.sin(waves * across + phase) * Math.cos(waves * down - phase)
 }
 
 /** A view as a person would take it: roughly centred and upright, with every corner in the frame. */
@@ -55,6 +65,11 @@ export const randomView = (dice: Dice, sheet: Size, frame: Size, liftDepth: numb
     const shift = [frame.width, frame.height].map((extent) => (dice.around(0.2) * extent * distance) / focalPixels) as Point
     const angles = { pitch: dice.around(0.75), yaw: dice.around(0.45), roll: dice.around(dice.pick([0.1, 0.3, 0.75])) }
     const place = viewOf(sheet, frame, { ...angles, distance, shift, focalLength }, lift)
-    if (asShares(cornersOf(place), frame).flat().every((share) => share > 0.005 && share < 0.995)) return place
+    if (
+      asShares(cornersOf(place), frame)
+        .flat()
+        .every((share) => share > 0.005 && share < 0.995)
+    )
+      return place
   }
 }

@@ -35,13 +35,23 @@ export const WHITE: Rgb = [255, 255, 255]
 
 export const blend = (from: Rgb, to: Rgb, share: number): Rgb => from.map((value, i) => value + (to[i] - value) * share) as Rgb
 
-const vary = (dice: Dice, color: Rgb, reach: number): Rgb => (
+const vary = (dice: Dice, color: Rgb, reach: number): Rgb =>
   color.map((value) => Math.min(255, Math.max(0, value + dice.around(reach)))) as Rgb
-)
 
 const INKS: Rgb[] = [
-  [200, 30, 40], [240, 120, 20], [245, 205, 30], [20, 130, 70], [140, 195, 60], [20, 150, 160], [20, 80, 180],
-  [90, 170, 225], [20, 35, 85], [95, 45, 145], [225, 30, 130], [25, 25, 28], [120, 25, 40],
+  [200, 30, 40],
+  [240, 120, 20],
+  [245, 205, 30],
+  [20, 130, 70],
+  [140, 195, 60],
+  [20, 150, 160],
+  [20, 80, 180],
+  [90, 170, 225],
+  [20, 35, 85],
+  [95, 45, 145],
+  [225, 30, 130],
+  [25, 25, 28],
+  [120, 25, 40],
 ]
 
 export const inkColor = (dice: Dice): Rgb => vary(dice, dice.pick(INKS), 30)

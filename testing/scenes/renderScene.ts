@@ -15,7 +15,14 @@ export const UNSEEN_SEED = 20000
 // The kinds that vary the most come up twice.
 const ROTA: SurfaceName[] = [...SURFACE_NAMES, "room", "desk"]
 
-const FRAMES = [[1000, 750], [1000, 750], [750, 1000], [750, 1000], [1000, 562], [562, 1000]].map(([width, height]) => ({ width, height }))
+const FRAMES = [
+  [1000, 750],
+  [1000, 750],
+  [750, 1000],
+  [750, 1000],
+  [1000, 562],
+  [562, 1000],
+].map(([width, height]) => ({ width, height }))
 const MESH_CELLS = 12
 /** Skia doesn't smooth a mesh's outline, so the sheet's picture has a clear rim. */
 const RIM = 4
@@ -35,26 +42,38 @@ export interface Scene {
 const drawSheet = (brush: Brush, picture: SkImage, sheet: Size, place: Placement, hold: Hold): void => {
   const knots = Array.from({ length: MESH_CELLS + 1 }, (_, knot) => knot / MESH_CELLS)
   const sources = knots.flatMap((down) => knots.map((across) => ({ x: across * picture.width(), y: down * picture.height() })))
-  const targets = sources.map(({ x, y }) => place((x - RIM) / sheet.width, (y - RIM) / sheet.height)).map(([x, y]) => Skia.Point(x, y))
+  const targets = sources
+    .map(({ x, y }) => place((x - RIM) / sheet.width, (y - RIM) / sheet.height))
+    .map(([x, y]) => Skia.Point(x, y))
   const triangles = sources.flatMap(({ x, y }, knot) => {
     const below = knot + knots.length
     return x < picture.width() && y < picture.height() ? [knot, knot + 1, below, knot + 1, below + 1, below] : []
   })
   const paint = hold(Skia.Paint())
   paint.setShader(hold(picture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)))
-  brush.canvas.drawVertices(hold(Skia.MakeVertices(VertexMode.Triangles, targets, sources, undefined, triangles)), BlendMode.SrcOver, paint)
+  brush.canvas.drawVertices(
+    hold(Skia.MakeVertices(VertexMode.Triangles, targets, sources, undefined, triangles)),
+    BlendMode.SrcOver,
+    paint,
+  )
 }
 
 const drawContactShadow = (brush: Brush, dice: Dice, place: Placement): void => {
   const steps = [0.02, 0.2, 0.4, 0.6, 0.8]
   const outline = [
-    ...steps.map((step) => place(step, 0)), ...steps.map((step) => place(1, step)),
-    ...steps.map((step) => place(1 - step, 1)), ...steps.map((step) => place(0, 1 - step)),
+    ...steps.map((step) => place(step, 0)),
+    ...steps.map((step) => place(1, step)),
+    ...steps.map((step) => place(1 - step, 1)),
+    ...steps.map((step) => place(0, 1 - step)),
   ]
   const gap = dice.pick([3, 6, 16])
   const [dx, dy] = [dice.around(gap), dice.around(gap)]
   const finish = { alpha: dice.between(0.08, 0.5), blur: dice.between(gap / 3, gap) }
-  brush.polygon(outline.map(([x, y]): Point => [x + dx, y + dy]), BLACK, finish)
+  brush.polygon(
+    outline.map(([x, y]): Point => [x + dx, y + dy]),
+    BLACK,
+    finish,
+  )
 }
 
 const drawSurface = (brush: Brush, dice: Dice, frame: Size, surface: SurfaceName, place: Placement): void => {
@@ -80,37 +99,47 @@ const drawLighting = (brush: Brush, dice: Dice): void => {
 }
 
 /** An invented photo and its true corners. The same seed always gives the same scene. */
-export const renderScene = (seed: number, options: SceneOptions = {}): Scene => withSkia((hold) => {
-  const dice = seededDice(seed)
-  const { surface = ROTA[seed % ROTA.length], subject = "bib", longSide = 1000 } = options
-  const frame = dice.pick(FRAMES)
-  const sheet = subject === "page"
-    ? { width: Math.round(dice.between(340, 480)), height: 600 }
-    : { width: 560, height: Math.round(560 / dice.between(1, 1.65)) }
-  const isHeld = surface === "room"
-  const place = randomView(dice, sheet, frame, isHeld ? dice.pick([35, 80]) : dice.pick([0, 12, 35]))
+export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
+  withSkia((hold) => {
+    const dice = seededDice(seed)
+    const { surface = ROTA[seed % ROTA.length], subject = "bib", longSide = 1000 } = options
+    const frame = dice.pick(FRAMES)
+    const sheet =
+      subject === "page"
+        ? { width: Math.round(dice.between(340, 480)), height: 600 }
+        : { width: 560, height: Math.round(560 / dice.between(1, 1.65)) }
+    const isHeld = surface === "room"
+    const place = randomView(dice, sheet, frame, isHeld ? dice.pick([35, 80]) : dice.pick([0, 12, 35]))
 
-  const picture = drawOffscreen({ width: sheet.width + 2 * RIM, height: sheet.height + 2 * RIM }, hold, (canvas) => {
-    canvas.translate(RIM, RIM)
-    const paint = subject === "page" ? paintPage : paintBib
-    paint(brushFor(canvas, dice, hold), dice, sheet)
-  })
+    const picture = drawOffscreen({ width: sheet.width + 2 * RIM, height: sheet.height + 2 * RIM }, hold, (canvas) => {
+      canvas.translate(RIM, RIM)
+      const paint = subject === "page" ? paintPage : paintBib
+      paint(brushFor(canvas, dice, hold), dice, sheet)
+    })
 
-  const scale = longSide / 1000
-  const image = drawOffscreen({ width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) }, hold, (canvas) => {
-    const brush = brushFor(canvas, dice, hold)
-    canvas.scale(scale, scale)
-    drawSurface(brush, dice, frame, surface, place)
-    if (subject !== "nothing") {
-      if (!isHeld && dice.chance(0.7)) drawContactShadow(brush, dice, place)
-      drawSheet(brush, picture, sheet, place, hold)
+    const scale = longSide / 1000
+    const image = drawOffscreen(
+      { width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) },
+      hold,
+      (canvas) => {
+        const brush = brushFor(canvas, dice, hold)
+        canvas.scale(scale, scale)
+        drawSurface(brush, dice, frame, surface, place)
+        if (subject !== "nothing") {
+          if (!isHeld && dice.chance(0.7)) drawContactShadow(brush, dice, place)
+          drawSheet(brush, picture, sheet, place, hold)
+        }
+        if (isHeld || dice.chance(0.1)) dice.repeat(1, 2, () => addHand(brush, dice, place))
+        if (!isHeld && dice.chance(0.2)) addMedal(brush, dice, place)
+        if (surface === "desk") dice.repeat(0, 3, () => addPen(brush, dice, place))
+        if (dice.chance(0.35)) addShadow(brush, dice, place)
+        if (dice.chance(0.2)) addGlare(brush, dice, place)
+        drawLighting(brush, dice)
+      },
+    )
+    return {
+      photo: encodeImage(image, "jpg"),
+      corners: subject === "nothing" ? null : asShares(cornersOf(place), frame),
+      surface,
     }
-    if (isHeld || dice.chance(0.1)) dice.repeat(1, 2, () => addHand(brush, dice, place))
-    if (!isHeld && dice.chance(0.2)) addMedal(brush, dice, place)
-    if (surface === "desk") dice.repeat(0, 3, () => addPen(brush, dice, place))
-    if (dice.chance(0.35)) addShadow(brush, dice, place)
-    if (dice.chance(0.2)) addGlare(brush, dice, place)
-    drawLighting(brush, dice)
   })
-  return { photo: encodeImage(image, "jpg"), corners: subject === "nothing" ? null : asShares(cornersOf(place), frame), surface }
-})

@@ -7,9 +7,8 @@ const WORDS = ["CITY", "RUN", "HALF", "TRAIL", "10K", "VALLEY", "BANK", "SPORT",
 
 type Painter = (brush: Brush, dice: Dice, size: Size) => void
 
-const legibleOn = ([red, green, blue]: Rgb, dice: Dice): Rgb => (
+const legibleOn = ([red, green, blue]: Rgb, dice: Dice): Rgb =>
   red + 2 * green + blue < 560 ? WHITE : blend(inkColor(dice), BLACK, dice.pick([0.2, 0.9, 0.9]))
-)
 
 const creases: Painter = (brush, dice, { width, height }) => {
   brush.mottle(dice.between(10, 50), dice.between(10, 50), dice.between(0, 0.12))
@@ -48,12 +47,13 @@ export const paintBib: Painter = (brush, dice, size) => {
     if (dice.chance(0.5)) brush.mottle(dice.between(8, 40), dice.between(8, 40), 0.5)
   }
   if (layout === "bands" || dice.chance(0.2)) {
-    if (dice.chance(0.9)) brush.box(0, 0, width, top, behindTitle = isInked ? dice.pick([paper, inkColor(dice)]) : ink)
-    if (dice.chance(0.7)) brush.box(0, height - bottom, width, bottom, behindSponsors = dice.pick([behindTitle, inkColor(dice), paper]))
+    if (dice.chance(0.9)) brush.box(0, 0, width, top, (behindTitle = isInked ? dice.pick([paper, inkColor(dice)]) : ink))
+    if (dice.chance(0.7))
+      brush.box(0, height - bottom, width, bottom, (behindSponsors = dice.pick([behindTitle, inkColor(dice), paper])))
   }
   if (layout === "panel" || (layout === "artwork" && dice.chance(0.6))) {
     const side = width * dice.between(0.02, 0.14)
-    brush.box(side, top, width - 2 * side, height - top - bottom, behindNumber = paper)
+    brush.box(side, top, width - 2 * side, height - top - bottom, (behindNumber = paper))
   }
   if (dice.chance(0.15)) brush.box(dice.pick([0, width * 0.87]), 0, width * 0.13, height, inkColor(dice))
   brush.canvas.restore()
@@ -61,7 +61,13 @@ export const paintBib: Painter = (brush, dice, size) => {
   const digits = String(Math.floor(10 ** dice.between(1.3, 5)))
   const digitSize = Math.min((height - top - bottom) * 1.1, (width * 1.25) / digits.length) * dice.between(0.7, 1)
   brush.text(digits, width / 2, (height + top - bottom) / 2 + digitSize * 0.36, digitSize, legibleOn(behindNumber, dice))
-  brush.text(`${dice.pick(WORDS)} ${dice.pick(WORDS)}`, width / 2, top * 0.75, Math.min(top * 0.55, width / 12), legibleOn(behindTitle, dice))
+  brush.text(
+    `${dice.pick(WORDS)} ${dice.pick(WORDS)}`,
+    width / 2,
+    top * 0.75,
+    Math.min(top * 0.55, width / 12),
+    legibleOn(behindTitle, dice),
+  )
   for (const share of [0.24, 0.5, 0.76]) {
     if (dice.chance(0.25)) brush.box(width * (share - 0.07), height - bottom * 0.8, width * 0.14, bottom * 0.5, inkColor(dice))
     else brush.text(dice.pick(WORDS), width * share, height - bottom * 0.35, width / 26, legibleOn(behindSponsors, dice))
@@ -89,7 +95,8 @@ export const paintPage: Painter = (brush, dice, size) => {
   for (let left = margin; left < width - margin; left += columnWidth) {
     for (let y = margin + 20; y < lastLine; y += leading * dice.pick([1, 1, 1, 1, 1, 2.5])) {
       const end = left + (columnWidth - 12) * dice.pick([1, 1, 1, dice.between(0.2, 1)])
-      for (let x = left; x < end; x += 26) brush.box(x, y, Math.min(dice.between(16, 24), end - x), leading * 0.4, BLACK, { alpha })
+      for (let x = left; x < end; x += 26)
+        brush.box(x, y, Math.min(dice.between(16, 24), end - x), leading * 0.4, BLACK, { alpha })
     }
   }
   dice.repeat(0, 2, () => {
@@ -98,7 +105,18 @@ export const paintPage: Painter = (brush, dice, size) => {
   })
   if (dice.chance(0.2)) {
     const [near, right, low] = [margin * 0.8, width - margin * 0.8, height - margin * 0.8]
-    brush.stroke([[near, near], [right, near], [right, low], [near, low], [near, near]], dice.between(1, 5), BLACK, { alpha })
+    brush.stroke(
+      [
+        [near, near],
+        [right, near],
+        [right, low],
+        [near, low],
+        [near, near],
+      ],
+      dice.between(1, 5),
+      BLACK,
+      { alpha },
+    )
   }
   creases(brush, dice, size)
 }

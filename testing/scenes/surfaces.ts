@@ -51,7 +51,8 @@ const tiles: Painter = (brush, dice) => {
   const variety = dice.pick([0.05, 0.15, 0.8])
   brush.fill(greyColor(dice))
   for (let y = -REACH; y < REACH; y += pitch) {
-    for (let x = -REACH; x < REACH; x += pitch) brush.box(x, y, pitch - joint, pitch - joint, blend(color, other, dice.between(0, variety)))
+    for (let x = -REACH; x < REACH; x += pitch)
+      brush.box(x, y, pitch - joint, pitch - joint, blend(color, other, dice.between(0, variety)))
   }
   brush.mottle(30, 30, dice.between(0, 0.2))
 }
@@ -87,33 +88,50 @@ const print: Painter = (brush, dice) => {
   brush.fill(clothGround(dice))
   const palette = [clothGround(dice), clothGround(dice), anyColor(dice), inkColor(dice)].slice(dice.pick([0, 1, 3]))
   const [pitch, scatter, petals] = [dice.between(55, 190), dice.pick([0, 0.5]), dice.pick([1, 4, 6])]
-  every(pitch, dice, (y) => every(pitch, dice, (x) => {
-    const [color, size] = [dice.pick(palette), pitch * (0.27 + dice.around(scatter / 3))]
-    brush.turned([x + dice.around(pitch * scatter), y + dice.around(pitch * scatter)], dice.between(0, 360), () => {
-      if (petals === 4) return brush.box(-size, -size, 2 * size, 1.5 * size, color)
-      if (petals === 1) return brush.disc([0, 0], size, color)
-      for (let petal = 0; petal < petals; petal++) {
-        brush.disc([size * Math.cos(petal * 1.05), size * Math.sin(petal * 1.05)], size / 2, color)
-      }
-      brush.disc([0, 0], size / 2, dice.pick(palette))
-    })
-  }))
+  every(pitch, dice, (y) =>
+    every(pitch, dice, (x) => {
+      const [color, size] = [dice.pick(palette), pitch * (0.27 + dice.around(scatter / 3))]
+      brush.turned([x + dice.around(pitch * scatter), y + dice.around(pitch * scatter)], dice.between(0, 360), () => {
+        if (petals === 4) return brush.box(-size, -size, 2 * size, 1.5 * size, color)
+        if (petals === 1) return brush.disc([0, 0], size, color)
+        for (let petal = 0; petal < petals; petal++) {
+          brush.disc([size * Math.cos(petal * 1.05), size * Math.sin(petal * 1.05)], size / 2, color)
+        }
+        brush.disc([0, 0], size / 2, dice.pick(palette))
+      })
+    }),
+  )
   folds(brush, dice)
 }
 
 const thing: Painter = (brush, dice) => {
   const [color, size] = [dice.pick([roomColor, roomColor, anyColor, inkColor, paperColor])(dice), dice.between(30, 220)]
-  brush.turned(somewhere(dice), dice.chance(0.5) ? dice.around(10) : dice.between(0, 360), () => dice.pick([
-    () => brush.disc([0, 0], size / 2, color),
-    () => brush.box(0, 0, size, size * dice.between(0.3, 1.5), color),
-    () => {
-      brush.box(0, 0, size * 1.4, size, color)
-      brush.text("Aa 12", size * 0.7, size * 0.6, size / 3, anyColor(dice))
-    },
-    () => dice.repeat(3, 8, (row) => brush.box(0, (row * size) / 5, size * 2, size / 9, color)),
-    () => brush.stroke([[0, 0], [size * 2, 0]], dice.between(3, 25), color),
-    () => brush.stroke(Array.from({ length: 16 }, (_, i): Point => [i * 45, size * Math.sin(i / 3)]), dice.between(3, 9), color),
-  ])())
+  brush.turned(somewhere(dice), dice.chance(0.5) ? dice.around(10) : dice.between(0, 360), () =>
+    dice.pick([
+      () => brush.disc([0, 0], size / 2, color),
+      () => brush.box(0, 0, size, size * dice.between(0.3, 1.5), color),
+      () => {
+        brush.box(0, 0, size * 1.4, size, color)
+        brush.text("Aa 12", size * 0.7, size * 0.6, size / 3, anyColor(dice))
+      },
+      () => dice.repeat(3, 8, (row) => brush.box(0, (row * size) / 5, size * 2, size / 9, color)),
+      () =>
+        brush.stroke(
+          [
+            [0, 0],
+            [size * 2, 0],
+          ],
+          dice.between(3, 25),
+          color,
+        ),
+      () =>
+        brush.stroke(
+          Array.from({ length: 16 }, (_, i): Point => [i * 45, size * Math.sin(i / 3)]),
+          dice.between(3, 9),
+          color,
+        ),
+    ])(),
+  )
 }
 
 /** Covers everything beyond a line that passes at `distance` from the middle. */
@@ -132,7 +150,9 @@ const desk: Painter = (brush, dice) => {
 
 const room: Painter = (brush, dice) => {
   plain(brush, dice)
-  dice.repeat(2, 5, () => beyond(brush, dice, dice.between(0, 420), dice.pick([plain, plain, plain, pale, wood, tiles, speckled, slats])))
+  dice.repeat(2, 5, () =>
+    beyond(brush, dice, dice.between(0, 420), dice.pick([plain, plain, plain, pale, wood, tiles, speckled, slats])),
+  )
   dice.repeat(4, dice.pick([30, 30, 150]), () => thing(brush, dice))
   const shade = dice.between(25, 120)
   brush.mottle(shade, shade, dice.between(0.15, 0.55))

@@ -13,11 +13,15 @@ import { paintBib } from "@testing/scenes/sheets"
 const PHOTO = { width: 640, height: 480 }
 const TABLE: Rgb = [120, 85, 55]
 
-const paintPhoto = (size: Size, paint: (brush: Brush) => void): EncodedImage => withSkia((hold) => (
-  encodeImage(drawOffscreen(size, hold, (canvas) => paint(brushFor(canvas, seededDice(1), hold))), "png")
-))
+const paintPhoto = (size: Size, paint: (brush: Brush) => void): EncodedImage =>
+  withSkia((hold) =>
+    encodeImage(
+      drawOffscreen(size, hold, (canvas) => paint(brushFor(canvas, seededDice(1), hold))),
+      "png",
+    ),
+  )
 
-const framedBib = (x: number, y: number, width: number, height: number): { photo: EncodedImage, corners: Corners } => {
+const framedBib = (x: number, y: number, width: number, height: number): { photo: EncodedImage; corners: Corners } => {
   const [left, top, right, bottom] = [x / PHOTO.width, y / PHOTO.height, (x + width) / PHOTO.width, (y + height) / PHOTO.height]
   const photo = paintPhoto(PHOTO, (brush) => {
     brush.fill(TABLE)
@@ -25,7 +29,15 @@ const framedBib = (x: number, y: number, width: number, height: number): { photo
     brush.box(x + width * 0.1, y + height * 0.25, width * 0.8, height * 0.55, WHITE)
     brush.text("418", x + width / 2, y + height * 0.66, height * 0.4, BLACK)
   })
-  return { photo, corners: [[left, top], [right, top], [right, bottom], [left, bottom]] }
+  return {
+    photo,
+    corners: [
+      [left, top],
+      [right, top],
+      [right, bottom],
+      [left, bottom],
+    ],
+  }
 }
 
 const overlapFound = async (photo: EncodedImage, truth: Corners | null): Promise<number> => {
@@ -62,7 +74,16 @@ describe("detectCorners", () => {
 
   it.each([1, 2, 3, 4, 5, 6])("doesn't cut a piece out of bib %d when it fills the frame", async (seed) => {
     const corners = await detectCorners(paintPhoto(PHOTO, (brush) => paintBib(brush, seededDice(seed), PHOTO)))
-    expect(corners ? overlap(corners, [[0, 0], [1, 0], [1, 1], [0, 1]]) : 1).toBeGreaterThan(0.75)
+    expect(
+      corners
+        ? overlap(corners, [
+            [0, 0],
+            [1, 0],
+            [1, 1],
+            [0, 1],
+          ])
+        : 1,
+    ).toBeGreaterThan(0.75)
   })
 
   it.each([

@@ -12,7 +12,8 @@ export interface Evidence {
 }
 
 export function* gatherEvidence(pixels: Pixels): Generator<void, Evidence> {
-  const planes = planesOf(pixels), cells = halve(planes)
+  const planes = planesOf(pixels)
+  const cells = halve(planes)
   yield
   const edges = yield* findEdges(planes)
   yield
@@ -22,11 +23,9 @@ export function* gatherEvidence(pixels: Pixels): Generator<void, Evidence> {
 }
 
 /** The index of the nearest pixel in the photo. */
-export const pixelAt = (width: number, height: number, x: number, y: number): number => (
+export const pixelAt = (width: number, height: number, x: number, y: number): number =>
   (y < 0 ? 0 : y > height - 1 ? height - 1 : (y + 0.5) | 0) * width + (x < 0 ? 0 : x > width - 1 ? width - 1 : (x + 0.5) | 0)
-)
 
 /** The index of the nearest cell to a point given in pixels. `width` and `height` are in cells. */
-export const cellAt = (width: number, height: number, x: number, y: number): number => (
+export const cellAt = (width: number, height: number, x: number, y: number): number =>
   (y < 0 ? 0 : y >> 1 >= height ? height - 1 : y >> 1) * width + (x < 0 ? 0 : x >> 1 >= width ? width - 1 : x >> 1)
-)

@@ -1,36 +1,28 @@
 import type { Corners, Point, Size } from "@/types"
+import { distanceBetween, turnOf } from "@/utils/geometry"
 
 export type Line = [from: Point, to: Point]
 
 export const SIDES = [0, 1, 2, 3]
 
-export const distance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1])
-
-/** Twice the area of the triangle, positive when it runs clockwise on the screen. */
-export const turn = (a: Point, b: Point, c: Point): number => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0])
-
-export const areaOf = (polygon: Point[]): number => (
-  polygon.reduce((sum, point, index) => sum + turn(polygon[0], point, polygon[(index + 1) % polygon.length]), 0) / 2
-)
-
 export const sideOf = (quad: Corners, side: number): Line => [quad[side % 4], quad[(side + 1) % 4]]
 
 /** Of length 1, and pointing out of a clockwise polygon. */
 export const normalOf = ([from, to]: Line): Point => {
-  const length = distance(from, to)
+  const length = distanceBetween(from, to)
   return [(to[1] - from[1]) / length, (from[0] - to[0]) / length]
 }
 
 export const crossing = ([a, b]: Line, [c, d]: Line): Point => {
-  const share = turn(c, d, a) / (turn(c, d, a) - turn(c, d, b))
+  const share = turnOf(c, d, a) / (turnOf(c, d, a) - turnOf(c, d, b))
   return [a[0] + (b[0] - a[0]) * share, a[1] + (b[1] - a[1]) * share]
 }
 
-export const quadBetween = (sides: Line[]): Corners => SIDES.map((side) => crossing(sides[(side + 3) % 4], sides[side])) as Corners
+export const quadBetween = (sides: Line[]): Corners =>
+  SIDES.map((side) => crossing(sides[(side + 3) % 4], sides[side])) as Corners
 
-export const withSide = (quad: Corners, side: number, line: Line): Corners => (
+export const withSide = (quad: Corners, side: number, line: Line): Corners =>
   quadBetween(SIDES.map((other) => (other === side ? line : sideOf(quad, other))))
-)
 
 const SHORTEST_SIDE = 8
 const SHARPEST_CORNER_SINE = 0.6
@@ -38,14 +30,18 @@ const SHARPEST_CORNER_SINE = 0.6
 const OVERHANG = 0.08
 
 /** Convex, clockwise, in the photo, and not too thin or slanted to be a rectangle in perspective. */
-export const isSound = (quad: Corners, { width, height }: Size): boolean => quad.every((corner, index) => {
-  const before = quad[(index + 3) % 4], after = quad[(index + 1) % 4]
-  const length = distance(corner, after)
-  return length >= SHORTEST_SIDE
-    && turn(before, corner, after) >= SHARPEST_CORNER_SINE * length * distance(before, corner)
-    && Math.abs(corner[0] / width - 0.5) <= 0.5 + OVERHANG
-    && Math.abs(corner[1] / height - 0.5) <= 0.5 + OVERHANG
-})
+export const isSound = (quad: Corners, { width, height }: Size): boolean =>
+  quad.every((corner, index) => {
+    const before = quad[(index + 3) % 4]
+    const after = quad[(index + 1) % 4]
+    const length = distanceBetween(corner, after)
+    return (
+      length >= SHORTEST_SIDE &&
+      turnOf(before, corner, after) >= SHARPEST_CORNER_SINE * length * distanceBetween(before, corner) &&
+      Math.abs(corner[0] / width - 0.5) <= 0.5 + OVERHANG &&
+      Math.abs(corner[1] / height - 0.5) <= 0.5 + OVERHANG
+    )
+  })
 
 /** Starts the corners at the side that faces up the most. */
 export const fromTopLeft = (quad: Corners): Corners => {
@@ -56,21 +52,23 @@ export const fromTopLeft = (quad: Corners): Corners => {
 
 export const isNear = (a: Corners, b: Corners, reach: number): boolean => {
   for (let corner = 0; corner < 4; corner++) {
-    const x = a[corner][0] - b[corner][0], y = a[corner][1] - b[corner][1]
+    const x = a[corner][0] - b[corner][0]
+    const y = a[corner][1] - b[corner][1]
     if (x * x + y * y > reach * reach) return false
   }
   return true
 }
 
 /** The convex hull of a shape, from its right outline going down and its left outline going up. */
-export const hullOf = (rightGoingDown: Point[], leftGoingUp: Point[]): Point[] => [rightGoingDown, leftGoingUp].flatMap((outline) => {
-  const chain: Point[] = []
-  for (const point of outline) {
-    while (chain.length > 1 && turn(chain[chain.length - 2], chain[chain.length - 1], point) <= 0) chain.pop()
-    chain.push(point)
-  }
-  return chain
-})
+export const hullOf = (rightGoingDown: Point[], leftGoingUp: Point[]): Point[] =>
+  [rightGoingDown, leftGoingUp].flatMap((outline) => {
+    const chain: Point[] = []
+    for (const point of outline) {
+      while (chain.length > 1 && turnOf(chain[chain.length - 2], chain[chain.length - 1], point) <= 0) chain.pop()
+      chain.push(point)
+    }
+    return chain
+  })
 
 /**
  * Reduces a hull to four corners, each time by the step that changes its area least: cutting off a corner, which sheds
@@ -80,12 +78,17 @@ export const quadAround = (hull: Point[]): Corners | null => {
   const points = [...hull]
   while (points.length > 4) {
     const count = points.length
-    let leastChange = Infinity, chosen = 0, isCut = true
+    let leastChange = Infinity
+    let chosen = 0
+    let isCut = true
     for (let index = 0; index < count; index++) {
-      const a = points[(index + count - 1) % count], b = points[index], c = points[(index + 1) % count], d = points[(index + 2) % count]
-      const cut = turn(a, b, c)
+      const a = points[(index + count - 1) % count]
+      const b = points[index]
+      const c = points[(index + 1) % count]
+      const d = points[(index + 2) % count]
+      const cut = turnOf(a, b, c)
       const convergence = (b[0] - a[0]) * (d[1] - c[1]) - (b[1] - a[1]) * (d[0] - c[0])
-      const added = convergence > 0 ? (cut * turn(b, c, d)) / convergence : Infinity
+      const added = convergence > 0 ? (cut * turnOf(b, c, d)) / convergence : Infinity
       if (cut >= leastChange && added >= leastChange) continue
       isCut = cut <= added
       leastChange = isCut ? cut : added

@@ -1,6 +1,7 @@
 import type { Corners } from "@/types"
+import { distanceBetween } from "@/utils/geometry"
 import { mainDirection, type Edges } from "./edges"
-import { distance, fromTopLeft, isNear, isSound, quadBetween, sideOf, SIDES, withSide } from "./geometry"
+import { fromTopLeft, isNear, isSound, quadBetween, sideOf, SIDES, withSide } from "./geometry"
 import { bestStops, slideSide, snap } from "./slide"
 
 const FIRST_SEEDS = 12
@@ -20,36 +21,62 @@ export interface Candidate {
 }
 
 /** The shapes one move away. One side goes out past a band or in from a shadow, or several go out past a frame. */
-const movesFrom = (edges: Edges, quad: Corners): { oneSide: Corners[], severalSides: Corners[] } => {
+const movesFrom = (edges: Edges, quad: Corners): { oneSide: Corners[]; severalSides: Corners[] } => {
   const stopsBySide = SIDES.map((side) => {
-    const length = distance(...sideOf(quad, side)), depth = distance(...sideOf(quad, side + 1))
+    const length = distanceBetween(...sideOf(quad, side))
+    const depth = distanceBetween(...sideOf(quad, side + 1))
     // A narrow shape may be one band of the bib, so its long sides go further.
     return slideSide(edges, quad, side, Math.round(depth / 2), Math.round(Math.max(0.9 * depth, length - depth / 2)))
   })
-  const outer = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => offset > 1), 3, 0.004))
-  const inner = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => offset < -1), 2, 0.01))
-  const level = stopsBySide.map((stops) => bestStops(stops.filter(({ offset }) => Math.abs(offset) <= 1), 1, 0))
-  const pushed = (sides: number[]): Corners => (
-    quadBetween(SIDES.map((side) => (sides.includes(side) && outer[side][0]?.line) || sideOf(quad, side)))
+  const outer = stopsBySide.map((stops) =>
+    bestStops(
+      stops.filter(({ offset }) => offset > 1),
+      3,
+      0.004,
+    ),
   )
+  const inner = stopsBySide.map((stops) =>
+    bestStops(
+      stops.filter(({ offset }) => offset < -1),
+      2,
+      0.01,
+    ),
+  )
+  const level = stopsBySide.map((stops) =>
+    bestStops(
+      stops.filter(({ offset }) => Math.abs(offset) <= 1),
+      1,
+      0,
+    ),
+  )
+  const pushed = (sides: number[]): Corners =>
+    quadBetween(SIDES.map((side) => (sides.includes(side) && outer[side][0]?.line) || sideOf(quad, side)))
   return {
-    oneSide: SIDES.flatMap((side) => [...outer[side], ...inner[side], ...level[side]].map(({ line }) => withSide(quad, side, line))),
+    oneSide: SIDES.flatMap((side) =>
+      [...outer[side], ...inner[side], ...level[side]].map(({ line }) => withSide(quad, side, line)),
+    ),
     severalSides: [pushed(SIDES), pushed([0, 2]), pushed([1, 3])],
   }
 }
 
 /** Seeds for a bib that no patch gives away: squares in the middle, turned as the print there is. */
 const middleSquares = (edges: Edges): Corners[] => {
-  const { width, height } = edges, angle = mainDirection(edges)
-  return MIDDLE_SQUARES.map((share) => SIDES.map((corner) => {
-    const radius = Math.SQRT2 * share * Math.min(width, height), bearing = angle + ((corner + 0.5) * Math.PI) / 2
-    return [width / 2 + radius * Math.cos(bearing), height / 2 + radius * Math.sin(bearing)]
-  }) as Corners)
+  const { width, height } = edges
+  const angle = mainDirection(edges)
+  return MIDDLE_SQUARES.map(
+    (share) =>
+      SIDES.map((corner) => {
+        const radius = Math.SQRT2 * share * Math.min(width, height)
+        const bearing = angle + ((corner + 0.5) * Math.PI) / 2
+        return [width / 2 + radius * Math.cos(bearing), height / 2 + radius * Math.sin(bearing)]
+      }) as Corners,
+  )
 }
 
 /** Snaps the seeds to edges, then keeps moving the sides of the best shape so far. Gives all it tried, best first. */
 export function* grow(edges: Edges, seeds: Corners[], scoreOf: (quad: Corners) => number): Generator<void, Candidate[]> {
-  const tried: Candidate[] = [], grown: Corners[] = []
+  const tried: Candidate[] = []
+  const grown: Corners[] = []
   const consider = (shape: Corners): void => {
     if (!isSound(shape, edges)) return
     const quad = fromTopLeft(shape)
@@ -76,7 +103,9 @@ export function* grow(edges: Edges, seeds: Corners[], scoreOf: (quad: Corners) =
 
   yield* search(seeds.slice(0, FIRST_SEEDS), FIRST_ROUNDS)
   if (tried.some(({ score }) => score >= SURE)) return bestFirst()
-  const guesses = middleSquares(edges).flatMap((square) => movesFrom(edges, square).severalSides).filter((quad) => isSound(quad, edges))
+  const guesses = middleSquares(edges)
+    .flatMap((square) => movesFrom(edges, square).severalSides)
+    .filter((quad) => isSound(quad, edges))
   yield* search([...seeds.slice(FIRST_SEEDS), ...guesses], FURTHER_ROUNDS)
   return bestFirst()
 }

@@ -13,10 +13,14 @@ export const judge = (rules: Rule[], { whole, sides }: Clues): number => {
   const [top, right, bottom, left] = sides
   let score = 0
   for (const rule of rules) {
-    const wholeWeights = rule.whole, sideWeights = rule.side
+    const wholeWeights = rule.whole
+    const sideWeights = rule.side
     let shared = rule.bias
     for (let clue = 0, count = whole.length; clue < count; clue++) shared += wholeWeights[clue] * whole[clue]
-    let a = shared, b = shared, c = shared, d = shared
+    let a = shared
+    let b = shared
+    let c = shared
+    let d = shared
     for (let clue = 0, count = top.length; clue < count; clue++) {
       const weight = sideWeights[clue]
       a += weight * top[clue]

@@ -30,13 +30,19 @@ interface Links {
 }
 
 const linkCells = ({ width, height, light, redness, blueness }: Planes): Links => {
-  const count = width * height, steepest = STEEPEST
-  const firstOfStep = new Int32Array(steepest + 1).fill(-1), next = new Int32Array(2 * count)
+  const count = width * height
+  const steepest = STEEPEST
+  const firstOfStep = new Int32Array(steepest + 1).fill(-1)
+  const next = new Int32Array(2 * count)
   for (let cell = 0; cell < count; cell++) {
-    const ownLight = light[cell], ownRedness = redness[cell], ownBlueness = blueness[cell]
+    const ownLight = light[cell]
+    const ownRedness = redness[cell]
+    const ownBlueness = blueness[cell]
     for (let down = cell % width === width - 1 ? 1 : 0, last = cell + width < count ? 1 : 0; down <= last; down++) {
       const other = down === 1 ? cell + width : cell + 1
-      const l = light[other] - ownLight, r = redness[other] - ownRedness, b = blueness[other] - ownBlueness
+      const l = light[other] - ownLight
+      const r = redness[other] - ownRedness
+      const b = blueness[other] - ownBlueness
       const sum = (l < 0 ? -l : l) + (r < 0 ? -r : r) + (b < 0 ? -b : b)
       const step = sum < steepest ? sum : steepest
       next[2 * cell + down] = firstOfStep[step]
@@ -51,11 +57,15 @@ type Forest = Int32Array
 
 /** Joins cells from the smallest step up, as Felzenszwalb and Huttenlocher do. Gives the links it refused, as cell, cell, step. */
 const joinSimilar = (forest: Forest, { firstOfStep, next }: Links, width: number): number[] => {
-  const appetite = APPETITE, roughness = new Uint8Array(forest.length), refused: number[] = []
+  const appetite = APPETITE
+  const roughness = new Uint8Array(forest.length)
+  const refused: number[] = []
   for (let step = 0; step <= STEEPEST; step++) {
     for (let link = firstOfStep[step]; link >= 0; link = next[link]) {
-      let a = link >> 1, b = (link & 1) === 1 ? a + width : a + 1
-      let upA = forest[a], upB = forest[b]
+      let a = link >> 1
+      let b = (link & 1) === 1 ? a + width : a + 1
+      let upA = forest[a]
+      let upB = forest[b]
       for (; upA >= 0; upA = forest[a]) a = upA
       for (; upB >= 0; upB = forest[b]) b = upB
       if (a === b) continue
@@ -74,10 +84,13 @@ const joinSimilar = (forest: Forest, { firstOfStep, next }: Links, width: number
 
 /** Gives the links that still lie between two patches. */
 const absorbSmall = (forest: Forest, refused: number[]): number[] => {
-  const smallest = SMALLEST_PATCH, kept: number[] = []
+  const smallest = SMALLEST_PATCH
+  const kept: number[] = []
   for (let index = 0, end = refused.length; index < end; index += 3) {
-    let a = refused[index], b = refused[index + 1]
-    let upA = forest[a], upB = forest[b]
+    let a = refused[index]
+    let b = refused[index + 1]
+    let upA = forest[a]
+    let upB = forest[b]
     for (; upA >= 0; upA = forest[a]) a = upA
     for (; upB >= 0; upB = forest[b]) b = upB
     if (a === b) continue
@@ -92,7 +105,7 @@ const absorbSmall = (forest: Forest, refused: number[]): number[] => {
   return kept
 }
 
-const labelCells = (forest: Forest): { count: number, labels: Int32Array } => {
+const labelCells = (forest: Forest): { count: number; labels: Int32Array } => {
   const labels = new Int32Array(forest.length).fill(-1)
   let count = 0
   for (let cell = 0, end = forest.length; cell < end; cell++) {

@@ -1,7 +1,8 @@
 import type { Corners, Point } from "@/types"
+import { distanceBetween } from "@/utils/geometry"
 import { FULL_SUPPORT, supportTable, type Edges } from "./edges"
 import { pixelAt } from "./evidence"
-import { crossing, distance, normalOf, sideOf, SIDES, type Line } from "./geometry"
+import { crossing, normalOf, sideOf, SIDES, type Line } from "./geometry"
 
 const STATIONS = 28
 /** How far a curled side may stray from its line, as a share of its length. */
@@ -23,17 +24,23 @@ interface Crest {
 
 const ALONG = Array.from({ length: STATIONS }, (_, station) => (station + 0.5) / STATIONS)
 
-const pointOff = ([from, to]: Line, along: number, offset: number, [outX, outY]: Point): Point => (
-  [from[0] + (to[0] - from[0]) * along + outX * offset, from[1] + (to[1] - from[1]) * along + outY * offset]
-)
+const pointOff = ([from, to]: Line, along: number, offset: number, [outX, outY]: Point): Point => [
+  from[0] + (to[0] - from[0]) * along + outX * offset,
+  from[1] + (to[1] - from[1]) * along + outY * offset,
+]
 
 /** The offset at each station of the gently bending path with the most edge under it, or null where straight does as well. */
 const traceCurl = ({ width, height, codes }: Edges, line: Line): number[] | null => {
-  const normal = normalOf(line), table = supportTable(normal), reach = Math.ceil(CURL_REACH * distance(...line)), span = 2 * reach + 1
+  const normal = normalOf(line)
+  const table = supportTable(normal)
+  const reach = Math.ceil(CURL_REACH * distanceBetween(...line))
+  const span = 2 * reach + 1
   const cameFrom = new Int16Array(STATIONS * span)
-  let totals = new Int32Array(span), straight = 0
+  let totals = new Int32Array(span)
+  let straight = 0
   ALONG.forEach((along, station) => {
-    const [x, y] = pointOff(line, along, -reach, normal), next = new Int32Array(span)
+    const [x, y] = pointOff(line, along, -reach, normal)
+    const next = new Int32Array(span)
     for (let place = 0; place < span; place++) {
       let best = -Infinity
       for (let before = Math.max(0, place - 2), last = Math.min(span - 1, place + 2); before <= last; before++) {
@@ -59,12 +66,17 @@ const traceCurl = ({ width, height, codes }: Edges, line: Line): number[] | null
 }
 
 const crestsNear = ({ width, height, codes, steepness }: Edges, line: Line, offsets: number[]): Crest[] => {
-  const normal = normalOf(line), [outX, outY] = normal, table = supportTable(normal)
+  const normal = normalOf(line)
+  const [outX, outY] = normal
+  const table = supportTable(normal)
   return ALONG.map((along, station) => {
     const [x, y] = pointOff(line, along, offsets[station], normal)
-    let mass = 0, moment = 0, weight = 0
+    let mass = 0
+    let moment = 0
+    let weight = 0
     for (let step = -CREST_REACH; step <= CREST_REACH; step++) {
-      const pixel = pixelAt(width, height, x + outX * step, y + outY * step), support = table[codes[pixel]]
+      const pixel = pixelAt(width, height, x + outX * step, y + outY * step)
+      const support = table[codes[pixel]]
       const pull = (support * steepness[pixel]) / (2 + step * step)
       mass += pull
       moment += pull * (((pixel % width) - x) * outX + (Math.floor(pixel / width) - y) * outY)
@@ -77,7 +89,11 @@ const crestsNear = ({ width, height, codes, steepness }: Edges, line: Line, offs
 
 /** Weighted least squares. */
 const lineThrough = (line: Line, crests: Crest[], emphasis: (along: number) => number): Line => {
-  let total = 0, sumAlong = 0, sumAlongSquared = 0, sumOffset = 0, sumProduct = 0
+  let total = 0
+  let sumAlong = 0
+  let sumAlongSquared = 0
+  let sumOffset = 0
+  let sumProduct = 0
   for (const { along, offset, weight: trust } of crests) {
     const weight = trust * emphasis(along)
     total += weight
@@ -87,14 +103,25 @@ const lineThrough = (line: Line, crests: Crest[], emphasis: (along: number) => n
     sumProduct += weight * along * offset
   }
   const slope = (total * sumProduct - sumAlong * sumOffset) / (total * sumAlongSquared - sumAlong * sumAlong)
-  const start = (sumOffset - slope * sumAlong) / total, normal = normalOf(line)
+  const start = (sumOffset - slope * sumAlong) / total
+  const normal = normalOf(line)
   return [pointOff(line, 0, start, normal), pointOff(line, 1, start + slope, normal)]
 }
 
 /** The lines along which a side leaves its first corner and reaches its second. They differ only if it is curled. */
-const endsOf = (edges: Edges, side: Line): { start: Line, end: Line } => {
-  const fitStraight = (line: Line): Line => lineThrough(line, crestsNear(edges, line, ALONG.map(() => 0)), () => 1)
-  const line = fitStraight(fitStraight(side)), curl = traceCurl(edges, line)
+const endsOf = (edges: Edges, side: Line): { start: Line; end: Line } => {
+  const fitStraight = (line: Line): Line =>
+    lineThrough(
+      line,
+      crestsNear(
+        edges,
+        line,
+        ALONG.map(() => 0),
+      ),
+      () => 1,
+    )
+  const line = fitStraight(fitStraight(side))
+  const curl = traceCurl(edges, line)
   if (!curl) return { start: line, end: line }
   const crests = crestsNear(edges, line, curl)
   return {

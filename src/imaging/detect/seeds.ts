@@ -1,5 +1,6 @@
 import type { Corners, Point } from "@/types"
-import { areaOf, fromTopLeft, hullOf, isNear, isSound, quadAround } from "./geometry"
+import { areaOf } from "@/utils/geometry"
+import { fromTopLeft, hullOf, isNear, isSound, quadAround } from "./geometry"
 import { addToSeam, type Patchwork, type Seam } from "./patches"
 import type { Surface } from "./surface"
 
@@ -25,7 +26,9 @@ const describePatches = ({ width, height, labels }: Patchwork, { strangeness, bo
   const patches = Array.from(borderContact, (contact): Patch => ({ area: 0, strangeness: 0, borderContact: contact, runs: [] }))
   for (let row = 0; row < height; row += 2) {
     for (let start = row * width, end = start + width, cell = start; cell < end;) {
-      const label = labels[cell], first = cell, patch = patches[label]
+      const label = labels[cell]
+      const first = cell
+      const patch = patches[label]
       let sum = 0
       for (; cell < end && labels[cell] === label; cell++) sum += strangeness[cell]
       patch.area += 2 * (cell - first)
@@ -44,13 +47,14 @@ const rootOf = (parents: number[], label: number): number => {
 }
 
 const blobsOf = (patches: Patch[], parents: number[], smallest: number): Blob[] => {
-  const blobs: Blob[] = [], areas = new Int32Array(patches.length)
+  const blobs: Blob[] = []
+  const areas = new Int32Array(patches.length)
   for (let label = 0; label < patches.length; label++) areas[rootOf(parents, label)] += patches[label].area
   const byRoot: Blob[] = new Array(patches.length)
   for (let label = 0; label < patches.length; label++) {
     const root = rootOf(parents, label)
     if (areas[root] < smallest) continue
-    if (!byRoot[root]) blobs.push(byRoot[root] = [])
+    if (!byRoot[root]) blobs.push((byRoot[root] = []))
     byRoot[root].push(patches[label])
   }
   return blobs
@@ -77,7 +81,8 @@ const foreignBlobs = (patches: Patch[], seams: Seam[], smallest: number, isForei
 }
 
 const hullOfBlob = (blob: Blob, { width, height }: Patchwork): Point[] => {
-  const lefts = new Int16Array(height).fill(width), rights = new Int16Array(height)
+  const lefts = new Int16Array(height).fill(width)
+  const rights = new Int16Array(height)
   for (const { runs } of blob) {
     for (let index = 0; index < runs.length; index += 3) {
       const row = runs[index]
@@ -85,7 +90,8 @@ const hullOfBlob = (blob: Blob, { width, height }: Patchwork): Point[] => {
       if (runs[index + 2] > rights[row]) rights[row] = runs[index + 2]
     }
   }
-  const right: Point[] = [], left: Point[] = []
+  const right: Point[] = []
+  const left: Point[] = []
   for (let row = 0; row < height; row += 2) {
     if (rights[row] === 0) continue
     right.push([2 * rights[row] - 0.5, 2 * row + 0.5])
@@ -97,7 +103,8 @@ const hullOfBlob = (blob: Blob, { width, height }: Patchwork): Point[] => {
 /** Rough quadrilaterals, in pixels, around the most promising blobs. They need only share a side or two with the bib. */
 export function* findSeeds(patchwork: Patchwork, surface: Surface): Generator<void, Corners[]> {
   const { width, height, seams } = patchwork
-  const patches = describePatches(patchwork, surface), smallest = SMALLEST_SHARE * width * height
+  const patches = describePatches(patchwork, surface)
+  const smallest = SMALLEST_SHARE * width * height
   const foreignness = [
     ...STRANGENESS_FLOORS.map((floor) => patches.map((patch) => patch.strangeness > floor)),
     ...ENCLOSURE_FLOORS.map((floor) => patches.map((_, label) => surface.enclosure[label] > floor)),
@@ -108,9 +115,11 @@ export function* findSeeds(patchwork: Patchwork, surface: Surface): Generator<vo
   ]
   yield
 
-  const byArea = new Map<number, { blob: Blob, area: number, promise: number }>()
+  const byArea = new Map<number, { blob: Blob; area: number; promise: number }>()
   for (const blob of blobs) {
-    let area = 0, strangeness = 0, contact = 0
+    let area = 0
+    let strangeness = 0
+    let contact = 0
     for (const patch of blob) {
       area += patch.area
       strangeness += patch.area * patch.strangeness
@@ -121,10 +130,14 @@ export function* findSeeds(patchwork: Patchwork, surface: Surface): Generator<vo
   }
 
   const photo = { width: 2 * width, height: 2 * height }
-  const shaped = [...byArea.values()].sort((a, b) => b.promise - a.promise).slice(0, 2 * MOST_SEEDS).flatMap(({ blob, area, promise }) => {
-    const hull = hullOfBlob(blob, patchwork), quad = quadAround(hull)
-    return quad && isSound(quad, photo) ? [{ quad: fromTopLeft(quad), promise: promise * (4 * area) / areaOf(hull) }] : []
-  })
+  const shaped = [...byArea.values()]
+    .sort((a, b) => b.promise - a.promise)
+    .slice(0, 2 * MOST_SEEDS)
+    .flatMap(({ blob, area, promise }) => {
+      const hull = hullOfBlob(blob, patchwork)
+      const quad = quadAround(hull)
+      return quad && isSound(quad, photo) ? [{ quad: fromTopLeft(quad), promise: (promise * (4 * area)) / areaOf(hull) }] : []
+    })
   const seeds: Corners[] = []
   for (const { quad } of shaped.sort((a, b) => b.promise - a.promise)) {
     if (seeds.length < MOST_SEEDS && !seeds.some((seed) => isNear(seed, quad, 6))) seeds.push(quad)

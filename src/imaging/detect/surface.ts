@@ -29,10 +29,16 @@ const LIGHT_BINS = Uint8Array.from({ length: 256 }, (_, light) => 1 + Math.round
 
 /** Tints are divided by brightness, so a surface keeps them in a shadow. */
 const binColors = ({ light, redness, blueness }: Planes): Uint16Array => {
-  const colors = new Uint16Array(light.length), tintBins = TINT_BINS, lightBins = LIGHT_BINS, bins = BINS, reach = TINT_REACH
+  const colors = new Uint16Array(light.length)
+  const tintBins = TINT_BINS
+  const lightBins = LIGHT_BINS
+  const bins = BINS
+  const reach = TINT_REACH
   for (let cell = 0, count = light.length; cell < count; cell++) {
-    const level = light[cell], divisor = level + 40
-    const red = ((redness[cell] * reach) / divisor) | 0, blue = ((blueness[cell] * reach) / divisor) | 0
+    const level = light[cell]
+    const divisor = level + 40
+    const red = ((redness[cell] * reach) / divisor) | 0
+    const blue = ((blueness[cell] * reach) / divisor) | 0
     const redBin = tintBins[red > reach ? 2 * reach : red < -reach ? 0 : red + reach]
     const blueBin = tintBins[blue > reach ? 2 * reach : blue < -reach ? 0 : blue + reach]
     colors[cell] = (redBin * bins + blueBin) * bins + lightBins[level]
@@ -49,19 +55,25 @@ const borderCells = (width: number, height: number, depth: number): number[] => 
   return cells
 }
 
-const countNear = (counts: Int32Array, color: number): number => (
-  3 * counts[color] + 2 * (counts[color - 1] + counts[color + 1])
-  + counts[color - BINS] + counts[color + BINS] + counts[color - BINS * BINS] + counts[color + BINS * BINS]
-)
+const countNear = (counts: Int32Array, color: number): number =>
+  3 * counts[color] +
+  2 * (counts[color - 1] + counts[color + 1]) +
+  counts[color - BINS] +
+  counts[color + BINS] +
+  counts[color - BINS * BINS] +
+  counts[color + BINS * BINS]
 
 const measureStrangeness = (cells: Planes): Pick<Surface, "strangeness" | "meanStrangeness"> => {
-  const colors = binColors(cells), count = colors.length
-  const everywhere = new Int32Array(BINS ** 3), atBorder = new Int32Array(BINS ** 3)
+  const colors = binColors(cells)
+  const count = colors.length
+  const everywhere = new Int32Array(BINS ** 3)
+  const atBorder = new Int32Array(BINS ** 3)
   const border = borderCells(cells.width, cells.height, BORDER)
   for (let cell = 0; cell < count; cell++) everywhere[colors[cell]]++
   for (const cell of border) atBorder[colors[cell]]++
 
-  const byColor = new Int16Array(BINS ** 3).fill(-1), strangeness = new Uint8Array(count)
+  const byColor = new Int16Array(BINS ** 3).fill(-1)
+  const strangeness = new Uint8Array(count)
   let sum = 0
   for (let cell = 0; cell < count; cell++) {
     const color = colors[cell]
@@ -81,7 +93,8 @@ const measureBarriers = ({ seams }: Patchwork, borderContact: Int32Array): Float
   const groups = Array.from(borderContact, (_, patch) => [patch])
   const gentlestFirst = seams.map(({ a, b, length, steps }) => ({ a, b, step: steps / length })).sort((p, q) => p.step - q.step)
   for (const { a, b, step } of gentlestFirst) {
-    const isOpenA = barriers[a] < Infinity, isOpenB = barriers[b] < Infinity
+    const isOpenA = barriers[a] < Infinity
+    const isOpenB = barriers[b] < Infinity
     if (isOpenA !== isOpenB) {
       for (const patch of groups[isOpenA ? b : a]) barriers[patch] = step
     } else if (!isOpenA && groups[a] !== groups[b]) {
@@ -99,6 +112,9 @@ const measureBarriers = ({ seams }: Patchwork, borderContact: Int32Array): Float
 export const studySurface = (cells: Planes, patchwork: Patchwork): Surface => {
   const borderContact = new Int32Array(patchwork.count)
   for (const cell of borderCells(cells.width, cells.height, 1)) borderContact[patchwork.labels[cell]]++
-  const enclosure = Uint8Array.from(measureBarriers(patchwork, borderContact), (step) => (255 * step) / (step + HALF_ENCLOSING_STEP))
+  const enclosure = Uint8Array.from(
+    measureBarriers(patchwork, borderContact),
+    (step) => (255 * step) / (step + HALF_ENCLOSING_STEP),
+  )
   return { ...measureStrangeness(cells), enclosure, borderContact }
 }

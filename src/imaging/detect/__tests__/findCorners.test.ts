@@ -1,9 +1,9 @@
 import * as fc from "fast-check"
 import { findCorners, workingSize } from "@/imaging/detect/findCorners"
-import { turn } from "@/imaging/detect/geometry"
 import type { Pixels } from "@/imaging/detect/planes"
 import { runAtOnce } from "@/imaging/detect/stages"
 import type { Corners, Size } from "@/types"
+import { turnOf } from "@/utils/geometry"
 import { seededDice } from "@testing/scenes/dice"
 
 const SIZE = { width: 256, height: 192 }
@@ -16,9 +16,11 @@ const pixelsOf = (size: Size, colorAt: (x: number, y: number) => number[]): Pixe
   return { ...size, rgba }
 }
 
-const isConvexAndInside = (corners: Corners): boolean => corners.every((corner, index) => (
-  corner.every((share) => share >= 0 && share <= 1) && turn(corner, corners[(index + 1) % 4], corners[(index + 2) % 4]) > 0
-))
+const isConvexAndInside = (corners: Corners): boolean =>
+  corners.every(
+    (corner, index) =>
+      corner.every((share) => share >= 0 && share <= 1) && turnOf(corner, corners[(index + 1) % 4], corners[(index + 2) % 4]) > 0,
+  )
 
 describe("findCorners", () => {
   it("declines pure noise", () => {
@@ -29,18 +31,34 @@ describe("findCorners", () => {
   it("gives a sound shape or none for any pile of rectangles, also ones that leave the frame", () => {
     const sizes = fc.constantFrom(SIZE, { width: 101, height: 75 }, { width: 33, height: 200 }, { width: 3, height: 2 })
     let answers = 0
-    fc.assert(fc.property(sizes, fc.nat(), (size, seed) => {
-      const dice = seededDice(seed)
-      const boxes = Array.from({ length: dice.pick([1, 2, 6]) }, () => ({
-        x: dice.between(0.2, 0.8) * size.width, y: dice.between(0.2, 0.8) * size.height, slant: dice.around(1),
-        reach: dice.between(0.1, 0.5) * Math.min(size.width, size.height), color: [0, 0, 0].map(() => dice.between(0, 256)),
-      }))
-      const corners = runAtOnce(findCorners(pixelsOf(size, (x, y) => boxes.find((box) => (
-        Math.abs(x - box.x + box.slant * (y - box.y)) < box.reach && Math.abs(y - box.y - box.slant * (x - box.x)) < box.reach
-      ))?.color ?? [90, 90, 90])))
-      if (corners) answers++
-      return corners === null || isConvexAndInside(corners)
-    }), { numRuns: 40 })
+    fc.assert(
+      fc.property(sizes, fc.nat(), (size, seed) => {
+        const dice = seededDice(seed)
+        const boxes = Array.from({ length: dice.pick([1, 2, 6]) }, () => ({
+          x: dice.between(0.2, 0.8) * size.width,
+          y: dice.between(0.2, 0.8) * size.height,
+          slant: dice.around(1),
+          reach: dice.between(0.1, 0.5) * Math.min(size.width, size.height),
+          color: [0, 0, 0].map(() => dice.between(0, 256)),
+        }))
+        const corners = runAtOnce(
+          findCorners(
+            pixelsOf(
+              size,
+              (x, y) =>
+                boxes.find(
+                  (box) =>
+                    Math.abs(x - box.x + box.slant * (y - box.y)) < box.reach &&
+                    Math.abs(y - box.y - box.slant * (x - box.x)) < box.reach,
+                )?.color ?? [90, 90, 90],
+            ),
+          ),
+        )
+        if (corners) answers++
+        return corners === null || isConvexAndInside(corners)
+      }),
+      { numRuns: 40 },
+    )
     expect(answers).toBeGreaterThan(3)
   })
 })
