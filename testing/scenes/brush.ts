@@ -11,6 +11,7 @@ import {
   StrokeCap,
   TileMode,
   type SkCanvas,
+  type SkColor,
   type SkPaint,
   type SkTypeface,
 } from "@shopify/react-native-skia"
@@ -93,7 +94,8 @@ export const brushFor = (canvas: SkCanvas, dice: Dice, hold: Hold): Brush => {
       canvas.drawPaint(paint)
     },
     tint: (from, fromColor, to, toColor) => {
-      const colors = [fromColor, toColor].map((color) => Float32Array.of(...color.map((value) => value / 255), 1))
+      // CanvasKit doesn't recognise an array made inside Jest, but it also takes the colours packed.
+      const colors = Float32Array.from([...fromColor, 255, ...toColor, 255], (value) => value / 255) as unknown as SkColor[]
       const paint = hold(Skia.Paint())
       paint.setShader(hold(Skia.Shader.MakeLinearGradient(Skia.Point(...from), Skia.Point(...to), colors, null, TileMode.Mirror)))
       paint.setBlendMode(BlendMode.Modulate)
