@@ -66,7 +66,7 @@ const check = (rules: Rule[]): void => {
   }
   console.table({ ...Object.fromEntries(SURFACE_NAMES.map((surface) => [surface, rowOf([surface])])), all: rowOf(SURFACE_NAMES) })
   const empty = results.filter(({ truth }) => !truth)
-  console.log(`Declined ${empty.filter(({ answer }) => !answer).length} of ${empty.length} scenes with no bib or page`)
+  console.log(`Declined ${empty.filter(({ answer }) => !answer).length} of ${empty.length} scenes with no outline to find`)
 }
 
 check(process.argv.includes("--check") ? savedRules : fit())

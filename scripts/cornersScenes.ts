@@ -30,11 +30,11 @@ const underLamp = ({ width, height, rgba }: Pixels, dice: Dice): Pixels => {
   return { width, height, rgba: new Uint8Array(lit) }
 }
 
-/** One in four shows a page, and one in twenty nothing. Scenes are kept on disk until the renderer changes. */
+/** Of twenty scenes, five show a page, one a close-up and one nothing. They are kept on disk until the renderer changes. */
 export const sceneOf = (seed: number): Scene & { pixels: Pixels } => {
   const path = join(CACHE, String(seed))
   if (!existsSync(path)) {
-    const subject = seed % 20 === 19 ? "nothing" : seed % 4 === 0 ? "page" : "bib"
+    const subject = seed % 20 === 19 ? "nothing" : seed % 20 === 9 ? "closeUp" : seed % 4 === 0 ? "page" : "bib"
     mkdirSync(CACHE, { recursive: true })
     writeFileSync(path, serialize(renderScene(seed, { subject, longSide: LONG_SIDE })))
   }

@@ -73,3 +73,10 @@ export const randomView = (dice: Dice, sheet: Size, frame: Size, liftDepth: numb
       return place
   }
 }
+
+/** A view from so close that the sheet's sides are out of the frame. */
+export const closeView = (dice: Dice, sheet: Size, frame: Size): Placement => {
+  const distance = Math.max(frame.width, frame.height) * Math.min(sheet.width / frame.width, sheet.height / frame.height)
+  const angles = { pitch: dice.around(0.08), yaw: dice.around(0.08), roll: dice.around(0.04) }
+  return viewOf(sheet, frame, { ...angles, distance: distance * dice.between(0.85, 0.97), shift: [0, 0], focalLength: 1 })
+}

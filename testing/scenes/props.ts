@@ -1,7 +1,7 @@
 import type { Point } from "@/types"
 import type { Brush } from "./brush"
-import type { Placement } from "./camera"
-import { anyColor, BLACK, blend, inkColor, skinColor, WHITE, type Dice } from "./dice"
+import { cornersOf, type Placement } from "./camera"
+import { anyColor, BLACK, blend, inkColor, paperColor, skinColor, WHITE, type Dice } from "./dice"
 
 /** Draws with the origin on a side of the sheet and x pointing away from its middle. */
 const atSide = (brush: Brush, dice: Dice, place: Placement, draw: () => void): void => {
@@ -66,6 +66,18 @@ export const addPen = (brush: Brush, dice: Dice, place: Placement): void =>
       anyColor(dice),
     )
   })
+
+/** Other sheets, askew under the one on top. */
+export const addPile = (brush: Brush, dice: Dice, place: Placement): void => {
+  const [middleX, middleY] = place(0.5, 0.5)
+  const outline = cornersOf(place).map(([x, y]): Point => [x - middleX, y - middleY])
+  dice.repeat(1, 3, () =>
+    brush.turned([middleX + dice.around(40), middleY + dice.around(40)], dice.around(18), () => {
+      brush.polygon(outline, BLACK, { alpha: dice.between(0.1, 0.4), blur: 2 })
+      brush.polygon(outline, dice.pick([paperColor, paperColor, anyColor])(dice))
+    }),
+  )
+}
 
 /** The shadow of whoever holds the phone. */
 export const addShadow = (brush: Brush, dice: Dice, place: Placement): void =>

@@ -2,9 +2,9 @@ import { BlendMode, FilterMode, MipmapMode, Skia, TileMode, VertexMode, type SkI
 import { drawOffscreen, encodeImage, withSkia, type Hold } from "@/imaging/canvas"
 import type { Corners, EncodedImage, Point, Size } from "@/types"
 import { brushFor, type Brush } from "./brush"
-import { asShares, cornersOf, randomView, type Placement } from "./camera"
+import { asShares, closeView, cornersOf, randomView, type Placement } from "./camera"
 import { anyColor, BLACK, blend, seededDice, WHITE, type Dice } from "./dice"
-import { addGlare, addHand, addMedal, addPen, addShadow } from "./props"
+import { addGlare, addHand, addMedal, addPen, addPile, addShadow } from "./props"
 import { paintBib, paintPage } from "./sheets"
 import { SURFACES, type SurfaceName } from "./surfaces"
 
@@ -29,7 +29,8 @@ const RIM = 4
 
 export interface SceneOptions {
   surface?: SurfaceName
-  subject?: "bib" | "page" | "nothing"
+  /** A close-up is a bib that overfills the frame, so it has no corners to find. */
+  subject?: "bib" | "page" | "closeUp" | "nothing"
   longSide?: number
 }
 
@@ -109,7 +110,10 @@ export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
         ? { width: Math.round(dice.between(340, 480)), height: 600 }
         : { width: 560, height: Math.round(560 / dice.between(1, 1.65)) }
     const isHeld = surface === "room"
-    const place = randomView(dice, sheet, frame, isHeld ? dice.pick([35, 80]) : dice.pick([0, 12, 35]))
+    const place =
+      subject === "closeUp"
+        ? closeView(dice, sheet, frame)
+        : randomView(dice, sheet, frame, isHeld ? dice.pick([35, 80]) : dice.pick([0, 12, 35]))
 
     const picture = drawOffscreen({ width: sheet.width + 2 * RIM, height: sheet.height + 2 * RIM }, hold, (canvas) => {
       canvas.translate(RIM, RIM)
@@ -126,6 +130,7 @@ export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
         canvas.scale(scale, scale)
         drawSurface(brush, dice, frame, surface, place)
         if (subject !== "nothing") {
+          if (surface === "desk" && dice.chance(0.3)) addPile(brush, dice, place)
           if (!isHeld && dice.chance(0.7)) drawContactShadow(brush, dice, place)
           drawSheet(brush, picture, sheet, place, hold)
         }
@@ -139,7 +144,7 @@ export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
     )
     return {
       photo: encodeImage(image, "jpg"),
-      corners: subject === "nothing" ? null : asShares(cornersOf(place), frame),
+      corners: subject === "bib" || subject === "page" ? asShares(cornersOf(place), frame) : null,
       surface,
     }
   })

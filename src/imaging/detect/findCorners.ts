@@ -1,4 +1,5 @@
 import type { Corners, Size } from "@/types"
+import { areaOf } from "@/utils/geometry"
 import { gatherClues } from "./clues"
 import { gatherEvidence } from "./evidence"
 import { fromTopLeft, isSound } from "./geometry"
@@ -14,6 +15,9 @@ const WORKING_AREA = 256 * 192
 const SHORTEST_PHOTO_SIDE = 32
 /** Even odds. A wrong shape is worse than none. */
 const LEAST_SCORE = 0
+/** A shape under this share of the photo is more often a digit or a logo than the bib, so it needs better odds. */
+const SMALL_SHARE = 0.08
+const LEAST_SCORE_IF_SMALL = 2
 
 /** The size to scale a photo to before `findCorners` sees it, or null when it is too small or thin to hold a bib. */
 export const workingSize = ({ width, height }: Size): Size | null => {
@@ -28,9 +32,11 @@ export function* findCorners(pixels: Pixels, rules: Rule[] = fittedRules): Gener
   yield
   const seeds = yield* findSeeds(evidence.patchwork, evidence.surface)
   const [best] = yield* grow(evidence.edges, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
-  if (!best || best.score < LEAST_SCORE) return null
+  if (!best) return null
 
   const { width, height } = pixels
+  if (best.score < (areaOf(best.quad) < SMALL_SHARE * width * height ? LEAST_SCORE_IF_SMALL : LEAST_SCORE)) return null
+
   const within = (value: number, limit: number): number => Math.min(Math.max(value + 0.5, 0), limit)
   const quad = polish(evidence.edges, best.quad).map(([x, y]) => [within(x, width), within(y, height)]) as Corners
   return isSound(quad, pixels) ? (fromTopLeft(quad).map(([x, y]) => [x / width, y / height]) as Corners) : null
