@@ -5,9 +5,9 @@ import theme from "@/theme"
 const { colors, runnerColors, fonts } = theme
 
 const BIBS = [
-  { number: "5", color: runnerColors.Green, place: "translate(66 92) rotate(-13)" },
-  { number: "21", color: runnerColors.Pink, place: "translate(214 92) rotate(12)" },
-  { number: "42", color: colors.gold, place: "translate(140 66) scale(1.2) rotate(-2)" },
+  { number: "5", color: runnerColors.Green, place: "translate(52 102) scale(0.8) rotate(-13)" },
+  { number: "21", color: runnerColors.Pink, place: "translate(229 102) scale(0.8) rotate(12)" },
+  { number: "42", color: colors.gold, place: "translate(140 62) scale(1.12) rotate(-2)" },
 ]
 const PIN_HOLES = [
   [-44, -32],

@@ -4,8 +4,6 @@ import theme from "@/theme"
 import type { Box } from "@/types"
 import { clamp } from "@/utils/numbers"
 
-const OVERHANG = 2
-
 interface Props {
   /** Where the bib lies in its tile. */
   box: Box
@@ -17,12 +15,16 @@ interface Props {
 
 /** Small marks on the bib's own corners. They scale with the tile, not with text: the tile's label says the same. */
 const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): ReactElement => {
-  const size = clamp(Math.round(tileWidth / 5), 13, 22)
-  const left = box.left - OVERHANG
-  const top = box.top - OVERHANG
+  const size = clamp(Math.round(tileWidth / 7), 12, 20)
+  // Out into the gap between bibs, where they cover the least, and never out of the tile.
+  const overhang = size / 3
+  const left = Math.max(0, box.left - overhang)
+  const top = Math.max(0, box.top - overhang)
+  const right = Math.min(tileWidth, box.left + box.width + overhang)
+  const bottom = box.top + box.height + Math.min(box.top, overhang)
   const lettering = { top, height: size, lineHeight: size, fontSize: size * 0.66 }
   const badgeWidth = size * 1.45
-  const dot = size * 0.85
+  const dot = size * 0.9
   return (
     <>
       {isFavorite && (
@@ -33,23 +35,13 @@ const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): 
       {isBest && (
         <Text
           allowFontScaling={false}
-          style={[
-            styles.mark,
-            styles.badge,
-            lettering,
-            { left: box.left + box.width + OVERHANG - badgeWidth, width: badgeWidth },
-          ]}
+          style={[styles.mark, styles.badge, lettering, { left: right - badgeWidth, width: badgeWidth }]}
         >
           PR
         </Text>
       )}
       {runnerColor ? (
-        <View
-          style={[
-            styles.dot,
-            { left, top: box.top + box.height + OVERHANG - dot, width: dot, height: dot, backgroundColor: runnerColor },
-          ]}
-        />
+        <View style={[styles.dot, { left, top: bottom - dot, width: dot, height: dot, backgroundColor: runnerColor }]} />
       ) : null}
     </>
   )
