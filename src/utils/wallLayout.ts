@@ -12,8 +12,11 @@ const TABLET_EXTRA_COLUMNS = 2
 // Most bibs are a little wider than tall, so this cell wastes least. A cell is never too small for a thumb.
 const CELL_HEIGHT_SHARE = 0.82
 const SMALLEST_CELL_HEIGHT = 44
-const HEADER_TEXT_HEIGHT = 30
+const YEAR_LINE_HEIGHT = 30
+const SUMMARY_LINE_HEIGHT = 17
 const HEADER_PADDING = 16
+// What a year and its summary need to share one line.
+const HEADER_LINE_WIDTH = 240
 
 export interface WallWindow extends Size {
   isTablet: boolean
@@ -33,6 +36,8 @@ export interface YearSection extends Placed {
   year: number
   count: number
   meters: number
+  /** Large text puts the summary below the year. */
+  isStacked: boolean
   /** Its place among the items. */
   index: number
 }
@@ -60,7 +65,9 @@ export const columnsFor = (collectionSize: number, isTablet: boolean): number =>
 /** The exact place of every header and row. `bibs` run newest first. Heights are whole, so that no rounding adds up. */
 export const layOutWall = (bibs: Bib[], collectionSize: number, window: WallWindow): WallLayout => {
   const columns = columnsFor(collectionSize, window.isTablet)
-  const headerHeight = Math.round(HEADER_TEXT_HEIGHT * window.textScale + HEADER_PADDING)
+  const isHeaderStacked = window.width < HEADER_LINE_WIDTH * window.textScale
+  const headerText = YEAR_LINE_HEIGHT + (isHeaderStacked ? SUMMARY_LINE_HEIGHT : 0)
+  const headerHeight = Math.round(headerText * window.textScale + HEADER_PADDING)
   const width = Math.floor(window.width / columns)
   // On a phone on its side, a whole row still fits below the pinned header.
   const tallest = Math.floor(window.height - headerHeight)
@@ -74,7 +81,17 @@ export const layOutWall = (bibs: Bib[], collectionSize: number, window: WallWind
   for (const bib of bibs) {
     const year = yearOf(bib.date)
     if (year !== section?.year) {
-      section = { type: "header", key: String(year), top, height: headerHeight, year, count: 0, meters: 0, index: items.length }
+      section = {
+        type: "header",
+        key: String(year),
+        top,
+        height: headerHeight,
+        year,
+        count: 0,
+        meters: 0,
+        isStacked: isHeaderStacked,
+        index: items.length,
+      }
       items.push(section)
       sections.push(section)
       top += headerHeight

@@ -13,7 +13,7 @@ import theme from "@/theme"
 import type { Bib } from "@/types"
 import { factsOf } from "@/utils/raceFacts"
 
-const FACT_WIDTH = 130
+const FACT_WIDTH = 110
 
 const BibBack = ({ bib, onPress }: { bib: Bib; onPress: () => void }): ReactElement => {
   const dispatch = useAppDispatch()

@@ -17,7 +17,7 @@ import { openPhoto } from "@/reducers/draftSlice"
 import theme from "@/theme"
 
 const SHUTTER_SIZE = 72
-const TITLE = "Photograph your bib"
+const TITLE = "New photo"
 
 /** The camera. `raceId` names the race whose photo is being replaced. */
 const Viewfinder = ({ raceId }: { raceId?: string }): ReactElement => {

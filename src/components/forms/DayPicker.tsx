@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import MonthCalendar from "@/components/forms/MonthCalendar"
-import ChoiceChip from "@/components/ui/ChoiceChip"
+import Copy from "@/components/ui/Copy"
 import Prompt from "@/components/ui/Prompt"
+import Tappable from "@/components/ui/Tappable"
 import TextButton from "@/components/ui/TextButton"
+import { useWindowClass } from "@/hooks/useWindowClass"
+import theme from "@/theme"
 import { dayOf, localDay, monthOf, monthText, yearOf } from "@/utils/days"
 import { EARLIEST_DAY, latestRaceDay } from "@/utils/typedDay"
 
@@ -21,6 +24,7 @@ interface Props {
 const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
   const [year, setYear] = useState<number>()
   const [month, setMonth] = useState<number>()
+  const { textScale } = useWindowClass()
   const latest = latestRaceDay(localDay())
   const years = Array.from({ length: YEARS_OFFERED }, (_, index) => yearOf(latest) - index)
 
@@ -32,7 +36,9 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
     </>
   )
   const choice = (label: string, isChosen: boolean, onPress: () => void): ReactElement => (
-    <ChoiceChip key={label} label={label} isChosen={isChosen} onPress={onPress} />
+    <Tappable key={label} onPress={onPress} style={[styles.choice, textScale > 1.3 && styles.wide, isChosen && styles.chosen]}>
+      <Copy variant="strong">{label}</Copy>
+    </Tappable>
   )
 
   if (year && month) {
@@ -56,7 +62,16 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  choices: { flexDirection: "row", flexWrap: "wrap" },
+  choice: {
+    width: "25%",
+    minHeight: theme.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: theme.radii.control,
+  },
+  wide: { width: "50%" },
+  chosen: { backgroundColor: theme.colors.row },
 })
 
 export default DayPicker

@@ -37,7 +37,7 @@ const MonthCalendar = ({ year, month, day, earliest, latest, onPick }: Props): R
 const styles = StyleSheet.create({
   weekday_label: { color: theme.colors.inkMuted, fontFamily: theme.fonts.regular },
   day: { borderRadius: theme.radii.control },
-  day_label: { color: theme.colors.ink, fontFamily: theme.fonts.medium },
+  day_label: { color: theme.colors.ink, fontFamily: theme.fonts.medium, fontSize: theme.fontSizes.small },
   today: { borderWidth: 1, borderColor: theme.colors.border },
   selected: { backgroundColor: theme.colors.row },
   disabled: { opacity: theme.pressedOpacity },

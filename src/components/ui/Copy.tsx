@@ -10,7 +10,7 @@ interface Props extends TextProps {
 
 /** All of the app's text, in the theme's sizes and typefaces. */
 const Copy = ({ variant = "body", color = theme.colors.ink, style, ...rest }: Props): ReactElement => (
-  <Text {...rest} style={[styles[variant], { color }, style]} />
+  <Text {...rest} style={[styles[variant], { color, minWidth: 0 }, style]} />
 )
 
 const { fonts, fontSizes } = theme

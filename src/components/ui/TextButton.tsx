@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     lineHeight: theme.fontSizes.body * 1.4,
     flexShrink: 1,
   },
-  labelAlone: { marginHorizontal: 12 },
+  labelAlone: { marginHorizontal: 10 },
 })
 
 export default TextButton

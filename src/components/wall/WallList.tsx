@@ -1,32 +1,38 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { memo, useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, type ReactElement } from "react"
+import { memo, useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react"
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native"
+import { correctGuesses, JumpingScrollView, type AnnounceJump } from "@/components/wall/flashListControl"
 import { useWallItem } from "@/components/wall/useWallItem"
 import type { WallListProps } from "@/components/wall/wallListContract"
 import type { WallItem } from "@/utils/wallLayout"
 
-const DRAW_DISTANCE = 120
+// Short, since a jump redraws everything within it.
+const DRAW_DISTANCE = 100
+// A wall of up to this many tiles is simply kept drawn, and then never waits for one.
+const KEPT_TILES = 160
 const NO_POSITION_KEEPING = { disabled: true }
 
 const keyOf = (item: WallItem): string => item.key
 const typeOf = (item: WallItem): string => item.type
 
-/**
- * FlashList takes no row heights: it guesses them, and corrects itself as rows are drawn.
- * Ours are known, so they are written into its layouts, and any offset is exact before it has ever been seen.
- */
-const correctGuesses = (list: FlashListRef<WallItem> | null, items: WallItem[]): void =>
-  items.forEach(({ top, height }, index) => {
-    const guess = list?.getLayout(index)
-    if (guess) Object.assign(guess, { y: top, height, isHeightMeasured: true, isWidthMeasured: true })
-  })
-
 const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): ReactElement => {
   const list = useRef<FlashListRef<WallItem>>(null)
   const hasDrawn = useRef(false)
+  const [hasLoaded, setLoaded] = useState(false)
+  const announcer = useRef<AnnounceJump>(null)
   const { items, sections, contentHeight } = layout
+  const isKeptWhole = sections.reduce((tiles, { count }) => tiles + count, 0) <= KEPT_TILES
 
-  useImperativeHandle(ref, () => ({ jumpTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }) }), [])
+  useImperativeHandle(
+    ref,
+    () => ({
+      jumpTo: (offset) => {
+        announcer.current?.(offset)
+        list.current?.scrollToOffset({ offset, animated: false })
+      },
+    }),
+    [],
+  )
 
   useLayoutEffect(() => {
     if (hasDrawn.current) correctGuesses(list.current, items)
@@ -48,7 +54,10 @@ const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): Re
       stickyHeaderIndices={useMemo(() => sections.map(({ index }) => index), [sections])}
       contentContainerStyle={useMemo(() => ({ height: contentHeight, overflow: "hidden" as const }), [contentHeight])}
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isKeptWhole && hasLoaded ? contentHeight : DRAW_DISTANCE}
+      onLoad={useCallback(() => setLoaded(true), [])}
+      renderScrollComponent={JumpingScrollView}
+      overrideProps={useMemo(() => ({ announcer }), [])}
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={1}
       onScroll={useCallback(

@@ -7,32 +7,32 @@ interface Props {
   year: number
   summary: string
   height: number
+  isStacked: boolean
   /** The pinned copy repeats a header that a screen reader has already met. */
   isPinned: boolean
 }
 
-const YearHeader = ({ year, summary, height, isPinned }: Props): ReactElement => (
-  <View testID={`year-header-${year}`} accessible role="heading" aria-hidden={isPinned} style={[styles.header, { height }]}>
+const YearHeader = ({ year, summary, height, isStacked, isPinned }: Props): ReactElement => (
+  <View
+    testID={`year-header-${year}`}
+    accessible
+    role="heading"
+    aria-hidden={isPinned}
+    style={[styles.header, !isStacked && styles.oneLine, { height }]}
+  >
     <Copy variant="title" color={theme.colors.gold}>
       {year}
     </Copy>
-    <Copy variant="small" color={theme.colors.onGroundMuted} numberOfLines={2} style={styles.summary}>
+    <Copy variant="small" color={theme.colors.onGroundMuted} numberOfLines={1} style={!isStacked && styles.summary}>
       {summary}
     </Copy>
   </View>
 )
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingLeft: 4,
-    paddingTop: 6,
-    overflow: "hidden",
-    backgroundColor: theme.colors.ground,
-  },
-  summary: { flex: 1, marginTop: 4, lineHeight: theme.fontSizes.small * 1.15 },
+  header: { paddingLeft: 4, paddingTop: 6, overflow: "hidden", backgroundColor: theme.colors.ground },
+  oneLine: { flexDirection: "row", alignItems: "center", gap: 12 },
+  summary: { flex: 1, marginTop: 4 },
 })
 
 export default memo(YearHeader)

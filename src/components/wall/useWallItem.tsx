@@ -20,7 +20,15 @@ export const useWallItem = (cellWidth: number): DrawItem => {
     ({ item, target }) => {
       if (item.type === "header") {
         const summary = `${countText(item.count, "race")} · ${distanceText(item.meters, unit)}`
-        return <YearHeader year={item.year} summary={summary} height={item.height} isPinned={target === "StickyHeader"} />
+        return (
+          <YearHeader
+            year={item.year}
+            summary={summary}
+            height={item.height}
+            isStacked={item.isStacked}
+            isPinned={target === "StickyHeader"}
+          />
+        )
       }
       return (
         <View style={styles.row}>
