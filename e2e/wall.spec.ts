@@ -45,7 +45,7 @@ test("5. Personal best switch", async ({ app, page }) => {
   await app.saveRace({ "Race name": "Faster 10K", Date: "2024-04-07", "Finish time": "0:46:00" })
   await app.tap("Back")
   await applyFilter(app, "Personal records")
-  await expect(app.tiles).toHaveAccessibleName("Faster 10K, April 7, 2024, personal record")
+  await expect(app.tiles).toHaveAccessibleName("Faster 10K, April 7, 2024, PR, personal record")
   expect(await readRows(page, "SELECT finishSeconds FROM personalBests")).toEqual([{ finishSeconds: 2760 }])
 })
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react"
 import AppProviders from "@/components/shell/AppProviders"
+import CrashNotice from "@/components/shell/CrashNotice"
 import ScreenStack from "@/components/shell/ScreenStack"
 import StartupGate from "@/components/shell/StartupGate"
 import appStore from "@/store/appStore"
 
-export { default as ErrorBoundary } from "@/components/shell/CrashNotice"
+export const ErrorBoundary = CrashNotice
 
-// A screen opened by a link has the wall behind it.
-export const unstable_settings = { anchor: "(tabs)" }
+// A screen opened by a link has the wall behind it, and one that throws takes no other with it.
+export const unstable_settings = { anchor: "(tabs)", screenErrorBoundary: CrashNotice }
 
 const RootLayout = (): ReactElement => (
   <AppProviders store={appStore}>

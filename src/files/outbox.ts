@@ -10,7 +10,8 @@ const share: Outbox["share"] = async (files, mimeType) => {
     for (const { uri } of files) await shareAsync(uri, { mimeType })
     return
   }
-  const { default: Share } = await import("react-native-share")
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { default: Share }: typeof import("react-native-share") = require("react-native-share")
   await Share.open({ urls: files.map(({ uri }) => uri), type: mimeType, failOnCancel: false })
 }
 

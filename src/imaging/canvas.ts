@@ -52,7 +52,10 @@ export const encodeImage = (image: SkImage, extension: ImageExtension): EncodedI
 
 /** Draws the whole image into a box, with mipmaps so that shrinking doesn't alias. */
 export const drawScaled = (canvas: SkCanvas, image: SkImage, box: Size & { x?: number; y?: number }): void => {
-  const source = Skia.XYWHRect(0, 0, image.width(), image.height())
-  const target = Skia.XYWHRect(box.x ?? 0, box.y ?? 0, box.width, box.height)
-  canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear)
+  canvas.save()
+  canvas.translate(box.x ?? 0, box.y ?? 0)
+  canvas.scale(box.width / image.width(), box.height / image.height())
+  // Not drawImageRectOptions: on phones it asks for a strict source, which turns mipmaps off.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
+  canvas.restore()
 }

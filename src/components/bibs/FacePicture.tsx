@@ -14,7 +14,7 @@ interface Props {
 /** A generated bib, drawn afresh from its details. */
 const FacePicture = ({ face, longEdge = 800, style }: Props): ReactElement => {
   const uri = useDrawnFace(face, longEdge)
-  return <Image source={uri ? { uri } : undefined} alt="" contentFit="contain" cachePolicy="none" style={style} />
+  return <Image source={uri ? { uri } : undefined} accessibilityLabel="" contentFit="contain" cachePolicy="none" style={style} />
 }
 
 export default FacePicture

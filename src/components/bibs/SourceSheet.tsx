@@ -24,10 +24,10 @@ const SourceSheet = ({ bib, onClose }: Props): ReactElement => {
     router.navigate("/generate")
   }
 
-  const row = (title: string, detail: string, glyph: GlyphName, onPress: () => void): ReactElement => (
+  const row = (title: string, glyph: GlyphName, onPress: () => void): ReactElement => (
     <ChevronRow
       title={title}
-      detail={detail}
+
       leading={<Glyph name={glyph} size={28} />}
       isDisabled={isPreparing}
       onPress={onPress}
@@ -43,12 +43,10 @@ const SourceSheet = ({ bib, onClose }: Props): ReactElement => {
           <Copy aria-live="polite">Preparing the photo…</Copy>
         </View>
       )}
-      {row("Camera", "Lay the bib flat and photograph it", "camera-outline", fromCamera)}
-      {row("Photo library", "Use a photo that you already have", "image-outline", fromLibrary)}
-      {!bib && row("Generate bib", "For a race whose bib is lost", "auto-fix", generate)}
-      {bib?.front.originalFileName
-        ? row("Adjust shape", "Shape the original photo again", "vector-square", () => fromOriginal(bib.id))
-        : null}
+      {row("Camera", "camera-outline", fromCamera)}
+      {row("Photo library", "image-outline", fromLibrary)}
+      {!bib && row("Generate bib", "auto-fix", generate)}
+      {bib?.front.originalFileName ? row("Adjust shape", "vector-square", () => fromOriginal(bib.id)) : null}
     </Sheet>
   )
 }

@@ -18,7 +18,9 @@ const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
     const { thumbnail } = artwork.photo
     const source = { uri: dataUriOf(thumbnail) }
     return (
-      <PreviewFrame of={thumbnail}>{(size) => <Image source={source} alt="" cachePolicy="none" style={size} />}</PreviewFrame>
+      <PreviewFrame of={thumbnail}>
+        {(size) => <Image source={source} accessibilityLabel="" cachePolicy="none" style={size} />}
+      </PreviewFrame>
     )
   }, [artwork])
 

@@ -7,8 +7,8 @@ const BackupRows = (): ReactElement => {
   const dispatch = useAppDispatch()
   return (
     <>
-      <ChevronRow title="Export backup" detail="Every bib and photo, zipped" onPress={() => dispatch(exportBackup())} />
-      <ChevronRow title="Import backup" detail="From this device or another" onPress={() => dispatch(chooseBackup())} />
+      <ChevronRow title="Export backup" onPress={() => dispatch(exportBackup())} />
+      <ChevronRow title="Import backup" onPress={() => dispatch(chooseBackup())} />
     </>
   )
 }

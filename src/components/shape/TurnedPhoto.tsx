@@ -16,7 +16,7 @@ const TurnedPhoto = ({ uri, quarterTurns, size }: Props): ReactElement => {
   return (
     <Image
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       contentFit="fill"
       cachePolicy="none"
       draggable={false}

@@ -9,9 +9,9 @@ import TextButton from "@/components/ui/TextButton"
 const CrashNotice = ({ error, retry }: ErrorBoundaryProps): ReactElement => {
   useEffect(hide, [])
 
-  const startAgain = async (): Promise<void> => {
-    await retry()
-    router.replace("/")
+  const startAgain = (): void => {
+    router.dismissTo("/")
+    void retry()
   }
   return (
     <Ground>

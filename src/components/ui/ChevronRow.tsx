@@ -8,7 +8,7 @@ import theme from "@/theme"
 interface Props {
   title: string
   detail?: string
-  /** What a screen reader says, where the title isn't enough. */
+  /** What a screen reader says, where the title and the detail aren't enough. */
   label?: string
   leading?: ReactNode
   trailing?: ReactNode
@@ -17,8 +17,13 @@ interface Props {
 }
 
 /** A pale row that leads somewhere. */
-const ChevronRow = ({ title, detail, label = title, leading, trailing, isDisabled, onPress }: Props): ReactElement => (
-  <Tappable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.row}>
+const ChevronRow = ({ title, detail, label, leading, trailing, isDisabled, onPress }: Props): ReactElement => (
+  <Tappable
+    aria-label={label ?? [title, detail].filter(Boolean).join(", ")}
+    disabled={isDisabled}
+    onPress={onPress}
+    style={styles.row}
+  >
     {leading}
     <View style={styles.words}>
       <Copy variant="strong">{title}</Copy>

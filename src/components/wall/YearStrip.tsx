@@ -52,7 +52,8 @@ const YearStrip = ({ sections, current, metrics: { width, fontSize, labelHeight 
         gesture={gesture}
         testID="year-strip"
         accessible
-        role="slider"
+        // iOS knows no role "slider".
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label="Year"
         aria-valuemin={sections[last].year}

@@ -1,0 +1,110 @@
+// Files are expo-file-system's own in-memory stand-in. The pickers, the scaler and the share sheets are ours,
+// so those tests show which calls are made, and not that a phone takes them.
+import { isRunningInExpoGo } from "expo"
+import { getDocumentAsync } from "expo-document-picker"
+import { File, Paths } from "expo-file-system"
+import { Image } from "expo-image"
+import { ImageManipulator } from "expo-image-manipulator"
+import { shareAsync } from "expo-sharing"
+import Share from "react-native-share"
+import { disk } from "@/files/disk"
+import { startFile } from "@/files/fileWriter"
+import { inbox } from "@/files/inbox"
+import { createOutbox } from "@/files/outbox"
+import { takeInPhoto } from "@/files/photoIntake"
+import { CONTRACT, exerciseAdapters } from "@testing/adapterContract"
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn() }))
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
+jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn() } }))
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+}))
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
+jest.mock("react-native-share", () => ({ __esModule: true, default: { open: jest.fn() } }))
+
+const fileWith = (text, ...path) => {
+  const file = new File(...path)
+  file.create({ intermediates: true, overwrite: true })
+  file.write(text)
+  return file
+}
+
+beforeEach(() => jest.clearAllMocks())
+
+test("the phones' adapters keep the contract", async () => {
+  expect(await exerciseAdapters({ disk, createOutbox, readAddress: async (uri) => new File(uri).bytes() })).toEqual(CONTRACT)
+})
+
+test("a write that the system cuts short is a full disk", () => {
+  const writer = startFile({ create: () => undefined, open: () => ({ writeBytes: () => undefined, size: 3 }) })
+  expect(() => writer.write(new Uint8Array(4))).toThrow("Not enough space")
+})
+
+describe("sharing", () => {
+  const pages = ["file:///cache/1.jpg", "file:///cache/2.jpg"].map((uri) => ({ uri, name: uri.slice(-5) }))
+
+  test("several pages reach one sheet, which may be closed without an error", async () => {
+    await createOutbox("pages").share(pages, "image/jpeg")
+    expect(Share.open.mock.calls).toEqual([[{ urls: pages.map(({ uri }) => uri), type: "image/jpeg", failOnCancel: false }]])
+    expect(shareAsync).not.toHaveBeenCalled()
+  })
+
+  test.each([
+    ["a single file", 1, false],
+    ["each page in Expo Go", 2, true],
+  ])("%s goes through expo-sharing", async (_, count, isExpoGo) => {
+    isRunningInExpoGo.mockReturnValueOnce(isExpoGo)
+    await createOutbox("pages").share(pages.slice(0, count), "image/jpeg")
+    expect(shareAsync.mock.calls).toEqual(pages.slice(0, count).map(({ uri }) => [uri, { mimeType: "image/jpeg" }]))
+    isRunningInExpoGo.mockReset()
+  })
+})
+
+test("a picked backup is read in parts, and its copy is removed afterwards", async () => {
+  const copy = fileWith("0123456789", Paths.cache, "DocumentPicker", "backup.zip")
+  getDocumentAsync.mockResolvedValueOnce({ assets: null }).mockResolvedValueOnce({ assets: [{ uri: copy.uri }] })
+  expect(await inbox.pick()).toBeNull()
+  const source = await inbox.pick()
+  expect([source.size, String.fromCharCode(...(await source.read(6, 3)), ...(await source.read(1, 2)))]).toEqual([10, "67812"])
+  await inbox.clear()
+  expect(copy.exists).toBe(false)
+})
+
+describe("taking in a photo", () => {
+  const release = jest.fn()
+
+  beforeEach(() => {
+    let size = { width: 3000, height: 4000 }
+    const context = {
+      release,
+      resize: (wanted) => (size = wanted) && context,
+      renderAsync: async () => ({
+        ...size,
+        release,
+        saveAsync: async ({ format }) => ({
+          ...size,
+          uri: fileWith("clean", Paths.cache, "ImageManipulator", `new.${format}`).uri,
+        }),
+      }),
+    }
+    Image.loadAsync.mockResolvedValue({ release })
+    ImageManipulator.manipulate.mockReturnValue(context)
+  })
+
+  test("scales it, frees the native images, and removes the picker's copy and the photo before", async () => {
+    const copy = fileWith("with GPS", Paths.cache, "ImagePicker", "picked.heic")
+    const before = fileWith("earlier", Paths.cache, "ImageManipulator", "old.jpeg")
+    const photo = await takeInPhoto(copy.uri, "jpg")
+    expect(photo).toMatchObject({ width: 1500, height: 2000, extension: "jpg", bytes: { length: 5 } })
+    expect([copy.exists, before.exists, new File(photo.uri).exists]).toEqual([false, false, true])
+    expect(release).toHaveBeenCalledTimes(4)
+  })
+
+  test("never removes a file outside the app's cache", async () => {
+    const theirs = fileWith("theirs", Paths.document, "own.jpg")
+    await takeInPhoto(theirs.uri, "jpg")
+    expect(theirs.exists).toBe(true)
+  })
+})
