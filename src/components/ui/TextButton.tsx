@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { Button } from "react-native-paper"
-import type { GlyphName } from "@/components/ui/Glyph"
+import Glyph, { type GlyphName } from "@/components/ui/Glyph"
 import theme from "@/theme"
 
 const { colors } = theme
@@ -30,7 +30,7 @@ const TextButton = ({ label, onPress, look = "main", glyph, isBusy, isDisabled, 
   <Button
     {...LOOKS[look]}
     accessibilityLabel={label}
-    icon={glyph}
+    icon={glyph && (() => <Glyph name={glyph} size={20} color={LOOKS[look].textColor} />)}
     loading={isBusy}
     disabled={isDisabled}
     onPress={onPress}
