@@ -18,13 +18,6 @@ export interface NewFile {
   bytes: Uint8Array
 }
 
-// In the browser a failed query reports only "Error finalizing statement". execAsync passes on SQLite's own words.
-const unmasked = (sql: Sql, error: unknown): Promise<unknown> =>
-  sql.execAsync("PRAGMA quick_check(1)").then(
-    () => error,
-    (cause: unknown) => cause,
-  )
-
 export const openShelf = async (device: Device, name: string): Promise<Shelf> => {
   const sql = await device.openDatabase(name)
   try {
@@ -32,9 +25,8 @@ export const openShelf = async (device: Device, name: string): Promise<Shelf> =>
     if (!(await selectSettings(sql))) await putSettings(sql, { unit: device.regionUnit(), lastRunnerId: null })
     return { sql, images: await device.disk.folder(`${name}-images`) }
   } catch (error) {
-    const cause = error instanceof PlainError ? error : await unmasked(sql, error)
     await sql.closeAsync().catch(() => undefined)
-    throw cause
+    throw error
   }
 }
 
