@@ -40,11 +40,12 @@ export const startCountingFrames = () => {
   requestAnimationFrame(tick)
 }
 
-/** The number of frames over 32 ms since the count started. */
+/** How many frames took over 32 ms since the count started, and the longest of all. */
 export const slowFrames = () => {
   const frames = globalThis.benchFrames
   globalThis.benchFrames = undefined
-  return frames.filter((time, index) => index > 0 && time - frames[index - 1] > 32).length
+  const lengths = frames.slice(1).map((time, index) => time - frames[index])
+  return { count: lengths.filter((length) => length > 32).length, longest: Math.max(...lengths) }
 }
 
 /** Starts collecting the tiles whose content changes. */

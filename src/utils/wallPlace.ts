@@ -51,3 +51,9 @@ export const offsetShowing = (layout: WallLayout, raceId: string, offset: number
   const centred = row.top - header.height - Math.max(0, viewHeight - header.height - row.height) / 2
   return Math.round(clamp(centred, header.top, Math.max(0, layout.contentHeight - viewHeight)))
 }
+
+/** The bibs that show after a jump to some year. */
+export const landingBibs = ({ items, sections }: WallLayout, viewHeight: number): Bib[] =>
+  items.flatMap((item) =>
+    item.type === "row" && item.top < sections[indexAtOffset(sections, item.top)].top + viewHeight ? item.bibs : [],
+  )

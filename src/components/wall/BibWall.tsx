@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
 import { stripMetrics } from "@/components/wall/stripMetrics"
+import { useLandingThumbnails } from "@/components/wall/useLandingThumbnails"
 import { useWallPosition } from "@/components/wall/useWallPosition"
 import WallList from "@/components/wall/WallList"
 import YearStrip from "@/components/wall/YearStrip"
@@ -35,6 +36,7 @@ const BibWall = ({ frame }: { frame: Size }): ReactElement => {
   const { list, section, onOffset, onContentResize, goTo, reveal } = useWallPosition(layout, height, filter)
   const goToYear = useCallback((index: number) => goTo(layout.sections[index].top), [goTo, layout])
 
+  useLandingThumbnails(layout, height)
   useScrollToTop(useMemo(() => ({ current: { scrollToTop: () => goTo(0) } }), [goTo]))
 
   useEffect(() => {

@@ -1,13 +1,24 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { memo, useCallback, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react"
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react"
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native"
 import { correctGuesses, JumpingScrollView, type AnnounceJump } from "@/components/wall/flashListControl"
 import { useWallItem } from "@/components/wall/useWallItem"
 import type { WallListProps } from "@/components/wall/wallListContract"
 import type { WallItem } from "@/utils/wallLayout"
 
-// Short, since a jump redraws everything within it.
-const DRAW_DISTANCE = 100
+const DRAW_DISTANCE = 250
+// A jump draws only what shows. The rows around it follow once the wall has stood still this long.
+const SETTLE_MS = 400
 // A wall of up to this many tiles is simply kept drawn, and then never waits for one.
 const KEPT_TILES = 160
 const NO_POSITION_KEEPING = { disabled: true }
@@ -18,25 +29,29 @@ const typeOf = (item: WallItem): string => item.type
 const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): ReactElement => {
   const list = useRef<FlashListRef<WallItem>>(null)
   const hasDrawn = useRef(false)
-  const [hasLoaded, setLoaded] = useState(false)
+  const [jump, setJump] = useState<{ offset: number }>()
   const announcer = useRef<AnnounceJump>(null)
   const { items, sections, contentHeight } = layout
-  const isKeptWhole = sections.reduce((tiles, { count }) => tiles + count, 0) <= KEPT_TILES
+  const isSmall = sections.reduce((tiles, { count }) => tiles + count, 0) <= KEPT_TILES
+  // Deferred, so that what shows is drawn first.
+  const isKeptWhole = useDeferredValue(isSmall, false) && isSmall
+  const drawDistance = isKeptWhole ? contentHeight : jump ? 0 : DRAW_DISTANCE
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      jumpTo: (offset) => {
-        announcer.current?.(offset)
-        list.current?.scrollToOffset({ offset, animated: false })
-      },
-    }),
-    [],
-  )
+  useImperativeHandle(ref, () => ({ jumpTo: (offset) => setJump({ offset }) }), [])
 
   useLayoutEffect(() => {
     if (hasDrawn.current) correctGuesses(list.current, items)
   }, [items])
+
+  useLayoutEffect(() => {
+    if (!jump) return
+    announcer.current?.(jump.offset)
+    list.current?.scrollToOffset({ offset: jump.offset, animated: false })
+    const timer = setTimeout(() => setJump(undefined), SETTLE_MS)
+    return () => {
+      clearTimeout(timer)
+    }
+  }, [jump])
 
   // Any earlier, and the list would take its first screen for drawn.
   const finishFirstDraw = useCallback(() => {
@@ -54,8 +69,7 @@ const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): Re
       stickyHeaderIndices={useMemo(() => sections.map(({ index }) => index), [sections])}
       contentContainerStyle={useMemo(() => ({ height: contentHeight, overflow: "hidden" as const }), [contentHeight])}
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
-      drawDistance={isKeptWhole && hasLoaded ? contentHeight : DRAW_DISTANCE}
-      onLoad={useCallback(() => setLoaded(true), [])}
+      drawDistance={drawDistance}
       renderScrollComponent={JumpingScrollView}
       overrideProps={useMemo(() => ({ announcer }), [])}
       showsVerticalScrollIndicator={false}
