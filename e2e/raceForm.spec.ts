@@ -44,9 +44,13 @@ for (const [timezoneId, locale, typed, picked, day] of [
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId, locale })
     test(`${day} is picked in three taps, and stays in its year`, async ({ app, page }) => {
+      await page.clock.setSystemTime("2027-06-15")
       await openForm(app)
       await app.tap("Open calendar")
-      for (const choice of picked) await app.tap(choice)
+      for (const choice of picked) {
+        await page.setViewportSize({ width: 390 + choice.length, height: 844 })
+        await app.tap(choice)
+      }
       await expect(app.field("Date")).toHaveValue(day)
       await expect(app.text(typed)).toBeVisible()
       await app.fill({ "Race name": "New Year" })

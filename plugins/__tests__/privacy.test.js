@@ -38,7 +38,11 @@ test("iOS keeps the documents out of iCloud, and asks only for the camera and ph
   expect(generated("ios/BibWall/AppDelegate.swift")).toMatch(
     /documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues/,
   )
-  expect(settings.match(/\w+UsageDescription/g).sort()).toEqual(["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"])
+  expect(settings.match(/\w+UsageDescription/g).sort()).toEqual([
+    "NSCameraUsageDescription",
+    "NSPhotoLibraryAddUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ])
   expect(settings).not.toContain("UIFileSharingEnabled")
 })
 

@@ -82,7 +82,7 @@ const VERSION_1 = `
 /** A released step never changes. A new schema is a new step at the end. */
 const STEPS = [VERSION_1]
 
-export const SCHEMA_VERSION = STEPS.length
+const SCHEMA_VERSION = STEPS.length
 
 /** Checks the database and brings it to this release's schema. One that is damaged or newer is left untouched. */
 export const migrate = async (sql: Sql): Promise<void> => {

@@ -33,5 +33,7 @@ export const takeInPhoto: PhotoIntake = async (sourceUri, extension) => {
     nativeObjects.forEach((object) => object.release())
     // The camera's or the picker's copy still carries its GPS position.
     if (sourceUri.startsWith(Paths.cache.uri)) removeIfPresent(new File(sourceUri))
+    // On iOS the loader keeps a copy of its own. Nothing else in the app uses that cache.
+    void Image.clearDiskCache()
   }
 }

@@ -4,11 +4,12 @@ const MILLISECONDS_PER_DAY = 86_400_000
 const shortDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short", year: "numeric", timeZone: "UTC" })
 const longDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "long", year: "numeric", timeZone: "UTC" })
 const shortMonth = new Intl.DateTimeFormat(undefined, { month: "short", calendar: "gregory", timeZone: "UTC" })
+const weekdayLetter = new Intl.DateTimeFormat(undefined, { weekday: "narrow", timeZone: "UTC" })
 
 const midnightOf = (day: string): Date => new Date(`${day}T00:00:00Z`)
 
-export const dayOf = (year: number, month: number, dayOfMonth: number): string =>
-  `${String(year).padStart(4, "0")}-${String(month).padStart(2, "0")}-${String(dayOfMonth).padStart(2, "0")}`
+export const dayOf = (year: number, month: number, day: number): string =>
+  `${String(year).padStart(4, "0")}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`
 
 /** The day that a wall calendar shows at that moment, where the device is. */
 export const localDay = (moment: Date = new Date()): string =>
@@ -21,6 +22,19 @@ export const yearOf = (day: string): number => Number(day.slice(0, 4))
 
 /** From 1 to 12. */
 export const monthOf = (day: string): number => Number(day.slice(5, 7))
+
+export const dayOfMonth = (day: string): number => Number(day.slice(8))
+
+export const lengthOfMonth = (year: number, month: number): number => new Date(Date.UTC(year, month, 0)).getUTCDate()
+
+/** A month's days, after the blanks that put each under its weekday. Sunday is 0. */
+export const weeksOf = (year: number, month: number, firstWeekday: number): (string | null)[] => {
+  const days = Array.from({ length: lengthOfMonth(year, month) }, (_, index) => dayOf(year, month, index + 1))
+  return [...Array<null>((midnightOf(days[0]).getUTCDay() - firstWeekday + 7) % 7).fill(null), ...days]
+}
+
+/** "M", in the device's locale. */
+export const weekdayText = (day: string): string => weekdayLetter.format(midnightOf(day))
 
 /** "Apr", in the device's locale. */
 export const monthText = (month: number): string => shortMonth.format(Date.UTC(2001, month - 1, 15))

@@ -1,7 +1,7 @@
-import { dayOf, daysLater, yearOf } from "@/utils/days"
+import { dayOf, daysLater, lengthOfMonth, yearOf } from "@/utils/days"
 import { tidyTyped, type Reading } from "@/utils/typedText"
 
-export const EARLIEST_DAY = "1900-01-01"
+const EARLIEST_DAY = "1900-01-01"
 const MOST_DAYS_AHEAD = 365
 
 type DayOrder = "DMY" | "MDY" | "YMD"
@@ -82,7 +82,7 @@ export const readDay = (typed: string, today: string, habits: DayHabits): Readin
   // Two digits mean the latest such year in which a race can lie.
   const year = parts[0].length === 2 ? yearOf(latest) - ((yearOf(latest) - typedYear) % 100) : typedYear
   if (month < 1 || month > 12) return { problem: `There is no month ${month}` }
-  const daysInMonth = new Date(Date.UTC(year, month, 0)).getUTCDate()
+  const daysInMonth = lengthOfMonth(year, month)
   if (dayOfMonth < 1 || dayOfMonth > daysInMonth) return { problem: `There is no such day: that month has ${daysInMonth} days` }
 
   const value = dayOf(year, month, dayOfMonth)

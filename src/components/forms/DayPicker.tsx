@@ -8,7 +8,7 @@ import TextButton from "@/components/ui/TextButton"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 import { dayOf, localDay, monthOf, monthText, yearOf } from "@/utils/days"
-import { EARLIEST_DAY, latestRaceDay } from "@/utils/typedDay"
+import { latestRaceDay } from "@/utils/typedDay"
 
 // Earlier years can be typed.
 const YEARS_OFFERED = 72
@@ -44,7 +44,7 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
   if (year && month) {
     return (
       <Prompt title={`${monthText(month)} ${year}`} onDismiss={onClose} actions={actions}>
-        <MonthCalendar year={year} month={month} day={day} earliest={EARLIEST_DAY} latest={latest} onPick={onPick} />
+        <MonthCalendar year={year} month={month} chosen={day} latest={latest} onPick={onPick} />
       </Prompt>
     )
   }

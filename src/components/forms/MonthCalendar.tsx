@@ -1,46 +1,57 @@
-import { getCalendars, getLocales } from "expo-localization"
+import { getCalendars } from "expo-localization"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
-import DateTimePicker from "react-native-ui-datepicker"
+import { StyleSheet, View } from "react-native"
+import Copy from "@/components/ui/Copy"
+import Tappable from "@/components/ui/Tappable"
 import theme from "@/theme"
-import { localDay, monthOf, yearOf } from "@/utils/days"
+import { dayOfMonth, weekdayText, weeksOf } from "@/utils/days"
 
+// expo-localization counts weekdays from 1, and Date from 0.
 const SUNDAY = 1
 
 interface Props {
   year: number
   /** From 1 to 12. */
   month: number
-  day: string | undefined
-  earliest: string
+  chosen: string | undefined
   latest: string
   onPick: (day: string) => void
 }
 
-// The calendar works in the device's zone, going in and coming out, so the day that is tapped is the day that is taken.
-const MonthCalendar = ({ year, month, day, earliest, latest, onPick }: Props): ReactElement => (
-  <DateTimePicker
-    mode="single"
-    hideHeader
-    year={year}
-    month={month - 1}
-    date={day && yearOf(day) === year && monthOf(day) === month ? day : undefined}
-    minDate={earliest}
-    maxDate={latest}
-    locale={getLocales()[0].languageCode ?? "en"}
-    firstDayOfWeek={(getCalendars()[0].firstWeekday ?? SUNDAY) - SUNDAY}
-    onChange={({ date }) => onPick(localDay(date as Date))}
-    styles={styles}
-  />
-)
+// Not react-native-ui-datepicker: it sends days through a time zone, and shows the current month for January.
+const MonthCalendar = ({ year, month, chosen, latest, onPick }: Props): ReactElement => {
+  const days = weeksOf(year, month, (getCalendars()[0].firstWeekday ?? SUNDAY) - SUNDAY)
+  return (
+    <View style={styles.grid}>
+      {days.slice(7, 14).map((day) => (
+        <View key={day} style={styles.cell}>
+          <Copy variant="small" color={theme.colors.inkMuted}>
+            {day && weekdayText(day)}
+          </Copy>
+        </View>
+      ))}
+      {days.map((day, place) =>
+        day ? (
+          <Tappable
+            key={place}
+            disabled={day > latest}
+            onPress={() => onPick(day)}
+            style={[styles.cell, day === chosen && styles.chosen]}
+          >
+            <Copy variant="label">{dayOfMonth(day)}</Copy>
+          </Tappable>
+        ) : (
+          <View key={place} style={styles.cell} />
+        ),
+      )}
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
-  weekday_label: { color: theme.colors.inkMuted, fontFamily: theme.fonts.regular },
-  day: { borderRadius: theme.radii.control },
-  day_label: { color: theme.colors.ink, fontFamily: theme.fonts.medium, fontSize: theme.fontSizes.small },
-  today: { borderWidth: 1, borderColor: theme.colors.border },
-  selected: { backgroundColor: theme.colors.row },
-  disabled: { opacity: theme.pressedOpacity },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -16 },
+  cell: { width: "14.28%", minHeight: 44, alignItems: "center", justifyContent: "center", borderRadius: theme.radii.control },
+  chosen: { backgroundColor: theme.colors.row },
 })
 
 export default MonthCalendar

@@ -1,6 +1,6 @@
-import SegmentedControl from "@react-native-segmented-control/segmented-control"
+import SegmentedControl, { type FontStyle } from "@react-native-segmented-control/segmented-control"
 import type { ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { Platform, StyleSheet } from "react-native"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
@@ -14,10 +14,16 @@ interface Props<Option> {
 // The track can't grow with its text, so the text stops growing where three labels still fit a small phone.
 const LARGEST_FONT = Math.min(theme.fontSizes.body, 22)
 
+// On iOS the control is the system's own, which can't find the app's typefaces.
+const lettering = (fontFamily: string): FontStyle => ({
+  color: theme.colors.ink,
+  fontSize: LARGEST_FONT,
+  ...(Platform.OS !== "ios" && { fontFamily, fontWeight: "normal" }),
+})
+
 const Segments = <Option extends string>({ options, labels, chosen, onChoose }: Props<Option>): ReactElement => {
   const { textScale } = useWindowClass()
   const values = options.map((option) => labels[option])
-  const font = { color: theme.colors.ink, fontSize: LARGEST_FONT, fontFamily: theme.fonts.medium, fontWeight: "normal" } as const
   return (
     <SegmentedControl
       values={values}
@@ -28,8 +34,8 @@ const Segments = <Option extends string>({ options, labels, chosen, onChoose }: 
       appearance="light"
       backgroundColor={theme.colors.card}
       tintColor={theme.colors.row}
-      fontStyle={{ ...font, fontFamily: theme.fonts.regular }}
-      activeFontStyle={font}
+      fontStyle={lettering(theme.fonts.regular)}
+      activeFontStyle={lettering(theme.fonts.medium)}
       sliderStyle={styles.slider}
       tabStyle={styles.tab}
       style={[styles.track, { height: Math.max(theme.touchTarget, 30 * textScale) }]}

@@ -33,7 +33,7 @@ const BibWall = ({ frame }: { frame: Size }): ReactElement => {
     () => layOutWall(bibs, collectionSize, { width, height, isTablet, textScale, bottomRoom: PLUS_BUTTON_ROOM }),
     [bibs, collectionSize, width, height, isTablet, textScale],
   )
-  const { list, section, onOffset, onContentResize, goTo, reveal } = useWallPosition(layout, height, filter)
+  const { list, section, onOffset, goTo, reveal } = useWallPosition(layout, height, filter)
   const goToYear = useCallback((index: number) => goTo(layout.sections[index].top), [goTo, layout])
 
   useLandingThumbnails(layout, height)
@@ -48,7 +48,7 @@ const BibWall = ({ frame }: { frame: Size }): ReactElement => {
   return (
     <View style={styles.wall}>
       <View testID="wall" style={styles.list}>
-        <WallList ref={list} layout={layout} onOffset={onOffset} onContentResize={onContentResize} />
+        <WallList ref={list} layout={layout} onOffset={onOffset} />
       </View>
       <YearStrip
         sections={layout.sections}

@@ -26,7 +26,7 @@ const NO_POSITION_KEEPING = { disabled: true }
 const keyOf = (item: WallItem): string => item.key
 const typeOf = (item: WallItem): string => item.type
 
-const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): ReactElement => {
+const WallList = ({ ref, layout, onOffset }: WallListProps): ReactElement => {
   const list = useRef<FlashListRef<WallItem>>(null)
   const hasDrawn = useRef(false)
   const [jump, setJump] = useState<{ offset: number }>()
@@ -78,7 +78,6 @@ const WallList = ({ ref, layout, onOffset, onContentResize }: WallListProps): Re
         ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => onOffset(nativeEvent.contentOffset.y),
         [onOffset],
       )}
-      onContentSizeChange={onContentResize}
       onCommitLayoutEffect={finishFirstDraw}
     />
   )

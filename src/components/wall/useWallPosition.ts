@@ -9,7 +9,6 @@ interface WallPosition {
   /** The index of the section at the top. */
   section: number
   onOffset: (offset: number) => void
-  onContentResize: () => void
   goTo: (offset: number) => void
   reveal: (raceId: string) => void
 }
@@ -48,17 +47,21 @@ export const useWallPosition = (layout: WallLayout, viewHeight: number, filter: 
     const before = now.current
     const place = filter === before.filter ? before.place : undefined
     const offset = offsetOfPlace(layout, place, viewHeight)
-    const isResizing = layout.contentHeight !== before.layout.contentHeight
+    const isResizing = before.isResizing || layout.contentHeight !== before.layout.contentHeight
     now.current = { ...before, layout, filter, viewHeight, place, isResizing }
     note(offset)
-    if (offset !== before.offset || isResizing) list.current?.jumpTo(offset)
-  }, [layout, filter, viewHeight, note])
+    if (offset !== before.offset) list.current?.jumpTo(offset)
+    if (!isResizing) return
 
-  // A phone's scroll view clamps a jump to the content that it had, so the jump is repeated once it has the new.
-  const onContentResize = useCallback(() => {
-    if (now.current.isResizing) list.current?.jumpTo(now.current.offset)
-    now.current.isResizing = false
-  }, [])
+    // Android runs a jump before it mounts the new content, and clamps it to the old. So it is repeated once that is there.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => {
+        now.current.isResizing = false
+        list.current?.jumpTo(now.current.offset)
+      })
+    })
+    return () => cancelAnimationFrame(frame)
+  }, [layout, filter, viewHeight, note])
 
   const reveal = useCallback(
     (raceId: string) => {
@@ -68,5 +71,5 @@ export const useWallPosition = (layout: WallLayout, viewHeight: number, filter: 
     [goTo],
   )
 
-  return { list, section: Math.min(section, layout.sections.length - 1), onOffset, onContentResize, goTo, reveal }
+  return { list, section: Math.min(section, layout.sections.length - 1), onOffset, goTo, reveal }
 }

@@ -10,5 +10,4 @@ export interface WallListProps {
   ref: Ref<WallListHandle>
   layout: WallLayout
   onOffset: (offset: number) => void
-  onContentResize: () => void
 }

@@ -2,10 +2,11 @@
 // so those tests show which calls are made, and not that a phone takes them.
 import { isRunningInExpoGo } from "expo"
 import { getDocumentAsync } from "expo-document-picker"
-import { File, Paths } from "expo-file-system"
+import { Directory, File, Paths } from "expo-file-system"
 import { Image } from "expo-image"
 import { ImageManipulator } from "expo-image-manipulator"
 import { shareAsync } from "expo-sharing"
+import { Platform } from "react-native"
 import Share from "react-native-share"
 import { disk } from "@/files/disk"
 import { startFile } from "@/files/fileWriter"
@@ -16,7 +17,7 @@ import { CONTRACT, exerciseAdapters } from "@testing/adapterContract"
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn() }))
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
-jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn() } }))
+jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }))
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg", PNG: "png" },
@@ -62,14 +63,19 @@ describe("sharing", () => {
   })
 })
 
-test("a picked backup is read in parts, and its copy is removed afterwards", async () => {
-  const copy = fileWith("0123456789", Paths.cache, "DocumentPicker", "backup.zip")
-  getDocumentAsync.mockResolvedValueOnce({ assets: null }).mockResolvedValueOnce({ assets: [{ uri: copy.uri }] })
+test.each([
+  ["ios", "the picker's own copy goes", false],
+  ["android", "the person's file stays", true],
+])("on %s a picked backup is read in parts, and afterwards %s", async (system, _, isKept) => {
+  const platform = jest.replaceProperty(Platform, "OS", system)
+  const picked = fileWith("0123456789", Paths.document, "picked.zip")
+  getDocumentAsync.mockResolvedValueOnce({ assets: null }).mockResolvedValueOnce({ assets: [{ uri: picked.uri }] })
   expect(await inbox.pick()).toBeNull()
   const source = await inbox.pick()
   expect([source.size, String.fromCharCode(...(await source.read(6, 3)), ...(await source.read(1, 2)))]).toEqual([10, "67812"])
   await inbox.clear()
-  expect(copy.exists).toBe(false)
+  expect([picked.exists, new Directory(Paths.cache, "inbox").exists]).toEqual([isKept, false])
+  platform.restore()
 })
 
 describe("taking in a photo", () => {
@@ -100,6 +106,7 @@ describe("taking in a photo", () => {
     expect(photo).toMatchObject({ width: 1500, height: 2000, extension: "jpg", bytes: { length: 5 } })
     expect([copy.exists, before.exists, new File(photo.uri).exists]).toEqual([false, false, true])
     expect(release).toHaveBeenCalledTimes(4)
+    expect(Image.clearDiskCache).toHaveBeenCalledTimes(1)
   })
 
   test("never removes a file outside the app's cache", async () => {

@@ -3,24 +3,15 @@ import { repairThumbnail } from "@/reducers/imagesSlice"
 import { selectHiddenNewcomer, selectShownBibs } from "@/reducers/selectors"
 import { loadCollection } from "@/reducers/startupSlice"
 import { filterApplied, newcomerArrived } from "@/reducers/wallSlice"
-import { createAppStore } from "@/store/createAppStore"
 import { NO_FILTER } from "@/utils/wallFilter"
 import { inventArtwork } from "@testing/artwork"
-import { createTestDevice } from "@testing/device"
 import { inventRaces, raceDetails } from "@testing/races"
-import { seedCollection } from "@testing/seeder"
+import { startWith } from "@testing/startedApp"
 
-const start = async (plan) => {
-  const device = createTestDevice()
-  await seedCollection(device, plan)
-  const store = createAppStore(device)
-  await store.dispatch(loadCollection())
-  return { device, ...store }
-}
 const entry = (details) => ({ details: raceDetails(details), runnerId: null })
 
 test("after adds, edits, favorites and deletes the store holds what a restart loads, in the same order", async () => {
-  const { dispatch, getState } = await start({ count: 12, years: 2 })
+  const { dispatch, getState } = await startWith({ count: 12, years: 2 })
   for (const [step, { date, finishSeconds }] of inventRaces({ count: 24, years: 2, seed: 5 }).entries()) {
     const { id, isFavorite } = getState().bibs[(step * 5) % 11]
     const changes = [
@@ -38,14 +29,16 @@ test("after adds, edits, favorites and deletes the store holds what a restart lo
 })
 
 test("a favorite leaves every other bib the same object, so one tile redraws", async () => {
-  const { dispatch, getState } = await start({ count: 10 })
+  const { dispatch, getState } = await startWith({ count: 10 })
   const before = getState().bibs
   await dispatch(setFavorite(before[3].id, !before[3].isFavorite))
   expect(getState().bibs.flatMap((bib, index) => (bib === before[index] ? [] : [index]))).toEqual([3])
 })
 
 test("a filter on a year or distance that no longer exists is dropped, and the rest of it stays", async () => {
-  const { dispatch, getState } = await start({ races: [{ date: "2024-05-01", distanceCategory: "5K" }, { isFavorite: true }] })
+  const { dispatch, getState } = await startWith({
+    races: [{ date: "2024-05-01", distanceCategory: "5K" }, { isFavorite: true }],
+  })
   dispatch(filterApplied({ ...NO_FILTER, year: 2024, distanceCategory: "5K", favoritesOnly: true }))
   expect(selectShownBibs(getState())).toEqual([])
   await dispatch(deleteBib(getState().bibs[0].id))
@@ -53,7 +46,7 @@ test("a filter on a year or distance that no longer exists is dropped, and the r
 })
 
 test("a new bib counts as hidden only where the filter hides it", async () => {
-  const { dispatch, getState } = await start({ races: [{ date: "2024-05-01" }] })
+  const { dispatch, getState } = await startWith({ races: [{ date: "2024-05-01" }] })
   const bib = await dispatch(addBib(entry({}), inventArtwork()))
   dispatch(newcomerArrived(bib.id))
   expect(selectHiddenNewcomer(getState())).toBeUndefined()
@@ -62,14 +55,14 @@ test("a new bib counts as hidden only where the filter hides it", async () => {
 })
 
 test("a failed save shows its cause and adds nothing", async () => {
-  const { device, dispatch, getState } = await start({ count: 1 })
+  const { device, dispatch, getState } = await startWith({ count: 1 })
   device.failAt(2, { message: "ENOSPC" })
   expect(await dispatch(addBib(entry({}), inventArtwork()))).toBeUndefined()
   expect(getState()).toMatchObject({ banner: { tone: "failure", text: "Not enough space" }, bibs: { length: 1 } })
 })
 
 test("a missing thumbnail is made again, unless the image is missing too", async () => {
-  const { device, dispatch, getState } = await start({
+  const { device, dispatch, getState } = await startWith({
     races: [{ date: "2025-01-01", isTraced: true }, { date: "2024-01-01", style: "NIGHT" }, {}],
   })
   const files = device.storage.folders.get("bibwall-1-images")
