@@ -110,3 +110,31 @@ test("10 miles stay 10 miles through an edit in km", async ({ app, page }) => {
   await expect(page.getByRole("heading", { name: "Ten Mile" })).toBeVisible()
   expect(await readRows(page, "SELECT distanceMeters FROM races")).toEqual([{ distanceMeters: 16093.44 }])
 })
+
+test("the shape can be adjusted from the form without losing what was typed", async ({ app }) => {
+  await openForm(app)
+  await app.fill({ "Race name": "Half typed" })
+  await app.tap("Adjust shape")
+  await app.tap("Rotate")
+  await app.tap("Save")
+  await expect(app.field("Race name")).toHaveValue("Half typed")
+})
+
+test("the second tap of a double tap doesn't press the next screen's button", async ({ app, page }) => {
+  await app.start()
+  await app.tap("Add Bib")
+  await app.tap("Generate bib")
+  await app.fill({ "Race name": "Lost bib", Date: "2019-06-21" })
+  const spot = await centreOf(app.button("Continue"))
+  // With the clock stopped, the second tap is quick however slow the machine is.
+  await page.clock.setFixedTime(Date.now())
+  await page.evaluate(() => {
+    const startTimer = globalThis.setTimeout
+    globalThis.setTimeout = (run, wait) => (wait > 300 ? 0 : startTimer(run, wait))
+  })
+  await page.touchscreen.tap(...spot)
+  await app.button("Save").waitFor()
+  await page.touchscreen.tap(...spot)
+  await page.waitForTimeout(1500)
+  expect(await readRows(page, "SELECT name FROM races")).toEqual([])
+})

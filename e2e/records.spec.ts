@@ -1,3 +1,4 @@
+import { centreOf } from "@testing/touch"
 import { expect, test } from "./support/app"
 
 const FIVE_K = { distanceCategory: "5K" }
@@ -91,3 +92,18 @@ test("with no races, Bests and Stats say what to do", async ({ app }) => {
   await app.tab("Bests")
   await expect(app.text("No bests yet")).toBeVisible()
 })
+
+for (const years of [[2023], [2021, 2022, 2023]]) {
+  test(`the bars of ${years} stand over their labels`, async ({ app, page }) => {
+    await app.startWith({ races: years.map((year) => ({ date: `${year}-04-02` })) })
+    await app.tab("Stats")
+    const labels = await Promise.all(years.map(async (year) => (await centreOf(app.text(String(year))))[0]))
+    const bars = await page.evaluate(() =>
+      [...document.querySelectorAll("div")]
+        .filter((view) => getComputedStyle(view).backgroundColor === "rgb(0, 91, 191)" && view.clientHeight > 50)
+        .map((bar) => bar.getBoundingClientRect())
+        .map(({ x, width }) => Math.round(x + width / 2)),
+    )
+    expect([...new Set(bars)].map((x, index) => Math.abs(x - labels[index]) <= 2)).toEqual(years.map(() => true))
+  })
+}

@@ -23,15 +23,17 @@ const draftSlice = createSlice({
   initialState,
   reducers: {
     photoArrived: (_, { payload }: PayloadAction<PhotoToShape>) => ({ ...initialState, toShape: payload }),
-    artworkChosen: (draft, { payload }: PayloadAction<{ artwork: Artwork; typed?: Partial<RaceFormValues> }>) => {
-      draft.artwork = payload.artwork
-      draft.typed = payload.typed ?? {}
+    artworkChosen: (draft, { payload }: PayloadAction<Artwork>) => {
+      draft.artwork = payload
+    },
+    typedKept: (draft, { payload }: PayloadAction<RaceFormValues>) => {
+      draft.typed = payload
     },
     draftDropped: () => initialState,
   },
 })
 
-export const { artworkChosen, draftDropped } = draftSlice.actions
+export const { artworkChosen, typedKept, draftDropped } = draftSlice.actions
 
 /** Resolves to true once the photo is ready for the shape editor. */
 export type Opening = Thunk<Promise<true | undefined>>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { Pressable, StyleSheet, View } from "react-native"
 import { openResults } from "@/components/bibs/openResults"
 import Copy from "@/components/ui/Copy"
 import Glyph from "@/components/ui/Glyph"
@@ -24,60 +24,60 @@ const BibBack = ({ bib, onPress }: { bib: Bib; onPress: () => void }): ReactElem
   const { notes, resultsUrl } = bib
 
   return (
-    <ScrollView testID="bib-back" nestedScrollEnabled tabIndex={0} style={styles.card}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
-        <View style={styles.heading}>
-          <Copy variant="heading" style={styles.grow}>
-            {bib.name}
-          </Copy>
-          {isBest && <RecordBadge />}
-        </View>
-        <View style={styles.facts}>
-          {factsOf(bib, runner?.name ?? "", unit).map(({ label, value }) => (
-            <View key={label} accessible style={[styles.fact, { minWidth: Math.min(FACT_WIDTH * textScale, 240) }]}>
-              <Copy variant="small" color={theme.colors.inkMuted}>
-                {label}
-              </Copy>
-              <Copy variant="strong">{value}</Copy>
-            </View>
-          ))}
-        </View>
-        {notes ? (
-          <View accessible>
+    <Pressable testID="bib-back" accessible={false} tabIndex={-1} onPress={onPress} style={styles.card}>
+      <View style={styles.heading}>
+        <Copy variant="heading" style={[styles.name, { flexBasis: FACT_WIDTH * textScale }]}>
+          {bib.name}
+        </Copy>
+        {isBest && <RecordBadge />}
+      </View>
+      <View style={styles.facts}>
+        {factsOf(bib, runner?.name ?? "", unit).map(({ label, value }) => (
+          <View key={label} accessible style={[styles.fact, { minWidth: Math.min(FACT_WIDTH * textScale, 240) }]}>
             <Copy variant="small" color={theme.colors.inkMuted}>
-              Notes
+              {label}
             </Copy>
-            <Copy>{notes}</Copy>
+            <Copy variant="strong">{value}</Copy>
           </View>
-        ) : null}
-        {resultsUrl ? (
-          <Tappable role="link" onPress={() => dispatch(reportingFailure(() => openResults(resultsUrl)))} style={styles.link}>
-            <View style={styles.grow}>
-              <Copy variant="strong" color={theme.colors.link}>
-                Official results
-              </Copy>
-              <Copy variant="small" color={theme.colors.link} numberOfLines={2}>
-                {resultsUrl}
-              </Copy>
-            </View>
-            <Glyph name="open-in-new" color={theme.colors.link} />
-          </Tappable>
-        ) : null}
-      </Pressable>
-    </ScrollView>
+        ))}
+      </View>
+      {notes ? (
+        <View accessible>
+          <Copy variant="small" color={theme.colors.inkMuted}>
+            Notes
+          </Copy>
+          <Copy>{notes}</Copy>
+        </View>
+      ) : null}
+      {resultsUrl ? (
+        <Tappable role="link" onPress={() => dispatch(reportingFailure(() => openResults(resultsUrl)))} style={styles.link}>
+          <View style={styles.grow}>
+            <Copy variant="strong" color={theme.colors.link}>
+              Official results
+            </Copy>
+            <Copy variant="small" color={theme.colors.link} numberOfLines={2}>
+              {resultsUrl}
+            </Copy>
+          </View>
+          <Glyph name="open-in-new" color={theme.colors.link} />
+        </Tappable>
+      ) : null}
+    </Pressable>
   )
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexGrow: 0,
+    padding: 20,
+    gap: 14,
     width: "100%",
     maxWidth: theme.contentWidth,
     borderRadius: theme.radii.card,
     backgroundColor: theme.colors.card,
   },
-  content: { padding: 20, gap: 14 },
+  name: { flexGrow: 1 },
   heading: {
+    flexWrap: "wrap",
     flexDirection: "row",
     alignItems: "flex-start",
     gap: 12,

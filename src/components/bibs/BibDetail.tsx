@@ -45,7 +45,10 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
   return (
     <Page title={bib.name} right={favorite}>
       <ScrollView contentContainerStyle={[styles.content, isShort && styles.sideBySide]}>
-        <FlipCard bib={bib} />
+        <View style={isShort ? styles.cardBeside : styles.cardAbove}>
+          {/* A new front turns the card to show it. */}
+          <FlipCard key={bib.front.style ?? bib.front.fileName} bib={bib} />
+        </View>
         <View style={isShort ? styles.actionsBeside : styles.actionsBelow}>
           {isGenerated && replaceButton}
           <ButtonRow>
@@ -88,7 +91,9 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: theme.gap, paddingTop: 4, paddingBottom: theme.gap },
   sideBySide: { flexDirection: "row", gap: theme.gap, paddingBottom: 0 },
   actionsBelow: { width: "100%", maxWidth: theme.contentWidth, alignSelf: "center", gap: 8 },
-  actionsBeside: { width: "30%", justifyContent: "center", gap: 8, paddingBottom: theme.gap },
+  cardAbove: { flexGrow: 1 },
+  cardBeside: { flex: 1 },
+  actionsBeside: { width: "36%", gap: 8, paddingBottom: theme.gap },
 })
 
 export default BibDetail

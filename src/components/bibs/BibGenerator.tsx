@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useDraftOwner } from "@/hooks/useDraftOwner"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { useRaceForm } from "@/hooks/useRaceForm"
-import { artworkChosen } from "@/reducers/draftSlice"
+import { artworkChosen, typedKept } from "@/reducers/draftSlice"
 import { BIB_STYLES, type BibStyle } from "@/types"
 import { raceFormValues } from "@/utils/raceForm"
 
@@ -27,7 +27,8 @@ const BibGenerator = (): ReactElement => {
 
   // Whatever is missing or wrong is asked for on the race form, which gets the text as typed.
   const goOn = (): void => {
-    dispatch(artworkChosen({ artwork: { kind: "GENERATED", style }, typed: race.form.getValues() }))
+    dispatch(artworkChosen({ kind: "GENERATED", style }))
+    dispatch(typedKept(race.form.getValues()))
     router.navigate("/new-race")
   }
 

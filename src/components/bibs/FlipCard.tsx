@@ -39,7 +39,7 @@ const FlipCard = ({ bib }: { bib: Bib }): ReactElement => {
   return (
     <View style={styles.card}>
       <View collapsable={false} onLayout={measureRoom} style={styles.room}>
-        <Animated.View aria-hidden={showsBack} style={[styles.side, showsBack && styles.turnedAway, frontTurn]}>
+        <Animated.View aria-hidden={showsBack} style={[styles.side, styles.afloat, showsBack && styles.turnedAway, frontTurn]}>
           {size && (
             <Tappable testID="bib-front" aria-label={`The bib of ${bib.name}`} tabIndex={-1} onPress={flip} style={size}>
               <BibPicture bib={bib} box={{ left: 0, top: 0, ...size }} />
@@ -47,7 +47,10 @@ const FlipCard = ({ bib }: { bib: Bib }): ReactElement => {
           )}
         </Animated.View>
         {flips > 0 && (
-          <Animated.View aria-hidden={!showsBack} style={[styles.side, !showsBack && styles.turnedAway, backTurn]}>
+          <Animated.View
+            aria-hidden={!showsBack}
+            style={[styles.side, !showsBack && [styles.afloat, styles.turnedAway], backTurn]}
+          >
             <BibBack bib={bib} onPress={flip} />
           </Animated.View>
         )}
@@ -63,9 +66,11 @@ const FlipCard = ({ bib }: { bib: Bib }): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 0, minHeight: 260 },
-  room: { flex: 1 },
-  side: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  card: { flexGrow: 1 },
+  // The back takes the height that it needs, and the page scrolls.
+  room: { flexGrow: 1, minHeight: 200, justifyContent: "center" },
+  side: { alignItems: "center", justifyContent: "center" },
+  afloat: { position: "absolute", inset: 0, overflow: "hidden" },
   turnedAway: { pointerEvents: "none" },
   turnOver: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 8, minHeight: theme.touchTarget },
   turnOverLabel: { flexShrink: 1 },

@@ -5,9 +5,11 @@ import PreviewFrame from "@/components/forms/PreviewFrame"
 import RaceForm from "@/components/forms/RaceForm"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { addBib } from "@/reducers/bibsSlice"
+import { typedKept } from "@/reducers/draftSlice"
 import { newcomerArrived } from "@/reducers/wallSlice"
 import type { Artwork, Bib } from "@/types"
 import { dataUriOf } from "@/utils/dataUri"
+import type { RaceFormValues } from "@/utils/raceForm"
 
 const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
   const dispatch = useAppDispatch()
@@ -31,6 +33,11 @@ const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
     router.push({ pathname: "/bib/[raceId]", params: { raceId: id, added: "1" } })
   }
 
+  const reshape = (values: RaceFormValues): void => {
+    dispatch(typedKept(values))
+    router.back()
+  }
+
   return (
     <RaceForm
       title="Race details"
@@ -38,6 +45,7 @@ const NewRace = ({ artwork }: { artwork: Artwork }): ReactElement => {
       typed={typed}
       onSave={(entry) => dispatch(addBib(entry, artwork))}
       onSaved={showBib}
+      onReshape={artwork.kind === "PHOTO" ? reshape : undefined}
     />
   )
 }

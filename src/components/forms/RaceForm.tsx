@@ -11,10 +11,12 @@ import ChipGroup from "@/components/ui/ChipGroup"
 import ChoiceChip from "@/components/ui/ChoiceChip"
 import LeavePrompt from "@/components/ui/LeavePrompt"
 import Panel from "@/components/ui/Panel"
+import TextButton from "@/components/ui/TextButton"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
 import { useRaceForm } from "@/hooks/useRaceForm"
+import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectAllRunners } from "@/reducers/selectors"
 import { COURSE_TYPES, type Bib, type BibStyle, type RaceEntry } from "@/types"
 import { COURSE_LABELS } from "@/utils/courses"
@@ -30,16 +32,19 @@ interface Props {
   /** Resolves to undefined if the save failed. The form then stays as it is. */
   onSave: (entry: RaceEntry) => Promise<Bib | undefined>
   onSaved: (bib: Bib) => void
+  /** Offers the way back to the shape editor that keeps what was typed. */
+  onReshape?: (typed: RaceFormValues) => void
 }
 
 /** The one form for adding and editing a race. */
-const RaceForm = ({ title, preview, stored, typed, onSave, onSaved }: Props): ReactElement => {
+const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }: Props): ReactElement => {
   const runners = useAppSelector(selectAllRunners)
   const { unit, lastRunnerId } = useAppSelector((state) => state.settings)
   const race = useRaceForm({ ...raceFormValues(stored, unit, lastRunnerId), ...typed }, stored)
   const { form } = race
   const [runnerId, courseType] = useWatch({ control: form.control, name: ["runnerId", "courseType"] })
   const guard = useLeaveGuard(form.formState.isDirty)
+  const isRoomy = useWindowClass().textScale <= 1.3
   const [isSaving, runSave] = useOneAtATime()
 
   const save = form.handleSubmit(async (entry) => {
@@ -52,6 +57,14 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved }: Props): Re
   return (
     <FormPage title={title} submitLabel="Save" isBusy={isSaving} onSubmit={() => runSave(() => save())}>
       {typeof preview === "string" ? <LiveFace race={race} style={preview} /> : preview}
+      {onReshape && (
+        <TextButton
+          look="quiet"
+          label="Adjust shape"
+          onPress={() => guard.finish(() => onReshape(form.getValues()))}
+          style={styles.reshape}
+        />
+      )}
       <Panel>
         <RaceField race={race} name="name" next="date" />
         <DateField race={race} next="finishSeconds" />
@@ -81,11 +94,11 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved }: Props): Re
         </ChipGroup>
       </Panel>
       <Panel>
-        <View style={styles.pair}>
-          <View style={styles.half}>
+        <View style={isRoomy && styles.pair}>
+          <View style={isRoomy && styles.half}>
             <RaceField race={race} name="placement" next="fieldSize" />
           </View>
-          <View style={styles.half}>
+          <View style={isRoomy && styles.half}>
             <RaceField race={race} name="fieldSize" next="location" />
           </View>
         </View>
@@ -101,6 +114,7 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved }: Props): Re
 
 const styles = StyleSheet.create({
   pair: { flexDirection: "row", gap: 12 },
+  reshape: { alignSelf: "center", marginVertical: -12 },
   half: { flex: 1 },
 })
 

@@ -58,7 +58,7 @@ const ShapeEditor = ({ photo, earlierShape, raceId }: Props): ReactElement => {
       const artwork = await dispatch(cutArtwork(photo, editing.sketch.quarterTurns, shape))
       if (!artwork) return
       if (!raceId) {
-        dispatch(artworkChosen({ artwork }))
+        dispatch(artworkChosen(artwork))
         router.navigate("/new-race")
       } else if (await dispatch(replaceArtwork(raceId, artwork))) {
         guard.finish(goBack)

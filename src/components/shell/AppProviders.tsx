@@ -8,13 +8,14 @@ import { Provider } from "react-redux"
 import BackupFlow from "@/components/backup/BackupFlow"
 import { paperTheme } from "@/components/shell/paperTheme"
 import Banner from "@/components/ui/Banner"
+import { noteTouch } from "@/components/ui/lastTouch"
 import type { AppStore } from "@/store/createAppStore"
 import theme from "@/theme"
 
 const stillPaperTheme = { ...paperTheme, animation: { scale: 0 } }
 
 const AppProviders = ({ store, children }: { store: AppStore; children: ReactNode }): ReactElement => (
-  <GestureHandlerRootView style={styles.root}>
+  <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
     <Provider store={store}>
       <KeyboardProvider preload={false}>
         <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>

@@ -40,6 +40,8 @@ const DistanceBars = ({ periods, unit, width, endsOnLabel }: Props): ReactElemen
   const plotWidth = width - axisWidth
   const slot = plotWidth / periods.length
   const barWidth = Math.min(slot * 0.7, WIDEST_BAR)
+  // An unseen first bar makes the margin, since the library can apply its own initialSpacing twice.
+  const margin = { value: 0, barWidth: 0.1, spacing: (slot - barWidth) / 2 }
   const labelWidth = widthOf(periods.map(({ label }) => label))
   const stride = labelStride(slot, labelWidth)
   const valuesFit = widthOf(values.map(decimalText)) <= slot
@@ -59,14 +61,14 @@ const DistanceBars = ({ periods, unit, width, endsOnLabel }: Props): ReactElemen
     <>
       <View style={[styles.plot, { left: axisWidth, width: plotWidth }]}>
         <BarChart
-          data={values.map((value) => ({ value }))}
+          data={[margin, ...values.map((value) => ({ value }))]}
           width={plotWidth}
           height={PLOT_HEIGHT}
           maxValue={step * stepCount}
           noOfSections={stepCount}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           frontColor={theme.colors.link}
           rulesType="solid"

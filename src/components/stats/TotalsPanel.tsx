@@ -17,7 +17,9 @@ const TotalsPanel = ({ all, timed, unit }: { all: Totals; timed: Totals; unit: U
     </View>
     {timed.count < all.count && (
       <Copy variant="small" color={theme.colors.inkMuted}>
-        {`${countText(timed.count, "timed race")} · ${distanceText(timed.meters, unit)}`}
+        {timed.count === 0
+          ? "No finish times yet"
+          : `${countText(timed.count, "timed race")} · ${distanceText(timed.meters, unit)}`}
       </Copy>
     )}
   </Panel>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import GlyphButton from "@/components/ui/GlyphButton"
 import { goBack } from "@/components/ui/goBack"
-import Ground from "@/components/ui/Ground"
+import ScreenGround from "@/components/ui/ScreenGround"
 import TitleBar from "@/components/ui/TitleBar"
 
 interface Props {
@@ -14,10 +14,10 @@ interface Props {
 
 /** A screen's frame: the ground, the gold title and the way back. */
 const Page = ({ title, isTab, right, children }: Props): ReactElement => (
-  <Ground isTab={isTab}>
+  <ScreenGround isTab={isTab}>
     <TitleBar title={title} left={!isTab && <GlyphButton glyph="chevron-left" label="Back" onPress={goBack} />} right={right} />
     {children}
-  </Ground>
+  </ScreenGround>
 )
 
 export default Page

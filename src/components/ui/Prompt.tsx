@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { Dialog, Portal } from "react-native-paper"
 import Copy from "@/components/ui/Copy"
+import DoubleTapShield from "@/components/ui/DoubleTapShield"
+import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
 interface Props {
@@ -18,34 +20,42 @@ interface Props {
  * The app's dialog. It is open while it is mounted.
  * Its content is drawn a render late, so a text field in it keeps its own state.
  */
-const Prompt = ({ title, onDismiss, actions, testID, children }: Props): ReactElement => (
-  <Portal>
-    <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-      <View style={styles.room}>
-        <Dialog
-          visible
-          dismissable={Boolean(onDismiss)}
-          dismissableBackButton={Boolean(onDismiss)}
-          onDismiss={onDismiss}
-          style={styles.dialog}
-        >
-          <ScrollView
-            testID={testID}
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
+const Prompt = ({ title, onDismiss, actions, testID, children }: Props): ReactElement => {
+  const { textScale } = useWindowClass()
+  // With large text the buttons come after the content, or they would pass for its end while the rest is out of sight.
+  const scrollsWhole = textScale > 1.3
+  const buttons = <View style={[styles.actions, scrollsWhole && styles.actionsInside]}>{actions}</View>
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <View style={styles.room}>
+          <Dialog
+            visible
+            dismissable={Boolean(onDismiss)}
+            dismissableBackButton={Boolean(onDismiss)}
+            onDismiss={onDismiss}
+            style={styles.dialog}
           >
-            <Copy role="heading" variant="heading">
-              {title}
-            </Copy>
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>{actions}</View>
-        </Dialog>
-      </View>
-    </KeyboardAvoidingView>
-  </Portal>
-)
+            <ScrollView
+              testID={testID}
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              <Copy role="heading" variant="heading">
+                {title}
+              </Copy>
+              {children}
+              {scrollsWhole && buttons}
+            </ScrollView>
+            {!scrollsWhole && buttons}
+          </Dialog>
+        </View>
+        <DoubleTapShield />
+      </KeyboardAvoidingView>
+    </Portal>
+  )
+}
 
 const styles = StyleSheet.create({
   room: { flex: 1 },
@@ -61,6 +71,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 1 },
   content: { paddingHorizontal: 20, gap: 12 },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 4, padding: 12 },
+  actionsInside: { marginHorizontal: -20, paddingTop: 0 },
 })
 
 export default Prompt

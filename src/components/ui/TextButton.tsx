@@ -11,6 +11,7 @@ const LOOKS = {
   main: { mode: "contained", buttonColor: colors.action, textColor: colors.ink },
   /** On the navy ground. */
   outline: { mode: "outlined", buttonColor: undefined, textColor: colors.onGround },
+  quiet: { mode: "text", buttonColor: undefined, textColor: colors.onGroundMuted },
   /** On a card, a sheet or a dialog. */
   link: { mode: "text", buttonColor: undefined, textColor: colors.link },
   danger: { mode: "text", buttonColor: undefined, textColor: colors.danger },

@@ -28,7 +28,9 @@ const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
           onPress={() => dispatch(filterApplied(without))}
           style={[styles.chip, styles.active]}
         >
-          <Copy variant="label">{label}</Copy>
+          <Copy variant="label" numberOfLines={1} style={styles.label}>
+            {label}
+          </Copy>
           <Glyph name="close" size={18} />
         </Tappable>
       ))}
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.control,
   },
   opener: { borderWidth: 1, borderColor: theme.colors.onGroundMuted },
+  label: { maxWidth: 150 },
   active: { backgroundColor: theme.colors.row },
 })
 

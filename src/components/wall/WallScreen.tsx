@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import SourceSheet from "@/components/bibs/SourceSheet"
-import Ground from "@/components/ui/Ground"
+import ScreenGround from "@/components/ui/ScreenGround"
 import Notice from "@/components/ui/Notice"
 import PlusButton from "@/components/ui/PlusButton"
 import TextButton from "@/components/ui/TextButton"
@@ -33,7 +33,7 @@ const WallScreen = (): ReactElement => {
   useInterruptedPick()
 
   return (
-    <Ground isTab>
+    <ScreenGround isTab>
       <WallHeader hasBibs={hasBibs} onFilter={() => setSheet("filter")} />
       <View style={styles.frame} onLayout={measureFrame}>
         {!hasBibs && <EmptyWall onAdd={add} />}
@@ -49,7 +49,7 @@ const WallScreen = (): ReactElement => {
       </View>
       {sheet === "add" && <SourceSheet onClose={closeSheet} />}
       {sheet === "filter" && <FilterSheet onClose={closeSheet} />}
-    </Ground>
+    </ScreenGround>
   )
 }
 

@@ -23,7 +23,13 @@ const YearHeader = ({ year, summary, height, isStacked, isPinned }: Props): Reac
     <Copy variant="title" color={theme.colors.gold}>
       {year}
     </Copy>
-    <Copy variant="small" color={theme.colors.onGroundMuted} numberOfLines={1} style={!isStacked && styles.summary}>
+    <Copy
+      variant="small"
+      color={theme.colors.onGroundMuted}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={!isStacked && styles.summary}
+    >
       {summary}
     </Copy>
   </View>
