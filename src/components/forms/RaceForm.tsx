@@ -60,6 +60,7 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }:
       {onReshape && (
         <TextButton
           look="quiet"
+          glyph="vector-square"
           label="Adjust shape"
           onPress={() => guard.finish(() => onReshape(form.getValues()))}
           style={styles.reshape}

@@ -50,8 +50,15 @@ const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, .
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  line: { flexDirection: "row", alignItems: "center", gap: 8 },
-  box: { flex: 1, minWidth: 0, fontSize: theme.fontSizes.body, backgroundColor: theme.colors.card },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  box: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110,
+    minWidth: 0,
+    fontSize: theme.fontSizes.body,
+    backgroundColor: theme.colors.card,
+  },
   oneLine: { height: Math.max(theme.touchTarget, 2 * theme.fontSizes.body) },
   tall: { minHeight: 96 },
   outline: { borderRadius: theme.radii.control },
