@@ -213,3 +213,27 @@ test("the empty state never flashes while a collection loads", async ({ app, pag
   await page.waitForFunction(isWallDrawn)
   expect(await page.evaluate(() => globalThis.sawEmptyWall)).toBe(false)
 })
+
+test("a recycled tile never holds the previous bib's image", async ({ app, page }) => {
+  await app.startWith({ count: 600, years: 3 })
+  await page.evaluate(() => {
+    const owners = new Map()
+    globalThis.mixUps = new Set()
+    const look = () => {
+      for (const image of document.querySelectorAll("[data-testid=bib-tile] img")) {
+        if (!image.naturalWidth) continue
+        const { ariaLabel } = image.parentElement
+        const owner = owners.get(image.currentSrc) ?? ariaLabel
+        owners.set(image.currentSrc, owner)
+        if (owner !== ariaLabel) globalThis.mixUps.add(ariaLabel)
+      }
+      requestAnimationFrame(look)
+    }
+    look()
+  })
+  for (const year of [2024, 2026, 2025]) {
+    await tapYear(page, year)
+    await scrollBy(page, 1200)
+  }
+  expect(await page.evaluate(() => [...globalThis.mixUps])).toEqual([])
+})

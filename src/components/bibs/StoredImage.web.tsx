@@ -18,19 +18,27 @@ const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement 
       image.src = address
       image.dataset.shows = fileName
     }
-    // Or the browser goes on showing the previous bib until the next has loaded.
-    image.removeAttribute("src")
-    delete image.dataset.shows
     const address = dispatch(locateImage(fileName))
     if (typeof address === "string") show(address)
-    else address.then(show, () => isWanted && fail())
+    // Unless the new image was at hand, the browser would go on showing the previous bib until it has loaded.
+    if (typeof address !== "string" || !image.complete) {
+      image.removeAttribute("src")
+      delete image.dataset.shows
+      Promise.resolve(address).then(show, () => isWanted && fail())
+    }
     return () => {
       isWanted = false
     }
   }, [dispatch, fileName])
 
   return (
-    <img ref={element} alt="" draggable={false} onError={onFail} style={{ position: "absolute", objectFit: "contain", ...box }} />
+    <img
+      ref={element}
+      alt=""
+      draggable={false}
+      onError={onFail}
+      style={{ position: "absolute", objectFit: "contain", contain: "strict", ...box }}
+    />
   )
 }
 
