@@ -74,6 +74,10 @@ test("the header stays pinned, and the strip marks its year, while the wall scro
 
 test("a drag scrubs through the years, with a bubble, and the wall follows before the finger lifts", async ({ app, page }) => {
   await app.startWith(FAMILY)
+  // After a visit to another screen, which puts the wall to sleep.
+  await app.tiles.first().tap()
+  await app.tap("Back")
+  await page.waitForFunction(isWallDrawn)
   const finger = await fingerOn(page)
   const bubble = page.getByTestId("year-bubble")
   await finger.down(await centreOf(page.getByTestId("year-jump-2026")))

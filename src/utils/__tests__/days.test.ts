@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { weeksOf } from "@/utils/days"
 
 test("February 2020 starts on a Saturday and has 29 days", () => {

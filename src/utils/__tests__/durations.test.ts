@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { distanceGroup, distanceText, unitOfRegion } from "@/utils/distances"
 import { durationText, paceText, readDuration } from "@/utils/durations"
 

@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { editableDistance } from "@/utils/distances"
 import { detailsOf, raceFormValues, readRaceFields } from "@/utils/raceForm"
 import { dayHabitsOf } from "@/utils/typedDay"

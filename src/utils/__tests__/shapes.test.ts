@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { areSoundCorners, fromTopLeft, INSET_CORNERS, moveCorner, nearestCorner, turnCorners } from "@/utils/corners"
 import { areaOf, turnOf } from "@/utils/geometry"
 import { invertMatrix, rectangleToCorners } from "@/utils/homography"

@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { newestFirst } from "@/utils/bibOrder"
 import { chipsOf } from "@/utils/filterChips"
 import { filterBibs, NO_FILTER } from "@/utils/wallFilter"
