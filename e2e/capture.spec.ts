@@ -26,12 +26,14 @@ test("2. First photo bib", async ({ app, page }) => {
     navigator.mediaDevices.getUserMedia = async () => {
       const canvas = Object.assign(document.createElement("canvas"), { width: 1200, height: 900 })
       const context = canvas.getContext("2d")
-      setInterval(() => {
+      const film = () => {
         context.reset()
         context.fillRect(0, 0, 1200, 900)
         context.setTransform(720, -45, -120, 585, 300, 180)
         eval(source)(context, 1, 1)
-      }, 50)
+      }
+      film()
+      setInterval(film, 50)
       return canvas.captureStream()
     }
   }, String(fourQuarters))

@@ -125,6 +125,7 @@ test("the second tap of a double tap doesn't press the next screen's button", as
   await app.tap("Add Bib")
   await app.tap("Generate bib")
   await app.fill({ "Race name": "Lost bib", Date: "2019-06-21" })
+  await app.button("Continue").tap({ trial: true })
   const spot = await centreOf(app.button("Continue"))
   // With the clock stopped, the second tap is quick however slow the machine is.
   await page.clock.setFixedTime(Date.now())
