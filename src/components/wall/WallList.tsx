@@ -17,7 +17,7 @@ import type { WallListProps } from "@/components/wall/wallListContract"
 import type { WallItem } from "@/utils/wallLayout"
 
 const DRAW_DISTANCE = 250
-// A jump draws only what shows. The rows around it follow once the wall has stood still this long.
+// The first draw and a jump draw only what shows. The rows around it follow once the wall has stood still this long.
 const SETTLE_MS = 400
 // A wall of up to this many tiles is simply kept drawn, and then never waits for one.
 const KEPT_TILES = 160
@@ -30,27 +30,39 @@ const WallList = ({ ref, layout, onOffset }: WallListProps): ReactElement => {
   const list = useRef<FlashListRef<WallItem>>(null)
   const hasDrawn = useRef(false)
   const [jump, setJump] = useState<{ offset: number }>()
+  const [isSettled, setSettled] = useState(false)
   const announcer = useRef<AnnounceJump>(null)
   const { items, sections, contentHeight } = layout
   const isSmall = sections.reduce((tiles, { count }) => tiles + count, 0) <= KEPT_TILES
   // Deferred, so that what shows is drawn first.
   const isKeptWhole = useDeferredValue(isSmall, false) && isSmall
-  const drawDistance = isKeptWhole ? contentHeight : jump ? 0 : DRAW_DISTANCE
+  const drawDistance = isKeptWhole ? contentHeight : isSettled ? DRAW_DISTANCE : 0
 
-  useImperativeHandle(ref, () => ({ jumpTo: (offset) => setJump({ offset }) }), [])
+  useImperativeHandle(
+    ref,
+    () => ({
+      jumpTo: (offset) => {
+        setSettled(false)
+        setJump({ offset })
+      },
+    }),
+    [],
+  )
 
   useLayoutEffect(() => {
     if (hasDrawn.current) correctGuesses(list.current, items)
   }, [items])
 
   useLayoutEffect(() => {
-    if (!jump) return
-    announcer.current?.(jump.offset)
-    list.current?.scrollToOffset({ offset: jump.offset, animated: false })
-    const timer = setTimeout(() => setJump(undefined), SETTLE_MS)
-    return () => {
-      clearTimeout(timer)
+    if (jump) {
+      announcer.current?.(jump.offset)
+      list.current?.scrollToOffset({ offset: jump.offset, animated: false })
     }
+    const timer = setTimeout(() => {
+      setJump(undefined)
+      setSettled(true)
+    }, SETTLE_MS)
+    return () => clearTimeout(timer)
   }, [jump])
 
   // Any earlier, and the list would take its first screen for drawn.

@@ -6,7 +6,8 @@ import { landingBibs } from "@/utils/wallPlace"
 
 const MOST_HELD = 2000
 const BATCH = 8
-const HEAD_START_MS = 300
+// The tiles that show come first.
+const HEAD_START_MS = 1500
 
 /** In the browser, loading its thumbnails is most of a jump's time. So those that a jump lands on are loaded ahead, and held. */
 export const useLandingThumbnails = (layout: WallLayout, viewHeight: number): void => {
