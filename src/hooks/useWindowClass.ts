@@ -3,6 +3,7 @@ import { TEXT_SCALE } from "@/textScale"
 
 const TABLET_SHORT_SIDE = 600
 const SHORT_HEIGHT = 500
+const LARGE_TEXT_SCALE = 1.3
 
 interface WindowClass {
   isTablet: boolean
@@ -10,13 +11,17 @@ interface WindowClass {
   isShort: boolean
   /** How much larger than usual text is drawn. */
   textScale: number
+  /** Too large for things to share a line. */
+  hasLargeText: boolean
 }
 
 export const useWindowClass = (): WindowClass => {
   const { width, height, fontScale } = useWindowDimensions()
+  const textScale = fontScale * TEXT_SCALE
   return {
     isTablet: Math.min(width, height) >= TABLET_SHORT_SIDE,
     isShort: height < SHORT_HEIGHT && width > height,
-    textScale: fontScale * TEXT_SCALE,
+    textScale,
+    hasLargeText: textScale > LARGE_TEXT_SCALE,
   }
 }

@@ -3,6 +3,7 @@ import { renderSharePage } from "@/imaging/sharePage"
 import type { Device } from "@/services/device"
 import type { Vault } from "@/services/vault"
 import type { Bib, EncodedImage, Unit } from "@/types"
+import { createJobQueue } from "@/utils/jobQueue"
 import { pageFileName, type SharePage } from "@/utils/sharePages"
 
 /** Drawing rejects soon after its signal is aborted. */
@@ -23,14 +24,11 @@ export const createSharingService = (device: Device, vault: Vault): SharingServi
   // Leftovers only take up room, so failing to clear them stops nothing.
   const clearOldPages = (): Promise<void> => outbox.clear().catch(() => undefined)
 
-  // Pages outlast their share sheet, since the app that gets them may read them later. They go at the next start or share.
-  let lastJob: Promise<unknown> = clearOldPages()
+  const inTurn = createJobQueue()
 
-  const inTurn = <T>(job: () => Promise<T>): Promise<T> => {
-    const outcome = lastJob.then(job)
-    lastJob = Promise.allSettled([outcome]).then(() => undefined)
-    return outcome
-  }
+  // Pages outlast their share sheet, since the app that gets them may read them later. They go at the next start or share.
+  const clearing = clearOldPages()
+  void inTurn(() => clearing)
 
   const draw = async (page: SharePage, unit: Unit, signal: AbortSignal): Promise<EncodedImage> => {
     stopIfAborted(signal)

@@ -2,6 +2,7 @@ import type { Device } from "@/services/device"
 import { openShelf, sweepFiles, type Shelf } from "@/services/shelf"
 import { currentShelfNumber, makeCurrent, shelfName } from "@/services/shelfMarkers"
 import { NOT_ENOUGH_SPACE, PlainError, saysDiskIsFull, StartupError } from "@/utils/failures"
+import { createJobQueue } from "@/utils/jobQueue"
 
 const DAMAGED_DATABASE = /malformed|not a database|SQLITE_CORRUPT|SQLITE_NOTADB/i
 
@@ -25,13 +26,7 @@ export interface Vault {
 
 export const createVault = (device: Device): Vault => {
   let shelf: Shelf | undefined
-  let queue: Promise<unknown> = Promise.resolve()
-
-  const enqueue = <T>(step: () => Promise<T>): Promise<T> => {
-    const result = queue.then(step)
-    queue = result.catch(() => undefined)
-    return result
-  }
+  const enqueue = createJobQueue()
 
   // A failed sweep loses nothing: its names stay recorded for the next one.
   const sweep = (): Promise<void> => enqueue(async () => shelf && sweepFiles(shelf)).catch(() => undefined)

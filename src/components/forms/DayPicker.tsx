@@ -24,7 +24,7 @@ interface Props {
 const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
   const [year, setYear] = useState<number>()
   const [month, setMonth] = useState<number>()
-  const { textScale } = useWindowClass()
+  const { hasLargeText } = useWindowClass()
   const latest = latestRaceDay(localDay())
   const years = Array.from({ length: YEARS_OFFERED }, (_, index) => yearOf(latest) - index)
 
@@ -36,7 +36,7 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
     </>
   )
   const choice = (label: string, isChosen: boolean, onPress: () => void): ReactElement => (
-    <Tappable key={label} onPress={onPress} style={[styles.choice, textScale > 1.3 && styles.wide, isChosen && styles.chosen]}>
+    <Tappable key={label} onPress={onPress} style={[styles.choice, hasLargeText && styles.wide, isChosen && styles.chosen]}>
       <Copy variant="strong">{label}</Copy>
     </Tappable>
   )

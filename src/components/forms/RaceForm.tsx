@@ -44,7 +44,7 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }:
   const { form } = race
   const [runnerId, courseType] = useWatch({ control: form.control, name: ["runnerId", "courseType"] })
   const guard = useLeaveGuard(form.formState.isDirty)
-  const isRoomy = useWindowClass().textScale <= 1.3
+  const isRoomy = !useWindowClass().hasLargeText
   const [isSaving, runSave] = useOneAtATime()
 
   const save = form.handleSubmit(async (entry) => {

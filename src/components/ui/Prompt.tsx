@@ -21,9 +21,9 @@ interface Props {
  * Its content is drawn a render late, so a text field in it keeps its own state.
  */
 const Prompt = ({ title, onDismiss, actions, testID, children }: Props): ReactElement => {
-  const { textScale, isShort } = useWindowClass()
+  const { hasLargeText, isShort } = useWindowClass()
   // Where room is tight the buttons come after the content, or they would pass for its end while the rest is out of sight.
-  const scrollsWhole = isShort || textScale > 1.3
+  const scrollsWhole = isShort || hasLargeText
   const buttons = <View style={[styles.actions, scrollsWhole && styles.actionsInside]}>{actions}</View>
   return (
     <Portal>
