@@ -42,14 +42,14 @@ test("8. Generated bib, then replaced", async ({ app, page }) => {
   await app.fill({ "Finish time": "2410" })
   await app.tap("Save")
 
-  const groundOfThumbnail = async () => {
+  const backgroundOfThumbnail = async () => {
     const [{ thumbnailFileName }] = await readRows(page, "SELECT * FROM images")
     return (await lookAt(page, await readImage(page, thumbnailFileName), [[0.02, 0.5]])).colors[0]
   }
   await app.tap("Change style")
-  expect(await groundOfThumbnail()).toBe("black")
+  expect(await backgroundOfThumbnail()).toBe("black")
   await app.tap("Classic")
-  await expect(async () => expect(await groundOfThumbnail()).toBe("red")).toPass()
+  await expect(async () => expect(await backgroundOfThumbnail()).toBe("red")).toPass()
 
   const races = await readRows(page, "SELECT * FROM races")
   expect(races).toMatchObject([

@@ -12,10 +12,10 @@ test("the browser's adapters keep the contract", async ({ page, origin, complain
   await page.evaluate(
     await bundled(`
       import { disk } from "@/files/disk.web"
-      import { createOutbox } from "@/files/outbox.web"
+      import { createShareFolder } from "@/files/outbox.web"
       import { exerciseAdapters } from "@testing/adapterContract"
       const readAddress = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())
-      globalThis.observed = exerciseAdapters({ disk, createOutbox, readAddress })`),
+      globalThis.observed = exerciseAdapters({ disk, createShareFolder, readAddress })`),
   )
   expect(await page.evaluate(() => globalThis.observed)).toEqual(CONTRACT)
   // The contract asks for the cleared file on purpose.

@@ -6,7 +6,7 @@ import { drawLettering } from "@/imaging/lettering"
 import theme from "@/theme"
 import { testFonts } from "@testing/fonts"
 
-const { ground, gold, card, action } = theme.colors
+const { background, gold, card, action } = theme.colors
 
 const drawIcon = (file, edge, bibShare, backdrop) =>
   withSkia((hold) => {
@@ -27,17 +27,17 @@ const drawIcon = (file, edge, bibShare, backdrop) =>
       canvas.rotate(-13, 0, 0)
       canvas.drawRRect(bib, inked(gold))
       canvas.drawRect(Skia.XYWHRect(-400, -170, 800, 350), inked(card))
-      for (const x of [-320, 320]) for (const y of [-240, 245]) canvas.drawCircle(x, y, 26, inked(ground))
+      for (const x of [-320, 320]) for (const y of [-240, 245]) canvas.drawCircle(x, y, 26, inked(background))
       drawLettering(
         canvas,
-        { text: "42", box: Skia.XYWHRect(-400, -245, 800, 500), color: ground, size: 370, isBold: true },
+        { text: "42", box: Skia.XYWHRect(-400, -245, 800, 500), color: background, size: 370, isBold: true },
         testFonts(),
       )
     })
     writeFileSync(`assets/${file}`, encodeImage(image, "png").bytes)
   })
 
-drawIcon("icon.png", 1024, 0.7, ground)
+drawIcon("icon.png", 1024, 0.7, background)
 drawIcon("adaptive-icon.png", 1024, 0.47)
 drawIcon("splash-icon.png", 600, 0.72)
-drawIcon("favicon.png", 96, 0.84, ground)
+drawIcon("favicon.png", 96, 0.84, background)

@@ -7,16 +7,16 @@ const paleBlue = "#CEDDF0"
 
 const theme = {
   colors: {
-    ground: navy,
-    groundRaised: "#14467A",
-    onGround: white,
-    onGroundMuted: paleBlue,
+    background: navy,
+    backgroundRaised: "#14467A",
+    onBackground: white,
+    onBackgroundMuted: paleBlue,
     gold,
     goldWash: "rgba(255, 204, 0, 0.18)",
     row: paleBlue,
     card: white,
-    ink: navy,
-    inkMuted: "#44546A",
+    text: navy,
+    textMuted: "#44546A",
     border: "#6B7785",
     action: "#FFA500",
     link: "#005BBF",
@@ -40,9 +40,9 @@ const theme = {
     Yellow: "#F2E205",
   },
   bibStyles: {
-    CLASSIC: { ground: "#C8102E", ink: white },
-    NIGHT: { ground: "#111111", ink: "#FFDD00" },
-    PAPER: { ground: "#F5EEDC", ink: "#111111" },
+    CLASSIC: { background: "#C8102E", ink: white },
+    NIGHT: { background: "#111111", ink: "#FFDD00" },
+    PAPER: { background: "#F5EEDC", ink: "#111111" },
   },
   fonts: {
     regular: "Inter_400Regular",

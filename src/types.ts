@@ -2,12 +2,14 @@ export const UNITS = ["KM", "MI"] as const
 export const DISTANCE_CATEGORIES = ["5K", "10K", "HALF", "MARATHON", "CUSTOM"] as const
 export const COURSE_TYPES = ["ROAD", "TRAIL", "TRACK", "CROSS_COUNTRY", "VIRTUAL"] as const
 export const BIB_STYLES = ["CLASSIC", "NIGHT", "PAPER"] as const
+export const DATE_PRECISIONS = ["DAY", "MONTH", "YEAR"] as const
 export const SHAPE_MODES = ["CORNERS", "TRACE"] as const
 
 export type Unit = (typeof UNITS)[number]
 export type DistanceCategory = (typeof DISTANCE_CATEGORIES)[number]
 export type CourseType = (typeof COURSE_TYPES)[number]
 export type BibStyle = (typeof BIB_STYLES)[number]
+export type DatePrecision = (typeof DATE_PRECISIONS)[number]
 export type ShapeMode = (typeof SHAPE_MODES)[number]
 
 export type Point = [x: number, y: number]
@@ -16,6 +18,19 @@ export type Point = [x: number, y: number]
 export type Corners = [Point, Point, Point, Point]
 
 export type Shape = { mode: "CORNERS"; corners: Corners } | { mode: "TRACE"; outline: Point[] }
+
+/** What the shape editor hands over. The shape lies on the photo as it stands after its clockwise quarter turns. */
+export interface ShapeChoice {
+  quarterTurns: number
+  shape: Shape
+}
+
+/** How a traced bib is made to hang straight. */
+export interface Straightening {
+  isOn: boolean
+  /** The points that become the corners of an upright rectangle. */
+  corners: Corners
+}
 
 export interface Size {
   width: number
@@ -44,6 +59,8 @@ export interface RaceDetails extends Distance {
   name: string
   /** A calendar day, YYYY-MM-DD. It never passes through a time zone. */
   date: string
+  /** A race known only by its month or year is stored on that period's first day. */
+  datePrecision: DatePrecision
   location: string | null
   courseType: CourseType
   finishSeconds: number | null
@@ -58,6 +75,8 @@ export interface RaceEntry {
   details: RaceDetails
   /** Null only while there are no runners. */
   runnerId: string | null
+  /** The unit in which a custom distance was typed. */
+  distanceUnit?: Unit
 }
 
 export interface Race extends RaceDetails {
@@ -79,12 +98,22 @@ export interface BibFront extends Size {
   thumbnailFileName: string | null
 }
 
-export interface BibImage extends BibFront {
+/** How a bib was cut from its original, as the database and backups hold it. */
+export interface StoredShape {
+  shapeMode: ShapeMode | null
+  /** Always within the original. */
+  corners: Corners | null
+  /** Only where a corner lies outside the original. */
+  trueCorners: Corners | null
+  outline: Point[] | null
+  straightening: Straightening | null
+  /** Where the original lay in the whole photo, from 0 to 1. Null where it is the whole photo. */
+  placeInFrame: Box | null
+}
+
+export interface BibImage extends BibFront, StoredShape {
   id: string
   raceId: string
-  shapeMode: ShapeMode | null
-  corners: Corners | null
-  outline: Point[] | null
 }
 
 /** A race as the screens hold it. */
@@ -95,6 +124,8 @@ export interface Bib extends Race {
 export interface Settings {
   unit: Unit
   lastRunnerId: string | null
+  /** The unit in which a custom distance was last typed. */
+  lastDistanceUnit: Unit | null
 }
 
 export interface WallFilter {
@@ -118,11 +149,13 @@ export interface Photo extends EncodedImage {
 }
 
 export interface ShapedPhoto {
+  /** Normalised to `original`. */
   shape: Shape
+  placeInFrame: Box | null
   image: EncodedImage
   thumbnail: EncodedImage
   original: EncodedImage
 }
 
 /** The front of a bib that is about to be saved. */
-export type Artwork = { kind: "PHOTO"; photo: ShapedPhoto } | { kind: "GENERATED"; style: BibStyle }
+export type NewBibImage = { kind: "PHOTO"; photo: ShapedPhoto } | { kind: "GENERATED"; style: BibStyle }

@@ -1,6 +1,6 @@
 // What the services rely on from the files/ adapters. Jest runs it on the phones' twins, and Chromium on the browser's.
 
-export const exerciseAdapters = async ({ disk, createOutbox, readAddress }) => {
+export const exerciseAdapters = async ({ disk, createShareFolder, readAddress }) => {
   const text = (bytes) => bytes && String.fromCharCode(...bytes)
   const bytesOf = (letters) => Uint8Array.from(letters, (letter) => letter.charCodeAt(0))
   await disk.claim()
@@ -16,14 +16,14 @@ export const exerciseAdapters = async ({ disk, createOutbox, readAddress }) => {
   const reopened = await disk.folder("contract")
   const names = ["whole.jpg", "view.png", "empty", "removed"]
 
-  const outbox = createOutbox("contract-outbox")
-  await outbox.clear()
-  const [kept, dropped] = [await outbox.create("kept.zip"), await outbox.create("dropped.zip")]
+  const shareFolder = createShareFolder("contract-shareFolder")
+  await shareFolder.clear()
+  const [kept, dropped] = [await shareFolder.create("kept.zip"), await shareFolder.create("dropped.zip")]
   for (const part of ["one ", "two"]) await Promise.all([kept, dropped].map((writer) => writer.write(bytesOf(part))))
   const outgoing = await kept.finish()
   await dropped.abandon()
   const sent = text(await readAddress(outgoing.uri))
-  await outbox.clear()
+  await shareFolder.clear()
 
   return {
     read: await Promise.all(names.map(async (name) => text(await reopened.read(name)))),

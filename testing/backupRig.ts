@@ -15,7 +15,7 @@ export const sampleBackup = (path) => readFileSync(`testing/backups/${path}`)
 export const launch = async (device = createTestDevice()) => {
   const store = createAppStore(device)
   // Loading waits its turn behind the sweep that follows a start or a change.
-  const settle = () => store.dispatch((_, __, { collection }) => collection.load().catch(() => undefined))
+  const settle = () => store.services.collection.load().catch(() => undefined)
   await store.dispatch(loadCollection())
   await settle()
 
@@ -46,13 +46,13 @@ export const launchWith = async (plan) => {
   return launch(device)
 }
 
-/** Every row of a shelf, with a hash of each file in place of its name, and the files that no row names. */
-export const contentsOf = ({ storage }, shelf = "bibwall-1") => {
+/** Every row of a collection, with a hash of each file in place of its name, and the files that no row names. */
+export const contentsOf = ({ storage }, collection = "bibwall-1") => {
   const rows = (query) => {
-    const [{ columns, values } = { values: [] }] = storage.databases.get(shelf).exec(query)
+    const [{ columns, values } = { values: [] }] = storage.databases.get(collection).exec(query)
     return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])))
   }
-  const unnamed = new Map(storage.folders.get(`${shelf}-images`))
+  const unnamed = new Map(storage.folders.get(`${collection}-images`))
   const claim = (name) => {
     const bytes = unnamed.get(name)
     unnamed.delete(name)

@@ -2,17 +2,18 @@
 import { execFileSync } from "node:child_process"
 import { createHash } from "node:crypto"
 import { existsSync, mkdirSync, readFileSync } from "node:fs"
+import { dirname, resolve } from "node:path"
 import { deserialize } from "node:v8"
 import loadSqlJs from "sql.js"
 
 export const SEED_CACHE = ".cache/seeds"
-const SHELF = "bibwall-1"
+const COLLECTION = "bibwall-1"
 
 // expo-sqlite keeps each database in a file with a random name, behind a header that holds its real one.
-const findDatabase = `async (shelf) => {
+const findDatabase = `async (collection) => {
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite")
   for await (const handle of pool.values()) {
-    if ((await (await handle.getFile()).slice(0, 512).text()).includes(shelf + ".db\\0")) return handle
+    if ((await (await handle.getFile()).slice(0, 512).text()).includes(collection + ".db\\0")) return handle
   }
 }`
 const HEADER_BYTES = 4096
@@ -22,20 +23,23 @@ export const leaveApp = async (page) => {
   await page.evaluate(() => navigator.locks.request("bibwall", () => undefined))
 }
 
-/** See seedCollection for the plan. */
-export const seeded = (plan) => {
-  const file = `${SEED_CACHE}/${createHash("sha1").update(JSON.stringify(plan)).digest("hex")}`
-  mkdirSync(SEED_CACHE, { recursive: true })
+/** See seedCollection for the plan. The code in the `project` folder stores it, so that an older release can open it. */
+export const seeded = (plan, project = ".") => {
+  const file = resolve(project, SEED_CACHE, createHash("sha1").update(JSON.stringify(plan)).digest("hex"))
+  mkdirSync(dirname(file), { recursive: true })
   if (!existsSync(file))
-    execFileSync(process.execPath, ["scripts/run.mjs", "testing/seedToFile.ts", JSON.stringify(plan), file], { stdio: "inherit" })
+    execFileSync(process.execPath, ["scripts/run.mjs", "testing/seedToFile.ts", JSON.stringify(plan), file], {
+      cwd: project,
+      stdio: "inherit",
+    })
   return deserialize(readFileSync(file))
 }
 
 /** The app must have started once. */
 export const writeDatabase = (page, bytes) =>
   page.evaluate(
-    async ([finder, shelf, position, base64]) => {
-      const handle = await eval(finder)(shelf)
+    async ([finder, collection, position, base64]) => {
+      const handle = await eval(finder)(collection)
       const data = await (await fetch(`data:;base64,${base64}`)).blob()
       // The app's worker lets go of the file a moment after its page has closed.
       for (let tries = 50; ; tries--) {
@@ -50,7 +54,7 @@ export const writeDatabase = (page, bytes) =>
         }
       }
     },
-    [findDatabase, SHELF, HEADER_BYTES, Buffer.from(bytes).toString("base64")],
+    [findDatabase, COLLECTION, HEADER_BYTES, Buffer.from(bytes).toString("base64")],
   )
 
 export const writeImages = async (page, images) => {
@@ -58,8 +62,8 @@ export const writeImages = async (page, images) => {
   for (let start = 0; start < files.length; start += 200) {
     const batch = files.slice(start, start + 200).map(([name, bytes]) => [name, Buffer.from(bytes).toString("base64")])
     await page.evaluate(
-      async ([shelf, encoded]) => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`, { create: true })
+      async ([collection, encoded]) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${collection}-images`, { create: true })
         await Promise.all(
           encoded.map(async ([name, base64]) => {
             const stream = await (await folder.getFileHandle(name, { create: true })).createWritable()
@@ -68,7 +72,7 @@ export const writeImages = async (page, images) => {
           }),
         )
       },
-      [SHELF, batch],
+      [COLLECTION, batch],
     )
   }
 }
@@ -80,14 +84,14 @@ export const plant = async (page, { database, images }) => {
   await writeImages(page, images)
 }
 
-export const readDatabase = async (page, shelf = SHELF) =>
+export const readDatabase = async (page, collection = COLLECTION) =>
   Buffer.from(
     await page.evaluate(
       async ([finder, name, start]) => {
         const bytes = new Uint8Array(await (await (await eval(finder)(name)).getFile()).slice(start).arrayBuffer())
         return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
       },
-      [findDatabase, shelf, HEADER_BYTES],
+      [findDatabase, collection, HEADER_BYTES],
     ),
     "base64",
   )
@@ -101,27 +105,27 @@ export const readRows = async (page, query) => {
 
 export const listImages = (page) =>
   page.evaluate(
-    async (shelf) =>
-      Array.fromAsync((await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)).keys()),
-    SHELF,
+    async (collection) =>
+      Array.fromAsync((await (await navigator.storage.getDirectory()).getDirectoryHandle(`${collection}-images`)).keys()),
+    COLLECTION,
   )
 
 export const readImage = async (page, fileName) =>
   Buffer.from(
     await page.evaluate(
-      async ([shelf, name]) => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)
+      async ([collection, name]) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(`${collection}-images`)
         const bytes = new Uint8Array(await (await (await folder.getFileHandle(name)).getFile()).arrayBuffer())
         return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))
       },
-      [SHELF, fileName],
+      [COLLECTION, fileName],
     ),
     "base64",
   )
 
 export const removeImage = (page, fileName) =>
   page.evaluate(
-    async ([shelf, name]) =>
-      (await (await navigator.storage.getDirectory()).getDirectoryHandle(`${shelf}-images`)).removeEntry(name),
-    [SHELF, fileName],
+    async ([collection, name]) =>
+      (await (await navigator.storage.getDirectory()).getDirectoryHandle(`${collection}-images`)).removeEntry(name),
+    [COLLECTION, fileName],
   )

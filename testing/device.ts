@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { testFonts } from "@testing/fonts"
 
-/** What outlasts a restart of the app: databases by shelf name, and folders of files by name. */
+/** What outlasts a restart of the app: databases by collection name, and folders of files by name. */
 export const emptyStorage = () => ({ databases: new Map(), folders: new Map() })
 
 export const copyStorage = ({ databases, folders }) => ({
@@ -49,7 +49,7 @@ export const sourceOver = (bytes) => ({
   read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
 })
 
-const createOutbox = (beforeWrite, shared) => {
+const createShareFolder = (beforeWrite, shared) => {
   const files = new Map()
   return {
     files,
@@ -119,7 +119,7 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
       },
       freeBytes: async () => 2 ** 40,
     },
-    inbox: {
+    backupPicker: {
       pick: async () => {
         if (picks.length === 0) return null
         copies.push(picks.shift())
@@ -128,7 +128,7 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
       clear: async () => void copies.splice(0),
       copies,
     },
-    outboxes: { pages: createOutbox(beforeWrite, shared), backups: createOutbox(beforeWrite, shared) },
+    shareFolders: { pages: createShareFolder(beforeWrite, shared), backups: createShareFolder(beforeWrite, shared) },
     takeInPhoto: async () => {
       throw new Error("Photos are taken in by the system, which tests reach through the browser.")
     },

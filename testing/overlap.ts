@@ -1,6 +1,6 @@
 import { sideOf, SIDES } from "@/imaging/detect/geometry"
 import type { Corners, Point } from "@/types"
-import { areaOf, turnOf } from "@/utils/geometry"
+import { areaOf, turnOf } from "@/utils/shape/geometry"
 
 export const FOUND_OVERLAP = 0.9
 const WRONG_OVERLAP = 0.5

@@ -1,4 +1,4 @@
-import { PRESET_METERS } from "@/utils/distances"
+import { PRESET_METERS } from "@/utils/race/distances"
 
 /** A 10K on the road, with whatever is given in place of its defaults. */
 export const raceDetails = (given = {}) => {
@@ -6,6 +6,7 @@ export const raceDetails = (given = {}) => {
   return {
     name: "City 10K",
     date: "2023-04-02",
+    datePrecision: "DAY",
     distanceCategory,
     distanceMeters: PRESET_METERS[distanceCategory],
     courseType: "ROAD",

@@ -1,8 +1,8 @@
 import { putRunners } from "@/database/runnerTable"
 import { createServices } from "@/services/createServices"
-import { createVault } from "@/services/vault"
+import { createStorage } from "@/services/storage/storage"
 import theme from "@/theme"
-import { inventArtwork } from "@testing/artwork"
+import { inventBibImage } from "@testing/bibImages"
 import { inventRaces, raceDetails, seededRandom } from "@testing/races"
 
 /**
@@ -18,14 +18,14 @@ export const seedCollection = async (device, plan) => {
     color: colors[index % colors.length],
     createdAt: device.now(),
   }))
-  await createVault(device).change(({ sql }) => putRunners(sql, runners))
+  await createStorage(device).change(({ sql }) => putRunners(sql, runners))
 
   const services = createServices(device)
   const random = seededRandom(plan.seed ?? 1)
   for (const { runner = "Me", isFavorite, isTraced, style, ...given } of races) {
     const details = raceDetails(given)
-    const artwork = style ? { kind: "GENERATED", style } : inventArtwork({ ...details, isTraced }, random)
-    const { bib } = await services.bibs.add({ details, runnerId: runners.find(({ name }) => name === runner).id }, artwork)
+    const newImage = style ? { kind: "GENERATED", style } : inventBibImage({ ...details, isTraced }, random)
+    const { bib } = await services.bibs.add({ details, runnerId: runners.find(({ name }) => name === runner).id }, newImage)
     if (isFavorite) await services.bibs.setFavorite(bib.id, true)
   }
   return services

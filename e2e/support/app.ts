@@ -22,9 +22,9 @@ export const driverFor = (page, origin) => {
       await page.getByRole("heading").first().waitFor()
     },
     /** Starts with a collection. See seedCollection for the plan. */
-    startWith: async (plan) => {
+    startWith: async (plan, project) => {
       await app.start()
-      await plant(page, seeded(plan))
+      await plant(page, seeded(plan, project))
       await app.start()
       await app.tiles.first().waitFor()
     },

@@ -10,7 +10,7 @@ export const readSharedPage = (page, bytes, numbers) =>
       const context = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true })
       const upTo = (count) => Array.from({ length: count }, (_, index) => index)
 
-      // The ground and the band have little red, and every bib and letter in these tests has much.
+      // The background and the band have little red, and every bib and letter in these tests has much.
       const inkIn = (left, top, columns, rows) => {
         const { data } = context.getImageData(left, top, columns, rows)
         return upTo(rows).map((y) => upTo(columns).map((x) => data[4 * (y * columns + x)] > 128))

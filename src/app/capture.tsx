@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router"
 import type { ReactElement } from "react"
-import Viewfinder from "@/components/bibs/Viewfinder"
+import CameraScreen from "@/components/capture/CameraScreen"
 
-const CaptureRoute = (): ReactElement => <Viewfinder raceId={useLocalSearchParams<{ raceId?: string }>().raceId} />
+const CaptureRoute = (): ReactElement => <CameraScreen raceId={useLocalSearchParams<{ raceId?: string }>().raceId} />
 
 export default CaptureRoute

@@ -1,1 +1,1 @@
-export { default } from "@/components/bibs/BibGenerator"
+export { default } from "@/components/capture/BibGenerator"

@@ -1,13 +1,12 @@
 import { z } from "zod"
-import { BIB_STYLES, SHAPE_MODES, type BibImage, type Corners, type Point, type Race, type Runner } from "@/types"
-import { idRule, orNull } from "@/utils/recordRules"
+import { BIB_STYLES, type BibImage, type Race, type Runner } from "@/types"
+import { idSchema, orNull } from "@/utils/race/recordSchemas"
+import { storedShapeSchemas } from "@/utils/shape/storedShape"
 
 export const FORMAT = "bibwall-backup"
 export const FORMAT_VERSION = 1
 export const MANIFEST_PATH = "manifest.json"
 export const IMAGE_FOLDER = "images/"
-
-const MOST_OUTLINE_POINTS = 10_000
 
 export interface Manifest {
   exportedAt: string
@@ -16,35 +15,20 @@ export interface Manifest {
   images: BibImage[]
 }
 
-const fileNameRule = z.string().regex(/^(?!\.\.?$)[^/\\]+$/, "A file name can't be empty or have a folder part")
+const fileNameSchema = z.string().regex(/^(?!\.\.?$)[^/\\]+$/, "A file name can't be empty or have a folder part")
 
-const isShare = (value: unknown): boolean => typeof value === "number" && value >= 0 && value <= 1
-
-// One plain check for a whole list: a schema for each of an outline's points would be slow without a JIT.
-const pointsRule = <Points extends Point[]>(fewest: number, most: number, error: string): z.ZodType<Points> =>
-  z.custom<Points>(
-    (points) =>
-      Array.isArray(points) &&
-      points.length >= fewest &&
-      points.length <= most &&
-      points.every((point) => Array.isArray(point) && point.length === 2 && isShare(point[0]) && isShare(point[1])),
-    error,
-  )
-
-export const imageRule: z.ZodType<BibImage> = z
+export const imageSchema: z.ZodType<BibImage> = z
   .object({
-    id: idRule,
-    raceId: idRule,
+    id: idSchema,
+    raceId: idSchema,
     kind: z.enum(["PHOTO", "GENERATED"]),
     style: orNull(z.enum(BIB_STYLES)),
     width: z.int().positive(),
     height: z.int().positive(),
-    fileName: orNull(fileNameRule),
-    originalFileName: orNull(fileNameRule),
-    thumbnailFileName: orNull(fileNameRule),
-    shapeMode: orNull(z.enum(SHAPE_MODES)),
-    corners: orNull(pointsRule<Corners>(4, 4, "The corners must be four points inside the photo")),
-    outline: orNull(pointsRule(3, MOST_OUTLINE_POINTS, "The outline must be 3 to 10,000 points inside the photo")),
+    fileName: orNull(fileNameSchema),
+    originalFileName: orNull(fileNameSchema),
+    thumbnailFileName: orNull(fileNameSchema),
+    ...storedShapeSchemas,
   })
   .refine(({ kind, fileName }) => kind !== "PHOTO" || fileName, { path: ["fileName"], error: "A photo needs a file name" })
 

@@ -1,6 +1,6 @@
 import type { Runner } from "@/types"
-import { LONGEST } from "@/utils/recordRules"
-import { runnerNameKey } from "@/utils/runners"
+import { LONGEST } from "@/utils/race/recordSchemas"
+import { runnerNameKey } from "@/utils/race/runners"
 
 const numbered = (name: string, number: number): string => {
   const ending = ` (${number})`

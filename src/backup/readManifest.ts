@@ -1,16 +1,16 @@
 import { z } from "zod"
 import { LIMITS } from "@/backup/limits"
-import { FORMAT, FORMAT_VERSION, imageRule, type Manifest } from "@/backup/manifest"
+import { FORMAT, FORMAT_VERSION, imageSchema, type Manifest } from "@/backup/manifest"
 import { mapInTurn, stretchOf, type Progress } from "@/backup/progress"
 import { quoted, Refusal } from "@/backup/refusal"
 import { wholeText } from "@/utils/numbers"
-import { momentRule, raceRule, runnerRule } from "@/utils/recordRules"
+import { momentSchema, raceSchema, runnerSchema } from "@/utils/race/recordSchemas"
 
-const formatRule = z.object({ format: z.literal(FORMAT) })
-const versionRule = z.object({ version: z.int().positive() })
+const formatSchema = z.object({ format: z.literal(FORMAT) })
+const versionSchema = z.object({ version: z.int().positive() })
 const records = z.array(z.unknown())
-const listsRule = z.object({ exportedAt: momentRule, runners: records, races: records, images: records })
-const namedRule = z.object({ name: z.string().trim().min(1) })
+const listsSchema = z.object({ exportedAt: momentSchema, runners: records, races: records, images: records })
+const namedSchema = z.object({ name: z.string().trim().min(1) })
 
 const faultOf = (issue: z.core.$ZodRawIssue): string => {
   if (issue.input === undefined || issue.input === null) return "is missing"
@@ -39,7 +39,7 @@ const checkedList = <Row extends { id: string }>(
   const ids = new Set<string>()
   return mapInTurn(rows, progress, (given, index) => {
     const subject = (): string => {
-      const name = namedRule.safeParse(given).data?.name
+      const name = namedSchema.safeParse(given).data?.name
       return `${noun} ${wholeText(index + 1)}${name ? `, ${quoted(name)}` : ""}`
     }
     const row = checked(rule, given, subject)
@@ -70,17 +70,17 @@ const parseJson = (bytes: Uint8Array): unknown => {
 /** Holds every record to the rules for stored values, and refuses the whole at the first that breaks one. */
 export const readManifest = async (bytes: Uint8Array, progress: Progress): Promise<Manifest> => {
   const json = parseJson(bytes)
-  if (!formatRule.safeParse(json).success) throw new Refusal("The file wasn't made by Bib Wall.")
-  if (checked(versionRule, json, () => "The manifest").version > FORMAT_VERSION)
+  if (!formatSchema.safeParse(json).success) throw new Refusal("The file wasn't made by Bib Wall.")
+  if (checked(versionSchema, json, () => "The manifest").version > FORMAT_VERSION)
     throw new Refusal("It was made by a newer version of Bib Wall. Update the app, then try again.")
 
-  const { exportedAt, runners, races, images } = checked(listsRule, json, () => "The manifest")
+  const { exportedAt, runners, races, images } = checked(listsSchema, json, () => "The manifest")
   if (races.length > LIMITS.races) throw new Refusal(`It holds more than ${wholeText(LIMITS.races)} races.`)
   const manifest = {
     exportedAt,
-    runners: await checkedList("Runner", runnerRule, runners, stretchOf(progress, 0, 0.02)),
-    races: await checkedList("Race", raceRule, races, stretchOf(progress, 0.02, 0.6)),
-    images: await checkedList("Image", imageRule, images, stretchOf(progress, 0.6, 1)),
+    runners: await checkedList("Runner", runnerSchema, runners, stretchOf(progress, 0, 0.02)),
+    races: await checkedList("Race", raceSchema, races, stretchOf(progress, 0.02, 0.6)),
+    images: await checkedList("Image", imageSchema, images, stretchOf(progress, 0.6, 1)),
   }
   checkReferences(manifest)
   return manifest

@@ -79,8 +79,22 @@ const VERSION_1 = `
   END;
 `
 
+const VAGUE_DATES = `
+  ALTER TABLE races ADD COLUMN datePrecision TEXT NOT NULL DEFAULT 'DAY';
+`
+
+const LAST_DISTANCE_UNIT = `
+  ALTER TABLE settings ADD COLUMN lastDistanceUnit TEXT;
+`
+
+const SHAPE_DETAILS = `
+  ALTER TABLE images ADD COLUMN trueCorners TEXT;
+  ALTER TABLE images ADD COLUMN straightening TEXT;
+  ALTER TABLE images ADD COLUMN placeInFrame TEXT;
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
-const STEPS = [VERSION_1]
+const STEPS = [VERSION_1, VAGUE_DATES, LAST_DISTANCE_UNIT, SHAPE_DETAILS]
 
 const SCHEMA_VERSION = STEPS.length
 

@@ -1,8 +1,8 @@
 import { openDatabaseAsync } from "expo-sqlite"
 import type { Sql, SqlValue } from "@/database/connection"
 
-export const openDatabase = async (shelfName: string): Promise<Sql> => {
-  const database = await openDatabaseAsync(`${shelfName}.db`)
+export const openDatabase = async (collectionName: string): Promise<Sql> => {
+  const database = await openDatabaseAsync(`${collectionName}.db`)
 
   // expo-sqlite's own shortcuts hide a failed statement's error behind the one that finalizing it then throws.
   const getAllAsync = async <Row>(source: string, values: SqlValue[]): Promise<Row[]> => {

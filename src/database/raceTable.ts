@@ -2,13 +2,14 @@ import type { Sql } from "@/database/connection"
 import { FRONT_COLUMNS } from "@/database/imageTable"
 import { jsonFields, putRows, selectJson } from "@/database/jsonRows"
 import type { Bib, Race } from "@/types"
-import { distanceGroup } from "@/utils/distances"
+import { distanceGroup } from "@/utils/race/distances"
 
 const PLAIN_COLUMNS = [
   "id",
   "runnerId",
   "name",
   "date",
+  "datePrecision",
   "location",
   "distanceCategory",
   "courseType",

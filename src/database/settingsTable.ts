@@ -1,8 +1,8 @@
 import type { Sql } from "@/database/connection"
 import { jsonFields, putRows, selectJson } from "@/database/jsonRows"
-import type { Settings } from "@/types"
+import type { Settings, Unit } from "@/types"
 
-const COLUMNS = ["unit", "lastRunnerId"] as const
+const COLUMNS = ["unit", "lastRunnerId", "lastDistanceUnit"] as const
 
 /** Null before the first launch has stored any. */
 export const selectSettings = (sql: Sql): Promise<Settings | null> =>
@@ -13,6 +13,10 @@ export const putSettings = (sql: Sql, settings: Settings): Promise<void> =>
 
 export const rememberRunner = async (sql: Sql, runnerId: string): Promise<void> => {
   await sql.runAsync("UPDATE settings SET lastRunnerId = ?", [runnerId])
+}
+
+export const rememberDistanceUnit = async (sql: Sql, unit: Unit): Promise<void> => {
+  await sql.runAsync("UPDATE settings SET lastDistanceUnit = ?", [unit])
 }
 
 /** A generated bib prints a custom distance in the unit, so its thumbnail is dropped and the wall draws it again. */

@@ -36,20 +36,20 @@ export interface OutgoingWriter {
 }
 
 /** A corner of the cache for files on their way to the share sheet. */
-export interface Outbox {
+export interface ShareFolder {
   create: (name: string) => Promise<OutgoingWriter>
   /** Resolves alike whether the person shares or cancels. */
   share: (files: OutgoingFile[], mimeType: string) => Promise<void>
   clear: () => Promise<void>
 }
 
-export interface Outboxes {
-  pages: Outbox
-  backups: Outbox
+export interface ShareFolders {
+  pages: ShareFolder
+  backups: ShareFolder
 }
 
 /** Where a file that the person picks comes in. */
-export interface Inbox {
+export interface BackupPicker {
   /** Null where the person cancels. The file can be read until `clear`. */
   pick: () => Promise<ByteSource | null>
   /** Removes the app's copies of picked files, never the files themselves. */

@@ -4,8 +4,8 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import type { PhotoIntake } from "@/files/contracts"
 import { removeIfPresent } from "@/files/fileWriter"
 import { NOT_ENOUGH_SPACE, PlainError } from "@/utils/failures"
-import { shrinkToEdge } from "@/utils/geometry"
-import { IMAGE_EDGE, JPEG_QUALITY } from "@/utils/imageLimits"
+import { shrinkToEdge } from "@/utils/shape/geometry"
+import { IMAGE_EDGE, JPEG_QUALITY } from "@/utils/images/imageLimits"
 
 const BYTES_PER_PIXEL = 4
 

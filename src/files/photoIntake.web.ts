@@ -1,6 +1,6 @@
 import type { PhotoIntake } from "@/files/contracts"
-import { shrinkToEdge } from "@/utils/geometry"
-import { IMAGE_EDGE, JPEG_QUALITY } from "@/utils/imageLimits"
+import { shrinkToEdge } from "@/utils/shape/geometry"
+import { IMAGE_EDGE, JPEG_QUALITY } from "@/utils/images/imageLimits"
 
 let lastAddress = ""
 

@@ -1,7 +1,7 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia"
 import type { EncodedImage, ImageExtension, Size } from "@/types"
 import { PlainError } from "@/utils/failures"
-import { JPEG_QUALITY } from "@/utils/imageLimits"
+import { JPEG_QUALITY } from "@/utils/images/imageLimits"
 
 interface Releasable {
   /** A paragraph builder has it in the browser only. */

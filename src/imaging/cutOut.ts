@@ -1,9 +1,9 @@
 import { ClipOp, Skia, type SkImage } from "@shopify/react-native-skia"
 import { drawOffscreen, sizeOf, type Hold } from "@/imaging/canvas"
 import type { Point } from "@/types"
-import { scalePoint } from "@/utils/geometry"
+import { scalePoint } from "@/utils/shape/geometry"
 
-/** The part of the photo inside the outline, on a transparent ground trimmed to the outline's bounds. */
+/** The part of the photo inside the outline, on a transparent background trimmed to the outline's bounds. */
 export const cutOut = (photo: SkImage, outline: Point[], hold: Hold): SkImage => {
   const photoSize = sizeOf(photo)
   const points = outline.map((point) => scalePoint(point, photoSize)).map(([x, y]) => ({ x, y }))

@@ -3,9 +3,9 @@ import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
 import { drawLettering, type Fonts } from "@/imaging/lettering"
 import theme from "@/theme"
 import type { BibStyle, Distance, EncodedImage, Size, Unit } from "@/types"
-import { shortDayText } from "@/utils/days"
-import { distanceName } from "@/utils/distances"
-import { shrinkToEdge } from "@/utils/geometry"
+import { shortDayText } from "@/utils/race/days"
+import { distanceName } from "@/utils/race/distances"
+import { shrinkToEdge } from "@/utils/shape/geometry"
 
 /** The bib is laid out at this size and scaled to wherever it is drawn. */
 export const GENERATED_SIZE: Size = { width: 1600, height: 1200 }
@@ -16,30 +16,30 @@ const PIN_HOLE_INSET = 66
 const PIN_HOLE_RADIUS = 18
 
 /** Everything that a generated bib shows. */
-export interface BibFace {
+export interface GeneratedBibContent {
   style: BibStyle
   name: string
   number: string | null
   footer: string
 }
 
-export type FaceDetails = Partial<Distance> & { name: string; bibNumber: string | null; date?: string }
+export type PrintedDetails = Partial<Distance> & { name: string; bibNumber: string | null; date?: string }
 
 /** The date and the distance may be missing while a form is being filled in. */
-export const faceOf = (
-  { name, bibNumber, date, distanceCategory, distanceMeters }: FaceDetails,
+export const generatedContentOf = (
+  { name, bibNumber, date, distanceCategory, distanceMeters }: PrintedDetails,
   style: BibStyle,
   unit: Unit,
-): BibFace => {
+): GeneratedBibContent => {
   const distance = distanceCategory && distanceMeters && distanceName({ distanceCategory, distanceMeters }, unit)
   return { style, name, number: bibNumber, footer: [date && shortDayText(date), distance].filter(Boolean).join("  ·  ") }
 }
 
 /** Draws the bib from the origin, that many pixels wide. */
-export const drawGeneratedBib = (canvas: SkCanvas, face: BibFace, drawnWidth: number, fonts: Fonts): void =>
+export const drawGeneratedBib = (canvas: SkCanvas, content: GeneratedBibContent, drawnWidth: number, fonts: Fonts): void =>
   withSkia((hold) => {
     const { width, height } = GENERATED_SIZE
-    const { ground, ink } = theme.bibStyles[face.style]
+    const { background, ink } = theme.bibStyles[content.style]
     const paint = hold(Skia.Paint())
     paint.setAntiAlias(true)
     const letter = (text: string, top: number, bottom: number, size: number, mostLines: number): void => {
@@ -49,7 +49,7 @@ export const drawGeneratedBib = (canvas: SkCanvas, face: BibFace, drawnWidth: nu
 
     canvas.save()
     canvas.scale(drawnWidth / width, drawnWidth / width)
-    paint.setColor(Skia.Color(ground))
+    paint.setColor(Skia.Color(background))
     canvas.drawRect(Skia.XYWHRect(0, 0, width, height), paint)
 
     paint.setColor(Skia.Color(ink))
@@ -58,21 +58,21 @@ export const drawGeneratedBib = (canvas: SkCanvas, face: BibFace, drawnWidth: nu
       for (const y of [PIN_HOLE_INSET, height - PIN_HOLE_INSET]) canvas.drawCircle(x, y, PIN_HOLE_RADIUS, paint)
     }
 
-    if (face.number) {
-      letter(face.name, 70, 350, 150, 3)
-      letter(face.number, 350, FOOTER_TOP - 10, 500, 1)
+    if (content.number) {
+      letter(content.name, 70, 350, 150, 3)
+      letter(content.number, 350, FOOTER_TOP - 10, 500, 1)
     } else {
-      letter(face.name, 100, FOOTER_TOP - 50, 250, 5)
+      letter(content.name, 100, FOOTER_TOP - 50, 250, 5)
     }
-    letter(face.footer, FOOTER_TOP + 30, height - 60, 100, 1)
+    letter(content.footer, FOOTER_TOP + 30, height - 60, 100, 1)
     canvas.restore()
   })
 
-export const renderGeneratedBib = (face: BibFace, longEdge: number, fonts: Fonts): EncodedImage =>
+export const renderGeneratedBib = (content: GeneratedBibContent, longEdge: number, fonts: Fonts): EncodedImage =>
   withSkia((hold) => {
     const size = shrinkToEdge(GENERATED_SIZE, longEdge)
     return encodeImage(
-      drawOffscreen(size, hold, (canvas) => drawGeneratedBib(canvas, face, size.width, fonts)),
+      drawOffscreen(size, hold, (canvas) => drawGeneratedBib(canvas, content, size.width, fonts)),
       "png",
     )
   })

@@ -1,11 +1,11 @@
 import { FilterMode, MipmapMode, Skia, TileMode, type SkImage } from "@shopify/react-native-skia"
 import { drawOffscreen, sizeOf, type Hold } from "@/imaging/canvas"
 import type { Corners, Size } from "@/types"
-import { fromTopLeft } from "@/utils/corners"
-import { distanceBetween, scalePoint, shrinkToEdge } from "@/utils/geometry"
-import { invertMatrix, rectangleToCorners } from "@/utils/homography"
-import { IMAGE_EDGE } from "@/utils/imageLimits"
-import { trueAspect } from "@/utils/trueAspect"
+import { fromTopLeft } from "@/utils/shape/corners"
+import { distanceBetween, scalePoint, shrinkToEdge } from "@/utils/shape/geometry"
+import { invertMatrix, rectangleToCorners } from "@/utils/shape/homography"
+import { IMAGE_EDGE } from "@/utils/images/imageLimits"
+import { trueAspect } from "@/utils/shape/trueAspect"
 
 /** As large as the photo's pixels allow in both directions. */
 const rectangleFor = ([topLeft, topRight, bottomRight, bottomLeft]: Corners, aspect: number): Size => {

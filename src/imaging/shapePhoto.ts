@@ -4,8 +4,8 @@ import { cutOut } from "@/imaging/cutOut"
 import { rectify } from "@/imaging/rectify"
 import { thumbnailOf } from "@/imaging/thumbnail"
 import theme from "@/theme"
-import type { EncodedImage, Shape, ShapedPhoto } from "@/types"
-import { turnSize } from "@/utils/geometry"
+import type { Box, EncodedImage, ShapeChoice, ShapedPhoto } from "@/types"
+import { turnSize } from "@/utils/shape/geometry"
 
 /** On white, since transparent pixels would turn black in a JPEG. */
 const turnOnPaper = (photo: SkImage, quarterTurns: number, hold: Hold): SkImage => {
@@ -18,8 +18,12 @@ const turnOnPaper = (photo: SkImage, quarterTurns: number, hold: Hold): SkImage 
   })
 }
 
-/** Makes a bib's three images. The shape lies on the photo as it stands after its clockwise quarter turns. */
-export const shapePhoto = (photo: EncodedImage, quarterTurns: number, shape: Shape): ShapedPhoto =>
+/** Makes a bib's three images. `placeInFrame` is given where the photo is itself a part of a larger one. */
+export const shapePhoto = (
+  photo: EncodedImage,
+  { quarterTurns, shape }: ShapeChoice,
+  placeInFrame: Box | null = null,
+): ShapedPhoto =>
   withSkia((hold) => {
     const decoded = decodeImage(photo.bytes, hold)
     const isReadyToKeep = quarterTurns % 4 === 0 && photo.extension === "jpg"
@@ -29,6 +33,7 @@ export const shapePhoto = (photo: EncodedImage, quarterTurns: number, shape: Sha
     const shaped = shape.mode === "CORNERS" ? rectify(original, shape.corners, hold) : cutOut(original, shape.outline, hold)
     return {
       shape,
+      placeInFrame,
       image: encodeImage(shaped, extension),
       thumbnail: thumbnailOf(shaped, extension, hold),
       original: isReadyToKeep ? photo : encodeImage(original, "jpg"),

@@ -1,12 +1,12 @@
 import { Skia, TextAlign, type SkCanvas, type SkImage, type SkRect } from "@shopify/react-native-skia"
 import { decodeImage, drawScaled, encodeImage, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
-import { drawGeneratedBib, faceOf, GENERATED_SIZE } from "@/imaging/generatedBib"
+import { drawGeneratedBib, generatedContentOf, GENERATED_SIZE } from "@/imaging/generatedBib"
 import { drawLettering, type Fonts } from "@/imaging/lettering"
 import theme from "@/theme"
 import type { Bib, Box, EncodedImage, Size, Unit } from "@/types"
 import { PlainError } from "@/utils/failures"
-import { fitInside } from "@/utils/geometry"
-import { BAND_HEIGHT, cellsOf, PAGE_MARGIN, PAGE_SIZES, pageNumberText, type SharePage } from "@/utils/sharePages"
+import { fitInside } from "@/utils/shape/geometry"
+import { BAND_HEIGHT, cellsOf, PAGE_MARGIN, PAGE_SIZES, pageNumberText, type SharePage } from "@/utils/images/sharePages"
 
 const { colors } = theme
 
@@ -34,20 +34,21 @@ const fill = (canvas: SkCanvas, box: SkRect, color: string): void =>
 const drawBand = (canvas: SkCanvas, page: SharePage, fonts: Fonts): void => {
   const { width } = PAGE_SIZES[page.format]
   const line = (top: number, height: number): SkRect => Skia.XYWHRect(PAGE_MARGIN, top, width - 2 * PAGE_MARGIN, height)
-  fill(canvas, Skia.XYWHRect(0, 0, width, BAND_HEIGHT), colors.groundRaised)
+  fill(canvas, Skia.XYWHRect(0, 0, width, BAND_HEIGHT), colors.backgroundRaised)
   drawLettering(canvas, { text: page.who, box: line(20, 78), color: colors.gold, size: 64, isBold: true }, fonts)
-  drawLettering(canvas, { text: page.when, box: line(98, 52), color: colors.onGround, size: 40 }, fonts)
+  drawLettering(canvas, { text: page.when, box: line(98, 52), color: colors.onBackground, size: 40 }, fonts)
 
   const text = pageNumberText(page)
   const box = Skia.XYWHRect(width - PAGE_MARGIN - NUMBER_WIDTH, 98, NUMBER_WIDTH, 52)
-  if (text) drawLettering(canvas, { text, box, color: colors.onGround, size: 40, isBold: true, align: TextAlign.Right }, fonts)
+  if (text)
+    drawLettering(canvas, { text, box, color: colors.onBackground, size: 40, isBold: true, align: TextAlign.Right }, fonts)
 }
 
 const drawNamePlate = (canvas: SkCanvas, name: string, plate: SkRect, fonts: Fonts): void => {
   const inset = plate.width / 16
   const box = Skia.XYWHRect(plate.x + inset, plate.y + inset, plate.width - 2 * inset, plate.height - 2 * inset)
   fill(canvas, plate, colors.row)
-  drawLettering(canvas, { text: name, box, color: colors.ink, size: plate.width / 8, isBold: true, mostLines: 5 }, fonts)
+  drawLettering(canvas, { text: name, box, color: colors.text, size: plate.width / 8, isBold: true, mostLines: 5 }, fonts)
 }
 
 // One damaged photo shouldn't stop the rest from being shared.
@@ -76,7 +77,7 @@ const drawBib = (canvas: SkCanvas, bib: Bib, bytes: Uint8Array | null, cell: Box
     if (!bib.front.style) return drawNamePlate(canvas, bib.name, place, fonts)
     canvas.save()
     canvas.translate(place.x, place.y)
-    drawGeneratedBib(canvas, faceOf(bib, bib.front.style, unit), place.width, fonts)
+    drawGeneratedBib(canvas, generatedContentOf(bib, bib.front.style, unit), place.width, fonts)
     canvas.restore()
   })
 
@@ -87,7 +88,7 @@ export const renderSharePage = async (page: SharePage, supplies: PageSupplies): 
   if (!surface) throw new PlainError("There isn't enough memory to draw this page.")
   try {
     const canvas = surface.getCanvas()
-    canvas.clear(Skia.Color(colors.ground))
+    canvas.clear(Skia.Color(colors.background))
     drawBand(canvas, page, supplies.fonts)
     const cells = cellsOf(page)
     for (const [index, bib] of page.bibs.entries()) drawBib(canvas, bib, await supplies.readPhoto(bib), cells[index], supplies)

@@ -1,8 +1,8 @@
 import type { SkImage } from "@shopify/react-native-skia"
 import { decodeImage, drawOffscreen, drawScaled, encodeImage, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
 import type { EncodedImage, ImageExtension } from "@/types"
-import { shrinkToEdge } from "@/utils/geometry"
-import { THUMBNAIL_EDGE } from "@/utils/imageLimits"
+import { shrinkToEdge } from "@/utils/shape/geometry"
+import { THUMBNAIL_EDGE } from "@/utils/images/imageLimits"
 
 export const thumbnailOf = (image: SkImage, extension: ImageExtension, hold: Hold, longEdge = THUMBNAIL_EDGE): EncodedImage => {
   const size = shrinkToEdge(sizeOf(image), longEdge)

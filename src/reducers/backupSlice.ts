@@ -6,7 +6,7 @@ import { collectionLoaded } from "@/reducers/collectionEvents"
 import type { Thunk } from "@/reducers/thunk"
 import type { ExportedBackup } from "@/services/exportService"
 import type { BackupSummary } from "@/services/importService"
-import type { ImportCounts, ImportMode } from "@/services/storeBackup"
+import type { ImportCounts, ImportMode } from "@/services/backup/storeBackup"
 import { explainFailure } from "@/utils/failures"
 import { countText } from "@/utils/numbers"
 

@@ -1,11 +1,11 @@
 import { createSlice, original } from "@reduxjs/toolkit"
 import { reportingFailure } from "@/reducers/bannerSlice"
-import { bibRemoved, bibStored, bibTouched, collectionLoaded } from "@/reducers/collectionEvents"
+import { bibRemoved, bibStored, bibUpdated, collectionLoaded } from "@/reducers/collectionEvents"
 import type { Thunk } from "@/reducers/thunk"
 import type { StoredBib } from "@/services/bibService"
 import type { Services } from "@/services/createServices"
-import type { Artwork, Bib, RaceEntry } from "@/types"
-import { newestFirst } from "@/utils/bibOrder"
+import type { NewBibImage, Bib, RaceEntry } from "@/types"
+import { newestFirst } from "@/utils/race/bibOrder"
 
 // On the plain list: walking a draft would wrap each of thousands of bibs in a proxy.
 const without = (draft: Bib[], raceId: string): Bib[] => original(draft).filter(({ id }) => id !== raceId)
@@ -29,7 +29,7 @@ const bibsSlice = createSlice({
     builder
       .addCase(collectionLoaded, (_, { payload }) => settled(payload.bibs))
       .addCase(bibStored, (bibs, { payload }) => settled(withBib(bibs, payload.bib)))
-      .addCase(bibTouched, (bibs, { payload }) => settled(withBib(bibs, payload)))
+      .addCase(bibUpdated, (bibs, { payload }) => settled(withBib(bibs, payload)))
       .addCase(bibRemoved, (bibs, { payload }) => settled(without(bibs, payload.raceId))),
 })
 
@@ -43,16 +43,16 @@ const storing = (store: (services: Services) => Promise<StoredBib>): Storing =>
     return stored.bib
   })
 
-export const addBib = (entry: RaceEntry, artwork: Artwork): Storing => storing(({ bibs }) => bibs.add(entry, artwork))
+export const addBib = (entry: RaceEntry, newImage: NewBibImage): Storing => storing(({ bibs }) => bibs.add(entry, newImage))
 
 export const editBib = (raceId: string, entry: RaceEntry): Storing => storing(({ bibs }) => bibs.edit(raceId, entry))
 
-export const replaceArtwork = (raceId: string, artwork: Artwork): Storing =>
-  storing(({ bibs }) => bibs.replaceArtwork(raceId, artwork))
+export const replaceImage = (raceId: string, newImage: NewBibImage): Storing =>
+  storing(({ bibs }) => bibs.replaceImage(raceId, newImage))
 
 export const setFavorite = (raceId: string, isFavorite: boolean): Thunk<Promise<unknown>> =>
   reportingFailure(async (dispatch, _, services) => {
-    dispatch(bibTouched(await services.bibs.setFavorite(raceId, isFavorite)))
+    dispatch(bibUpdated(await services.bibs.setFavorite(raceId, isFavorite)))
   })
 
 export const deleteBib = (raceId: string): Thunk<Promise<true | undefined>> =>

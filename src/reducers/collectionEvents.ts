@@ -10,6 +10,6 @@ export const bibRemoved = createAction<Overview & { raceId: string }>("collectio
 export const runnerStored = createAction<Overview>("collection/runnerStored")
 
 /** A change to one bib that can't affect anything else. */
-export const bibTouched = createAction<Bib>("collection/bibTouched")
+export const bibUpdated = createAction<Bib>("collection/bibUpdated")
 
 export const carriesOverview = isAnyOf(collectionLoaded, bibStored, bibRemoved, runnerStored)

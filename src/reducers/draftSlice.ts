@@ -5,26 +5,26 @@ import { reportingFailure } from "@/reducers/bannerSlice"
 import type { Thunk } from "@/reducers/thunk"
 import type { Services } from "@/services/createServices"
 import type { PhotoToShape } from "@/services/photoService"
-import type { Artwork, Photo, Shape } from "@/types"
-import type { RaceFormValues } from "@/utils/raceForm"
+import type { NewBibImage, Photo, ShapeChoice } from "@/types"
+import type { RaceFormValues } from "@/utils/race/raceForm"
 
 /** A bib on its way to the wall. It is held in memory, where a full disk can't take it away. */
 interface DraftState {
   toShape: PhotoToShape | null
-  artwork: Artwork | null
+  newImage: NewBibImage | null
   /** What the race form starts with, beyond its defaults. */
   typed: Partial<RaceFormValues>
 }
 
-const initialState: DraftState = { toShape: null, artwork: null, typed: {} }
+const initialState: DraftState = { toShape: null, newImage: null, typed: {} }
 
 const draftSlice = createSlice({
   name: "draft",
   initialState,
   reducers: {
     photoArrived: (_, { payload }: PayloadAction<PhotoToShape>) => ({ ...initialState, toShape: payload }),
-    artworkChosen: (draft, { payload }: PayloadAction<Artwork>) => {
-      draft.artwork = payload
+    imageChosen: (draft, { payload }: PayloadAction<NewBibImage>) => {
+      draft.newImage = payload
     },
     typedKept: (draft, { payload }: PayloadAction<RaceFormValues>) => {
       draft.typed = payload
@@ -33,7 +33,7 @@ const draftSlice = createSlice({
   },
 })
 
-export const { artworkChosen, typedKept, draftDropped } = draftSlice.actions
+export const { imageChosen, typedKept, draftDropped } = draftSlice.actions
 
 /** Resolves to true once the photo is ready for the shape editor. */
 export type Opening = Thunk<Promise<true | undefined>>
@@ -49,7 +49,7 @@ export const openPhoto = (source: PhotoSource): Opening => opening(({ photos }) 
 export const reopenOriginal = (raceId: string): Opening => opening(({ photos }) => photos.reopen(raceId))
 
 /** Cuts the bib out of its photo. */
-export const cutArtwork = (photo: Photo, quarterTurns: number, shape: Shape): Thunk<Promise<Artwork | undefined>> =>
-  reportingFailure(async (): Promise<Artwork> => ({ kind: "PHOTO", photo: shapePhoto(photo, quarterTurns, shape) }))
+export const cutBib = (photo: Photo, choice: ShapeChoice): Thunk<Promise<NewBibImage | undefined>> =>
+  reportingFailure(async (): Promise<NewBibImage> => ({ kind: "PHOTO", photo: shapePhoto(photo, choice) }))
 
 export default draftSlice.reducer

@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
-import type { BibFace } from "@/imaging/generatedBib"
-import { bibStored, bibTouched, collectionLoaded } from "@/reducers/collectionEvents"
+import { bibStored, bibUpdated, collectionLoaded } from "@/reducers/collectionEvents"
 import type { Thunk } from "@/reducers/thunk"
-import { dataUriOf } from "@/utils/dataUri"
 
 interface ImagesState {
   /** Races whose thumbnail has had its one repair, so that a hopeless one isn't tried without end. */
@@ -25,11 +23,6 @@ const imagesSlice = createSlice({
       }),
 })
 
-export const locateImage =
-  (fileName: string): Thunk<string | Promise<string>> =>
-  (_, __, services) =>
-    services.images.locate(fileName)
-
 /** A failure needs no banner: the tile goes on showing the race's name. */
 export const repairThumbnail =
   (raceId: string): Thunk<Promise<void>, { images: ImagesState }> =>
@@ -37,13 +30,7 @@ export const repairThumbnail =
     if (getState().images.repaired[raceId]) return
     dispatch(imagesSlice.actions.repairStarted(raceId))
     const bib = await services.images.remakeThumbnail(raceId).catch(() => null)
-    if (bib) dispatch(bibTouched(bib))
+    if (bib) dispatch(bibUpdated(bib))
   }
-
-/** Resolves to an address that an image view can show. */
-export const drawFace =
-  (face: BibFace, longEdge: number): Thunk<Promise<string>> =>
-  async (_, __, services) =>
-    dataUriOf(await services.images.drawFace(face, longEdge))
 
 export default imagesSlice.reducer

@@ -10,7 +10,7 @@ import settings from "@/reducers/settingsSlice"
 import sharing from "@/reducers/sharingSlice"
 import startup from "@/reducers/startupSlice"
 import wall, { filterApplied } from "@/reducers/wallSlice"
-import { pruneFilter } from "@/utils/wallFilter"
+import { pruneFilter } from "@/utils/wall/wallFilter"
 
 const slices = combineReducers({
   backup,

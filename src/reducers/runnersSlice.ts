@@ -4,7 +4,7 @@ import { carriesOverview, collectionLoaded, runnerStored } from "@/reducers/coll
 import { keepIfSame } from "@/reducers/keepIfSame"
 import type { Thunk } from "@/reducers/thunk"
 import type { Runner } from "@/types"
-import type { RunnerEntry } from "@/utils/runners"
+import type { RunnerEntry } from "@/utils/race/runners"
 
 /** Every runner, oldest first. */
 const runnersSlice = createSlice({

@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit"
 import type { RootState } from "@/reducers/rootReducer"
 import type { Bib, Runner, Unit, WallFilter } from "@/types"
-import { yearOf } from "@/utils/days"
-import { filterBibs, passesFilter } from "@/utils/wallFilter"
+import { yearOf } from "@/utils/race/days"
+import { filterBibs, passesFilter } from "@/utils/wall/wallFilter"
 
 export const selectAllBibs = (state: RootState): Bib[] => state.bibs
 export const selectAllRunners = (state: RootState): Runner[] => state.runners

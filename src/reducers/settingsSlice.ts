@@ -6,7 +6,7 @@ import type { Settings, Unit } from "@/types"
 
 const settingsSlice = createSlice({
   name: "settings",
-  initialState: { unit: "KM", lastRunnerId: null } as Settings,
+  initialState: { unit: "KM", lastRunnerId: null, lastDistanceUnit: null } as Settings,
   reducers: {},
   extraReducers: (builder) => builder.addMatcher(carriesOverview, (_, { payload }) => payload.settings),
 })

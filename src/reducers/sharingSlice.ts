@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import { reportingFailure } from "@/reducers/bannerSlice"
 import type { Thunk } from "@/reducers/thunk"
 import type { Settings } from "@/types"
-import { dataUriOf } from "@/utils/dataUri"
+import { dataUriOf } from "@/utils/images/dataUri"
 import { explainFailure } from "@/utils/failures"
-import type { SharePage } from "@/utils/sharePages"
+import type { SharePage } from "@/utils/images/sharePages"
 
 type SharingState =
   { status: "idle" } | { status: "drawing"; number: number; pageCount: number } | { status: "failed"; explanation: string }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { WallFilter } from "@/types"
-import { NO_FILTER } from "@/utils/wallFilter"
+import { NO_FILTER } from "@/utils/wall/wallFilter"
 
 interface WallState {
   filter: WallFilter

@@ -3,25 +3,25 @@ import { inTransaction, type Sql } from "@/database/connection"
 import { putImages, selectImage } from "@/database/imageTable"
 import { deleteRace, putRaces, selectBib } from "@/database/raceTable"
 import { putRunners, selectRunners } from "@/database/runnerTable"
-import { rememberRunner } from "@/database/settingsTable"
-import { imageFor } from "@/services/bibImages"
+import { rememberDistanceUnit, rememberRunner } from "@/database/settingsTable"
+import { imageFor } from "@/services/storage/bibImages"
 import { readOverview, readSettings, type Overview } from "@/services/collectionService"
 import type { Device } from "@/services/device"
-import { writeNewFiles, type Shelf } from "@/services/shelf"
-import type { Vault } from "@/services/vault"
+import { writeNewFiles, type CollectionFiles } from "@/services/storage/collectionFiles"
+import type { CollectionStorage } from "@/services/storage/storage"
 import theme from "@/theme"
-import type { Artwork, Bib, Race, RaceEntry, Runner } from "@/types"
+import type { NewBibImage, Bib, Race, RaceEntry, Runner } from "@/types"
 import { PlainError } from "@/utils/failures"
-import { FIRST_RUNNER_NAME, raceRule } from "@/utils/recordRules"
+import { FIRST_RUNNER_NAME, raceSchema } from "@/utils/race/recordSchemas"
 
 export interface StoredBib extends Overview {
   bib: Bib
 }
 
 export interface BibService {
-  add: (entry: RaceEntry, artwork: Artwork) => Promise<StoredBib>
+  add: (entry: RaceEntry, newImage: NewBibImage) => Promise<StoredBib>
   edit: (raceId: string, entry: RaceEntry) => Promise<StoredBib>
-  replaceArtwork: (raceId: string, artwork: Artwork) => Promise<StoredBib>
+  replaceImage: (raceId: string, newImage: NewBibImage) => Promise<StoredBib>
   setFavorite: (raceId: string, isFavorite: boolean) => Promise<Bib>
   remove: (raceId: string) => Promise<Overview>
 }
@@ -32,18 +32,18 @@ export const readBib = async (sql: Sql, raceId: string): Promise<Bib> => {
   return bib
 }
 
-export const createBibService = (device: Device, vault: Vault): BibService => {
+export const createBibService = (device: Device, storage: CollectionStorage): BibService => {
   /** Files first, then every row in one transaction. `alongside` adds rows to that transaction. */
   const store = async (
-    shelf: Shelf,
+    collection: CollectionFiles,
     race: Race,
-    artwork: Artwork | null,
+    newImage: NewBibImage | null,
     alongside?: () => Promise<void>,
   ): Promise<StoredBib> => {
-    const { sql } = shelf
-    const checkedRace = raceRule.parse(race)
-    const made = artwork && (await imageFor(device, artwork, race, (await readSettings(sql)).unit))
-    if (made) await writeNewFiles(shelf, made.files)
+    const { sql } = collection
+    const checkedRace = raceSchema.parse(race)
+    const made = newImage && (await imageFor(device, newImage, race, (await readSettings(sql)).unit))
+    if (made) await writeNewFiles(collection, made.files)
 
     return inTransaction(sql, async () => {
       await alongside?.()
@@ -65,41 +65,43 @@ export const createBibService = (device: Device, vault: Vault): BibService => {
   }
 
   return {
-    add: ({ details, runnerId }, artwork) =>
-      vault.change(async (shelf) => {
-        const runner = await runnerFor(shelf.sql, runnerId)
+    add: ({ details, runnerId, distanceUnit }, newImage) =>
+      storage.change(async (collection) => {
+        const runner = await runnerFor(collection.sql, runnerId)
         const now = device.now()
         const race = { ...details, id: device.newId(), runnerId: runner.id, isFavorite: false, createdAt: now, updatedAt: now }
-        return store(shelf, race, artwork, async () => {
-          await putRunners(shelf.sql, [runner])
-          await rememberRunner(shelf.sql, runner.id)
+        return store(collection, race, newImage, async () => {
+          await putRunners(collection.sql, [runner])
+          await rememberRunner(collection.sql, runner.id)
+          if (distanceUnit) await rememberDistanceUnit(collection.sql, distanceUnit)
         })
       }),
 
     edit: (raceId, { details, runnerId }) =>
-      vault.change(async (shelf) => {
-        const stored = await readBib(shelf.sql, raceId)
-        const runner = await runnerFor(shelf.sql, runnerId ?? stored.runnerId)
+      storage.change(async (collection) => {
+        const stored = await readBib(collection.sql, raceId)
+        const runner = await runnerFor(collection.sql, runnerId ?? stored.runnerId)
         const { style } = stored.front
         // A generated bib shows the details, so it is drawn again.
         return store(
-          shelf,
+          collection,
           { ...stored, ...details, runnerId: runner.id, updatedAt: device.now() },
           style && { kind: "GENERATED", style },
         )
       }),
 
-    replaceArtwork: (raceId, artwork) => vault.change(async (shelf) => store(shelf, await readBib(shelf.sql, raceId), artwork)),
+    replaceImage: (raceId, newImage) =>
+      storage.change(async (collection) => store(collection, await readBib(collection.sql, raceId), newImage)),
 
     setFavorite: (raceId, isFavorite) =>
-      vault.change(async ({ sql }) => {
+      storage.change(async ({ sql }) => {
         const bib = { ...(await readBib(sql, raceId)), isFavorite, updatedAt: device.now() }
         await putRaces(sql, [bib])
         return bib
       }),
 
     remove: (raceId) =>
-      vault.change(({ sql }) =>
+      storage.change(({ sql }) =>
         inTransaction(sql, async () => {
           await deleteRace(sql, raceId)
           await recomputeBests(sql)

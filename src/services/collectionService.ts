@@ -3,7 +3,7 @@ import type { Sql } from "@/database/connection"
 import { selectBibs } from "@/database/raceTable"
 import { selectRunners } from "@/database/runnerTable"
 import { selectSettings } from "@/database/settingsTable"
-import type { Vault } from "@/services/vault"
+import type { CollectionStorage } from "@/services/storage/storage"
 import type { Bib, Runner, Settings } from "@/types"
 import { StartupError } from "@/utils/failures"
 
@@ -39,6 +39,6 @@ export interface CollectionService {
   load: () => Promise<Collection>
 }
 
-export const createCollectionService = (vault: Vault): CollectionService => ({
-  load: () => vault.read(({ sql }) => readCollection(sql)),
+export const createCollectionService = (storage: CollectionStorage): CollectionService => ({
+  load: () => storage.read(({ sql }) => readCollection(sql)),
 })

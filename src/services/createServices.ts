@@ -8,7 +8,7 @@ import { createPhotoService, type PhotoService } from "@/services/photoService"
 import { createRunnerService, type RunnerService } from "@/services/runnerService"
 import { createSettingsService, type SettingsService } from "@/services/settingsService"
 import { createSharingService, type SharingService } from "@/services/sharingService"
-import { createVault } from "@/services/vault"
+import { createStorage } from "@/services/storage/storage"
 
 export interface Services {
   bibs: BibService
@@ -23,16 +23,16 @@ export interface Services {
 }
 
 export const createServices = (device: Device): Services => {
-  const vault = createVault(device)
+  const storage = createStorage(device)
   return {
-    bibs: createBibService(device, vault),
-    collection: createCollectionService(vault),
-    exporter: createExportService(device, vault),
-    images: createImageService(device, vault),
-    importer: createImportService(device, vault),
-    photos: createPhotoService(device, vault),
-    runners: createRunnerService(device, vault),
-    settings: createSettingsService(vault),
-    sharing: createSharingService(device, vault),
+    bibs: createBibService(device, storage),
+    collection: createCollectionService(storage),
+    exporter: createExportService(device, storage),
+    images: createImageService(device, storage),
+    importer: createImportService(device, storage),
+    photos: createPhotoService(device, storage),
+    runners: createRunnerService(device, storage),
+    settings: createSettingsService(storage),
+    sharing: createSharingService(device, storage),
   }
 }

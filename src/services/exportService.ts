@@ -8,10 +8,10 @@ import { selectBibs } from "@/database/raceTable"
 import { selectRunners } from "@/database/runnerTable"
 import type { Folder, OutgoingFile } from "@/files/contracts"
 import type { Device } from "@/services/device"
-import { requireSpace, type Shelf } from "@/services/shelf"
-import type { Vault } from "@/services/vault"
+import { requireSpace, type CollectionFiles } from "@/services/storage/collectionFiles"
+import type { CollectionStorage } from "@/services/storage/storage"
 import type { BibImage, Race } from "@/types"
-import { localDay } from "@/utils/days"
+import { localDay } from "@/utils/race/days"
 
 export interface ExportedBackup {
   files: OutgoingFile[]
@@ -21,7 +21,7 @@ export interface ExportedBackup {
 }
 
 export interface ExportService {
-  /** Leaves either every archive of the collection in the outbox, or none. */
+  /** Leaves either every archive of the collection in the shareFolder, or none. */
   create: (progress: Progress) => Promise<ExportedBackup>
   share: (backup: ExportedBackup) => Promise<void>
 }
@@ -33,8 +33,8 @@ const photoCount = (images: BibImage[]): number => images.filter(({ kind }) => k
 const archiveName = (exportedAt: string, index: number, count: number): string =>
   `bibwall-backup-${localDay(new Date(exportedAt))}${count > 1 ? `-part-${index + 1}-of-${count}` : ""}.zip`
 
-export const createExportService = (device: Device, vault: Vault, limits: Limits = LIMITS): ExportService => {
-  const outbox = device.outboxes.backups
+export const createExportService = (device: Device, storage: CollectionStorage, limits: Limits = LIMITS): ExportService => {
+  const shareFolder = device.shareFolders.backups
 
   const weigh = async (folder: Folder, race: Race, image: BibImage): Promise<WeighedBib> => {
     const sizes = new Map<string, number>()
@@ -47,7 +47,7 @@ export const createExportService = (device: Device, vault: Vault, limits: Limits
   }
 
   const writeArchive = async (folder: Folder, name: string, { manifest }: ArchivePlan, progress: Progress) => {
-    const writer = await outbox.create(name)
+    const writer = await shareFolder.create(name)
     try {
       const images = await writeBackup(manifest, (file) => folder.read(file).catch(() => null), writer.write, progress)
       return { file: await writer.finish(), images }
@@ -57,7 +57,7 @@ export const createExportService = (device: Device, vault: Vault, limits: Limits
     }
   }
 
-  const writeArchives = async ({ sql, images: folder }: Shelf, progress: Progress): Promise<ExportedBackup> => {
+  const writeArchives = async ({ sql, images: folder }: CollectionFiles, progress: Progress): Promise<ExportedBackup> => {
     const exportedAt = device.now()
     const stored = await selectImagesByRace(sql)
     const bibs = await mapInTurn(await selectBibs(sql), stretchOf(progress, 0, WEIGHING_SHARE), ({ front, ...race }) =>
@@ -80,20 +80,20 @@ export const createExportService = (device: Device, vault: Vault, limits: Limits
     return backup
   }
 
-  const clearOutboxAndThrow = async (error: unknown): Promise<never> => {
-    await outbox.clear().catch(() => undefined)
+  const clearFolderAndThrow = async (error: unknown): Promise<never> => {
+    await shareFolder.clear().catch(() => undefined)
     throw error
   }
 
   return {
-    // The outbox is cleared after the vault has named a failure's cause, for which it looks at the free space.
+    // The shareFolder is cleared after the storage has named a failure's cause, for which it looks at the free space.
     create: (progress) =>
-      vault
-        .read(async (shelf) => {
-          await outbox.clear()
-          return writeArchives(shelf, progress)
+      storage
+        .read(async (collection) => {
+          await shareFolder.clear()
+          return writeArchives(collection, progress)
         })
-        .catch(clearOutboxAndThrow),
-    share: ({ files }) => outbox.share(files, "application/zip").catch(clearOutboxAndThrow),
+        .catch(clearFolderAndThrow),
+    share: ({ files }) => shareFolder.share(files, "application/zip").catch(clearFolderAndThrow),
   }
 }

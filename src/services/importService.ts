@@ -2,8 +2,8 @@ import type { Progress } from "@/backup/progress"
 import { readBackup, type Backup } from "@/backup/readBackup"
 import type { ByteSource } from "@/backup/zipReader"
 import type { Device } from "@/services/device"
-import { storeBackup, type ImportMode, type StoredBackup } from "@/services/storeBackup"
-import type { Vault } from "@/services/vault"
+import { storeBackup, type ImportMode, type StoredBackup } from "@/services/backup/storeBackup"
+import type { CollectionStorage } from "@/services/storage/storage"
 
 export interface BackupSummary {
   exportedAt: string
@@ -22,7 +22,7 @@ export interface ImportService {
   release: () => Promise<void>
 }
 
-export const createImportService = (device: Device, vault: Vault): ImportService => {
+export const createImportService = (device: Device, storage: CollectionStorage): ImportService => {
   let held: Backup | undefined
 
   const checkedBackup = (): Backup => {
@@ -31,7 +31,7 @@ export const createImportService = (device: Device, vault: Vault): ImportService
   }
 
   return {
-    pick: device.inbox.pick,
+    pick: device.backupPicker.pick,
 
     check: async (file, progress) => {
       held = await readBackup(file, progress)
@@ -40,14 +40,15 @@ export const createImportService = (device: Device, vault: Vault): ImportService
       return { exportedAt, bibCount: races.length, photoCount, runnerCount: runners.length }
     },
 
-    store: (mode, progress) => vault.change((shelf) => storeBackup(device, shelf, checkedBackup(), mode, progress)),
+    store: (mode, progress) => storage.change((collection) => storeBackup(device, collection, checkedBackup(), mode, progress)),
 
-    restore: (progress) => vault.startAfresh((shelf) => storeBackup(device, shelf, checkedBackup(), "replace", progress)),
+    restore: (progress) =>
+      storage.replaceCollection((collection) => storeBackup(device, collection, checkedBackup(), "replace", progress)),
 
     release: async () => {
       held = undefined
       // A copy that stays is removed at the next start.
-      await device.inbox.clear().catch(() => undefined)
+      await device.backupPicker.clear().catch(() => undefined)
     },
   }
 }

@@ -3,10 +3,11 @@ import type { PhotoSource } from "@/files/contracts"
 import { extensionOf } from "@/files/imageNames"
 import { decodeImage, sizeOf, withSkia } from "@/imaging/canvas"
 import type { Device } from "@/services/device"
-import type { Vault } from "@/services/vault"
-import type { BibImage, Photo, Shape } from "@/types"
+import type { CollectionStorage } from "@/services/storage/storage"
+import type { Photo, Shape } from "@/types"
 import { PlainError } from "@/utils/failures"
-import { LARGEST_PHOTO_MEGABYTES, NOT_A_PHOTO } from "@/utils/imageLimits"
+import { LARGEST_PHOTO_MEGABYTES, NOT_A_PHOTO } from "@/utils/images/imageLimits"
+import { fromStoredShape } from "@/utils/shape/storedShape"
 
 const MAY_BE_TRANSPARENT = /png|webp|gif|avif|svg/
 
@@ -21,12 +22,7 @@ export interface PhotoService {
   reopen: (raceId: string) => Promise<PhotoToShape>
 }
 
-const shapeOf = ({ shapeMode, corners, outline }: BibImage): Shape | null => {
-  if (shapeMode === "CORNERS" && corners) return { mode: "CORNERS", corners }
-  return shapeMode === "TRACE" && outline ? { mode: "TRACE", outline } : null
-}
-
-export const createPhotoService = (device: Device, vault: Vault): PhotoService => ({
+export const createPhotoService = (device: Device, storage: CollectionStorage): PhotoService => ({
   takeIn: async ({ uri, mimeType = "", fileSize = 0 }) => {
     if (fileSize > LARGEST_PHOTO_MEGABYTES * 1e6)
       throw new PlainError(`This photo is over ${LARGEST_PHOTO_MEGABYTES} MB. Choose a smaller one.`)
@@ -38,12 +34,15 @@ export const createPhotoService = (device: Device, vault: Vault): PhotoService =
   },
 
   reopen: (raceId) =>
-    vault.read(async ({ sql, images }) => {
+    storage.read(async ({ sql, images }) => {
       const image = await selectImage(sql, raceId)
       const name = image?.originalFileName
       const bytes = name && (await images.read(name))
       if (!bytes) throw new PlainError("The original photo is no longer on this device.")
       const size = withSkia((hold) => sizeOf(decodeImage(bytes, hold)))
-      return { photo: { ...size, bytes, extension: extensionOf(name), uri: await images.locate(name) }, shape: shapeOf(image) }
+      return {
+        photo: { ...size, bytes, extension: extensionOf(name), uri: await images.locate(name) },
+        shape: fromStoredShape(image),
+      }
     }),
 })

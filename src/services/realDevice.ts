@@ -3,19 +3,19 @@ import { getLocales } from "expo-localization"
 import { openDatabase } from "@/database/openDatabase"
 import { loadFontFiles } from "@/files/bundledFonts"
 import { disk } from "@/files/disk"
-import { inbox } from "@/files/inbox"
-import { createOutbox } from "@/files/outbox"
+import { backupPicker } from "@/files/backupPicker"
+import { createShareFolder } from "@/files/shareFiles"
 import { takeInPhoto } from "@/files/photoIntake"
 import { createFonts, type Fonts } from "@/imaging/lettering"
 import type { Device } from "@/services/device"
-import { unitOfRegion } from "@/utils/distances"
+import { unitOfRegion } from "@/utils/race/distances"
 
 export const createRealDevice = (): Device => {
   let fonts: Fonts | undefined
   return {
     disk,
-    inbox,
-    outboxes: { pages: createOutbox("outbox-pages"), backups: createOutbox("outbox-backups") },
+    backupPicker,
+    shareFolders: { pages: createShareFolder("outbox-pages"), backups: createShareFolder("outbox-backups") },
     openDatabase,
     takeInPhoto,
     fonts: async () => (fonts ??= createFonts(await loadFontFiles())),

@@ -3,10 +3,10 @@ import { inTransaction } from "@/database/connection"
 import { deleteRunnerRow, handOverRaces, hasRaces, putRunners, selectRunners } from "@/database/runnerTable"
 import { readCollection, readOverview, type Collection, type Overview } from "@/services/collectionService"
 import type { Device } from "@/services/device"
-import type { Vault } from "@/services/vault"
+import type { CollectionStorage } from "@/services/storage/storage"
 import { PlainError } from "@/utils/failures"
-import { runnerRule } from "@/utils/recordRules"
-import { readRunnerName, type RunnerEntry } from "@/utils/runners"
+import { runnerSchema } from "@/utils/race/recordSchemas"
+import { readRunnerName, type RunnerEntry } from "@/utils/race/runners"
 
 export interface RunnerService {
   save: (entry: RunnerEntry) => Promise<Overview>
@@ -14,20 +14,20 @@ export interface RunnerService {
   remove: (runnerId: string, heirId: string | null) => Promise<Collection>
 }
 
-export const createRunnerService = (device: Device, vault: Vault): RunnerService => ({
+export const createRunnerService = (device: Device, storage: CollectionStorage): RunnerService => ({
   save: (entry) =>
-    vault.change(async ({ sql }) => {
+    storage.change(async ({ sql }) => {
       const runners = await selectRunners(sql)
       const stored = entry.id ? runners.find(({ id }) => id === entry.id) : { id: device.newId(), createdAt: device.now() }
       if (!stored) throw new PlainError("This runner has been deleted.")
       const { value: name, problem } = readRunnerName(entry, runners)
       if (problem) throw new PlainError(problem)
-      await putRunners(sql, [runnerRule.parse({ ...stored, name, color: entry.color })])
+      await putRunners(sql, [runnerSchema.parse({ ...stored, name, color: entry.color })])
       return readOverview(sql)
     }),
 
   remove: (runnerId, heirId) =>
-    vault.change(({ sql }) =>
+    storage.change(({ sql }) =>
       inTransaction(sql, async () => {
         if (await hasRaces(sql, runnerId)) {
           const heir = (await selectRunners(sql)).find(({ id }) => id === heirId && id !== runnerId)

@@ -1,16 +1,16 @@
 import { inTransaction } from "@/database/connection"
 import { dropThumbnailsWithUnit, putSettings } from "@/database/settingsTable"
 import { readCollection, readSettings, type Collection } from "@/services/collectionService"
-import type { Vault } from "@/services/vault"
+import type { CollectionStorage } from "@/services/storage/storage"
 import type { Unit } from "@/types"
 
 export interface SettingsService {
   setUnit: (unit: Unit) => Promise<Collection>
 }
 
-export const createSettingsService = (vault: Vault): SettingsService => ({
+export const createSettingsService = (storage: CollectionStorage): SettingsService => ({
   setUnit: (unit) =>
-    vault.change(({ sql }) =>
+    storage.change(({ sql }) =>
       inTransaction(sql, async () => {
         const settings = await readSettings(sql)
         if (settings.unit !== unit) {

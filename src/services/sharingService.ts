@@ -1,10 +1,10 @@
 import type { OutgoingFile } from "@/files/contracts"
 import { renderSharePage } from "@/imaging/sharePage"
 import type { Device } from "@/services/device"
-import type { Vault } from "@/services/vault"
+import type { CollectionStorage } from "@/services/storage/storage"
 import type { Bib, EncodedImage, Unit } from "@/types"
 import { createJobQueue } from "@/utils/jobQueue"
-import { pageFileName, type SharePage } from "@/utils/sharePages"
+import { pageFileName, type SharePage } from "@/utils/images/sharePages"
 
 /** Drawing rejects soon after its signal is aborted. */
 export interface SharingService {
@@ -19,10 +19,10 @@ const stopIfAborted = (signal: AbortSignal): void => {
   if (signal.aborted) throw new Error("The page is no longer wanted.")
 }
 
-export const createSharingService = (device: Device, vault: Vault): SharingService => {
-  const outbox = device.outboxes.pages
+export const createSharingService = (device: Device, storage: CollectionStorage): SharingService => {
+  const shareFolder = device.shareFolders.pages
   // Leftovers only take up room, so failing to clear them stops nothing.
-  const clearOldPages = (): Promise<void> => outbox.clear().catch(() => undefined)
+  const clearOldPages = (): Promise<void> => shareFolder.clear().catch(() => undefined)
 
   const inTurn = createJobQueue()
 
@@ -36,13 +36,13 @@ export const createSharingService = (device: Device, vault: Vault): SharingServi
       // Skia draws on the JavaScript thread. Touches and progress get their turn between bibs.
       await new Promise((resolve) => setTimeout(resolve))
       stopIfAborted(signal)
-      return fileName ? vault.read(({ images }) => images.read(fileName)) : null
+      return fileName ? storage.read(({ images }) => images.read(fileName)) : null
     }
     return renderSharePage(page, { unit, readPhoto, fonts: await device.fonts() })
   }
 
   const write = async (name: string, { bytes }: EncodedImage): Promise<OutgoingFile> => {
-    const writer = await outbox.create(name)
+    const writer = await shareFolder.create(name)
     try {
       await writer.write(bytes)
       return await writer.finish()
@@ -72,6 +72,6 @@ export const createSharingService = (device: Device, vault: Vault): SharingServi
         }
       }),
 
-    openShareSheet: (files) => outbox.share(files, "image/jpeg"),
+    openShareSheet: (files) => shareFolder.share(files, "image/jpeg"),
   }
 }

@@ -4,14 +4,16 @@ import { createServices, type Services } from "@/services/createServices"
 import type { Device } from "@/services/device"
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>
-export type AppStore = Store<RootState> & { dispatch: AppDispatch }
+export type AppStore = Store<RootState> & { dispatch: AppDispatch; services: Services }
 
 /** The same store for the app and the tests. Only the device differs. */
-export const createAppStore = (device: Device): AppStore =>
-  configureStore({
+export const createAppStore = (device: Device): AppStore => {
+  const services = createServices(device)
+  const store = configureStore({
     reducer: rootReducer,
-    // The development checks would walk thousands of bibs, and the draft's bytes, on every action.
-    middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: createServices(device) }, immutableCheck: false, serializableCheck: false }),
+    // The development checks would walk thousands of bibs on every action.
+    middleware: (defaults) => defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
     devTools: false,
   })
+  return { ...store, services }
+}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router"
 import type { ReactElement } from "react"
 import BibDetail from "@/components/bibs/BibDetail"
 import BackToWall from "@/components/shell/BackToWall"
-import { useRouteBib } from "@/hooks/useRouteBib"
+import { useRouteBib } from "@/components/bibs/useRouteBib"
 
 const BibRoute = (): ReactElement => {
   const bib = useRouteBib()

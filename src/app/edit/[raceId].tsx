@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import EditRace from "@/components/forms/EditRace"
 import BackToWall from "@/components/shell/BackToWall"
-import { useRouteBib } from "@/hooks/useRouteBib"
+import { useRouteBib } from "@/components/bibs/useRouteBib"
 
 const EditRoute = (): ReactElement => {
   const bib = useRouteBib()

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
-import Prompt from "@/components/ui/Prompt"
+import AppText from "@/components/ui/AppText"
+import Dialog from "@/components/ui/Dialog"
 import type { BackupJob } from "@/reducers/backupSlice"
 import theme from "@/theme"
 
@@ -14,7 +14,7 @@ const TITLES: Record<BackupJob, string> = {
 const BackupProgress = ({ job, share }: { job: BackupJob; share: number }): ReactElement => {
   const percent = Math.floor(share * 100)
   return (
-    <Prompt title={TITLES[job]}>
+    <Dialog title={TITLES[job]}>
       {/* Paper's bar is animated from JavaScript in the browser, which is busy with the job. */}
       <View
         accessible
@@ -27,8 +27,8 @@ const BackupProgress = ({ job, share }: { job: BackupJob; share: number }): Reac
       >
         <View style={[styles.done, { width: `${share * 100}%` }]} />
       </View>
-      <Copy color={theme.colors.inkMuted}>{percent}% done. Keep Bib Wall open.</Copy>
-    </Prompt>
+      <AppText color={theme.colors.textMuted}>{percent}% done. Keep Bib Wall open.</AppText>
+    </Dialog>
   )
 }
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from "react"
 import ReplaceConfirmation from "@/components/backup/ReplaceConfirmation"
-import Copy from "@/components/ui/Copy"
-import Prompt from "@/components/ui/Prompt"
+import AppText from "@/components/ui/AppText"
+import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { closeImport, importBackup, type BackupSummary } from "@/reducers/backupSlice"
 import theme from "@/theme"
-import { localDay, longDayText } from "@/utils/days"
+import { localDay, longDayText } from "@/utils/race/days"
 import { countText } from "@/utils/numbers"
 
 const SET_ASIDE = "The damaged database and its photos are set aside, and nothing is deleted."
@@ -32,7 +32,7 @@ const ImportChoice = ({ summary }: { summary: BackupSummary }): ReactElement => 
   }
 
   return (
-    <Prompt
+    <Dialog
       title="Import this backup?"
       onDismiss={cancel}
       actions={
@@ -43,16 +43,16 @@ const ImportChoice = ({ summary }: { summary: BackupSummary }): ReactElement => 
         </>
       }
     >
-      <Copy variant="strong">
+      <AppText variant="strong">
         {[countText(bibCount, "bib"), countText(photoCount, "photo"), countText(runnerCount, "runner")].join(", ")}
-      </Copy>
-      <Copy color={theme.colors.inkMuted}>Created {longDayText(localDay(new Date(exportedAt)))}</Copy>
-      <Copy>
+      </AppText>
+      <AppText color={theme.colors.textMuted}>Created {longDayText(localDay(new Date(exportedAt)))}</AppText>
+      <AppText>
         {isDamaged
           ? `Either choice starts again from this backup. ${SET_ASIDE}`
           : "Merge adds the bibs that you don't have yet. Replace all keeps only what is in the backup."}
-      </Copy>
-    </Prompt>
+      </AppText>
+    </Dialog>
   )
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react"
 import { AccessibilityInfo } from "react-native"
-import Copy from "@/components/ui/Copy"
-import Prompt from "@/components/ui/Prompt"
+import AppText from "@/components/ui/AppText"
+import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch } from "@/hooks/storeHooks"
 import { closeImport } from "@/reducers/backupSlice"
@@ -14,16 +14,16 @@ const ImportResult = ({ title, lines }: { title: string; lines: string[] }): Rea
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken])
 
   return (
-    <Prompt
+    <Dialog
       testID="import-result"
       title={title}
       onDismiss={close}
       actions={<TextButton look="link" label="OK" onPress={close} />}
     >
       {lines.map((line) => (
-        <Copy key={line}>{line}</Copy>
+        <AppText key={line}>{line}</AppText>
       ))}
-    </Prompt>
+    </Dialog>
   )
 }
 

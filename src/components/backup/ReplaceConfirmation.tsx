@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react"
-import ConfirmPrompt from "@/components/ui/ConfirmPrompt"
+import ConfirmDialog from "@/components/ui/ConfirmDialog"
 import TextField from "@/components/ui/TextField"
-import { tidyTyped } from "@/utils/typedText"
+import { tidyTyped } from "@/utils/parse/typedText"
 
 interface Props {
   message: string
@@ -12,7 +12,7 @@ interface Props {
 const ReplaceConfirmation = ({ message, onConfirm, onCancel }: Props): ReactElement => {
   const [isTyped, setTyped] = useState(false)
   return (
-    <ConfirmPrompt
+    <ConfirmDialog
       title="Replace everything?"
       message={message}
       confirmLabel="Replace all"
@@ -28,7 +28,7 @@ const ReplaceConfirmation = ({ message, onConfirm, onCancel }: Props): ReactElem
         onChangeText={(typed) => setTyped(tidyTyped(typed) === "replace")}
         onSubmitEditing={() => isTyped && onConfirm()}
       />
-    </ConfirmPrompt>
+    </ConfirmDialog>
   )
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { Pressable, StyleSheet, View } from "react-native"
 import { openResults } from "@/components/bibs/openResults"
-import Copy from "@/components/ui/Copy"
-import Glyph from "@/components/ui/Glyph"
+import AppText from "@/components/ui/AppText"
+import Icon from "@/components/ui/Icon"
 import RecordBadge from "@/components/ui/RecordBadge"
 import Tappable from "@/components/ui/Tappable"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
@@ -11,7 +11,7 @@ import { reportingFailure } from "@/reducers/bannerSlice"
 import { selectAllRunners, selectBestIdSet, selectUnit } from "@/reducers/selectors"
 import theme from "@/theme"
 import type { Bib } from "@/types"
-import { factsOf } from "@/utils/raceFacts"
+import { factsOf } from "@/utils/race/raceFacts"
 
 const FACT_WIDTH = 110
 
@@ -26,40 +26,40 @@ const BibBack = ({ bib, onPress }: { bib: Bib; onPress: () => void }): ReactElem
   return (
     <Pressable testID="bib-back" accessible={false} tabIndex={-1} onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
-        <Copy variant="heading" style={[styles.name, { flexBasis: FACT_WIDTH * textScale }]}>
+        <AppText variant="heading" style={[styles.name, { flexBasis: FACT_WIDTH * textScale }]}>
           {bib.name}
-        </Copy>
+        </AppText>
         {isBest && <RecordBadge />}
       </View>
       <View style={styles.facts}>
         {factsOf(bib, runner?.name ?? "", unit).map(({ label, value }) => (
           <View key={label} accessible style={[styles.fact, { minWidth: Math.min(FACT_WIDTH * textScale, 240) }]}>
-            <Copy variant="small" color={theme.colors.inkMuted}>
+            <AppText variant="small" color={theme.colors.textMuted}>
               {label}
-            </Copy>
-            <Copy variant="strong">{value}</Copy>
+            </AppText>
+            <AppText variant="strong">{value}</AppText>
           </View>
         ))}
       </View>
       {notes ? (
         <View accessible>
-          <Copy variant="small" color={theme.colors.inkMuted}>
+          <AppText variant="small" color={theme.colors.textMuted}>
             Notes
-          </Copy>
-          <Copy>{notes}</Copy>
+          </AppText>
+          <AppText>{notes}</AppText>
         </View>
       ) : null}
       {resultsUrl ? (
         <Tappable role="link" onPress={() => dispatch(reportingFailure(() => openResults(resultsUrl)))} style={styles.link}>
           <View style={styles.grow}>
-            <Copy variant="strong" color={theme.colors.link}>
+            <AppText variant="strong" color={theme.colors.link}>
               Official results
-            </Copy>
-            <Copy variant="small" color={theme.colors.link} numberOfLines={2}>
+            </AppText>
+            <AppText variant="small" color={theme.colors.link} numberOfLines={2}>
               {resultsUrl}
-            </Copy>
+            </AppText>
           </View>
-          <Glyph name="open-in-new" color={theme.colors.link} />
+          <Icon name="open-in-new" color={theme.colors.link} />
         </Tappable>
       ) : null}
     </Pressable>

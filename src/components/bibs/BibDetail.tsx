@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import FlipCard from "@/components/bibs/FlipCard"
 import RestyleSheet from "@/components/bibs/RestyleSheet"
-import SourceSheet from "@/components/bibs/SourceSheet"
+import SourceSheet from "@/components/capture/SourceSheet"
 import ButtonRow from "@/components/ui/ButtonRow"
-import ConfirmPrompt from "@/components/ui/ConfirmPrompt"
-import GlyphButton from "@/components/ui/GlyphButton"
+import ConfirmDialog from "@/components/ui/ConfirmDialog"
+import IconButton from "@/components/ui/IconButton"
 import { goBack } from "@/components/ui/goBack"
-import Page from "@/components/ui/Page"
+import TitledScreen from "@/components/ui/TitledScreen"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
@@ -31,10 +31,10 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
   }
 
   const favorite = (
-    <GlyphButton
-      glyph={bib.isFavorite ? "star" : "star-outline"}
+    <IconButton
+      icon={bib.isFavorite ? "star" : "star-outline"}
       label={bib.isFavorite ? "Remove from favorites" : "Add to favorites"}
-      color={bib.isFavorite ? theme.colors.gold : theme.colors.onGround}
+      color={bib.isFavorite ? theme.colors.gold : theme.colors.onBackground}
       onPress={() => dispatch(setFavorite(bib.id, !bib.isFavorite))}
     />
   )
@@ -43,7 +43,7 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
   )
 
   return (
-    <Page title={bib.name} right={favorite}>
+    <TitledScreen title={bib.name} right={favorite}>
       <ScrollView contentContainerStyle={[styles.content, isShort && styles.sideBySide]}>
         <View style={isShort ? styles.cardBeside : styles.cardAbove}>
           {/* A new front turns the card to show it. */}
@@ -63,7 +63,7 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
           {isJustAdded && (
             <TextButton
               look={isGenerated ? "outline" : "main"}
-              glyph="plus"
+              icon="plus"
               label="Add another"
               onPress={() => setOverlay("add")}
             />
@@ -75,7 +75,7 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
       {overlay === "replace" && <SourceSheet bib={bib} onClose={close} />}
       {overlay === "restyle" && <RestyleSheet bib={bib} onClose={close} />}
       {overlay === "delete" && (
-        <ConfirmPrompt
+        <ConfirmDialog
           title="Delete this bib?"
           message={`“${bib.name}” and its images will be removed from this device. This can't be undone.`}
           confirmLabel="Delete"
@@ -83,7 +83,7 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
           onCancel={close}
         />
       )}
-    </Page>
+    </TitledScreen>
   )
 }
 

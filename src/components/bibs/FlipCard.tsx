@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import BibBack from "@/components/bibs/BibBack"
 import BibPicture from "@/components/bibs/BibPicture"
-import Copy from "@/components/ui/Copy"
-import Glyph from "@/components/ui/Glyph"
+import AppText from "@/components/ui/AppText"
+import Icon from "@/components/ui/Icon"
 import Tappable from "@/components/ui/Tappable"
 import { useFrameSize } from "@/hooks/useFrameSize"
 import theme from "@/theme"
 import type { Bib } from "@/types"
-import { fitInside } from "@/utils/geometry"
+import { fitInside } from "@/utils/shape/geometry"
 
 const FLIP = { duration: 450 }
 const PERSPECTIVE = 1200
@@ -56,10 +56,10 @@ const FlipCard = ({ bib }: { bib: Bib }): ReactElement => {
         )}
       </View>
       <Tappable onPress={flip} style={styles.turnOver}>
-        <Glyph name="rotate-3d-variant" size={20} color={theme.colors.onGroundMuted} />
-        <Copy variant="small" color={theme.colors.onGroundMuted} style={styles.turnOverLabel}>
+        <Icon name="rotate-3d-variant" size={20} color={theme.colors.onBackgroundMuted} />
+        <AppText variant="small" color={theme.colors.onBackgroundMuted} style={styles.turnOverLabel}>
           {showsBack ? "Show the bib" : "Show race details"}
-        </Copy>
+        </AppText>
       </Tappable>
     </View>
   )

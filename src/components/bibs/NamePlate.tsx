@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import theme from "@/theme"
 import type { Box } from "@/types"
 import { clamp } from "@/utils/numbers"
@@ -8,14 +8,14 @@ import { clamp } from "@/utils/numbers"
 /** Stands in for a bib whose image is missing. */
 const NamePlate = ({ name, box }: { name: string; box: Box }): ReactElement => (
   <View style={[styles.plate, box]}>
-    <Copy
+    <AppText
       variant="label"
       allowFontScaling={false}
       numberOfLines={3}
       style={[styles.name, { fontSize: clamp(box.width / 8, 9, 28) }]}
     >
       {name}
-    </Copy>
+    </AppText>
   </View>
 )
 

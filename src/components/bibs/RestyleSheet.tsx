@@ -1,12 +1,12 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import FacePicture from "@/components/bibs/FacePicture"
+import GeneratedBibPicture from "@/components/bibs/GeneratedBibPicture"
 import { STYLE_LABELS } from "@/components/bibs/styleLabels"
 import ChevronRow from "@/components/ui/ChevronRow"
 import Sheet from "@/components/ui/Sheet"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
-import { faceOf } from "@/imaging/generatedBib"
-import { replaceArtwork } from "@/reducers/bibsSlice"
+import { generatedContentOf } from "@/imaging/generatedBib"
+import { replaceImage } from "@/reducers/bibsSlice"
 import { selectUnit } from "@/reducers/selectors"
 import { BIB_STYLES, type Bib, type BibStyle } from "@/types"
 
@@ -16,7 +16,7 @@ const RestyleSheet = ({ bib, onClose }: { bib: Bib; onClose: () => void }): Reac
 
   const choose = (style: BibStyle): void => {
     onClose()
-    if (style !== bib.front.style) void dispatch(replaceArtwork(bib.id, { kind: "GENERATED", style }))
+    if (style !== bib.front.style) void dispatch(replaceImage(bib.id, { kind: "GENERATED", style }))
   }
 
   return (
@@ -26,7 +26,7 @@ const RestyleSheet = ({ bib, onClose }: { bib: Bib; onClose: () => void }): Reac
           key={style}
           title={STYLE_LABELS[style]}
           detail={style === bib.front.style ? "Current style" : undefined}
-          leading={<FacePicture face={faceOf(bib, style, unit)} longEdge={240} style={styles.sample} />}
+          leading={<GeneratedBibPicture content={generatedContentOf(bib, style, unit)} longEdge={240} style={styles.sample} />}
           onPress={() => choose(style)}
         />
       ))}

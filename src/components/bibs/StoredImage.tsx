@@ -1,12 +1,11 @@
 import { Image } from "expo-image"
 import type { ReactElement } from "react"
 import type { StoredImageProps } from "@/components/bibs/storedImageProps"
-import { useAppDispatch } from "@/hooks/storeHooks"
-import { locateImage } from "@/reducers/imagesSlice"
+import { useServices } from "@/hooks/useServices"
 
 /** An image from private storage. A recycled view is blanked before it takes the next one. */
 const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement => {
-  const address = useAppDispatch()(locateImage(fileName))
+  const address = useServices().images.locate(fileName)
   return (
     <Image
       source={typeof address === "string" ? { uri: address } : undefined}

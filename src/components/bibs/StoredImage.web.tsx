@@ -1,11 +1,10 @@
 import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from "react"
 import type { StoredImageProps } from "@/components/bibs/storedImageProps"
-import { useAppDispatch } from "@/hooks/storeHooks"
-import { locateImage } from "@/reducers/imagesSlice"
+import { useServices } from "@/hooks/useServices"
 
 // In the browser a file's address comes later. It is set on the element itself, which spares each tile a second render.
 const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement => {
-  const dispatch = useAppDispatch()
+  const { images } = useServices()
   const element = useRef<HTMLImageElement>(null)
   const fail = useEffectEvent(onFail)
 
@@ -18,7 +17,7 @@ const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement 
       image.src = address
       image.dataset.shows = fileName
     }
-    const address = dispatch(locateImage(fileName))
+    const address = images.locate(fileName)
     if (typeof address === "string") show(address)
     // Unless the new image was at hand, the browser would go on showing the previous bib until it has loaded.
     if (typeof address !== "string" || !image.complete) {
@@ -29,7 +28,7 @@ const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement 
     return () => {
       isWanted = false
     }
-  }, [dispatch, fileName])
+  }, [images, fileName])
 
   return (
     <img

@@ -3,10 +3,10 @@ import { Keyboard } from "react-native"
 import DayPicker from "@/components/forms/DayPicker"
 import RaceField, { type FieldName } from "@/components/forms/RaceField"
 import { useReadings } from "@/components/forms/useReadings"
-import GlyphButton from "@/components/ui/GlyphButton"
-import type { RaceFormState } from "@/hooks/useRaceForm"
+import IconButton from "@/components/ui/IconButton"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
 import theme from "@/theme"
-import { longDayText } from "@/utils/days"
+import { longDayText } from "@/utils/race/days"
 
 const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): ReactElement => {
   const [isPicking, setPicking] = useState(false)
@@ -30,9 +30,7 @@ const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): R
         next={next}
         placeholder={race.dayHabits.pattern}
         note={day && longDayText(day)}
-        beside={
-          <GlyphButton glyph="calendar-month-outline" label="Open calendar" color={theme.colors.link} onPress={openPicker} />
-        }
+        beside={<IconButton icon="calendar-month-outline" label="Open calendar" color={theme.colors.link} onPress={openPicker} />}
       />
       {isPicking && <DayPicker day={day} onPick={take} onClose={() => setPicking(false)} />}
     </>

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import MonthCalendar from "@/components/forms/MonthCalendar"
-import Copy from "@/components/ui/Copy"
-import Prompt from "@/components/ui/Prompt"
+import AppText from "@/components/ui/AppText"
+import Dialog from "@/components/ui/Dialog"
 import Tappable from "@/components/ui/Tappable"
 import TextButton from "@/components/ui/TextButton"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
-import { dayOf, localDay, monthOf, monthText, yearOf } from "@/utils/days"
-import { latestRaceDay } from "@/utils/typedDay"
+import { dayOf, localDay, monthOf, monthText, yearOf } from "@/utils/race/days"
+import { latestRaceDay } from "@/utils/parse/typedDay"
 
 // Earlier years can be typed.
 const YEARS_OFFERED = 72
@@ -37,19 +37,19 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
   )
   const choice = (label: string, isChosen: boolean, onPress: () => void): ReactElement => (
     <Tappable key={label} onPress={onPress} style={[styles.choice, hasLargeText && styles.wide, isChosen && styles.chosen]}>
-      <Copy variant="strong">{label}</Copy>
+      <AppText variant="strong">{label}</AppText>
     </Tappable>
   )
 
   if (year && month) {
     return (
-      <Prompt title={`${monthText(month)} ${year}`} onDismiss={onClose} actions={actions}>
+      <Dialog title={`${monthText(month)} ${year}`} onDismiss={onClose} actions={actions}>
         <MonthCalendar year={year} month={month} chosen={day} latest={latest} onPick={onPick} />
-      </Prompt>
+      </Dialog>
     )
   }
   return (
-    <Prompt title={year ? `Which month of ${year}?` : "Which year?"} onDismiss={onClose} actions={actions}>
+    <Dialog title={year ? `Which month of ${year}?` : "Which year?"} onDismiss={onClose} actions={actions}>
       <View style={styles.choices}>
         {year
           ? MONTHS.filter((option) => dayOf(year, option, 1) <= latest).map((option) =>
@@ -57,7 +57,7 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
             )
           : years.map((option) => choice(String(option), !!day && yearOf(day) === option, () => setYear(option)))}
       </View>
-    </Prompt>
+    </Dialog>
   )
 }
 

@@ -4,10 +4,10 @@ import RaceField from "@/components/forms/RaceField"
 import { useReadings } from "@/components/forms/useReadings"
 import ChipGroup from "@/components/ui/ChipGroup"
 import ChoiceChip from "@/components/ui/ChoiceChip"
-import type { RaceFormState } from "@/hooks/useRaceForm"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { DISTANCE_CATEGORIES, UNITS, type DistanceCategory, type Unit } from "@/types"
-import { CATEGORY_LABELS, distanceText, editableDistance, UNIT_LABELS } from "@/utils/distances"
-import { showsStoredDistance } from "@/utils/raceForm"
+import { CATEGORY_LABELS, distanceText, editableDistance, UNIT_LABELS } from "@/utils/race/distances"
+import { showsStoredDistance } from "@/utils/race/raceForm"
 
 const DistanceFields = ({ race }: { race: RaceFormState }): ReactElement => {
   const { form, stored } = race

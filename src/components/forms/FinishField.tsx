@@ -2,9 +2,9 @@ import type { ReactElement } from "react"
 import RaceField from "@/components/forms/RaceField"
 import { useReadings } from "@/components/forms/useReadings"
 import { useAppSelector } from "@/hooks/storeHooks"
-import type { RaceFormState } from "@/hooks/useRaceForm"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { selectUnit } from "@/reducers/selectors"
-import { durationText, paceText } from "@/utils/durations"
+import { durationText, paceText } from "@/utils/race/durations"
 
 const FinishField = ({ race }: { race: RaceFormState }): ReactElement => {
   const unit = useAppSelector(selectUnit)

@@ -1,10 +1,10 @@
 import { getCalendars } from "expo-localization"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import Tappable from "@/components/ui/Tappable"
 import theme from "@/theme"
-import { dayOfMonth, weekdayText, weeksOf } from "@/utils/days"
+import { dayOfMonth, weekdayText, weeksOf } from "@/utils/race/days"
 
 // expo-localization counts weekdays from 1, and Date from 0.
 const SUNDAY = 1
@@ -25,9 +25,9 @@ const MonthCalendar = ({ year, month, chosen, latest, onPick }: Props): ReactEle
     <View style={styles.grid}>
       {days.slice(7, 14).map((day) => (
         <View key={day} style={styles.cell}>
-          <Copy variant="small" color={theme.colors.inkMuted}>
+          <AppText variant="small" color={theme.colors.textMuted}>
             {day && weekdayText(day)}
-          </Copy>
+          </AppText>
         </View>
       ))}
       {days.map((day, place) =>
@@ -38,7 +38,7 @@ const MonthCalendar = ({ year, month, chosen, latest, onPick }: Props): ReactEle
             onPress={() => onPick(day)}
             style={[styles.cell, day === chosen && styles.chosen]}
           >
-            <Copy variant="label">{dayOfMonth(day)}</Copy>
+            <AppText variant="label">{dayOfMonth(day)}</AppText>
           </Tappable>
         ) : (
           <View key={place} style={styles.cell} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import type { Size } from "@/types"
-import { fitInside } from "@/utils/geometry"
+import { fitInside } from "@/utils/shape/geometry"
 
 const WIDEST = 280
 const SHARE_OF_WINDOW = 0.22

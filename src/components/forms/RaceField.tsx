@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { useController } from "react-hook-form"
 import { Platform } from "react-native"
 import TextField, { type TextFieldProps } from "@/components/ui/TextField"
-import type { RaceFormState } from "@/hooks/useRaceForm"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
 
 const NOT_WORDS = { autoCapitalize: "none", autoCorrect: false } as const
 

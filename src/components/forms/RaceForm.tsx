@@ -4,24 +4,24 @@ import { Keyboard, StyleSheet, View } from "react-native"
 import DateField from "@/components/forms/DateField"
 import DistanceFields from "@/components/forms/DistanceFields"
 import FinishField from "@/components/forms/FinishField"
-import FormPage from "@/components/forms/FormPage"
-import LiveFace from "@/components/forms/LiveFace"
+import FormScreen from "@/components/forms/FormScreen"
+import LiveGeneratedBib from "@/components/forms/LiveGeneratedBib"
 import RaceField from "@/components/forms/RaceField"
 import ChipGroup from "@/components/ui/ChipGroup"
 import ChoiceChip from "@/components/ui/ChoiceChip"
-import LeavePrompt from "@/components/ui/LeavePrompt"
+import LeaveDialog from "@/components/ui/LeaveDialog"
 import Panel from "@/components/ui/Panel"
 import TextButton from "@/components/ui/TextButton"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
-import { useRaceForm } from "@/hooks/useRaceForm"
+import { useRaceForm } from "@/components/forms/useRaceForm"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectAllRunners } from "@/reducers/selectors"
 import { COURSE_TYPES, type Bib, type BibStyle, type RaceEntry } from "@/types"
-import { COURSE_LABELS } from "@/utils/courses"
-import { raceFormValues, type RaceFormValues } from "@/utils/raceForm"
-import { FIRST_RUNNER_NAME } from "@/utils/recordRules"
+import { COURSE_LABELS } from "@/utils/race/courses"
+import { raceFormValues, type RaceFormValues } from "@/utils/race/raceForm"
+import { FIRST_RUNNER_NAME } from "@/utils/race/recordSchemas"
 
 interface Props {
   title: string
@@ -55,12 +55,12 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }:
   })
 
   return (
-    <FormPage title={title} submitLabel="Save" isBusy={isSaving} onSubmit={() => runSave(() => save())}>
-      {typeof preview === "string" ? <LiveFace race={race} style={preview} /> : preview}
+    <FormScreen title={title} submitLabel="Save" isBusy={isSaving} onSubmit={() => runSave(() => save())}>
+      {typeof preview === "string" ? <LiveGeneratedBib race={race} style={preview} /> : preview}
       {onReshape && (
         <TextButton
           look="quiet"
-          glyph="vector-square"
+          icon="vector-square"
           label="Adjust shape"
           onPress={() => guard.finish(() => onReshape(form.getValues()))}
           style={styles.reshape}
@@ -108,8 +108,8 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }:
         <RaceField race={race} name="resultsUrl" next="notes" />
         <RaceField race={race} name="notes" />
       </Panel>
-      <LeavePrompt guard={guard} message="What you typed will be lost." />
-    </FormPage>
+      <LeaveDialog guard={guard} message="What you typed will be lost." />
+    </FormScreen>
   )
 }
 

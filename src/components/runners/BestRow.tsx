@@ -2,18 +2,18 @@ import { router } from "expo-router"
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import ChevronRow from "@/components/ui/ChevronRow"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 import type { Unit } from "@/types"
-import type { TimedRace } from "@/utils/bests"
-import { COURSE_LABELS } from "@/utils/courses"
-import { shortDayText } from "@/utils/days"
-import { distanceName } from "@/utils/distances"
-import { durationText, paceText } from "@/utils/durations"
+import type { TimedRace } from "@/utils/race/bests"
+import { COURSE_LABELS } from "@/utils/race/courses"
+import { shortDayText } from "@/utils/race/days"
+import { distanceName } from "@/utils/race/distances"
+import { durationText, paceText } from "@/utils/race/durations"
 
 const BestRow = ({ race, unit }: { race: TimedRace; unit: Unit }): ReactElement => {
-  const hasRoomBeside = useWindowClass().textScale < 1.4
+  const hasRoomBeside = !useWindowClass().hasLargeText
   const contest = `${distanceName(race, unit)} · ${COURSE_LABELS[race.courseType]}`
   const time = durationText(race.finishSeconds)
   const pace = paceText(race.finishSeconds, race.distanceMeters, unit)
@@ -29,10 +29,10 @@ const BestRow = ({ race, unit }: { race: TimedRace; unit: Unit }): ReactElement 
       trailing={
         hasRoomBeside && (
           <View style={styles.result}>
-            <Copy variant="heading">{time}</Copy>
-            <Copy variant="small" color={theme.colors.inkMuted}>
+            <AppText variant="heading">{time}</AppText>
+            <AppText variant="small" color={theme.colors.textMuted}>
               {pace}
-            </Copy>
+            </AppText>
           </View>
         )
       }

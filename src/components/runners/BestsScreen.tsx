@@ -3,15 +3,15 @@ import { StyleSheet, View } from "react-native"
 import BestRow from "@/components/runners/BestRow"
 import RunnerPicker from "@/components/runners/RunnerPicker"
 import ColumnList from "@/components/ui/ColumnList"
-import Copy from "@/components/ui/Copy"
-import Notice from "@/components/ui/Notice"
-import Page from "@/components/ui/Page"
+import AppText from "@/components/ui/AppText"
+import EmptyState from "@/components/ui/EmptyState"
+import TitledScreen from "@/components/ui/TitledScreen"
 import RunnerDot from "@/components/ui/RunnerDot"
 import { useRecordsInView } from "@/hooks/useRecordsInView"
 import { useRunnerScope } from "@/hooks/useRunnerScope"
 import theme from "@/theme"
 import type { Runner } from "@/types"
-import { bestsByRunner, type TimedRace } from "@/utils/bests"
+import { bestsByRunner, type TimedRace } from "@/utils/race/bests"
 
 const BestsScreen = (): ReactElement => {
   const { bibs, runners, bestIds, unit, wallRunnerIds } = useRecordsInView()
@@ -27,24 +27,24 @@ const BestsScreen = (): ReactElement => {
     ) : (
       <View style={styles.runner}>
         <RunnerDot color={item.color} />
-        <Copy role="heading" variant="heading" color={theme.colors.gold} style={styles.name}>
+        <AppText role="heading" variant="heading" color={theme.colors.gold} style={styles.name}>
           {item.name}
-        </Copy>
+        </AppText>
       </View>
     )
 
   const picker = runners.length > 1 ? <RunnerPicker runners={runners} scope={scope} onChoose={chooseRunners} /> : null
   return (
-    <Page title="Personal bests" isTab>
+    <TitledScreen title="Personal bests" isTab>
       <ColumnList
         testID="bests"
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={drawRow}
         ListHeaderComponent={picker}
-        ListEmptyComponent={<Notice title="No bests yet" message="Add a race with a finish time, and it shows up here." />}
+        ListEmptyComponent={<EmptyState title="No bests yet" message="Add a race with a finish time, and it shows up here." />}
       />
-    </Page>
+    </TitledScreen>
   )
 }
 

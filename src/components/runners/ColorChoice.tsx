@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: theme.touchTarget / 2,
   },
-  chosen: { borderWidth: 3, borderColor: theme.colors.ink },
+  chosen: { borderWidth: 3, borderColor: theme.colors.text },
 })
 
 export default ColorChoice

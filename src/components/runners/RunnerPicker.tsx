@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import Picker from "@/components/ui/Picker"
 import type { Runner } from "@/types"
-import { runnersText } from "@/utils/runners"
+import { runnersText } from "@/utils/race/runners"
 
 const EVERYONE = "All runners"
 

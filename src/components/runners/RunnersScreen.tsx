@@ -1,19 +1,19 @@
 import { useMemo, useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import DeleteRunnerPrompt from "@/components/runners/DeleteRunnerPrompt"
-import RunnerPrompt from "@/components/runners/RunnerPrompt"
+import DeleteRunnerDialog from "@/components/runners/DeleteRunnerDialog"
+import RunnerDialog from "@/components/runners/RunnerDialog"
 import ChevronRow from "@/components/ui/ChevronRow"
 import ColumnList from "@/components/ui/ColumnList"
-import Notice from "@/components/ui/Notice"
-import Page from "@/components/ui/Page"
+import EmptyState from "@/components/ui/EmptyState"
+import TitledScreen from "@/components/ui/TitledScreen"
 import PlusButton, { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
 import RunnerDot from "@/components/ui/RunnerDot"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { selectAllBibs, selectAllRunners } from "@/reducers/selectors"
 import type { Runner } from "@/types"
 import { countText } from "@/utils/numbers"
-import { FIRST_RUNNER_NAME } from "@/utils/recordRules"
-import { raceCountsByRunner } from "@/utils/runners"
+import { FIRST_RUNNER_NAME } from "@/utils/race/recordSchemas"
+import { raceCountsByRunner } from "@/utils/race/runners"
 
 type Task = { kind: "add" } | { kind: "edit" | "delete"; runner: Runner }
 
@@ -38,14 +38,14 @@ const RunnersScreen = (): ReactElement => {
   }
 
   return (
-    <Page title="Runners">
+    <TitledScreen title="Runners">
       <View style={styles.frame}>
         <ColumnList
           data={runners}
           keyExtractor={({ id }) => id}
           renderItem={drawRow}
           ListEmptyComponent={
-            <Notice
+            <EmptyState
               title="No runners yet"
               message={`Add one with +, or save a bib and “${FIRST_RUNNER_NAME}” is made for you.`}
             />
@@ -54,14 +54,14 @@ const RunnersScreen = (): ReactElement => {
         />
         <PlusButton label="Add runner" onPress={() => setTask({ kind: "add" })} />
       </View>
-      {task?.kind === "add" && <RunnerPrompt onClose={close} />}
+      {task?.kind === "add" && <RunnerDialog onClose={close} />}
       {task?.kind === "edit" && (
-        <RunnerPrompt runner={task.runner} onClose={close} onDelete={() => setTask({ ...task, kind: "delete" })} />
+        <RunnerDialog runner={task.runner} onClose={close} onDelete={() => setTask({ ...task, kind: "delete" })} />
       )}
       {task?.kind === "delete" && (
-        <DeleteRunnerPrompt runner={task.runner} raceCount={raceCounts.get(task.runner.id) ?? 0} onClose={close} />
+        <DeleteRunnerDialog runner={task.runner} raceCount={raceCounts.get(task.runner.id) ?? 0} onClose={close} />
       )}
-    </Page>
+    </TitledScreen>
   )
 }
 

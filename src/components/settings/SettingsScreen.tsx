@@ -6,17 +6,17 @@ import StorageNote from "@/components/settings/StorageNote"
 import UnitPanel from "@/components/settings/UnitPanel"
 import ChevronRow from "@/components/ui/ChevronRow"
 import { columnStyle } from "@/components/ui/columnStyle"
-import Page from "@/components/ui/Page"
+import TitledScreen from "@/components/ui/TitledScreen"
 
 const SettingsScreen = (): ReactElement => (
-  <Page title="Settings">
+  <TitledScreen title="Settings">
     <ScrollView contentContainerStyle={columnStyle}>
       <UnitPanel />
       <ChevronRow title="Runners" onPress={() => router.navigate("/runners")} />
       <BackupRows />
       <StorageNote />
     </ScrollView>
-  </Page>
+  </TitledScreen>
 )
 
 export default SettingsScreen

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import theme from "@/theme"
 
 const StorageNote = (): ReactElement => (
   <View style={styles.note}>
-    <Copy variant="strong" color={theme.colors.onGround}>
+    <AppText variant="strong" color={theme.colors.onBackground}>
       Your data stays on this device
-    </Copy>
-    <Copy variant="small" color={theme.colors.onGroundMuted}>
+    </AppText>
+    <AppText variant="small" color={theme.colors.onBackgroundMuted}>
       {"There is no cloud sync, and your phone's own backups don't include your bibs. " +
         "Use Export backup to keep a copy or to move to another device."}
-    </Copy>
+    </AppText>
   </View>
 )
 

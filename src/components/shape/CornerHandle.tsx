@@ -3,7 +3,7 @@ import { StyleSheet, type AccessibilityActionEvent } from "react-native"
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
 import theme from "@/theme"
 import type { Corners, Point, Size } from "@/types"
-import { moveCorner } from "@/utils/corners"
+import { moveCorner } from "@/utils/shape/corners"
 
 const DIAMETER = 32
 const NAMES = ["Top left", "Top right", "Bottom right", "Bottom left"]

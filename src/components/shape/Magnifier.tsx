@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: DIAMETER / 2,
     borderWidth: RIM,
     borderColor: theme.colors.card,
-    backgroundColor: theme.colors.ground,
+    backgroundColor: theme.colors.background,
     overflow: "hidden",
     alignItems: "center",
     justifyContent: "center",

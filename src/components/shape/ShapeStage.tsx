@@ -10,8 +10,8 @@ import { useCornerDrag } from "@/components/shape/useCornerDrag"
 import { useTracing } from "@/components/shape/useTracing"
 import DragSurface from "@/components/ui/DragSurface"
 import type { Corners, Photo, Point, Size } from "@/types"
-import { turnSize } from "@/utils/geometry"
-import type { Edit, Editing } from "@/utils/shapeEditing"
+import { turnSize } from "@/utils/shape/geometry"
+import type { Edit, Editing } from "@/utils/shape/shapeEditing"
 
 interface Props {
   photo: Photo

@@ -2,7 +2,7 @@ import { Image } from "expo-image"
 import type { ReactElement } from "react"
 import theme from "@/theme"
 import type { Size } from "@/types"
-import { turnSize } from "@/utils/geometry"
+import { turnSize } from "@/utils/shape/geometry"
 
 interface Props {
   uri: string

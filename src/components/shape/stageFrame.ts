@@ -1,5 +1,5 @@
 import type { Box, Point, Size } from "@/types"
-import { fitInside } from "@/utils/geometry"
+import { fitInside } from "@/utils/shape/geometry"
 
 // Keeps the handles out of the strips at the screen's sides, where a drag is the system's Back gesture.
 const SIDE_MARGIN = 32

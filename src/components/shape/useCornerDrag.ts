@@ -5,8 +5,8 @@ import { scheduleOnRN } from "react-native-worklets"
 import type { Aim } from "@/components/shape/Magnifier"
 import { pointOnPhoto } from "@/components/shape/stageFrame"
 import type { Box, Corners, Point } from "@/types"
-import { moveCorner, nearestCorner } from "@/utils/corners"
-import type { Edit } from "@/utils/shapeEditing"
+import { moveCorner, nearestCorner } from "@/utils/shape/corners"
+import type { Edit } from "@/utils/shape/shapeEditing"
 
 const NONE = -1
 

@@ -5,9 +5,9 @@ import { scheduleOnRN } from "react-native-worklets"
 import type { Aim } from "@/components/shape/Magnifier"
 import { pointOnPhoto } from "@/components/shape/stageFrame"
 import type { Box, Point } from "@/types"
-import { distanceBetween, scalePoint } from "@/utils/geometry"
+import { distanceBetween, scalePoint } from "@/utils/shape/geometry"
 import { clamp } from "@/utils/numbers"
-import type { Edit, Sketch } from "@/utils/shapeEditing"
+import type { Edit, Sketch } from "@/utils/shape/shapeEditing"
 
 // A resting finger trembles. Points closer than this, on screen, are one point.
 const SMALLEST_STEP = 3

@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement } from "react"
 import { FlatList, StyleSheet, View } from "react-native"
 import PagePreview from "@/components/sharing/PagePreview"
-import Copy from "@/components/ui/Copy"
-import GlyphButton from "@/components/ui/GlyphButton"
+import AppText from "@/components/ui/AppText"
+import IconButton from "@/components/ui/IconButton"
 import { useFrameSize } from "@/hooks/useFrameSize"
 import theme from "@/theme"
 import { clamp } from "@/utils/numbers"
-import type { SharePage } from "@/utils/sharePages"
+import type { SharePage } from "@/utils/images/sharePages"
 
 /** Swipes through the pages. Only the one in view and its neighbours are drawn and kept. */
 const PagePager = ({ pages }: { pages: SharePage[] }): ReactElement => {
@@ -51,11 +51,11 @@ const PagePager = ({ pages }: { pages: SharePage[] }): ReactElement => {
       </View>
       {pages.length > 1 && (
         <View style={styles.turner}>
-          <GlyphButton glyph="chevron-left" label="Previous page" onPress={() => turn(-1)} />
-          <Copy variant="label" color={theme.colors.onGround} aria-live="polite" style={styles.position}>
+          <IconButton icon="chevron-left" label="Previous page" onPress={() => turn(-1)} />
+          <AppText variant="label" color={theme.colors.onBackground} aria-live="polite" style={styles.position}>
             {`Page ${place.index + 1} of ${pages.length}`}
-          </Copy>
-          <GlyphButton glyph="chevron-right" label="Next page" onPress={() => turn(1)} />
+          </AppText>
+          <IconButton icon="chevron-right" label="Next page" onPress={() => turn(1)} />
         </View>
       )}
     </>

@@ -2,14 +2,14 @@ import { Image } from "expo-image"
 import { memo, type ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
 import { CREATING_IMAGE, IMAGE_FAILED } from "@/components/sharing/wording"
-import Notice from "@/components/ui/Notice"
+import EmptyState from "@/components/ui/EmptyState"
 import TextButton from "@/components/ui/TextButton"
-import { useDrawnPage } from "@/hooks/useDrawnPage"
+import { useDrawnPage } from "@/components/sharing/useDrawnPage"
 import theme from "@/theme"
 import type { Size } from "@/types"
-import { fitInside } from "@/utils/geometry"
+import { fitInside } from "@/utils/shape/geometry"
 import { countText } from "@/utils/numbers"
-import { PAGE_SIZES, pageNumberText, type SharePage } from "@/utils/sharePages"
+import { PAGE_SIZES, pageNumberText, type SharePage } from "@/utils/images/sharePages"
 
 const PagePreview = ({ page, ...room }: Size & { page: SharePage }): ReactElement => {
   const { address, problem, retry } = useDrawnPage(page)
@@ -19,9 +19,9 @@ const PagePreview = ({ page, ...room }: Size & { page: SharePage }): ReactElemen
   if (problem) {
     return (
       <View style={room}>
-        <Notice title={IMAGE_FAILED} message={problem}>
+        <EmptyState title={IMAGE_FAILED} message={problem}>
           <TextButton look="outline" label="Retry" onPress={retry} />
-        </Notice>
+        </EmptyState>
       </View>
     )
   }
@@ -40,7 +40,7 @@ const PagePreview = ({ page, ...room }: Size & { page: SharePage }): ReactElemen
 
 const styles = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },
-  sheet: { borderWidth: 1, borderColor: theme.colors.onGroundMuted },
+  sheet: { borderWidth: 1, borderColor: theme.colors.onBackgroundMuted },
 })
 
 export default memo(PagePreview)

@@ -2,14 +2,14 @@ import { useCallback, useEffect, useRef, type ReactElement } from "react"
 import { View } from "react-native"
 import { ProgressBar } from "react-native-paper"
 import { CREATING_IMAGE, IMAGE_FAILED } from "@/components/sharing/wording"
-import Copy from "@/components/ui/Copy"
-import Prompt from "@/components/ui/Prompt"
+import AppText from "@/components/ui/AppText"
+import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
 import { drawingEnded, sharePages } from "@/reducers/sharingSlice"
 import theme from "@/theme"
-import type { SharePage } from "@/utils/sharePages"
+import type { SharePage } from "@/utils/images/sharePages"
 
 /** The way to the share sheet, with the progress or the failure on the way there. */
 const ShareButton = ({ pages }: { pages: SharePage[] }): ReactElement => {
@@ -37,8 +37,8 @@ const ShareButton = ({ pages }: { pages: SharePage[] }): ReactElement => {
     <>
       <TextButton label="Share" isBusy={isBusy} isDisabled={pages.length === 0} onPress={share} />
       {sharing.status === "drawing" && (
-        <Prompt title={CREATING_IMAGE} actions={cancel}>
-          <Copy aria-live="polite">{`${sharing.number} of ${sharing.pageCount}`}</Copy>
+        <Dialog title={CREATING_IMAGE} actions={cancel}>
+          <AppText aria-live="polite">{`${sharing.number} of ${sharing.pageCount}`}</AppText>
           <View>
             <ProgressBar
               progress={(sharing.number - 1) / sharing.pageCount}
@@ -46,10 +46,10 @@ const ShareButton = ({ pages }: { pages: SharePage[] }): ReactElement => {
               aria-label={CREATING_IMAGE}
             />
           </View>
-        </Prompt>
+        </Dialog>
       )}
       {sharing.status === "failed" && (
-        <Prompt
+        <Dialog
           title={IMAGE_FAILED}
           onDismiss={stop}
           actions={
@@ -59,8 +59,8 @@ const ShareButton = ({ pages }: { pages: SharePage[] }): ReactElement => {
             </>
           }
         >
-          <Copy>{sharing.explanation}</Copy>
-        </Prompt>
+          <AppText>{sharing.explanation}</AppText>
+        </Dialog>
       )}
     </>
   )

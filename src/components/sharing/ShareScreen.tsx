@@ -2,16 +2,16 @@ import { useMemo, useState, type ReactElement } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import PagePager from "@/components/sharing/PagePager"
 import ShareButton from "@/components/sharing/ShareButton"
-import Notice from "@/components/ui/Notice"
-import Page from "@/components/ui/Page"
+import EmptyState from "@/components/ui/EmptyState"
+import TitledScreen from "@/components/ui/TitledScreen"
 import Segments from "@/components/ui/Segments"
 import YearPicker from "@/components/ui/YearPicker"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectAllBibs, selectAllRunners, selectShownBibs, selectYears } from "@/reducers/selectors"
 import theme from "@/theme"
-import { yearOf } from "@/utils/days"
-import { planPages, SHARE_FORMATS, type ShareFormat } from "@/utils/sharePages"
+import { yearOf } from "@/utils/race/days"
+import { planPages, SHARE_FORMATS, type ShareFormat } from "@/utils/images/sharePages"
 
 const FORMAT_LABELS: Record<ShareFormat, string> = { PORTRAIT: "Portrait", SQUARE: "Square" }
 
@@ -40,13 +40,13 @@ const ShareScreen = (): ReactElement => {
       {pages.length > 0 ? (
         <PagePager key={`${year} ${format}`} pages={pages} />
       ) : (
-        <Notice title="Nothing to share" message={advice} />
+        <EmptyState title="Nothing to share" message={advice} />
       )}
     </View>
   )
 
   return (
-    <Page title="Share preview">
+    <TitledScreen title="Share preview">
       <View style={[styles.body, isShort ? styles.sideBySide : styles.stacked]}>
         {!isShort && choices}
         {preview}
@@ -55,7 +55,7 @@ const ShareScreen = (): ReactElement => {
           <ShareButton pages={pages} />
         </View>
       </View>
-    </Page>
+    </TitledScreen>
   )
 }
 

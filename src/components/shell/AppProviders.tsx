@@ -9,6 +9,7 @@ import BackupFlow from "@/components/backup/BackupFlow"
 import { paperTheme } from "@/components/shell/paperTheme"
 import Banner from "@/components/ui/Banner"
 import { noteTouch } from "@/components/ui/lastTouch"
+import { ServicesContext } from "@/hooks/useServices"
 import type { AppStore } from "@/store/createAppStore"
 import theme from "@/theme"
 
@@ -17,19 +18,21 @@ const stillPaperTheme = { ...paperTheme, animation: { scale: 0 } }
 const AppProviders = ({ store, children }: { store: AppStore; children: ReactNode }): ReactElement => (
   <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
     <Provider store={store}>
-      <KeyboardProvider preload={false}>
-        <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>
-          {children}
-          <BackupFlow />
-          <Banner />
-        </PaperProvider>
-      </KeyboardProvider>
+      <ServicesContext value={store.services}>
+        <KeyboardProvider preload={false}>
+          <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>
+            {children}
+            <BackupFlow />
+            <Banner />
+          </PaperProvider>
+        </KeyboardProvider>
+      </ServicesContext>
     </Provider>
   </GestureHandlerRootView>
 )
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: theme.colors.ground },
+  root: { flex: 1, backgroundColor: theme.colors.background },
 })
 
 export default AppProviders

@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 import theme from "@/theme"
 
-const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.colors.ground } }
+const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.colors.background } }
 
 const ScreenStack = (): ReactElement => (
   <ThemeProvider value={navigationTheme}>

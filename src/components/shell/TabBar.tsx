@@ -1,14 +1,14 @@
 import { Tabs } from "expo-router/js-tabs"
 import type { ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import Glyph from "@/components/ui/Glyph"
+import Icon from "@/components/ui/Icon"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
 const TABS = [
-  { route: "index", title: "Wall", glyph: "view-grid-outline" },
-  { route: "bests", title: "Bests", glyph: "medal-outline" },
-  { route: "stats", title: "Stats", glyph: "chart-bar" },
+  { route: "index", title: "Wall", icon: "view-grid-outline" },
+  { route: "bests", title: "Bests", icon: "medal-outline" },
+  { route: "stats", title: "Stats", icon: "chart-bar" },
 ] as const
 
 const ICON_ROOM = 42
@@ -24,20 +24,20 @@ const TabBar = (): ReactElement => {
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: theme.colors.link,
-        tabBarInactiveTintColor: theme.colors.inkMuted,
+        tabBarInactiveTintColor: theme.colors.textMuted,
         tabBarLabelPosition: isInline ? "beside-icon" : "below-icon",
         tabBarLabelStyle: { fontFamily: theme.fonts.medium, fontWeight: "normal", fontSize: theme.fontSizes.small },
         tabBarStyle: { height: height + bottom, borderTopWidth: 0, backgroundColor: theme.colors.card },
       }}
     >
-      {TABS.map(({ route, title, glyph }) => (
+      {TABS.map(({ route, title, icon }) => (
         <Tabs.Screen
           key={route}
           name={route}
           options={{
             title,
             tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ color }) => <Glyph name={glyph} size={26} color={String(color)} />,
+            tabBarIcon: ({ color }) => <Icon name={icon} size={26} color={String(color)} />,
           }}
         />
       ))}

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View, type TextStyle } from "react-native"
 import { BarChart } from "react-native-gifted-charts"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import theme from "@/theme"
 import type { Unit } from "@/types"
-import { labelStride, scaleFor } from "@/utils/chartScale"
-import { METERS_PER } from "@/utils/distances"
+import { labelStride, scaleFor } from "@/utils/stats/chartScale"
+import { METERS_PER } from "@/utils/race/distances"
 import { decimalText, wholeText } from "@/utils/numbers"
-import type { Period } from "@/utils/statistics"
+import type { Period } from "@/utils/stats/statistics"
 
 export const BARS_HEIGHT = 204
 
@@ -52,9 +52,9 @@ const DistanceBars = ({ periods, unit, width, endsOnLabel }: Props): ReactElemen
     return { top, left: axisWidth + (index + 0.5) * slot - room / 2, width: room, textAlign: "center" }
   }
   const label = (text: string, place: TextStyle): ReactElement => (
-    <Copy key={JSON.stringify(place)} color={theme.colors.inkMuted} allowFontScaling={false} style={[styles.label, place]}>
+    <AppText key={JSON.stringify(place)} color={theme.colors.textMuted} allowFontScaling={false} style={[styles.label, place]}>
       {text}
-    </Copy>
+    </AppText>
   )
 
   return (

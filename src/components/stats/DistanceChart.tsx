@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import DistanceBars, { BARS_HEIGHT } from "@/components/stats/DistanceBars"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import Panel from "@/components/ui/Panel"
 import { useFrameSize } from "@/hooks/useFrameSize"
 import type { Unit } from "@/types"
-import { distanceText, UNIT_LABELS } from "@/utils/distances"
-import type { Period } from "@/utils/statistics"
+import { distanceText, UNIT_LABELS } from "@/utils/race/distances"
+import type { Period } from "@/utils/stats/statistics"
 
 interface Props {
   periods: Period[]
@@ -19,7 +19,7 @@ const DistanceChart = ({ periods, period, unit }: Props): ReactElement => {
   const inWords = periods.map(({ label, meters }) => `${label}: ${distanceText(meters, unit)}`).join("; ")
   return (
     <Panel>
-      <Copy role="heading" variant="strong">{`Distance per ${period} (${UNIT_LABELS[unit]})`}</Copy>
+      <AppText role="heading" variant="strong">{`Distance per ${period} (${UNIT_LABELS[unit]})`}</AppText>
       <View testID="distance-chart" accessible role="img" aria-label={inWords} onLayout={measureFrame} style={styles.frame}>
         {frame && <DistanceBars periods={periods} unit={unit} width={frame.width} endsOnLabel={period === "year"} />}
       </View>

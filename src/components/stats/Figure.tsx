@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
@@ -18,14 +18,14 @@ const Figure = ({ label, value, note, isLarge }: Props): ReactElement => {
   const { textScale } = useWindowClass()
   return (
     <View accessible style={[styles.figure, !isLarge && { flexBasis: NARROWEST * textScale }]}>
-      <Copy variant="small" color={theme.colors.inkMuted}>
+      <AppText variant="small" color={theme.colors.textMuted}>
         {label}
-      </Copy>
-      <Copy variant={isLarge ? "title" : "strong"}>{value}</Copy>
+      </AppText>
+      <AppText variant={isLarge ? "title" : "strong"}>{value}</AppText>
       {note ? (
-        <Copy variant="small" color={theme.colors.inkMuted}>
+        <AppText variant="small" color={theme.colors.textMuted}>
           {note}
-        </Copy>
+        </AppText>
       ) : null}
     </View>
   )

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import Figure from "@/components/stats/Figure"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import Panel from "@/components/ui/Panel"
 import theme from "@/theme"
 import type { Unit } from "@/types"
-import { distanceName } from "@/utils/distances"
-import { durationText, paceText } from "@/utils/durations"
+import { distanceName } from "@/utils/race/distances"
+import { durationText, paceText } from "@/utils/race/durations"
 import { countText } from "@/utils/numbers"
-import type { Effort, FinishTimes } from "@/utils/statistics"
+import type { Effort, FinishTimes } from "@/utils/stats/statistics"
 
 const FinishTimesPanel = ({ times, unit }: { times: FinishTimes; unit: Unit }): ReactElement => {
   const figure = (label: string, { seconds, meters }: Effort): ReactElement => (
@@ -17,12 +17,12 @@ const FinishTimesPanel = ({ times, unit }: { times: FinishTimes; unit: Unit }): 
   return (
     <Panel testID="finish-times">
       <View style={[styles.line, styles.top]}>
-        <Copy role="heading" variant="heading" style={styles.name}>
+        <AppText role="heading" variant="heading" style={styles.name}>
           {distanceName(times.distance, unit)}
-        </Copy>
-        <Copy variant="small" color={theme.colors.inkMuted}>
+        </AppText>
+        <AppText variant="small" color={theme.colors.textMuted}>
           {countText(times.count, "timed race")}
-        </Copy>
+        </AppText>
       </View>
       <View style={styles.line}>
         {figure("Fastest", times.fastest)}

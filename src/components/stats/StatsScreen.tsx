@@ -5,12 +5,12 @@ import DistanceChart from "@/components/stats/DistanceChart"
 import FinishTimesPanel from "@/components/stats/FinishTimesPanel"
 import TotalsPanel from "@/components/stats/TotalsPanel"
 import ColumnList from "@/components/ui/ColumnList"
-import Notice from "@/components/ui/Notice"
-import Page from "@/components/ui/Page"
+import EmptyState from "@/components/ui/EmptyState"
+import TitledScreen from "@/components/ui/TitledScreen"
 import YearPicker from "@/components/ui/YearPicker"
 import { useRecordsInView } from "@/hooks/useRecordsInView"
 import { useRunnerScope } from "@/hooks/useRunnerScope"
-import { statisticsOf } from "@/utils/statistics"
+import { statisticsOf } from "@/utils/stats/statistics"
 
 const StatsScreen = (): ReactElement => {
   const { bibs, runners, unit, wallRunnerIds } = useRecordsInView()
@@ -39,18 +39,18 @@ const StatsScreen = (): ReactElement => {
   )
 
   return (
-    <Page title="Stats" isTab>
+    <TitledScreen title="Stats" isTab>
       <ColumnList
         testID="stats"
         data={finishTimes}
         keyExtractor={({ group }) => group}
         renderItem={({ item }) => <FinishTimesPanel times={item} unit={unit} />}
         ListHeaderComponent={overview}
-        ListEmptyComponent={all.count === 0 ? <Notice title="Add a race to see stats" /> : null}
+        ListEmptyComponent={all.count === 0 ? <EmptyState title="Add a race to see stats" /> : null}
         initialNumToRender={6}
         rowGap={12}
       />
-    </Page>
+    </TitledScreen>
   )
 }
 

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import Figure from "@/components/stats/Figure"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import Panel from "@/components/ui/Panel"
 import theme from "@/theme"
 import type { Unit } from "@/types"
-import { distanceText } from "@/utils/distances"
+import { distanceText } from "@/utils/race/distances"
 import { countText, wholeText } from "@/utils/numbers"
-import type { Totals } from "@/utils/statistics"
+import type { Totals } from "@/utils/stats/statistics"
 
 const TotalsPanel = ({ all, timed, unit }: { all: Totals; timed: Totals; unit: Unit }): ReactElement => (
   <Panel testID="totals">
@@ -16,11 +16,11 @@ const TotalsPanel = ({ all, timed, unit }: { all: Totals; timed: Totals; unit: U
       <Figure isLarge label="Total distance" value={distanceText(all.meters, unit)} />
     </View>
     {timed.count < all.count && (
-      <Copy variant="small" color={theme.colors.inkMuted}>
+      <AppText variant="small" color={theme.colors.textMuted}>
         {timed.count === 0
           ? "No finish times yet"
           : `${countText(timed.count, "timed race")} · ${distanceText(timed.meters, unit)}`}
-      </Copy>
+      </AppText>
     )}
   </Panel>
 )

@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from "react"
 import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import Copy from "@/components/ui/Copy"
-import Glyph from "@/components/ui/Glyph"
+import AppText from "@/components/ui/AppText"
+import Icon from "@/components/ui/Icon"
 import Tappable from "@/components/ui/Tappable"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { bannerDismissed } from "@/reducers/bannerSlice"
@@ -15,9 +15,9 @@ const BELOW_TITLE = 56
 const { colors } = theme
 
 const TONES = {
-  success: { ground: colors.success, ink: colors.onGround, glyph: "check-circle-outline" },
-  failure: { ground: colors.failure, ink: colors.onGround, glyph: "alert-circle-outline" },
-  warning: { ground: colors.warning, ink: colors.ink, glyph: "alert-outline" },
+  success: { background: colors.success, ink: colors.onBackground, icon: "check-circle-outline" },
+  failure: { background: colors.failure, ink: colors.onBackground, icon: "alert-circle-outline" },
+  warning: { background: colors.warning, ink: colors.text, icon: "alert-outline" },
 } as const
 
 /** Results and failures, over whatever is on screen. Gone after a tap or a few seconds. */
@@ -34,20 +34,20 @@ const Banner = (): ReactElement | null => {
   }, [dispatch, message])
 
   if (!message) return null
-  const { ground, ink, glyph } = TONES[message.tone]
+  const { background, ink, icon } = TONES[message.tone]
   return (
     <Portal>
       <View role="alert" style={[styles.place, { top: top + BELOW_TITLE }]}>
         <Tappable
           accessibilityHint="Dismisses the message"
           onPress={() => dispatch(bannerDismissed())}
-          style={[styles.banner, { backgroundColor: ground }]}
+          style={[styles.banner, { backgroundColor: background }]}
         >
-          <Glyph name={glyph} color={ink} />
-          <Copy color={ink} style={styles.text}>
+          <Icon name={icon} color={ink} />
+          <AppText color={ink} style={styles.text}>
             {message.text}
-          </Copy>
-          <Glyph name="close" size={20} color={ink} />
+          </AppText>
+          <Icon name="close" size={20} color={ink} />
         </Tappable>
       </View>
     </Portal>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     minHeight: theme.touchTarget,
     padding: 12,
     borderWidth: 1,
-    borderColor: colors.onGroundMuted,
+    borderColor: colors.onBackgroundMuted,
     borderRadius: theme.radii.banner,
     boxShadow: theme.shadow,
   },

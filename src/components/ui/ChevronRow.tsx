@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
-import Glyph from "@/components/ui/Glyph"
+import AppText from "@/components/ui/AppText"
+import Icon from "@/components/ui/Icon"
 import Tappable from "@/components/ui/Tappable"
 import theme from "@/theme"
 
@@ -26,15 +26,15 @@ const ChevronRow = ({ title, detail, label, leading, trailing, isDisabled, onPre
   >
     {leading}
     <View style={styles.words}>
-      <Copy variant="strong">{title}</Copy>
+      <AppText variant="strong">{title}</AppText>
       {detail ? (
-        <Copy variant="small" color={theme.colors.inkMuted}>
+        <AppText variant="small" color={theme.colors.textMuted}>
           {detail}
-        </Copy>
+        </AppText>
       ) : null}
     </View>
     {trailing}
-    <Glyph name="chevron-right" />
+    <Icon name="chevron-right" />
   </Tappable>
 )
 

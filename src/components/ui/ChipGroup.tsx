@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 
 /** Chips under a label, wrapping onto as many lines as they need. */
 const ChipGroup = ({ label, children }: { label: string; children: ReactNode }): ReactElement => (
   <View role="group" style={styles.group}>
-    <Copy variant="label">{label}</Copy>
+    <AppText variant="label">{label}</AppText>
     <View style={styles.chips}>{children}</View>
   </View>
 )

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { Chip } from "react-native-paper"
-import Glyph from "@/components/ui/Glyph"
+import Icon from "@/components/ui/Icon"
 import RunnerDot from "@/components/ui/RunnerDot"
 import theme from "@/theme"
 
@@ -13,12 +13,12 @@ interface Props {
   onPress: () => void
   /** A runner's colour. */
   dotColor?: string
-  /** On the navy ground, not on a card or a sheet. */
-  isOnGround?: boolean
+  /** On the navy background, not on a card or a sheet. */
+  isOnBackground?: boolean
 }
 
-const ChoiceChip = ({ label, isChosen, onPress, dotColor, isOnGround }: Props): ReactElement => {
-  const mark = isChosen ? <Glyph name="check" size={18} color={colors.ink} /> : dotColor && <RunnerDot color={dotColor} />
+const ChoiceChip = ({ label, isChosen, onPress, dotColor, isOnBackground }: Props): ReactElement => {
+  const mark = isChosen ? <Icon name="check" size={18} color={colors.text} /> : dotColor && <RunnerDot color={dotColor} />
   return (
     <Chip
       mode="outlined"
@@ -27,8 +27,8 @@ const ChoiceChip = ({ label, isChosen, onPress, dotColor, isOnGround }: Props): 
       showSelectedCheck={false}
       icon={mark ? () => mark : undefined}
       onPress={onPress}
-      style={[styles.chip, isOnGround && styles.onGround, isChosen && styles.chosen]}
-      textStyle={[styles.label, isOnGround && !isChosen && styles.labelOnGround]}
+      style={[styles.chip, isOnBackground && styles.onBackground, isChosen && styles.chosen]}
+      textStyle={[styles.label, isOnBackground && !isChosen && styles.labelOnBackground]}
     >
       {label}
     </Chip>
@@ -37,10 +37,10 @@ const ChoiceChip = ({ label, isChosen, onPress, dotColor, isOnGround }: Props): 
 
 const styles = StyleSheet.create({
   chip: { borderRadius: theme.radii.control, borderColor: colors.border, backgroundColor: colors.card, maxWidth: "100%" },
-  onGround: { borderColor: colors.onGroundMuted, backgroundColor: colors.ground },
-  chosen: { borderColor: colors.ink, backgroundColor: colors.row },
-  label: { color: colors.ink, marginVertical: 13, flexShrink: 1 },
-  labelOnGround: { color: colors.onGround },
+  onBackground: { borderColor: colors.onBackgroundMuted, backgroundColor: colors.background },
+  chosen: { borderColor: colors.text, backgroundColor: colors.row },
+  label: { color: colors.text, marginVertical: 13, flexShrink: 1 },
+  labelOnBackground: { color: colors.onBackground },
 })
 
 export default ChoiceChip

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import ChoiceChip from "@/components/ui/ChoiceChip"
-import Copy from "@/components/ui/Copy"
-import Glyph from "@/components/ui/Glyph"
+import AppText from "@/components/ui/AppText"
+import Icon from "@/components/ui/Icon"
 import Sheet from "@/components/ui/Sheet"
 import Tappable from "@/components/ui/Tappable"
 import theme from "@/theme"
@@ -22,16 +22,16 @@ interface Props {
   options: PickerOption[]
 }
 
-/** A button on the ground that names a choice, and opens a sheet to change it. */
+/** A button on the background that names a choice, and opens a sheet to change it. */
 const Picker = ({ title, summary, options }: Props): ReactElement => {
   const [isOpen, setOpen] = useState(false)
   return (
     <>
       <Tappable aria-label={`${title}: ${summary}`} onPress={() => setOpen(true)} style={styles.button}>
-        <Copy variant="label" color={theme.colors.onGround} numberOfLines={1} style={styles.summary}>
+        <AppText variant="label" color={theme.colors.onBackground} numberOfLines={1} style={styles.summary}>
           {summary}
-        </Copy>
-        <Glyph name="menu-down" color={theme.colors.onGround} />
+        </AppText>
+        <Icon name="menu-down" color={theme.colors.onBackground} />
       </Tappable>
       {isOpen && (
         <Sheet title={title} onClose={() => setOpen(false)}>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     paddingRight: 6,
     borderWidth: 1,
-    borderColor: theme.colors.onGroundMuted,
+    borderColor: theme.colors.onBackgroundMuted,
     borderRadius: theme.radii.control,
   },
   summary: { flexGrow: 1, flexShrink: 1 },

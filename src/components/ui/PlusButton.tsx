@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import Glyph from "@/components/ui/Glyph"
+import Icon from "@/components/ui/Icon"
 import Tappable from "@/components/ui/Tappable"
 import theme from "@/theme"
 
@@ -19,7 +19,7 @@ interface Props {
 
 const PlusButton = ({ label, onPress, clearance = 0 }: Props): ReactElement => (
   <Tappable aria-label={label} onPress={onPress} style={[styles.button, { right: INSET + clearance }]}>
-    <Glyph name="plus" size={30} />
+    <Icon name="plus" size={30} />
   </Tappable>
 )
 

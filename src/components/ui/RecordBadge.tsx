@@ -1,12 +1,12 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import theme from "@/theme"
 
 const RecordBadge = (): ReactElement => (
-  <Copy variant="strong" accessibilityHint="Personal record" style={styles.badge}>
+  <AppText variant="strong" accessibilityHint="Personal record" style={styles.badge}>
     PR
-  </Copy>
+  </AppText>
 )
 
 const styles = StyleSheet.create({

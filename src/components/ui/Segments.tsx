@@ -16,7 +16,7 @@ const LARGEST_FONT = Math.min(theme.fontSizes.body, 22)
 
 // On iOS the control is the system's own, which can't find the app's typefaces.
 const lettering = (fontFamily: string): FontStyle => ({
-  color: theme.colors.ink,
+  color: theme.colors.text,
   fontSize: LARGEST_FONT,
   ...(Platform.OS !== "ios" && { fontFamily, fontWeight: "normal" }),
 })
@@ -45,7 +45,7 @@ const Segments = <Option extends string>({ options, labels, chosen, onChoose }: 
 
 const styles = StyleSheet.create({
   track: { borderRadius: theme.radii.banner, outlineWidth: 1, outlineColor: theme.colors.border, outlineStyle: "solid" },
-  slider: { borderRadius: theme.radii.control, borderWidth: 1, borderColor: theme.colors.ink },
+  slider: { borderRadius: theme.radii.control, borderWidth: 1, borderColor: theme.colors.text },
   tab: { alignSelf: "stretch" },
 })
 

@@ -3,8 +3,8 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native"
 import { Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import Copy from "@/components/ui/Copy"
-import GlyphButton from "@/components/ui/GlyphButton"
+import AppText from "@/components/ui/AppText"
+import IconButton from "@/components/ui/IconButton"
 import theme from "@/theme"
 
 const TALLEST = 680
@@ -65,10 +65,10 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
         >
           <BottomSheetScrollView contentContainerStyle={StyleSheet.flatten([styles.content, !footer && clearOfHomeBar])}>
             <View style={styles.titleRow}>
-              <Copy role="heading" variant="heading" style={styles.title}>
+              <AppText role="heading" variant="heading" style={styles.title}>
                 {title}
-              </Copy>
-              <GlyphButton glyph="close" label="Close" color={theme.colors.ink} onPress={onClose} />
+              </AppText>
+              <IconButton icon="close" label="Close" color={theme.colors.text} onPress={onClose} />
             </View>
             {children}
           </BottomSheetScrollView>

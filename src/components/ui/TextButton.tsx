@@ -1,17 +1,17 @@
 import type { ReactElement } from "react"
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { Button } from "react-native-paper"
-import Glyph, { type GlyphName } from "@/components/ui/Glyph"
+import Icon, { type IconName } from "@/components/ui/Icon"
 import theme from "@/theme"
 
 const { colors } = theme
 
 const LOOKS = {
   /** A screen's main action. */
-  main: { mode: "contained", buttonColor: colors.action, textColor: colors.ink },
-  /** On the navy ground. */
-  outline: { mode: "outlined", buttonColor: undefined, textColor: colors.onGround },
-  quiet: { mode: "text", buttonColor: undefined, textColor: colors.onGroundMuted },
+  main: { mode: "contained", buttonColor: colors.action, textColor: colors.text },
+  /** On the navy background. */
+  outline: { mode: "outlined", buttonColor: undefined, textColor: colors.onBackground },
+  quiet: { mode: "text", buttonColor: undefined, textColor: colors.onBackgroundMuted },
   /** On a card, a sheet or a dialog. */
   link: { mode: "text", buttonColor: undefined, textColor: colors.link },
   danger: { mode: "text", buttonColor: undefined, textColor: colors.danger },
@@ -21,24 +21,24 @@ interface Props {
   label: string
   onPress: () => void
   look?: keyof typeof LOOKS
-  glyph?: GlyphName
+  icon?: IconName
   isBusy?: boolean
   isDisabled?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-const TextButton = ({ label, onPress, look = "main", glyph, isBusy, isDisabled, style }: Props): ReactElement => (
+const TextButton = ({ label, onPress, look = "main", icon, isBusy, isDisabled, style }: Props): ReactElement => (
   <Button
     {...LOOKS[look]}
     accessibilityLabel={label}
-    icon={glyph && (() => <Glyph name={glyph} size={20} color={LOOKS[look].textColor} />)}
+    icon={icon && (() => <Icon name={icon} size={20} color={LOOKS[look].textColor} />)}
     loading={isBusy}
     disabled={isDisabled}
     onPress={onPress}
     theme={{ colors: { surfaceDisabled: LOOKS[look].buttonColor, onSurfaceDisabled: LOOKS[look].textColor } }}
     style={[styles.button, look === "outline" && styles.outline, isDisabled && styles.disabled, style]}
     contentStyle={styles.content}
-    labelStyle={[styles.label, !glyph && !isBusy && styles.labelAlone]}
+    labelStyle={[styles.label, !icon && !isBusy && styles.labelAlone]}
   >
     {label}
   </Button>
@@ -46,7 +46,7 @@ const TextButton = ({ label, onPress, look = "main", glyph, isBusy, isDisabled, 
 
 const styles = StyleSheet.create({
   button: { borderRadius: theme.radii.control, maxWidth: "100%" },
-  outline: { borderColor: colors.onGroundMuted },
+  outline: { borderColor: colors.onBackgroundMuted },
   disabled: { opacity: theme.pressedOpacity },
   content: { minHeight: theme.touchTarget },
   label: {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from "react"
 import { StyleSheet, View, type TextInput as NativeTextInput } from "react-native"
 import { TextInput, type TextInputProps } from "react-native-paper"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import theme from "@/theme"
 
 export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref"> {
@@ -18,15 +18,15 @@ export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" |
 /** A labelled box, for a card or a dialog. The line below it is always there, so nothing jumps when a problem appears. */
 const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, ...rest }: TextFieldProps): ReactElement => (
   <View style={styles.field}>
-    <Copy variant="label" aria-hidden>
+    <AppText variant="label" aria-hidden>
       {label}
       {isRequired ? (
-        <Copy variant="small" color={theme.colors.inkMuted}>
+        <AppText variant="small" color={theme.colors.textMuted}>
           {" "}
           (required)
-        </Copy>
+        </AppText>
       ) : null}
-    </Copy>
+    </AppText>
     <View style={styles.line}>
       <TextInput
         {...rest}
@@ -42,9 +42,9 @@ const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, .
       />
       {beside}
     </View>
-    <Copy variant="small" aria-live="polite" color={problem ? theme.colors.danger : theme.colors.inkMuted}>
+    <AppText variant="small" aria-live="polite" color={problem ? theme.colors.danger : theme.colors.textMuted}>
       {problem ?? note ?? "\u00A0"}
-    </Copy>
+    </AppText>
   </View>
 )
 

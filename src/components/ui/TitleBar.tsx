@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
@@ -13,20 +13,20 @@ interface Props {
 }
 
 const TitleBar = ({ title, left, right }: Props): ReactElement => {
-  const { isShort, textScale } = useWindowClass()
+  const { isShort, textScale, hasLargeText } = useWindowClass()
   const isTight = title.length * textScale > LONG_TITLE
   return (
     <View style={[styles.bar, !isShort && styles.roomy]}>
       <View style={styles.side}>{left}</View>
-      <Copy
+      <AppText
         role="heading"
-        variant={isTight ? (textScale > 1.5 ? "strong" : "heading") : "title"}
+        variant={isTight ? (hasLargeText ? "strong" : "heading") : "title"}
         color={theme.colors.gold}
         numberOfLines={isShort ? 1 : 2}
         style={styles.title}
       >
         {title}
-      </Copy>
+      </AppText>
       <View style={styles.side}>{right}</View>
     </View>
   )

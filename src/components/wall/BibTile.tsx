@@ -8,8 +8,8 @@ import { useAppDispatch } from "@/hooks/storeHooks"
 import { repairThumbnail } from "@/reducers/imagesSlice"
 import theme from "@/theme"
 import type { Bib, Runner } from "@/types"
-import { longDayText } from "@/utils/days"
-import { fitInside } from "@/utils/geometry"
+import { longDayText } from "@/utils/race/days"
+import { fitInside } from "@/utils/shape/geometry"
 import { clamp } from "@/utils/numbers"
 
 interface Props {

@@ -12,7 +12,7 @@ import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectFilter, selectShownBibs } from "@/reducers/selectors"
 import { newcomerSeen } from "@/reducers/wallSlice"
 import type { Size } from "@/types"
-import { layOutWall } from "@/utils/wallLayout"
+import { layOutWall } from "@/utils/wall/wallLayout"
 
 const LEFT_MARGIN = 10
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react"
 import { ScrollView, StyleSheet } from "react-native"
-import Copy from "@/components/ui/Copy"
-import Glyph from "@/components/ui/Glyph"
+import AppText from "@/components/ui/AppText"
+import Icon from "@/components/ui/Icon"
 import Tappable from "@/components/ui/Tappable"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { selectAllRunners, selectFilter } from "@/reducers/selectors"
 import { filterApplied } from "@/reducers/wallSlice"
 import theme from "@/theme"
-import { chipsOf } from "@/utils/filterChips"
+import { chipsOf } from "@/utils/wall/filterChips"
 
 /** The way into the filter sheet, and a chip for each filter in force. A tap anywhere on a chip removes it. */
 const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
@@ -16,10 +16,10 @@ const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.chips}>
       <Tappable aria-label="Filters" onPress={onOpen} style={[styles.chip, styles.opener]}>
-        <Glyph name="tune-variant" size={18} color={theme.colors.onGround} />
-        <Copy variant="label" color={theme.colors.onGround}>
+        <Icon name="tune-variant" size={18} color={theme.colors.onBackground} />
+        <AppText variant="label" color={theme.colors.onBackground}>
           Filters
-        </Copy>
+        </AppText>
       </Tappable>
       {chips.map(({ key, label, without }) => (
         <Tappable
@@ -28,10 +28,10 @@ const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
           onPress={() => dispatch(filterApplied(without))}
           style={[styles.chip, styles.active]}
         >
-          <Copy variant="label" numberOfLines={1} style={styles.label}>
+          <AppText variant="label" numberOfLines={1} style={styles.label}>
             {label}
-          </Copy>
-          <Glyph name="close" size={18} />
+          </AppText>
+          <Icon name="close" size={18} />
         </Tappable>
       ))}
     </ScrollView>
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: theme.radii.control,
   },
-  opener: { borderWidth: 1, borderColor: theme.colors.onGroundMuted },
+  opener: { borderWidth: 1, borderColor: theme.colors.onBackgroundMuted },
   label: { maxWidth: 150 },
   active: { backgroundColor: theme.colors.row },
 })

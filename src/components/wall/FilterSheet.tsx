@@ -3,17 +3,17 @@ import { StyleSheet, View } from "react-native"
 import ButtonRow from "@/components/ui/ButtonRow"
 import ChipGroup from "@/components/ui/ChipGroup"
 import ChoiceChip from "@/components/ui/ChoiceChip"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import Sheet from "@/components/ui/Sheet"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { selectAllBibs, selectAllRunners, selectBestIdSet, selectFilter, selectYears } from "@/reducers/selectors"
 import { filterApplied } from "@/reducers/wallSlice"
 import { DISTANCE_CATEGORIES, type WallFilter } from "@/types"
-import { CATEGORY_LABELS } from "@/utils/distances"
-import { FAVORITES_LABEL, RECORDS_LABEL, toggleRunner } from "@/utils/filterChips"
+import { CATEGORY_LABELS } from "@/utils/race/distances"
+import { FAVORITES_LABEL, RECORDS_LABEL, toggleRunner } from "@/utils/wall/filterChips"
 import { countText } from "@/utils/numbers"
-import { filterBibs, isFiltering, NO_FILTER } from "@/utils/wallFilter"
+import { filterBibs, isFiltering, NO_FILTER } from "@/utils/wall/wallFilter"
 
 const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const dispatch = useAppDispatch()
@@ -44,11 +44,11 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
 
   const footer = (
     <View style={styles.footer}>
-      <Copy
+      <AppText
         variant="strong"
         aria-live="polite"
         style={styles.matches}
-      >{`${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}</Copy>
+      >{`${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}</AppText>
       <View style={styles.buttons}>
         <ButtonRow>
           <TextButton look="link" label="Reset" isDisabled={!isFiltering(filter)} onPress={() => setFilter(NO_FILTER)} />

@@ -21,12 +21,12 @@ const SampleBibs = (): ReactElement => (
   <Svg width={280} height={150} viewBox="0 0 280 150" aria-hidden>
     {BIBS.map(({ number, color, place }) => (
       <G key={number} transform={place}>
-        <Rect x={-56} y={-43} width={112} height={86} rx={7} fill={color} stroke={colors.ground} strokeWidth={3} />
+        <Rect x={-56} y={-43} width={112} height={86} rx={7} fill={color} stroke={colors.background} strokeWidth={3} />
         <Rect x={-54.5} y={-22} width={109} height={46} fill={colors.card} />
         {PIN_HOLES.map(([x, y]) => (
-          <Circle key={`${x} ${y}`} cx={x} cy={y} r={3} fill={colors.ground} />
+          <Circle key={`${x} ${y}`} cx={x} cy={y} r={3} fill={colors.background} />
         ))}
-        <Text y={14} textAnchor="middle" fontFamily={fonts.bold} fontSize={36} fill={colors.ink}>
+        <Text y={14} textAnchor="middle" fontFamily={fonts.bold} fontSize={36} fill={colors.text}>
           {number}
         </Text>
       </G>

@@ -30,10 +30,10 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     textAlign: "center",
     fontFamily: theme.fonts.regular,
-    color: theme.colors.onGroundMuted,
+    color: theme.colors.onBackgroundMuted,
     userSelect: "none",
   },
-  current: { fontFamily: theme.fonts.bold, color: theme.colors.ink, backgroundColor: theme.colors.gold },
+  current: { fontFamily: theme.fonts.bold, color: theme.colors.text, backgroundColor: theme.colors.gold },
 })
 
 export default memo(StripLabel)

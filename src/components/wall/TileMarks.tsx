@@ -49,9 +49,9 @@ const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): 
 
 const styles = StyleSheet.create({
   mark: { position: "absolute", overflow: "hidden", textAlign: "center", fontFamily: theme.fonts.bold },
-  star: { borderRadius: 11, color: theme.colors.gold, backgroundColor: theme.colors.ground },
-  badge: { borderRadius: theme.radii.badge, color: theme.colors.ink, backgroundColor: theme.colors.gold },
-  dot: { position: "absolute", borderRadius: 11, borderWidth: 1.5, borderColor: theme.colors.ground },
+  star: { borderRadius: 11, color: theme.colors.gold, backgroundColor: theme.colors.background },
+  badge: { borderRadius: theme.radii.badge, color: theme.colors.text, backgroundColor: theme.colors.gold },
+  dot: { position: "absolute", borderRadius: 11, borderWidth: 1.5, borderColor: theme.colors.background },
 })
 
 export default TileMarks

@@ -1,8 +1,8 @@
 import { router } from "expo-router"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
-import GlyphButton from "@/components/ui/GlyphButton"
+import AppText from "@/components/ui/AppText"
+import IconButton from "@/components/ui/IconButton"
 import TitleBar from "@/components/ui/TitleBar"
 import FilterBar from "@/components/wall/FilterBar"
 import { useWindowClass } from "@/hooks/useWindowClass"
@@ -12,17 +12,17 @@ const TITLE = "Bib Wall"
 
 const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean; onFilter: () => void }): ReactElement => {
   const { isShort } = useWindowClass()
-  const share = hasBibs && <GlyphButton glyph="share-variant-outline" label="Share" onPress={() => router.navigate("/share")} />
-  const settings = <GlyphButton glyph="cog-outline" label="Settings" onPress={() => router.navigate("/settings")} />
+  const share = hasBibs && <IconButton icon="share-variant-outline" label="Share" onPress={() => router.navigate("/share")} />
+  const settings = <IconButton icon="cog-outline" label="Settings" onPress={() => router.navigate("/settings")} />
   const filters = hasBibs && <FilterBar onOpen={onFilter} />
 
   // A phone on its side has no height to spare for a second line.
   if (isShort && hasBibs) {
     return (
       <View style={styles.oneLine}>
-        <Copy role="heading" variant="heading" color={theme.colors.gold}>
+        <AppText role="heading" variant="heading" color={theme.colors.gold}>
           {TITLE}
-        </Copy>
+        </AppText>
         <View style={styles.filters}>{filters}</View>
         {share}
         {settings}

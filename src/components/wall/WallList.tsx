@@ -14,7 +14,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native"
 import { correctGuesses, JumpingScrollView, type AnnounceJump } from "@/components/wall/flashListControl"
 import { useWallItem } from "@/components/wall/useWallItem"
 import type { WallListProps } from "@/components/wall/wallListContract"
-import type { WallItem } from "@/utils/wallLayout"
+import type { WallItem } from "@/utils/wall/wallLayout"
 
 const DRAW_DISTANCE = 250
 // The first draw and a jump draw only what shows. The rows around it follow once the wall has stood still this long.

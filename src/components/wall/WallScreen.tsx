@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import SourceSheet from "@/components/bibs/SourceSheet"
-import ScreenGround from "@/components/ui/ScreenGround"
-import Notice from "@/components/ui/Notice"
+import SourceSheet from "@/components/capture/SourceSheet"
+import Screen from "@/components/ui/Screen"
+import EmptyState from "@/components/ui/EmptyState"
 import PlusButton from "@/components/ui/PlusButton"
 import TextButton from "@/components/ui/TextButton"
 import AsleepWhileHidden from "@/components/wall/AsleepWhileHidden"
@@ -14,11 +14,11 @@ import { useHiddenNewcomerNotice } from "@/components/wall/useHiddenNewcomerNoti
 import WallHeader from "@/components/wall/WallHeader"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useFrameSize } from "@/hooks/useFrameSize"
-import { useInterruptedPick } from "@/hooks/useInterruptedPick"
+import { useInterruptedPick } from "@/components/capture/useInterruptedPick"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectShownBibs } from "@/reducers/selectors"
 import { filterApplied } from "@/reducers/wallSlice"
-import { NO_FILTER } from "@/utils/wallFilter"
+import { NO_FILTER } from "@/utils/wall/wallFilter"
 
 const WallScreen = (): ReactElement => {
   const dispatch = useAppDispatch()
@@ -33,14 +33,14 @@ const WallScreen = (): ReactElement => {
   useInterruptedPick()
 
   return (
-    <ScreenGround isTab>
+    <Screen isTab>
       <WallHeader hasBibs={hasBibs} onFilter={() => setSheet("filter")} />
       <View style={styles.frame} onLayout={measureFrame}>
         {!hasBibs && <EmptyWall onAdd={add} />}
         {hasBibs && !hasMatches && (
-          <Notice title="No bibs match" message="No race fits all of these filters at once.">
+          <EmptyState title="No bibs match" message="No race fits all of these filters at once.">
             <TextButton look="outline" label="Clear filters" onPress={() => dispatch(filterApplied(NO_FILTER))} />
-          </Notice>
+          </EmptyState>
         )}
         <AsleepWhileHidden>{hasMatches && frame && <BibWall frame={frame} />}</AsleepWhileHidden>
         {hasBibs && (
@@ -49,7 +49,7 @@ const WallScreen = (): ReactElement => {
       </View>
       {sheet === "add" && <SourceSheet onClose={closeSheet} />}
       {sheet === "filter" && <FilterSheet onClose={closeSheet} />}
-    </ScreenGround>
+    </Screen>
   )
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 import { clamp, countText } from "@/utils/numbers"
-import type { YearSection } from "@/utils/wallLayout"
+import type { YearSection } from "@/utils/wall/wallLayout"
 
 const WIDTH = 116
 const HEIGHT = 72
@@ -35,10 +35,10 @@ const YearBubble = ({ section, fingerY, stripWidth, stripHeight }: Props): React
       aria-hidden
       style={[styles.bubble, { right: stripWidth + REACH, width: WIDTH * textScale, height }, following]}
     >
-      <Copy variant="display">{section.year}</Copy>
-      <Copy variant="small" color={theme.colors.inkMuted}>
+      <AppText variant="display">{section.year}</AppText>
+      <AppText variant="small" color={theme.colors.textMuted}>
         {countText(section.count, "race")}
-      </Copy>
+      </AppText>
     </Animated.View>
   )
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import Copy from "@/components/ui/Copy"
+import AppText from "@/components/ui/AppText"
 import theme from "@/theme"
 
 interface Props {
@@ -20,23 +20,23 @@ const YearHeader = ({ year, summary, height, isStacked, isPinned }: Props): Reac
     aria-hidden={isPinned}
     style={[styles.header, !isStacked && styles.oneLine, { height }]}
   >
-    <Copy variant="title" color={theme.colors.gold}>
+    <AppText variant="title" color={theme.colors.gold}>
       {year}
-    </Copy>
-    <Copy
+    </AppText>
+    <AppText
       variant="small"
-      color={theme.colors.onGroundMuted}
+      color={theme.colors.onBackgroundMuted}
       numberOfLines={1}
       adjustsFontSizeToFit
       style={!isStacked && styles.summary}
     >
       {summary}
-    </Copy>
+    </AppText>
   </View>
 )
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: 4, paddingTop: 6, overflow: "hidden", backgroundColor: theme.colors.ground },
+  header: { paddingLeft: 4, paddingTop: 6, overflow: "hidden", backgroundColor: theme.colors.background },
   oneLine: { flexDirection: "row", alignItems: "center", gap: 12 },
   summary: { flex: 1, marginTop: 4 },
 })

@@ -6,8 +6,8 @@ import type { StripMetrics } from "@/components/wall/stripMetrics"
 import { useScrub } from "@/components/wall/useScrub"
 import YearBubble from "@/components/wall/YearBubble"
 import { clamp, countText } from "@/utils/numbers"
-import type { YearSection } from "@/utils/wallLayout"
-import { stripLabels, stripScale } from "@/utils/yearStrip"
+import type { YearSection } from "@/utils/wall/wallLayout"
+import { stripLabels, stripScale } from "@/utils/wall/yearStrip"
 
 const TOP_MARGIN = 12
 const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }]

@@ -3,7 +3,7 @@
 import type { FlashListRef } from "@shopify/flash-list"
 import { forwardRef, useImperativeHandle, type Ref } from "react"
 import { ScrollView, type NativeScrollEvent, type NativeSyntheticEvent, type ScrollViewProps } from "react-native"
-import type { WallItem } from "@/utils/wallLayout"
+import type { WallItem } from "@/utils/wall/wallLayout"
 
 // The list draws ahead by the median of its last five speeds. One jump among two standstills leaves that at nought.
 const REPORTS_PER_JUMP = 3

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react"
-import { useAppDispatch } from "@/hooks/storeHooks"
-import { locateImage } from "@/reducers/imagesSlice"
-import type { WallLayout } from "@/utils/wallLayout"
-import { landingBibs } from "@/utils/wallPlace"
+import { useServices } from "@/hooks/useServices"
+import type { WallLayout } from "@/utils/wall/wallLayout"
+import { landingBibs } from "@/utils/wall/wallPlace"
 
 const MOST_HELD = 2000
 const BATCH = 8
@@ -11,13 +10,13 @@ const HEAD_START_MS = 1500
 
 /** In the browser, loading its thumbnails is most of a jump's time. So those that a jump lands on are loaded ahead, and held. */
 export const useLandingThumbnails = (layout: WallLayout, viewHeight: number): void => {
-  const dispatch = useAppDispatch()
+  const { images } = useServices()
   const [held] = useState(() => new Map<string, HTMLImageElement>())
 
   useEffect(() => {
     let isWanted = true
     const hold = async (name: string): Promise<void> => {
-      const image = Object.assign(new Image(), { src: await dispatch(locateImage(name)) })
+      const image = Object.assign(new Image(), { src: await images.locate(name) })
       held.set(name, image)
       await new Promise((settle) => Object.assign(image, { onload: settle, onerror: settle }))
     }
@@ -32,5 +31,5 @@ export const useLandingThumbnails = (layout: WallLayout, viewHeight: number): vo
       isWanted = false
       clearTimeout(timer)
     }
-  }, [dispatch, held, layout, viewHeight])
+  }, [images, held, layout, viewHeight])
 }

@@ -3,7 +3,7 @@ import { Gesture, type PanGesture } from "react-native-gesture-handler"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import { tickHaptic } from "@/components/wall/tickHaptic"
-import { yearIndexAt, type StripScale } from "@/utils/yearStrip"
+import { yearIndexAt, type StripScale } from "@/utils/wall/yearStrip"
 
 interface Scrub {
   gesture: PanGesture

@@ -4,9 +4,9 @@ import BibTile from "@/components/wall/BibTile"
 import YearHeader from "@/components/wall/YearHeader"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { selectAllRunners, selectBestIdSet, selectUnit } from "@/reducers/selectors"
-import { distanceText } from "@/utils/distances"
+import { distanceText } from "@/utils/race/distances"
 import { countText } from "@/utils/numbers"
-import type { WallItem } from "@/utils/wallLayout"
+import type { WallItem } from "@/utils/wall/wallLayout"
 
 type DrawItem = (info: { item: WallItem; target?: string }) => ReactElement
 

@@ -1,8 +1,8 @@
 import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from "react"
 import type { WallListHandle } from "@/components/wall/wallListContract"
 import type { WallFilter } from "@/types"
-import type { WallLayout } from "@/utils/wallLayout"
-import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt, type WallPlace } from "@/utils/wallPlace"
+import type { WallLayout } from "@/utils/wall/wallLayout"
+import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt, type WallPlace } from "@/utils/wall/wallPlace"
 
 interface WallPosition {
   list: RefObject<WallListHandle | null>

@@ -1,5 +1,5 @@
 import type { Ref } from "react"
-import type { WallLayout } from "@/utils/wallLayout"
+import type { WallLayout } from "@/utils/wall/wallLayout"
 
 export interface WallListHandle {
   /** At once, and exactly. */

@@ -10,8 +10,8 @@ import { Platform } from "react-native"
 import Share from "react-native-share"
 import { disk } from "@/files/disk"
 import { startFile } from "@/files/fileWriter"
-import { inbox } from "@/files/inbox"
-import { createOutbox } from "@/files/outbox"
+import { backupPicker } from "@/files/backupPicker"
+import { createShareFolder } from "@/files/shareFiles"
 import { takeInPhoto } from "@/files/photoIntake"
 import { CONTRACT, exerciseAdapters } from "@testing/adapterContract"
 
@@ -35,7 +35,7 @@ const fileWith = (text, ...path) => {
 beforeEach(() => jest.clearAllMocks())
 
 test("the phones' adapters keep the contract", async () => {
-  expect(await exerciseAdapters({ disk, createOutbox, readAddress: async (uri) => new File(uri).bytes() })).toEqual(CONTRACT)
+  expect(await exerciseAdapters({ disk, createShareFolder, readAddress: async (uri) => new File(uri).bytes() })).toEqual(CONTRACT)
 })
 
 test("a write that the system cuts short is a full disk", () => {
@@ -47,7 +47,7 @@ describe("sharing", () => {
   const pages = ["file:///cache/1.jpg", "file:///cache/2.jpg"].map((uri) => ({ uri, name: uri.slice(-5) }))
 
   test("several pages reach one sheet, which may be closed without an error", async () => {
-    await createOutbox("pages").share(pages, "image/jpeg")
+    await createShareFolder("pages").share(pages, "image/jpeg")
     expect(Share.open.mock.calls).toEqual([[{ urls: pages.map(({ uri }) => uri), type: "image/jpeg", failOnCancel: false }]])
     expect(shareAsync).not.toHaveBeenCalled()
   })
@@ -57,7 +57,7 @@ describe("sharing", () => {
     ["each page in Expo Go", 2, true],
   ])("%s goes through expo-sharing", async (_, count, isExpoGo) => {
     isRunningInExpoGo.mockReturnValueOnce(isExpoGo)
-    await createOutbox("pages").share(pages.slice(0, count), "image/jpeg")
+    await createShareFolder("pages").share(pages.slice(0, count), "image/jpeg")
     expect(shareAsync.mock.calls).toEqual(pages.slice(0, count).map(({ uri }) => [uri, { mimeType: "image/jpeg" }]))
     isRunningInExpoGo.mockReset()
   })
@@ -70,10 +70,10 @@ test.each([
   const platform = jest.replaceProperty(Platform, "OS", system)
   const picked = fileWith("0123456789", Paths.document, "picked.zip")
   getDocumentAsync.mockResolvedValueOnce({ assets: null }).mockResolvedValueOnce({ assets: [{ uri: picked.uri }] })
-  expect(await inbox.pick()).toBeNull()
-  const source = await inbox.pick()
+  expect(await backupPicker.pick()).toBeNull()
+  const source = await backupPicker.pick()
   expect([source.size, String.fromCharCode(...(await source.read(6, 3)), ...(await source.read(1, 2)))]).toEqual([10, "67812"])
-  await inbox.clear()
+  await backupPicker.clear()
   expect([picked.exists, new Directory(Paths.cache, "inbox").exists]).toEqual([isKept, false])
   platform.restore()
 })

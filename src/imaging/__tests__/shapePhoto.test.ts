@@ -1,10 +1,10 @@
 import { Skia } from "@shopify/react-native-skia"
 import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
-import { faceOf, renderGeneratedBib } from "@/imaging/generatedBib"
+import { generatedContentOf, renderGeneratedBib } from "@/imaging/generatedBib"
 import { shapePhoto } from "@/imaging/shapePhoto"
-import { INSET_CORNERS } from "@/utils/corners"
-import { rectangleToCorners } from "@/utils/homography"
-import { outlineOf } from "@/utils/outline"
+import { INSET_CORNERS } from "@/utils/shape/corners"
+import { rectangleToCorners } from "@/utils/shape/homography"
+import { outlineOf } from "@/utils/shape/outline"
 import { testFonts } from "@testing/fonts"
 import { pixelsOf } from "@testing/pixels"
 import { raceDetails } from "@testing/races"
@@ -25,7 +25,7 @@ const WHOLE = [
   [0, 1],
 ]
 
-/** A card in four colours, lying between the corners on a black or transparent ground. */
+/** A card in four colours, lying between the corners on a black or transparent background. */
 const photoOfCard = (corners, size, extension = "jpg") =>
   withSkia((hold) => {
     const paint = hold(Skia.Paint())
@@ -55,14 +55,20 @@ test("corners give a rectangle whose middle is the card's true middle", () => {
     [0.95, 0.85],
     [0.05, 0.8],
   ]
-  const { image, thumbnail } = shapePhoto(photoOfCard(corners, { width: 1200, height: 900 }), 0, { mode: "CORNERS", corners })
+  const { image, thumbnail } = shapePhoto(photoOfCard(corners, { width: 1200, height: 900 }), {
+    quarterTurns: 0,
+    shape: { mode: "CORNERS", corners },
+  })
   for (const inset of [0.015, 0.485]) expect(cornerColors(image, inset)).toEqual(["red", "lime", "blue", "yellow"])
   expect([image.extension, thumbnail.extension]).toEqual(["jpg", "jpg"])
   expect(Math.max(thumbnail.width, thumbnail.height)).toBe(400)
 })
 
 test("a turn is applied to the bib and to the original that is kept", () => {
-  const { image, original } = shapePhoto(photoOfCard(WHOLE, { width: 400, height: 200 }), 1, { mode: "CORNERS", corners: WHOLE })
+  const { image, original } = shapePhoto(photoOfCard(WHOLE, { width: 400, height: 200 }), {
+    quarterTurns: 1,
+    shape: { mode: "CORNERS", corners: WHOLE },
+  })
   for (const turned of [image, original]) {
     expect(turned).toMatchObject({ width: 200, height: 400 })
     expect(cornerColors(turned, 0)).toEqual(["yellow", "red", "lime", "blue"])
@@ -73,14 +79,20 @@ test.each([
   [100, 50, 80, 40],
   [1, 1, 1, 1],
 ])("nothing is enlarged from a %d×%d photo", (width, height, shapedWidth, shapedHeight) => {
-  const { image, thumbnail } = shapePhoto(photoOfCard(WHOLE, { width, height }), 0, { mode: "CORNERS", corners: INSET_CORNERS })
+  const { image, thumbnail } = shapePhoto(photoOfCard(WHOLE, { width, height }), {
+    quarterTurns: 0,
+    shape: { mode: "CORNERS", corners: INSET_CORNERS },
+  })
   expect([image, thumbnail]).toMatchObject(Array(2).fill({ width: shapedWidth, height: shapedHeight }))
 })
 
 test("a photo's transparent parts turn white, not black", () => {
-  const { image } = shapePhoto(photoOfCard(INSET_CORNERS, { width: 200, height: 200 }, "png"), 0, {
-    mode: "CORNERS",
-    corners: WHOLE,
+  const { image } = shapePhoto(photoOfCard(INSET_CORNERS, { width: 200, height: 200 }, "png"), {
+    quarterTurns: 0,
+    shape: {
+      mode: "CORNERS",
+      corners: WHOLE,
+    },
   })
   expect(cornerColors(image, 0.02)).toEqual(Array(4).fill("white"))
 })
@@ -89,7 +101,10 @@ test("a trace gives a trimmed, smooth-edged PNG, and its thumbnail is transparen
   const outline = outlineOf(
     Array.from({ length: 60 }, (_, step) => [0.5 + 0.3 * Math.cos(step / 9.55), 0.5 + 0.4 * Math.sin(step / 9.55)]),
   )
-  const { image, thumbnail } = shapePhoto(photoOfCard(WHOLE, { width: 1000, height: 800 }), 0, { mode: "TRACE", outline })
+  const { image, thumbnail } = shapePhoto(photoOfCard(WHOLE, { width: 1000, height: 800 }), {
+    quarterTurns: 0,
+    shape: { mode: "TRACE", outline },
+  })
   expect([image.width / 10, image.height / 10]).toEqual([expect.closeTo(60, 0), expect.closeTo(64, 0)])
   for (const png of [image, thumbnail]) {
     const { at, data } = pixelsOf(png.bytes)
@@ -101,7 +116,7 @@ test("a trace gives a trimmed, smooth-edged PNG, and its thumbnail is transparen
 
 describe("a generated bib", () => {
   const draw = (details, style = "PAPER") =>
-    pixelsOf(renderGeneratedBib(faceOf(raceDetails(details), style, "KM"), 400, testFonts()).bytes)
+    pixelsOf(renderGeneratedBib(generatedContentOf(raceDetails(details), style, "KM"), 400, testFonts()).bytes)
   const inkIn = ({ at }, [left, top, right, bottom]) => {
     let inked = 0
     for (let x = left; x < right; x += 0.0025) for (let y = top; y < bottom; y += 0.003) inked += at(x, y)[0] < 128 ? 1 : 0
@@ -112,7 +127,7 @@ describe("a generated bib", () => {
     ["CLASSIC", "red", "white"],
     ["NIGHT", "black", "yellow"],
     ["PAPER", "white", "black"],
-  ])("in %s has a %s ground and %s ink", (style, ...colors) => {
+  ])("in %s has a %s background and %s ink", (style, ...colors) => {
     const { at } = draw({}, style)
     expect([at(0.02, 0.5), at(66 / 1600, 66 / 1200)].map(colorName)).toEqual(colors)
   })

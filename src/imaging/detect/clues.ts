@@ -1,5 +1,5 @@
 import type { Corners, Point, Size } from "@/types"
-import { areaOf, distanceBetween, turnOf } from "@/utils/geometry"
+import { areaOf, distanceBetween, turnOf } from "@/utils/shape/geometry"
 import { colorClues } from "./colorClues"
 import { edgeClues } from "./edgeClues"
 import { cellAt, pixelAt, type Evidence } from "./evidence"

@@ -1,5 +1,5 @@
 import type { Corners, Size } from "@/types"
-import { areaOf } from "@/utils/geometry"
+import { areaOf } from "@/utils/shape/geometry"
 import { gatherClues } from "./clues"
 import { gatherEvidence } from "./evidence"
 import { fromTopLeft, isSound } from "./geometry"

@@ -1,5 +1,5 @@
 import type { Corners, Point, Size } from "@/types"
-import { distanceBetween, turnOf } from "@/utils/geometry"
+import { distanceBetween, turnOf } from "@/utils/shape/geometry"
 
 export type Line = [from: Point, to: Point]
 

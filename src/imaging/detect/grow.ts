@@ -1,5 +1,5 @@
 import type { Corners } from "@/types"
-import { distanceBetween } from "@/utils/geometry"
+import { distanceBetween } from "@/utils/shape/geometry"
 import { mainDirection, type Edges } from "./edges"
 import { fromTopLeft, isNear, isSound, quadBetween, sideOf, SIDES, withSide } from "./geometry"
 import { bestStops, slideSide, snap } from "./slide"

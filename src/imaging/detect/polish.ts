@@ -1,5 +1,5 @@
 import type { Corners, Point } from "@/types"
-import { distanceBetween } from "@/utils/geometry"
+import { distanceBetween } from "@/utils/shape/geometry"
 import { FULL_SUPPORT, supportTable, type Edges } from "./edges"
 import { pixelAt } from "./evidence"
 import { crossing, normalOf, sideOf, SIDES, type Line } from "./geometry"

@@ -1,5 +1,5 @@
 import type { Corners, Point } from "@/types"
-import { areaOf } from "@/utils/geometry"
+import { areaOf } from "@/utils/shape/geometry"
 import { fromTopLeft, hullOf, isNear, isSound, quadAround } from "./geometry"
 import { addToSeam, type Patchwork, type Seam } from "./patches"
 import type { Surface } from "./surface"

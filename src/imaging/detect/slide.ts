@@ -1,5 +1,5 @@
 import type { Corners, Point } from "@/types"
-import { distanceBetween } from "@/utils/geometry"
+import { distanceBetween } from "@/utils/shape/geometry"
 import { FULL_SUPPORT, supportTable, type Edges } from "./edges"
 import { isSound, normalOf, quadBetween, sideOf, SIDES, withSide, type Line } from "./geometry"
 

@@ -3,8 +3,8 @@ import { repairThumbnail } from "@/reducers/imagesSlice"
 import { selectHiddenNewcomer, selectShownBibs } from "@/reducers/selectors"
 import { loadCollection } from "@/reducers/startupSlice"
 import { filterApplied, newcomerArrived } from "@/reducers/wallSlice"
-import { NO_FILTER } from "@/utils/wallFilter"
-import { inventArtwork } from "@testing/artwork"
+import { NO_FILTER } from "@/utils/wall/wallFilter"
+import { inventBibImage } from "@testing/bibImages"
 import { inventRaces, raceDetails } from "@testing/races"
 import { startWith } from "@testing/startedApp"
 
@@ -15,7 +15,7 @@ test("after adds, edits, favorites and deletes the store holds what a restart lo
   for (const [step, { date, finishSeconds }] of inventRaces({ count: 24, years: 2, seed: 5 }).entries()) {
     const { id, isFavorite } = getState().bibs[(step * 5) % 11]
     const changes = [
-      addBib(entry({ finishSeconds }), inventArtwork()),
+      addBib(entry({ finishSeconds }), inventBibImage()),
       editBib(id, entry({ date })),
       setFavorite(id, !isFavorite),
       deleteBib(id),
@@ -47,7 +47,7 @@ test("a filter on a year or distance that no longer exists is dropped, and the r
 
 test("a new bib counts as hidden only where the filter hides it", async () => {
   const { dispatch, getState } = await startWith({ races: [{ date: "2024-05-01" }] })
-  const bib = await dispatch(addBib(entry({}), inventArtwork()))
+  const bib = await dispatch(addBib(entry({}), inventBibImage()))
   dispatch(newcomerArrived(bib.id))
   expect(selectHiddenNewcomer(getState())).toBeUndefined()
   dispatch(filterApplied({ ...NO_FILTER, year: 2024 }))
@@ -57,7 +57,7 @@ test("a new bib counts as hidden only where the filter hides it", async () => {
 test("a failed save shows its cause and adds nothing", async () => {
   const { device, dispatch, getState } = await startWith({ count: 1 })
   device.failAt(2, { message: "ENOSPC" })
-  expect(await dispatch(addBib(entry({}), inventArtwork()))).toBeUndefined()
+  expect(await dispatch(addBib(entry({}), inventBibImage()))).toBeUndefined()
   expect(getState()).toMatchObject({ banner: { tone: "failure", text: "Not enough space" }, bibs: { length: 1 } })
 })
 

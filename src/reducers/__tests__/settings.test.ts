@@ -16,7 +16,7 @@ test("the unit is kept across a restart", async () => {
   const { lastRunnerId } = getState().settings
   await dispatch(switchUnit("MI"))
   expect(getState().settings.unit).toBe("MI")
-  expect((await restart(device)).getState().settings).toEqual({ unit: "MI", lastRunnerId })
+  expect((await restart(device)).getState().settings).toEqual({ unit: "MI", lastRunnerId, lastDistanceUnit: null })
 })
 
 test("only a generated bib that prints the unit is drawn again, and its old thumbnail is deleted", async () => {

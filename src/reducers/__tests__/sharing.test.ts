@@ -3,7 +3,7 @@ import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
 import { previewPage, sharePages } from "@/reducers/sharingSlice"
 import { createAppStore } from "@/store/createAppStore"
 import theme from "@/theme"
-import { cellsOf, planPages } from "@/utils/sharePages"
+import { cellsOf, planPages } from "@/utils/images/sharePages"
 import { pixelsOf } from "@testing/pixels"
 import { startWith } from "@testing/startedApp"
 
@@ -14,7 +14,7 @@ const start = async (plan, format = "SQUARE") => {
   const pages = planPages(app.getState().bibs, app.getState().runners, format)
   const images = app.device.storage.folders.get("bibwall-1-images")
   const share = (some = pages, { signal } = new AbortController()) => app.dispatch(sharePages(some, signal))
-  return { ...app, pages, images, share, cached: app.device.outboxes.pages.files }
+  return { ...app, pages, images, share, cached: app.device.shareFolders.pages.files }
 }
 
 /** Checks a pixel, given as an offset from the middle of a bib's cell. */
@@ -68,8 +68,8 @@ test("a photo comes from its full-size file, whole and in proportion", async () 
   for (const side of [-1, 1]) {
     expectColor(0, [side * 494, side * 244], "red")
     expectColor(0, [side * 480, side * 230], "black")
-    expectColor(0, [side * 508, 0], theme.colors.ground)
-    expectColor(0, [0, side * 258], theme.colors.ground)
+    expectColor(0, [side * 508, 0], theme.colors.background)
+    expectColor(0, [0, side * 258], theme.colors.background)
   }
 })
 
@@ -85,8 +85,8 @@ test("a trace keeps its surround clear, a generated bib is drawn, and a lost or 
   await share()
 
   const expectColor = colorChecker(device.shared[0][0].bytes, pages[0])
-  expectColor(0, [-190, 10 - traced.height / 2], theme.colors.ground)
-  expectColor(1, [-235, 0], theme.bibStyles.CLASSIC.ground)
+  expectColor(0, [-190, 10 - traced.height / 2], theme.colors.background)
+  expectColor(1, [-235, 0], theme.bibStyles.CLASSIC.background)
   expectColor(2, [-235, 0], theme.colors.row)
   expectColor(3, [-235, 0], theme.colors.row)
 })

@@ -1,7 +1,7 @@
 import JSZip from "jszip"
 import { LIMITS } from "@/backup/limits"
 import { createExportService } from "@/services/exportService"
-import { createVault } from "@/services/vault"
+import { createStorage } from "@/services/storage/storage"
 import { contentsOf, launch, launchWith, manifestIn } from "@testing/backupRig"
 import { VARIED_RACES } from "@testing/variedRaces"
 
@@ -93,15 +93,15 @@ test("a stored record that an import would refuse fails the export", async () =>
 
 test("a share sheet that fails is reported, and the file is removed", async () => {
   const source = await launchWith(VARIED_RACES)
-  source.device.outboxes.backups.share = () => Promise.reject(new Error("No activity"))
+  source.device.shareFolders.backups.share = () => Promise.reject(new Error("No activity"))
   await source.exportFiles()
   expect(source.store.getState().banner.tone).toBe("failure")
-  expect(source.device.outboxes.backups.files.size).toBe(0)
+  expect(source.device.shareFolders.backups.files.size).toBe(0)
 })
 
 describe("a collection that passes a limit", () => {
   const PLAN = { count: 12, runners: ["Me", "Zoë"] }
-  const exporterWith = ({ device }, limit) => createExportService(device, createVault(device), { ...LIMITS, ...limit })
+  const exporterWith = ({ device }, limit) => createExportService(device, createStorage(device), { ...LIMITS, ...limit })
 
   test.each([{ races: 5 }, { totalBytes: 200_000 }, { manifestBytes: 5000 }])(
     "(%j) becomes several archives that Merge reunites",
@@ -130,6 +130,6 @@ describe("a collection that passes a limit", () => {
     const source = await launchWith(PLAN)
     source.device.failAt(30)
     await expect(exporterWith(source, { races: 5 }).create(async () => undefined)).rejects.toThrow("injected")
-    expect(source.device.outboxes.backups.files.size).toBe(0)
+    expect(source.device.shareFolders.backups.files.size).toBe(0)
   })
 })

@@ -52,7 +52,7 @@ describe.each([{ kill: false }, { kill: true }])("a failure at each write (%j)",
       (app) => app.exportFiles(),
       (app, shared) => {
         expect(shared).toBeUndefined()
-        expect(app.device.outboxes.backups.files.size).toBe(0)
+        expect(app.device.shareFolders.backups.files.size).toBe(0)
         expect(app.store.getState()).toMatchObject({ banner: { tone: "failure" }, backup: { stage: "idle" } })
       },
     )
@@ -81,21 +81,21 @@ describe("a full disk", () => {
 
 test("archives left by an earlier run are removed at the start", async () => {
   const device = createTestDevice()
-  await device.outboxes.backups.create("half-written.zip")
-  device.inbox.copies.push(PLAIN)
+  await device.shareFolders.backups.create("half-written.zip")
+  device.backupPicker.copies.push(PLAIN)
   await launch(device)
-  expect([device.outboxes.backups.files.size, device.inbox.copies.length]).toEqual([0, 0])
+  expect([device.shareFolders.backups.files.size, device.backupPicker.copies.length]).toEqual([0, 0])
 })
 
 describe("a damaged database", () => {
-  const damage = (storage, shelf) => {
+  const damage = (storage, collection) => {
     const bytes = storage.databases
-      .get(shelf)
+      .get(collection)
       .export()
       .fill(0x55, 4096, 3 * 4096)
-    storage.databases.set(shelf, new globalThis.SqlJs.Database(bytes))
+    storage.databases.set(collection, new globalThis.SqlJs.Database(bytes))
   }
-  const firstShelf = ({ storage }) => [
+  const firstCollection = ({ storage }) => [
     Buffer.from(storage.databases.get("bibwall-1").export()).toString("base64"),
     [...storage.folders.get("bibwall-1-images").keys()],
   ]
@@ -116,7 +116,7 @@ describe("a damaged database", () => {
     expect(app.store.getState().startup.status).toBe("ready")
     expect(await app.exportFiles()).toHaveLength(1)
     expect((await restart(app.device)).store.getState().bibs).toHaveLength(7)
-    expect(firstShelf(app.device)).toEqual(firstShelf(damaged))
+    expect(firstCollection(app.device)).toEqual(firstCollection(damaged))
 
     damage(app.device.storage, "bibwall-2")
     await (await restart(app.device)).importFile(PLAIN)
@@ -124,7 +124,7 @@ describe("a damaged database", () => {
     expect(app.device.storage.folders.get("bibwall-2-images").size).toBe(13)
   })
 
-  test("is passed over where it lies on the next shelf", async () => {
+  test("is passed over where it lies on the next collection", async () => {
     const storage = copyStorage(damaged.storage)
     storage.databases.set("bibwall-2", storage.databases.get("bibwall-1"))
     await (await restart({ storage })).importFile(PLAIN)
@@ -141,7 +141,7 @@ describe("a damaged database", () => {
         expect(next.store.getState().startup.status).toBe(stage === "imported" ? "ready" : "failed")
         if (stage === "failed") await next.importFile(PLAIN)
         expect(contentsOf(next.device, "bibwall-2")).toEqual(restored)
-        expect(firstShelf(device)).toEqual(firstShelf(damaged))
+        expect(firstCollection(device)).toEqual(firstCollection(damaged))
       },
     )
     expect(writes).toBeGreaterThan(20)

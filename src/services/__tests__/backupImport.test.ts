@@ -2,7 +2,7 @@ import { readdirSync } from "node:fs"
 import { identifyImage } from "@/backup/imageHeader"
 import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
 import { chooseBackup, closeImport, importBackup } from "@/reducers/backupSlice"
-import { distanceGroup } from "@/utils/distances"
+import { distanceGroup } from "@/utils/race/distances"
 import { contentsOf, editedBackup, launch, launchWith, manifestIn, sampleBackup } from "@testing/backupRig"
 import { createTestDevice } from "@testing/device"
 import { VARIED_RACES } from "@testing/variedRaces"
@@ -64,7 +64,7 @@ test("the counts come before any change, and cancelling drops the picker's copy"
   await store.dispatch(closeImport())
   await store.dispatch(importBackup("merge"))
   expect(contentsOf(device).races).toEqual([])
-  expect(device.inbox.copies).toEqual([])
+  expect(device.backupPicker.copies).toEqual([])
 })
 
 test("a cancelled picker shows nothing", async () => {
@@ -117,7 +117,7 @@ test("Replace all leaves only the backup's rows and files, and the device's unit
 
   const withoutThumbnails = ({ images, ...rest }) => ({ ...rest, images: images.map(({ thumbnailFileName, ...image }) => image) })
   expect(withoutThumbnails(contentsOf(app.device))).toEqual(withoutThumbnails(contentsOf(reference.device)))
-  expect(app.store.getState().settings).toEqual({ unit: "MI", lastRunnerId: null })
+  expect(app.store.getState().settings).toEqual({ unit: "MI", lastRunnerId: null, lastDistanceUnit: null })
 })
 
 describe("an unusual backup", () => {

@@ -24,7 +24,7 @@ const expectRefusal = async (bytes, reason) => {
     reason: expect.stringContaining(reason),
   })
   expect(contentsOf(app.device)).toEqual(before)
-  expect(app.device.inbox.copies).toEqual([])
+  expect(app.device.backupPicker.copies).toEqual([])
 }
 
 /** The archive, with a false figure in its directory for the last entry whose path starts so. */

@@ -1,5 +1,5 @@
 import { createServices } from "@/services/createServices"
-import { inventArtwork } from "@testing/artwork"
+import { inventBibImage } from "@testing/bibImages"
 import { copyStorage, createTestDevice } from "@testing/device"
 import { raceDetails } from "@testing/races"
 import { seedCollection } from "@testing/seeder"
@@ -41,7 +41,7 @@ test("the first save creates Me, and everything is there after a restart", async
     notes: "one\ntwo'); DROP TABLE races;--",
     finishSeconds: 5400,
   })
-  const { bib } = await createServices(device).bibs.add({ details, runnerId: null }, inventArtwork())
+  const { bib } = await createServices(device).bibs.add({ details, runnerId: null }, inventBibImage())
 
   const { bibs, runners, settings, bestIds } = await createServices(createTestDevice(device.storage)).collection.load()
   expect(bibs).toEqual([{ ...bib, ...details }])
@@ -52,7 +52,7 @@ test("the first save creates Me, and everything is there after a restart", async
 
 test("a best moves to the faster race, goes to the earlier on a tie, and comes back after a delete", async () => {
   const { bibs } = createServices(createTestDevice())
-  const add = (details) => bibs.add(entry(details), inventArtwork())
+  const add = (details) => bibs.add(entry(details), inventBibImage())
   const slow = await add({ finishSeconds: 2890 })
   const fast = await add({ finishSeconds: 2760 })
   expect(fast.bestIds).toEqual([fast.bib.id])
@@ -70,15 +70,15 @@ test("a best moves to the faster race, goes to the earlier on a tie, and comes b
 test("a photo replaces a generated bib, drops its style and leaves the race as it was", async () => {
   const { bibs } = createServices(createTestDevice())
   const { bib } = await bibs.add(entry({ finishSeconds: 2890 }), { kind: "GENERATED", style: "NIGHT" })
-  const { bib: replaced } = await bibs.replaceArtwork(bib.id, inventArtwork())
+  const { bib: replaced } = await bibs.replaceImage(bib.id, inventBibImage())
   expect(replaced).toEqual({ ...bib, front: expect.objectContaining({ kind: "PHOTO", style: null }) })
 })
 
 describe.each([
-  ["a save", ({ bibs }) => bibs.add(entry({ name: "New", finishSeconds: 100 }), inventArtwork({ name: "New" }))],
+  ["a save", ({ bibs }) => bibs.add(entry({ name: "New", finishSeconds: 100 }), inventBibImage({ name: "New" }))],
   ["an edit", ({ bibs }, [photo]) => bibs.edit(photo.id, entry({ name: "Edited", finishSeconds: 9000 }))],
   ["an edit of a generated bib", ({ bibs }, [, generated]) => bibs.edit(generated.id, entry({ name: "Edited" }))],
-  ["a photo replacement", ({ bibs }, [photo]) => bibs.replaceArtwork(photo.id, inventArtwork({ isTraced: true }))],
+  ["a photo replacement", ({ bibs }, [photo]) => bibs.replaceImage(photo.id, inventBibImage({ isTraced: true }))],
   ["a delete", ({ bibs }, [photo]) => bibs.remove(photo.id)],
 ])("a failure at each write of %s", (_, change) => {
   test.each([false, true])("leaves the old state or the new one, whole (app killed: %s)", async (kill) => {
@@ -115,7 +115,7 @@ test("a failed first save leaves no runner behind", async () => {
     const services = createServices(device)
     await settle(services)
     device.failAt(write)
-    await expect(services.bibs.add(entry({}), inventArtwork())).rejects.toThrow("injected")
+    await expect(services.bibs.add(entry({}), inventBibImage())).rejects.toThrow("injected")
     expect(await afterRestart(device.storage)).toEqual({ runners: [], bibs: [] })
   }
 })
@@ -125,7 +125,7 @@ describe("a full disk", () => {
     const device = createTestDevice()
     const services = createServices(device)
     await settle(services)
-    const save = () => services.bibs.add(entry({ notes: "東".repeat(2000) }), inventArtwork())
+    const save = () => services.bibs.add(entry({ notes: "東".repeat(2000) }), inventBibImage())
 
     databaseOf(device).exec("PRAGMA max_page_count = 1")
     await expect(save()).rejects.toThrow("Not enough space")
@@ -140,7 +140,7 @@ describe("a full disk", () => {
     await settle(services)
     device.disk.freeBytes = async () => 4096
     device.failAt(2, { message: "Die Datei konnte nicht gesichert werden" })
-    await expect(services.bibs.add(entry({}), inventArtwork())).rejects.toThrow("Not enough space")
+    await expect(services.bibs.add(entry({}), inventBibImage())).rejects.toThrow("Not enough space")
   })
 })
 
@@ -149,7 +149,7 @@ test("a lost database costs no photo", async () => {
   await seedCollection(device, { count: 3 })
   device.storage.databases.clear()
   const services = createServices(createTestDevice(device.storage))
-  await services.bibs.add(entry({}), inventArtwork())
+  await services.bibs.add(entry({}), inventBibImage())
   await services.collection.load()
   expect(filesOf(device).size).toBe(12)
 })

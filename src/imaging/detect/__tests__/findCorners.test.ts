@@ -3,7 +3,7 @@ import { findCorners, workingSize } from "@/imaging/detect/findCorners"
 import type { Pixels } from "@/imaging/detect/planes"
 import { runAtOnce } from "@/imaging/detect/stages"
 import type { Corners, Size } from "@/types"
-import { turnOf } from "@/utils/geometry"
+import { turnOf } from "@/utils/shape/geometry"
 import { seededDice } from "@testing/scenes/dice"
 
 const SIZE = { width: 256, height: 192 }

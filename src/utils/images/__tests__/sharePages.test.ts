@@ -1,0 +1,62 @@
+import * as fc from "fast-check"
+import {
+  BAND_HEIGHT,
+  cellsOf,
+  PAGE_SIZES,
+  pageFileName,
+  pageNumberText,
+  planPages,
+  SHARE_FORMATS,
+} from "@/utils/images/sharePages"
+
+const RUNNERS = ["Me", "Zoë", "Łukasz", "Ann"].map((name) => ({ id: name, name }))
+const bibsOf = (count) => Array.from({ length: count }, (_, id) => ({ id, runnerId: "Me", date: "2022-05-01" }))
+const anyFormat = fc.constantFrom(...SHARE_FORMATS)
+
+test("every bib is on one page, in order, and only the last page has room left", () => {
+  fc.assert(
+    fc.property(fc.nat(300), anyFormat, (count, format) => {
+      const bibs = bibsOf(count)
+      const pages = planPages(bibs, RUNNERS, format)
+      const most = { PORTRAIT: 12, SQUARE: 9 }[format]
+      expect(pages.flatMap((page) => page.bibs)).toEqual(bibs)
+      expect(pages.slice(0, -1).filter((page) => page.bibs.length !== most)).toEqual([])
+      expect(pages.filter((page) => page.bibs.length === 0 || page.bibs.length > most)).toEqual([])
+      expect(pages.map(pageFileName)).toEqual([...new Set(pages.map(pageFileName))].sort())
+    }),
+  )
+})
+
+test("cells lie on the page, below the band, and apart", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 26 }), anyFormat, (count, format) => {
+      for (const page of planPages(bibsOf(count), RUNNERS, format)) {
+        const cells = cellsOf(page).map((cell) => ({ ...cell, right: cell.left + cell.width, bottom: cell.top + cell.height }))
+        const { width, height } = PAGE_SIZES[format]
+        expect(cells).toHaveLength(page.bibs.length)
+        for (const cell of cells) {
+          expect(Math.min(cell.left, cell.top - BAND_HEIGHT, width - cell.right, height - cell.bottom)).toBeGreaterThan(0)
+          const touching = cells.filter(
+            ({ left, right, top, bottom }) => left < cell.right && right > cell.left && top < cell.bottom && bottom > cell.top,
+          )
+          expect(touching).toEqual([cell])
+        }
+      }
+    }),
+  )
+})
+
+test("pages are numbered, unless there is only one", () => {
+  expect(planPages(bibsOf(20), RUNNERS, "SQUARE").map(pageNumberText)).toEqual(["1/3", "2/3", "3/3"])
+  expect(planPages(bibsOf(9), RUNNERS, "SQUARE").map(pageNumberText)).toEqual([null])
+})
+
+test("the band names the runners and the years of the bibs that are shared", () => {
+  const bibs = [
+    { runnerId: "Zoë", date: "2024-01-01" },
+    { runnerId: "Me", date: "2010-06-01" },
+    { runnerId: "Łukasz", date: "2004-12-31" },
+  ]
+  expect(planPages(bibs, RUNNERS, "SQUARE")).toMatchObject([{ who: "3 runners", when: "2004–2024" }])
+  expect(planPages(bibs.slice(0, 1), RUNNERS, "SQUARE")).toMatchObject([{ who: "Zoë", when: "2024" }])
+})

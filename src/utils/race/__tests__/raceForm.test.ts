@@ -1,0 +1,175 @@
+import * as fc from "fast-check"
+import { editableDistance } from "@/utils/race/distances"
+import { detailsOf, raceFormValues, readRaceFields } from "@/utils/race/raceForm"
+import { dayHabitsOf } from "@/utils/parse/typedDay"
+import { raceDetails } from "@testing/races"
+
+const context = { today: "2027-01-06", dayHabits: dayHabitsOf("en-US") }
+const read = (typed) =>
+  readRaceFields({ ...raceFormValues(undefined, "KM", null), name: "Run", date: "2023-04-02", ...typed }, context)
+
+test("a name and a date are enough, and give a 10K on the road", () => {
+  expect(detailsOf(read({}))).toEqual(raceDetails({ name: "Run" }))
+})
+
+test("one problem withholds the whole race", () => {
+  expect(detailsOf(read({ placement: "x" }))).toBeUndefined()
+})
+
+describe("finish time", () => {
+  test.each([
+    ["0:48:10", 2890],
+    ["48:10", 2890],
+    [" 00:48:10 ", 2890],
+    ["0.48.10", 2890],
+    ["4810", 2890],
+    ["48.10", 2890],
+    ["48,10", 2890],
+    ["0 48 10", 2890],
+    ["48m10s", 2890],
+    ["48'10\"", 2890],
+    ["４８：１０", 2890],
+    ["٤٨:١٠", 2890],
+    ["48:09.1", 2890],
+    ["48:10.0", 2890],
+    ["1:45:07.6", 6308],
+    ["1:45:07,6", 6308],
+    ["1.45.07.6", 6308],
+    ["14507", 6307],
+    ["1h 45m 7s", 6307],
+    ["1h45", 6300],
+    ["1:5:7", 3907],
+    ["75:30", 4530],
+    ["45 min", 2700],
+    ["28:29:28", 102568],
+    ["99:59:59", 359999],
+    ["0:00:01", 1],
+    ["0:03:45", 225],
+    ["", null],
+  ])("%j is %j seconds", (finishSeconds, value) => expect(read({ finishSeconds }).finishSeconds).toEqual({ value }))
+
+  test.each([
+    ["0:00:00", /at least 1 second/],
+    ["0", /at least 1 second/],
+    ["100:00:00", /at most 99:59:59/],
+    ["99:59:59.5", /at most 99:59:59/],
+    ["1:61:00", /Minutes go up to 59/],
+    ["48:60", /Seconds go up to 59/],
+    ["DNF", /H:MM:SS/],
+    ["-48:10", /H:MM:SS/],
+    ["48.5", /H:MM:SS/],
+    ["48.10.5", /H:MM:SS/],
+    ["45", /too fast/],
+    ["1:05", /too fast/],
+  ])("%j is refused", (finishSeconds, cause) => expect(read({ finishSeconds }).finishSeconds.problem).toMatch(cause))
+
+  test("3:45 is no marathon, but is a fine 1500 m", () => {
+    expect(read({ finishSeconds: "3:45", distanceCategory: "MARATHON" }).finishSeconds.problem).toMatch(/H:MM:SS/)
+    expect(read({ finishSeconds: "3:45", distanceCategory: "CUSTOM", distanceMeters: "1.5" }).finishSeconds.value).toBe(225)
+  })
+})
+
+describe("custom distance", () => {
+  const meters = (distanceMeters, distanceUnit = "KM") =>
+    read({ distanceCategory: "CUSTOM", distanceMeters, distanceUnit }).distanceMeters
+
+  test.each([
+    ["21,1", "KM", 21100],
+    ["21.1", "KM", 21100],
+    [" 42,195 ", "KM", 42195],
+    ["10", "MI", 16093.44],
+    [".4", "KM", 400],
+    ["500", "KM", 500000],
+    ["10 mi", "KM", 16093.44],
+    ["50K", "MI", 50000],
+  ])("%j %s is %d m", (typed, unit, value) => expect(meters(typed, unit)).toEqual({ value }))
+
+  test.each([
+    ["0", /more than 0/],
+    ["-5", /more than 0/],
+    ["501", /at most 500 km/],
+    ["1e3", /plain number/],
+    ["", /plain number/],
+    ["1.2.3", /plain number/],
+  ])("%j is refused", (typed, cause) => expect(meters(typed).problem).toMatch(cause))
+})
+
+describe("placement and field size", () => {
+  test.each(["1,204", "1.204", "1 204", "1\u202F204", "1’204", "1204th", "1204.", "#1204"])("%j is 1204", (typed) => {
+    expect(read({ placement: typed, fieldSize: typed })).toMatchObject({ placement: { value: 1204 }, fieldSize: { value: 1204 } })
+  })
+
+  test.each([
+    ["51", /higher than the field size/],
+    ["0", /1 or more/],
+    ["3.5", /whole number/],
+    ["-1", /whole number/],
+    ["9".repeat(30), /at most/],
+  ])("%j of 50 is refused", (placement, cause) => expect(read({ placement, fieldSize: "50" }).placement.problem).toMatch(cause))
+})
+
+describe("text", () => {
+  test.each(["Zürich O'Neill 10% <b>", "東京マラソン", "Run 🎉", "🎉".repeat(80)])("the name %j stays as it is", (name) => {
+    expect(read({ name: ` ${name} ` }).name).toEqual({ value: name })
+  })
+
+  test.each([
+    ["   ", /required/],
+    ["x".repeat(81), /at most 80/],
+  ])("the name %j is refused", (name, cause) => {
+    expect(read({ name }).name.problem).toMatch(cause)
+  })
+
+  test("a bib number keeps its zeros", () => expect(read({ bibNumber: "0042" }).bibNumber.value).toBe("0042"))
+
+  test("notes end at 2,000 characters", () => {
+    expect(read({ notes: "n".repeat(2000) }).notes.value).toHaveLength(2000)
+    expect(read({ notes: "n".repeat(2001) }).notes.problem).toMatch(/at most/)
+  })
+
+  test("a link is trimmed", () =>
+    expect(read({ resultsUrl: " HTTPS://Example.org/r?id=7 " }).resultsUrl.value).toBe("HTTPS://Example.org/r?id=7"))
+
+  test.each(["example.org", "ftp://example.org"])("the link %j is refused", (resultsUrl) => {
+    expect(read({ resultsUrl }).resultsUrl.problem).toContain("must start with http:// or https://")
+  })
+
+  test("a link needs an address", () => expect(read({ resultsUrl: "https://" }).resultsUrl.problem).toMatch(/web address/))
+})
+
+test("a race that is opened and saved untouched, in either unit, is exactly as stored", () => {
+  const races = fc.record({
+    distanceMeters: fc.double({ min: 0.01, max: 500000, noNaN: true }),
+    finishSeconds: fc.option(fc.integer({ min: 1, max: 359999 })),
+    placement: fc.option(fc.integer({ min: 1, max: 99999 })),
+    // A backup may hold a date that the form wouldn't take.
+    date: fc.constantFrom("2023-04-02", "2099-12-31"),
+  })
+  fc.assert(
+    fc.property(races, fc.constantFrom("KM", "MI"), fc.constantFrom("KM", "MI"), (given, unit, distanceUnit) => {
+      const stored = raceDetails(given)
+      const values = {
+        ...raceFormValues(stored, unit, null),
+        distanceUnit,
+        distanceMeters: editableDistance(stored.distanceMeters, distanceUnit),
+      }
+      expect(detailsOf(readRaceFields(values, { ...context, stored }))).toEqual(stored)
+    }),
+  )
+})
+
+test("any text in any field gives a value or a problem", () => {
+  const typed = fc.oneof(fc.string({ unit: "binary" }), fc.stringMatching(/^[0-9:., /-]{0,12}$/))
+  fc.assert(
+    fc.property(typed, (text) => {
+      const fields = ["name", "date", "distanceMeters", "finishSeconds", "placement", "fieldSize", "resultsUrl"]
+      const readings = read({ ...Object.fromEntries(fields.map((field) => [field, text])), distanceCategory: "CUSTOM" })
+      for (const { value, problem } of Object.values(readings)) {
+        expect(value === undefined).toBe(Boolean(problem))
+        expect(value).not.toBeNaN()
+        expect(problem ?? "").not.toMatch(/NaN|expected/)
+      }
+    }),
+    { numRuns: 500 },
+  )
+})

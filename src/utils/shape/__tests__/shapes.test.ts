@@ -1,0 +1,186 @@
+import * as fc from "fast-check"
+import { areSoundCorners, fromTopLeft, INSET_CORNERS, moveCorner, nearestCorner, turnCorners } from "@/utils/shape/corners"
+import { areaOf, turnOf } from "@/utils/shape/geometry"
+import { invertMatrix, rectangleToCorners } from "@/utils/shape/homography"
+import { outerEdge } from "@/utils/shape/outerEdge"
+import { isOutlineTooSmall, outlineOf } from "@/utils/shape/outline"
+import { applyEdit, finishedShape, startEditing } from "@/utils/shape/shapeEditing"
+
+const share = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((thousandths) => thousandths / 1000)
+const drags = fc.array(fc.tuple(fc.nat(3), fc.tuple(share(-1, 2), share(-1, 2))), { maxLength: 12 })
+const dragged = drags.map((moves) =>
+  moves.reduce((corners, [index, target]) => moveCorner(corners, index, target), INSET_CORNERS),
+)
+const circle = (radius, count = 40) =>
+  Array.from({ length: count }, (_, index) =>
+    [Math.cos, Math.sin].map((wave) => 0.5 + radius * wave((2 * Math.PI * index) / count)),
+  )
+
+const windingRound = (polygon, point) =>
+  polygon.reduce((winding, from, index) => {
+    const to = polygon[(index + 1) % polygon.length]
+    if (from[1] <= point[1] === to[1] <= point[1]) return winding
+    const direction = Math.sign(to[1] - from[1])
+    return Math.sign(turnOf(from, to, point)) === direction ? winding + direction : winding
+  }, 0)
+
+describe("corners", () => {
+  test("a corner goes exactly where it is dragged", () => {
+    expect(moveCorner(INSET_CORNERS, 2, [0.7, 0.95])).toEqual([
+      [0.1, 0.1],
+      [0.9, 0.1],
+      [0.7, 0.95],
+      [0.1, 0.9],
+    ])
+  })
+
+  test("a corner dragged off the photo slides along its edge", () =>
+    expect(moveCorner(INSET_CORNERS, 0, [-0.4, 0.2])[0]).toEqual([0, 0.2]))
+
+  test("no run of drags takes a corner outside, crosses two sides or collapses the shape", () => {
+    fc.assert(
+      fc.property(dragged, (corners) => {
+        expect(corners.flat().every((value) => value >= 0 && value <= 1)).toBe(true)
+        corners.forEach((corner, index) =>
+          expect(turnOf(corner, corners[(index + 1) % 4], corners[(index + 2) % 4])).toBeGreaterThan(0.0008),
+        )
+      }),
+    )
+  })
+
+  test("the nearest corner is the nearest on screen", () =>
+    expect(nearestCorner(INSET_CORNERS, [0.6, 0.3], { width: 300, height: 400 })).toBe(1))
+
+  test("four quarter turns change nothing", () => {
+    const turned = [1, 2, 3, 4].reduce(turnCorners, [
+      [0.25, 0],
+      [1, 0.25],
+      [0.75, 1],
+      [0, 0.5],
+    ])
+    expect(turned).toEqual([
+      [0.25, 0],
+      [1, 0.25],
+      [0.75, 1],
+      [0, 0.5],
+    ])
+  })
+
+  test("handles that were walked round the bib still save it upright", () => {
+    const [topLeft, ...others] = INSET_CORNERS
+    expect(fromTopLeft([...others, topLeft], { width: 300, height: 400 })).toEqual(INSET_CORNERS)
+  })
+
+  test("the perspective matrix takes each corner to the rectangle's", () => {
+    fc.assert(
+      fc.property(dragged, (corners) => {
+        const [a, b, c, d, e, f, g, h, i] = invertMatrix(rectangleToCorners({ width: 400, height: 300 }, corners))
+        const mapped = corners.flatMap(([x, y]) =>
+          [a * x + b * y + c, d * x + e * y + f].map((value) => value / (g * x + h * y + i)),
+        )
+        expect(mapped).toEqual([0, 0, 400, 0, 400, 300, 0, 300].map((value) => expect.closeTo(value, 3)))
+      }),
+    )
+  })
+})
+
+describe("outlines", () => {
+  test("a shaky circle is smoothed", () => {
+    const shaky = circle(0.4, 360).map(([x, y], index) => [x + (index % 2 ? 0.004 : -0.004), y])
+    const radii = outlineOf(shaky).map(([x, y]) => Math.hypot(x - 0.5, y - 0.5))
+    expect(Math.max(...radii) - Math.min(...radii)).toBeLessThan(0.002)
+  })
+
+  test.each([
+    ["7 points, however large", circle(0.45, 7), true],
+    ["8 points", circle(0.45, 8), false],
+    ["4.5% of the photo", circle(0.12), true],
+    ["5.3% of the photo", circle(0.13), false],
+    ["a line drawn to and fro", [...Array(20).keys()].map((index) => [index % 2, index % 2]), true],
+    ["a finger that never moved", Array(20).fill([0.5, 0.5]), true],
+    ["nothing", [], true],
+  ])("too small, or not: %s", (_, trace, isTooSmall) => expect(isOutlineTooSmall(trace, outlineOf(trace))).toBe(isTooSmall))
+
+  test("a figure of eight keeps both halves", () =>
+    expect(
+      areaOf(
+        outerEdge([
+          [0, 0],
+          [1, 1],
+          [1, 0],
+          [0, 1],
+        ]),
+      ),
+    ).toBeCloseTo(0.5, 4))
+
+  test("a loop drawn backwards inside the outline leaves no hole", () => {
+    expect(areaOf(outlineOf([...circle(0.4), ...circle(0.39).slice(0, 3), ...circle(0.2).reverse()]))).toBeCloseTo(
+      Math.PI * 0.4 ** 2,
+      1,
+    )
+  })
+
+  test("a path that runs along the photo's border twice keeps the whole photo", () => {
+    const border = [
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 1],
+    ]
+    expect(areaOf(outlineOf([...border, ...border]))).toBeGreaterThan(0.99)
+  })
+
+  test("the outer edge holds, once, every point that any scribble goes round", () => {
+    const scribbles = fc.array(fc.tuple(share(0, 1), share(0, 1)), { minLength: 3, maxLength: 25 })
+    const probes = Array.from({ length: 100 }, (_, index) => [(index * 0.618034 + 0.0137) % 1, (index * 0.414214 + 0.0071) % 1])
+    fc.assert(
+      fc.property(scribbles, (path) => {
+        const edge = outerEdge(path)
+        expect(probes.filter((point) => windingRound(path, point) !== 0 && windingRound(edge, point) !== 1)).toEqual([])
+        expect(probes.filter((point) => ![0, 1].includes(windingRound(edge, point)))).toEqual([])
+      }),
+      { numRuns: 300 },
+    )
+  })
+})
+
+describe("the editor", () => {
+  const found = [
+    [0.25, 0.25],
+    [0.75, 0.25],
+    [0.75, 0.5],
+    [0.25, 0.5],
+  ]
+  const after = (edits, shape = null) => edits.reduce(applyEdit, startEditing(shape))
+  const detect = { type: "detect", corners: found }
+
+  test("detected corners replace the inset, and Reset returns to them", () => {
+    const moved = { type: "moveCorners", corners: INSET_CORNERS }
+    expect(after([detect, moved, { type: "rotate" }, { type: "reset" }]).sketch).toMatchObject({
+      corners: found,
+      quarterTurns: 0,
+    })
+  })
+
+  test("corners that are detected after a handle was touched are dropped", () => {
+    expect(after([{ type: "touchHandle" }, detect]).sketch.corners).toEqual(INSET_CORNERS)
+  })
+
+  test("corners that are detected after a turn are turned too, and survive its Undo", () => {
+    expect(after([{ type: "rotate" }, detect]).sketch.corners).toEqual(turnCorners(found))
+    expect(after([{ type: "rotate" }, detect, { type: "undo" }]).sketch.corners).toEqual(found)
+  })
+
+  test("a collapsed shape, detected or stored, gives four handles at the inset", () => {
+    const corners = Array(4).fill([0.5, 0.5])
+    expect(areSoundCorners(corners)).toBe(false)
+    expect(after([{ type: "detect", corners }], { mode: "CORNERS", corners }).sketch.corners).toEqual(INSET_CORNERS)
+  })
+
+  test.each([
+    { mode: "CORNERS", corners: found },
+    { mode: "TRACE", outline: circle(0.3) },
+  ])("a $mode shape reopens as it was left", (shape) => {
+    expect(finishedShape(after([{ type: "detect", corners: INSET_CORNERS }], shape))).toEqual(shape)
+  })
+})
