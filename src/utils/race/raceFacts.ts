@@ -1,6 +1,6 @@
 import type { Race, Unit } from "@/types"
 import { COURSE_LABELS } from "@/utils/race/courses"
-import { longDayText } from "@/utils/race/days"
+import { longDateText } from "@/utils/race/raceDates"
 import { CATEGORY_LABELS, distanceText } from "@/utils/race/distances"
 import { durationText, paceText } from "@/utils/race/durations"
 import { wholeText } from "@/utils/numbers"
@@ -22,7 +22,7 @@ export const factsOf = (race: Race, runnerName: string, unit: Unit): Fact[] => {
   const facts: [string, string | null][] = [
     ["Finish time", finishSeconds === null ? null : durationText(finishSeconds)],
     ["Pace", finishSeconds === null ? null : paceText(finishSeconds, distanceMeters, unit)],
-    ["Date", longDayText(race.date)],
+    ["Date", longDateText(race)],
     ["Distance", distanceCategory === "CUSTOM" ? length : `${CATEGORY_LABELS[distanceCategory]} · ${length}`],
     ["Runner", runnerName],
     ["Course", COURSE_LABELS[race.courseType]],
