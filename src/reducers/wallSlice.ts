@@ -2,28 +2,46 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { WallFilter } from "@/types"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
 
+export interface BibToShow {
+  raceId: string
+  /** Where a filter hides a bib that was added or edited, the wall says so. */
+  reason: "added" | "edited" | "viewed"
+}
+
 interface WallState {
   filter: WallFilter
-  /** A newly saved bib that the wall has yet to bring into view. */
-  newcomerId: string | null
+  /** The text in the search box, or null while that is closed. */
+  search: string | null
+  /** The bib that the wall brings into view when it is next in front. */
+  toShow: BibToShow | null
 }
 
 const wallSlice = createSlice({
   name: "wall",
-  initialState: { filter: NO_FILTER, newcomerId: null } as WallState,
+  initialState: { filter: NO_FILTER, search: null, toShow: null } as WallState,
   reducers: {
     filterApplied: (wall, { payload }: PayloadAction<WallFilter>) => {
       wall.filter = payload
     },
-    newcomerArrived: (wall, { payload }: PayloadAction<string>) => {
-      wall.newcomerId = payload
+    searchChanged: (wall, { payload }: PayloadAction<string | null>) => {
+      wall.search = payload
     },
-    newcomerSeen: (wall) => {
-      wall.newcomerId = null
+    filterCleared: (wall) => {
+      wall.filter = NO_FILTER
+      wall.search = null
+    },
+    bibToShow: (wall, { payload }: PayloadAction<BibToShow>) => {
+      // Looking at a bib that was just saved doesn't cancel the wall's word about it.
+      if (payload.reason !== "viewed" || payload.raceId !== wall.toShow?.raceId) wall.toShow = payload
+    },
+    bibShown: (wall) => {
+      wall.toShow = null
     },
   },
 })
 
-export const { filterApplied, newcomerArrived, newcomerSeen } = wallSlice.actions
+export const { filterApplied, searchChanged, filterCleared, bibToShow, bibShown } = wallSlice.actions
+
+export const newcomerArrived = (raceId: string): PayloadAction<BibToShow> => bibToShow({ raceId, reason: "added" })
 
 export default wallSlice.reducer

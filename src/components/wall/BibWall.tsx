@@ -10,7 +10,7 @@ import YearStrip from "@/components/wall/YearStrip"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectFilter, selectShownBibs } from "@/reducers/selectors"
-import { newcomerSeen } from "@/reducers/wallSlice"
+import { bibShown } from "@/reducers/wallSlice"
 import type { Size } from "@/types"
 import { layOutWall } from "@/utils/wall/wallLayout"
 
@@ -22,7 +22,7 @@ const BibWall = ({ frame }: { frame: Size }): ReactElement => {
   const bibs = useAppSelector(selectShownBibs)
   const collectionSize = useAppSelector((state) => state.bibs.length)
   const filter = useAppSelector(selectFilter)
-  const newcomerId = useAppSelector((state) => state.wall.newcomerId)
+  const newcomerId = useAppSelector((state) => state.wall.toShow?.raceId)
   const { isTablet, isShort, textScale } = useWindowClass()
   const isFocused = useIsFocused()
 
@@ -42,7 +42,7 @@ const BibWall = ({ frame }: { frame: Size }): ReactElement => {
   useEffect(() => {
     if (!isFocused || !newcomerId) return
     reveal(newcomerId)
-    dispatch(newcomerSeen())
+    dispatch(bibShown())
   }, [dispatch, isFocused, newcomerId, reveal])
 
   return (
