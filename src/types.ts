@@ -14,10 +14,10 @@ export type ShapeMode = (typeof SHAPE_MODES)[number]
 
 export type Point = [x: number, y: number]
 
-/** Clockwise from the top left. Stored corners and outlines run from 0 to 1 across the original photo. */
+/** Clockwise from the top left, from 0 to 1 across the photo. A corner may lie a little outside it. */
 export type Corners = [Point, Point, Point, Point]
 
-export type Shape = { mode: "CORNERS"; corners: Corners } | { mode: "TRACE"; outline: Point[] }
+export type Shape = { mode: "CORNERS"; corners: Corners } | { mode: "TRACE"; outline: Point[]; straightening?: Straightening }
 
 /** What the shape editor hands over. The shape lies on the photo as it stands after its clockwise quarter turns. */
 export interface ShapeChoice {

@@ -10,7 +10,7 @@ import { useOneAtATime } from "@/hooks/useOneAtATime"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { detectCorners } from "@/imaging/detectCorners"
 import theme from "@/theme"
-import { SHAPE_MODES, type Photo, type ShapeChoice } from "@/types"
+import { SHAPE_MODES, type Box, type Corners, type Photo, type ShapeChoice } from "@/types"
 import { applyEdit, finishedShape, startEditing, type Editing } from "@/utils/shape/shapeEditing"
 
 const MODE_LABELS = { CORNERS: "Corners", TRACE: "Trace" }
@@ -20,6 +20,10 @@ interface Props {
   photo: Photo
   /** The shape to open on, for a photo that has been shaped before. */
   start: ShapeChoice | null
+  /** Corners that were searched for ahead of time: null where none were found, absent where no search was made. */
+  foundCorners?: Corners | null
+  /** Where the photo lay in the camera's frame, if it is only a part of that. */
+  placeInFrame?: Box | null
   /** Buttons of the flow that the editor is a part of. */
   actions?: ReactNode
   /** Told after each change that the person makes. */

@@ -9,7 +9,17 @@ export const INSET_CORNERS: Corners = [
   [0.1, 0.9],
 ]
 
-/** How far, as a share of the photo, each corner stays from the line through its neighbours. */
+export const WHOLE_PHOTO: Corners = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+]
+
+/** How far outside the photo a corner may lie, as a fraction of the photo. */
+export const OVERHANG = 0.15
+
+/** How far, as a fraction of the photo, each corner stays from the line through its neighbours. */
 const CLEARANCE = 0.03
 const HALVINGS = 12
 

@@ -1,4 +1,5 @@
 import type { Point, Size } from "@/types"
+import { clamp } from "@/utils/numbers"
 
 /** The size of the same shape that just fits the box. */
 export const fitInside = (size: Size, box: Size): Size => {
@@ -33,6 +34,13 @@ export const scalePoint = ([x, y]: Point, size: Size): Point => {
   "worklet"
   return [x * size.width, y * size.height]
 }
+
+export const clampToPhoto = ([x, y]: Point): Point => {
+  "worklet"
+  return [clamp(x, 0, 1), clamp(y, 0, 1)]
+}
+
+export const isOnPhoto = ([x, y]: Point): boolean => x >= 0 && x <= 1 && y >= 0 && y <= 1
 
 /** Where a point in 0..1 lands when its photo turns a quarter clockwise. */
 export const turnPoint = ([x, y]: Point): Point => [1 - y, x]

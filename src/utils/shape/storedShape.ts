@@ -1,32 +1,48 @@
 import { z } from "zod"
 import { SHAPE_MODES, type Box, type Corners, type Point, type Shape, type StoredShape } from "@/types"
 import { orNull } from "@/utils/race/recordSchemas"
+import { clampToPhoto, isOnPhoto } from "@/utils/shape/geometry"
 
 const MOST_OUTLINE_POINTS = 10_000
-
-const isFraction = (value: unknown): boolean => typeof value === "number" && value >= 0 && value <= 1
+/** Corners that straighten a small outline can lie well outside an original that was cropped around it. */
+export const FURTHEST_OUTSIDE = 2
+const SMALLEST_PART = 0.01
+const ROUNDING_ERROR = 1e-6
 
 // One plain check for a whole list: a schema for each of an outline's points would be slow without a JIT.
-const pointsSchema = <Points extends Point[]>(fewest: number, most: number, error: string): z.ZodType<Points> =>
-  z.custom<Points>(
+const pointsSchema = <Points extends Point[]>(fewest: number, most: number, margin: number, error: string): z.ZodType<Points> => {
+  const isInRange = (value: unknown): boolean => typeof value === "number" && value >= -margin && value <= 1 + margin
+  return z.custom<Points>(
     (points) =>
       Array.isArray(points) &&
       points.length >= fewest &&
       points.length <= most &&
-      points.every((point) => Array.isArray(point) && point.length === 2 && isFraction(point[0]) && isFraction(point[1])),
+      points.every((point) => Array.isArray(point) && point.length === 2 && isInRange(point[0]) && isInRange(point[1])),
     error,
   )
+}
 
-const pointSchema = z.tuple([z.number(), z.number()])
-const cornersSchema = z.tuple([pointSchema, pointSchema, pointSchema, pointSchema])
+const nearbyCornersSchema = pointsSchema<Corners>(4, 4, FURTHEST_OUTSIDE, "The corners must be four points in or near the photo")
+
+const placeSchema = z
+  .object({
+    left: z.number().min(0),
+    top: z.number().min(0),
+    width: z.number().min(SMALLEST_PART),
+    height: z.number().min(SMALLEST_PART),
+  })
+  .refine(
+    ({ left, top, width, height }) => Math.max(left + width, top + height) <= 1 + ROUNDING_ERROR,
+    "The original must lie inside the frame",
+  )
 
 export const storedShapeSchemas = {
   shapeMode: orNull(z.enum(SHAPE_MODES)),
-  corners: orNull(pointsSchema<Corners>(4, 4, "The corners must be four points inside the photo")),
-  trueCorners: orNull(cornersSchema),
-  outline: orNull(pointsSchema(3, MOST_OUTLINE_POINTS, "The outline must be 3 to 10,000 points inside the photo")),
-  straightening: orNull(z.object({ isOn: z.boolean(), corners: cornersSchema })),
-  placeInFrame: orNull(z.object({ left: z.number(), top: z.number(), width: z.number(), height: z.number() })),
+  corners: orNull(pointsSchema<Corners>(4, 4, 0, "The corners must be four points inside the photo")),
+  trueCorners: orNull(nearbyCornersSchema),
+  outline: orNull(pointsSchema(3, MOST_OUTLINE_POINTS, 0, "The outline must be 3 to 10,000 points inside the photo")),
+  straightening: orNull(z.object({ isOn: z.boolean(), corners: nearbyCornersSchema })),
+  placeInFrame: orNull(placeSchema),
 }
 
 export const NO_SHAPE: StoredShape = {
@@ -41,12 +57,13 @@ export const NO_SHAPE: StoredShape = {
 export const toStoredShape = (shape: Shape, placeInFrame: Box | null): StoredShape => ({
   ...NO_SHAPE,
   shapeMode: shape.mode,
-  corners: shape.mode === "CORNERS" ? shape.corners : null,
-  outline: shape.mode === "TRACE" ? shape.outline : null,
   placeInFrame,
+  ...(shape.mode === "CORNERS"
+    ? { corners: shape.corners.map(clampToPhoto) as Corners, trueCorners: shape.corners.every(isOnPhoto) ? null : shape.corners }
+    : { outline: shape.outline, straightening: shape.straightening ?? null }),
 })
 
-export const fromStoredShape = ({ shapeMode, corners, outline }: StoredShape): Shape | null => {
-  if (shapeMode === "CORNERS" && corners) return { mode: "CORNERS", corners }
-  return shapeMode === "TRACE" && outline ? { mode: "TRACE", outline } : null
+export const fromStoredShape = ({ shapeMode, corners, trueCorners, outline, straightening }: StoredShape): Shape | null => {
+  if (shapeMode === "CORNERS" && corners) return { mode: "CORNERS", corners: trueCorners ?? corners }
+  return shapeMode === "TRACE" && outline ? { mode: "TRACE", outline, ...(straightening && { straightening }) } : null
 }
