@@ -1,6 +1,7 @@
 import "@/backup/globalBuffer"
 import JSZip from "jszip"
 import { crc32 } from "@/backup/crc32"
+import { joinBytes } from "@/utils/bytes"
 
 export interface FileToZip {
   path: string
@@ -34,23 +35,12 @@ const addLazily = (zip: JSZip, path: string, onTurn: (supply: (bytes: Uint8Array
   entry._compressWorker = (method) => stage.withStreamInfo("compression", method)
 }
 
-// A plain array of its own, since native modules tell a typed array's kind by its class.
-const joined = (chunks: Uint8Array[]): Uint8Array => {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0))
-  let filled = 0
-  for (const chunk of chunks) {
-    bytes.set(chunk, filled)
-    filled += chunk.length
-  }
-  return bytes
-}
-
 /** Streams a zip to the sink, with one file in memory at a time. */
 export const writeZip = (files: FileToZip[], sink: ByteSink): Promise<void> =>
   new Promise((resolve, reject) => {
     const unwritten: Uint8Array[] = []
     const flush = async (): Promise<void> => {
-      if (unwritten.length > 0) await sink(joined(unwritten.splice(0)))
+      if (unwritten.length > 0) await sink(joinBytes(unwritten.splice(0)))
     }
 
     const zip = new JSZip()

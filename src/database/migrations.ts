@@ -93,8 +93,30 @@ const SHAPE_DETAILS = `
   ALTER TABLE images ADD COLUMN placeInFrame TEXT;
 `
 
+const LAST_BACKUP = `
+  ALTER TABLE settings ADD COLUMN lastBackupAt TEXT;
+
+  -- Races that the last backup lacks, or holds in an older state. The triggers fill it, so no clock decides.
+  CREATE TABLE changedRaces (raceId TEXT PRIMARY KEY NOT NULL REFERENCES races (id) ON DELETE CASCADE) STRICT;
+  INSERT INTO changedRaces SELECT id FROM races;
+
+  CREATE TRIGGER noteNewRace AFTER INSERT ON races BEGIN
+    INSERT INTO changedRaces VALUES (new.id);
+  END;
+
+  CREATE TRIGGER noteEditedRace AFTER UPDATE ON races BEGIN
+    INSERT INTO changedRaces VALUES (new.id) ON CONFLICT DO NOTHING;
+  END;
+`
+
+const UNCHECKED_RECORDS = `
+  -- Runners and photo bibs stored before imports removed metadata and repaired text. Each leaves once it is checked.
+  CREATE TABLE uncheckedRecords (id TEXT PRIMARY KEY NOT NULL) STRICT;
+  INSERT INTO uncheckedRecords SELECT id FROM runners UNION SELECT raceId FROM images WHERE kind = 'PHOTO';
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
-const STEPS = [VERSION_1, VAGUE_DATES, LAST_DISTANCE_UNIT, SHAPE_DETAILS]
+const STEPS = [VERSION_1, VAGUE_DATES, LAST_DISTANCE_UNIT, SHAPE_DETAILS, LAST_BACKUP, UNCHECKED_RECORDS]
 
 const SCHEMA_VERSION = STEPS.length
 
