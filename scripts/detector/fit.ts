@@ -56,7 +56,7 @@ const fit = (): Rule[] => {
 const check = (rules: Rule[]): void => {
   const results = seedsFrom(UNSEEN_SEED, CHECKED_SCENES).map((seed) => {
     const { pixels, corners, surface } = sceneOf(seed)
-    return { surface, truth: corners, answer: runAtOnce(findCorners(pixels, rules)) }
+    return { surface, truth: corners, answer: runAtOnce(findCorners(pixels, undefined, rules)) }
   })
   const rowOf = (surfaces: string[]) => {
     const attempts = results.flatMap(({ surface, truth, answer }) =>

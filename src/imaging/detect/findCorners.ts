@@ -1,5 +1,5 @@
-import type { Corners, Size } from "@/types"
-import { areaOf } from "@/utils/shape/geometry"
+import type { Corners, Point, Size } from "@/types"
+import { areaOf, scalePoint, turnOf } from "@/utils/shape/geometry"
 import { gatherClues } from "./clues"
 import { gatherEvidence } from "./evidence"
 import { fromTopLeft, isSound } from "./geometry"
@@ -26,12 +26,17 @@ export const workingSize = ({ width, height }: Size): Size | null => {
   return { width: Math.round(width * scale), height: Math.round(height * scale) }
 }
 
-/** The bib's corners from 0 to 1, clockwise from the top left, or null when unsure. It yields wherever its caller may pause. */
-export function* findCorners(pixels: Pixels, rules: Rule[] = fittedRules): Generator<void, Corners | null> {
+/**
+ * The bib's corners from 0 to 1, clockwise from the top left, or null when unsure. With `around`, it is the bib at that point.
+ * It yields wherever its caller may pause.
+ */
+export function* findCorners(pixels: Pixels, around?: Point, rules: Rule[] = fittedRules): Generator<void, Corners | null> {
   const evidence = yield* gatherEvidence(pixels)
   yield
   const seeds = yield* findSeeds(evidence.patchwork, evidence.surface)
-  const [best] = yield* grow(evidence.edges, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
+  const tried = yield* grow(evidence.edges, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
+  const tap = around && scalePoint(around, pixels)
+  const best = tried.find(({ quad }) => !tap || quad.every((corner, at) => turnOf(corner, quad[(at + 1) % 4], tap) >= 0))
   if (!best) return null
 
   const { width, height } = pixels

@@ -1,7 +1,9 @@
-import type { Corners, Point, Size } from "@/types"
+import type { Box, Corners, Point, Size } from "@/types"
 import { distanceBetween, turnOf } from "@/utils/shape/geometry"
 
-// Lengths are in long sides of the photo. A phone's main camera has a focal length of about 0.75; zooming and cropping lengthen it.
+export const WHOLE_PHOTO: Box = { left: 0, top: 0, width: 1, height: 1 }
+
+// Lengths are in long sides of the picture. A phone's main camera has a focal length of about 0.75; zooming and cropping lengthen it.
 const USUAL_FOCAL_LENGTH = 0.75
 const FOCAL_LOG_SPREAD = 0.15
 const FOCAL_LENGTHS = Array.from({ length: 121 }, (_, step) => 0.35 * 1.025 ** step)
@@ -50,14 +52,16 @@ const aspectOfSideLengths = ([a, b, c, d]: Point[]): number => {
 }
 
 /**
- * The width over height of the rectangle that appears at `corners`.
+ * The width over height of the rectangle that appears at `corners`. `picture` is the camera's frame within the photo,
+ * from 0 to 1: in a screenshot it is only a part.
  *
  * That depends on the focal length. Solving for the one that makes the corners square is unstable unless both pairs of
  * sides converge, so every focal length votes, weighted by how common it is and by how square it makes them.
  */
-export const trueAspect = (corners: Corners, photo: Size): number => {
-  const longSide = Math.max(photo.width, photo.height)
-  const points = corners.map(([x, y]): Point => [((x - 0.5) * photo.width) / longSide, ((y - 0.5) * photo.height) / longSide])
+export const trueAspect = (corners: Corners, photo: Size, picture: Box = WHOLE_PHOTO): number => {
+  const longSide = Math.max(picture.width * photo.width, picture.height * photo.height)
+  const [axisX, axisY] = [picture.left + picture.width / 2, picture.top + picture.height / 2]
+  const points = corners.map(([x, y]): Point => [((x - axisX) * photo.width) / longSide, ((y - axisY) * photo.height) / longSide])
   const sides = sidesOf(points)
   const disturbedSides = disturbed(points).map(sidesOf)
 
