@@ -1,6 +1,6 @@
 import type { Clues } from "@/imaging/detect/clues"
 import { judge, type Rule } from "@/imaging/detect/judge"
-import { seededDice, type Dice } from "@testing/scenes/dice"
+import { randomFrom, type Random } from "@testing/scenes/random"
 
 const RULES = 20
 const EPOCHS = 30
@@ -40,7 +40,7 @@ const addGradient = (gradient: Rule[], rules: Rule[], { whole, sides }: Clues, e
   })
 }
 
-const shares = (logits: number[]): number[] => {
+const fractions = (logits: number[]): number[] => {
   const most = Math.max(...logits)
   const powers = logits.map((logit) => Math.exp(logit - most))
   const total = powers.reduce((sum, power) => sum + power, 0)
@@ -49,8 +49,8 @@ const shares = (logits: number[]): number[] => {
 
 /** The closest shape of a photo should score highest, and any shape's score should be the log odds that it is right. */
 const errorsOf = (lesson: Lesson, scores: number[]): number[] => {
-  const chosen = shares(scores)
-  const deserved = shares(lesson.map(({ overlap }) => 60 * overlap))
+  const chosen = fractions(scores)
+  const deserved = fractions(lesson.map(({ overlap }) => 60 * overlap))
   const hasAnswer = lesson.some(({ overlap }) => overlap > 0.85)
   return lesson.map(({ overlap }, index) => {
     const rightness = Math.min(1, Math.max(0, (overlap - 0.84) / 0.1))
@@ -60,20 +60,20 @@ const errorsOf = (lesson: Lesson, scores: number[]): number[] => {
 }
 
 /** Shifts each clue by the same amount for every shape and side, as another camera or surface might. */
-const disturb = (lesson: Lesson, dice: Dice): Clues[] => {
+const disturb = (lesson: Lesson, random: Random): Clues[] => {
   const { sides, whole } = lesson[0].clues
-  const [sideShifts, wholeShifts] = [sides[0], whole].map((clues) => clues.map(() => dice.around(CLUE_NOISE)))
+  const [sideShifts, wholeShifts] = [sides[0], whole].map((clues) => clues.map(() => random.around(CLUE_NOISE)))
   return lesson.map(({ clues }) => ({
     whole: clues.whole.map((clue, index) => clue + wholeShifts[index]),
-    sides: clues.sides.map((side) => side.map((clue, index) => clue + sideShifts[index] + dice.around(CLUE_NOISE / 2))),
+    sides: clues.sides.map((side) => side.map((clue, index) => clue + sideShifts[index] + random.around(CLUE_NOISE / 2))),
   }))
 }
 
 /** Gradient descent with Adam's step sizes. The same lessons always give the same rules. */
 export const fitRules = (lessons: Lesson[]): Rule[] => {
-  const dice = seededDice(1)
+  const random = randomFrom(1)
   const example = lessons[0][0].clues
-  const weights = Array.from({ length: RULES * (example.sides[0].length + example.whole.length + 2) }, () => dice.around(0.5))
+  const weights = Array.from({ length: RULES * (example.sides[0].length + example.whole.length + 2) }, () => random.around(0.5))
   const momentum = weights.map(() => 0)
   const variance = weights.map(() => 1)
   const steps = Math.ceil((EPOCHS * lessons.length) / BATCH)
@@ -84,8 +84,8 @@ export const fitRules = (lessons: Lesson[]): Rule[] => {
       example,
     )
     for (let count = 0; count < BATCH; count++) {
-      const lesson = dice.pick(lessons)
-      const clues = disturb(lesson, dice)
+      const lesson = random.pick(lessons)
+      const clues = disturb(lesson, random)
       errorsOf(
         lesson,
         clues.map((shape) => judge(rules, shape)),

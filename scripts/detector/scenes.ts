@@ -4,7 +4,7 @@ import { join } from "node:path"
 import { deserialize, serialize } from "node:v8"
 import type { Pixels } from "@/imaging/detect/planes"
 import { workingPixels } from "@/imaging/detectCorners"
-import { seededDice, type Dice } from "@testing/scenes/dice"
+import { randomFrom, type Random } from "@testing/scenes/random"
 import { renderScene, type Scene } from "@testing/scenes/renderScene"
 
 const RENDERER = "testing/scenes"
@@ -18,10 +18,10 @@ const rendererHash = readdirSync(RENDERER).reduce(
 const CACHE = join(".cache/scenes", rendererHash.digest("hex").slice(0, 12))
 
 /** A lamp, a flash or the lens makes the middle brighter and of another tint than the border, on the very same surface. */
-const underLamp = ({ width, height, rgba }: Pixels, dice: Dice): Pixels => {
-  const [lampX, lampY] = [(0.5 + dice.around(0.3)) * width, (0.5 + dice.around(0.3)) * height]
-  const [spread, depth] = [dice.between(0.2, 0.6) * Math.max(width, height), dice.between(0.1, 0.5)]
-  const depths = [depth + dice.around(0.08), depth + dice.around(0.08), depth + dice.around(0.08), 0]
+const underLamp = ({ width, height, rgba }: Pixels, random: Random): Pixels => {
+  const [lampX, lampY] = [(0.5 + random.around(0.3)) * width, (0.5 + random.around(0.3)) * height]
+  const [spread, depth] = [random.between(0.2, 0.6) * Math.max(width, height), random.between(0.1, 0.5)]
+  const depths = [depth + random.around(0.08), depth + random.around(0.08), depth + random.around(0.08), 0]
   const lit = new Uint8ClampedArray(rgba)
   for (let pixel = 0; pixel < width * height; pixel++) {
     const gloom = 1 - Math.exp(-(((pixel % width) - lampX) ** 2 + (pixel / width - lampY) ** 2) / spread ** 2)
@@ -41,6 +41,6 @@ export const sceneOf = (seed: number): Scene & { pixels: Pixels } => {
   const scene: Scene = deserialize(readFileSync(path))
   const pixels = workingPixels(scene.photo.bytes)
   if (!pixels) throw new Error(`Scene ${seed} gave no pixels.`)
-  const dice = seededDice(-1 - seed)
-  return { ...scene, pixels: dice.chance(0.4) ? underLamp(pixels, dice) : pixels }
+  const random = randomFrom(-1 - seed)
+  return { ...scene, pixels: random.chance(0.4) ? underLamp(pixels, random) : pixels }
 }

@@ -17,7 +17,8 @@ import {
 } from "@shopify/react-native-skia"
 import type { Hold } from "@/imaging/canvas"
 import type { Point } from "@/types"
-import type { Dice, Rgb } from "./dice"
+import type { Rgb } from "./colors"
+import type { Random } from "./random"
 
 const NOISE_SIZE = 96
 
@@ -49,7 +50,7 @@ const boldTypeface = (): SkTypeface | undefined => {
   return typeface ?? undefined
 }
 
-export const brushFor = (canvas: SkCanvas, dice: Dice, hold: Hold): Brush => {
+export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold): Brush => {
   const paintOf = ([red, green, blue]: Rgb, { alpha = 1, blur = 0 }: Finish = {}): SkPaint => {
     const paint = hold(Skia.Paint())
     paint.setColor(Float32Array.of(red / 255, green / 255, blue / 255, alpha))
@@ -81,7 +82,7 @@ export const brushFor = (canvas: SkCanvas, dice: Dice, hold: Hold): Brush => {
     },
     mottle: (blobWidth, blobHeight, depth) => {
       const bytes = new Uint8Array(NOISE_SIZE * NOISE_SIZE * 4)
-      for (let alpha = 3; alpha < bytes.length; alpha += 4) bytes[alpha] = dice.between(0, 255 * depth)
+      for (let alpha = 3; alpha < bytes.length; alpha += 4) bytes[alpha] = random.between(0, 255 * depth)
       const info = { width: NOISE_SIZE, height: NOISE_SIZE, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul }
       const noise = Skia.Image.MakeImage(info, hold(Skia.Data.fromBytes(bytes)), NOISE_SIZE * 4)
       if (!noise) throw new Error("Skia made no noise image.")

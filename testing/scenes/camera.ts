@@ -1,5 +1,5 @@
 import type { Corners, Point, Size } from "@/types"
-import type { Dice } from "./dice"
+import type { Random } from "./random"
 
 /** Where a point of the sheet, from 0 to 1 each way, appears in the photo. */
 export type Placement = (across: number, down: number) => Point
@@ -36,18 +36,18 @@ export const viewOf =
 
 export const cornersOf = (place: Placement): Corners => [place(0, 0), place(1, 0), place(1, 1), place(0, 1)]
 
-export const asShares = (corners: Corners, { width, height }: Size): Corners =>
+export const normalised = (corners: Corners, { width, height }: Size): Corners =>
   corners.map(([x, y]) => [x / width, y / height]) as Corners
 
 /** A curl, a fold and a ripple, each up to `depth` high. */
-const randomLift = (dice: Dice, depth: number): Lift => {
+const randomLift = (random: Random, depth: number): Lift => {
   const [curlAcross, curlDown, fold, ripple] = [
-    dice.around(depth),
-    dice.around(depth),
-    dice.around(depth),
-    dice.around(depth / 4),
+    random.around(depth),
+    random.around(depth),
+    random.around(depth),
+    random.around(depth / 4),
   ]
-  const [waves, phase] = [dice.between(5, 14), dice.between(0, 7)]
+  const [waves, phase] = [random.between(5, 14), random.between(0, 7)]
   return (across, down) =>
     curlAcross * (2 * across - 1) ** 2 +
     curlDown * (2 * down - 1) ** 2 +
@@ -56,27 +56,27 @@ const randomLift = (dice: Dice, depth: number): Lift => {
 }
 
 /** A view as a person would take it: roughly centred and upright, with every corner in the frame. */
-export const randomView = (dice: Dice, sheet: Size, frame: Size, liftDepth: number): Placement => {
-  const lift = randomLift(dice, liftDepth)
-  const focalLength = dice.between(0.68, 1.15)
+export const randomView = (random: Random, sheet: Size, frame: Size, liftDepth: number): Placement => {
+  const lift = randomLift(random, liftDepth)
+  const focalLength = random.between(0.68, 1.15)
   const focalPixels = focalLength * Math.max(frame.width, frame.height)
   const filling = focalPixels * Math.max(sheet.width / frame.width, sheet.height / frame.height)
-  for (let distance = filling / dice.between(0.45, 1.05); ; distance *= 1.004) {
-    const shift = [frame.width, frame.height].map((extent) => (dice.around(0.2) * extent * distance) / focalPixels) as Point
-    const angles = { pitch: dice.around(0.75), yaw: dice.around(0.45), roll: dice.around(dice.pick([0.1, 0.3, 0.75])) }
+  for (let distance = filling / random.between(0.45, 1.05); ; distance *= 1.004) {
+    const shift = [frame.width, frame.height].map((extent) => (random.around(0.2) * extent * distance) / focalPixels) as Point
+    const angles = { pitch: random.around(0.75), yaw: random.around(0.45), roll: random.around(random.pick([0.1, 0.3, 0.75])) }
     const place = viewOf(sheet, frame, { ...angles, distance, shift, focalLength }, lift)
     if (
-      asShares(cornersOf(place), frame)
+      normalised(cornersOf(place), frame)
         .flat()
-        .every((share) => share > 0.005 && share < 0.995)
+        .every((fraction) => fraction > 0.005 && fraction < 0.995)
     )
       return place
   }
 }
 
 /** A view from so close that the sheet's sides are out of the frame. */
-export const closeView = (dice: Dice, sheet: Size, frame: Size): Placement => {
+export const closeView = (random: Random, sheet: Size, frame: Size): Placement => {
   const distance = Math.max(frame.width, frame.height) * Math.min(sheet.width / frame.width, sheet.height / frame.height)
-  const angles = { pitch: dice.around(0.08), yaw: dice.around(0.08), roll: dice.around(0.04) }
-  return viewOf(sheet, frame, { ...angles, distance: distance * dice.between(0.85, 0.97), shift: [0, 0], focalLength: 1 })
+  const angles = { pitch: random.around(0.08), yaw: random.around(0.08), roll: random.around(0.04) }
+  return viewOf(sheet, frame, { ...angles, distance: distance * random.between(0.85, 0.97), shift: [0, 0], focalLength: 1 })
 }

@@ -2,8 +2,9 @@ import { BlendMode, FilterMode, MipmapMode, Skia, TileMode, VertexMode, type SkI
 import { drawOffscreen, encodeImage, withSkia, type Hold } from "@/imaging/canvas"
 import type { Corners, EncodedImage, Point, Size } from "@/types"
 import { brushFor, type Brush } from "./brush"
-import { asShares, closeView, cornersOf, randomView, type Placement } from "./camera"
-import { anyColor, BLACK, blend, seededDice, WHITE, type Dice } from "./dice"
+import { normalised, closeView, cornersOf, randomView, type Placement } from "./camera"
+import { anyColor, BLACK, blend, WHITE } from "./colors"
+import { randomFrom, type Random } from "./random"
 import { addGlare, addHand, addMedal, addPen, addPile, addShadow } from "./props"
 import { paintBib, paintPage } from "./sheets"
 import { SURFACES, type SurfaceName } from "./surfaces"
@@ -59,7 +60,7 @@ const drawSheet = (brush: Brush, picture: SkImage, sheet: Size, place: Placement
   )
 }
 
-const drawContactShadow = (brush: Brush, dice: Dice, place: Placement): void => {
+const drawContactShadow = (brush: Brush, random: Random, place: Placement): void => {
   const steps = [0.02, 0.2, 0.4, 0.6, 0.8]
   const outline = [
     ...steps.map((step) => place(step, 0)),
@@ -67,9 +68,9 @@ const drawContactShadow = (brush: Brush, dice: Dice, place: Placement): void => 
     ...steps.map((step) => place(1 - step, 1)),
     ...steps.map((step) => place(0, 1 - step)),
   ]
-  const gap = dice.pick([3, 6, 16])
-  const [dx, dy] = [dice.around(gap), dice.around(gap)]
-  const finish = { alpha: dice.between(0.08, 0.5), blur: dice.between(gap / 3, gap) }
+  const gap = random.pick([3, 6, 16])
+  const [dx, dy] = [random.around(gap), random.around(gap)]
+  const finish = { alpha: random.between(0.08, 0.5), blur: random.between(gap / 3, gap) }
   brush.polygon(
     outline.map(([x, y]): Point => [x + dx, y + dy]),
     BLACK,
@@ -77,48 +78,48 @@ const drawContactShadow = (brush: Brush, dice: Dice, place: Placement): void => 
   )
 }
 
-const drawSurface = (brush: Brush, dice: Dice, frame: Size, surface: SurfaceName, place: Placement): void => {
+const drawSurface = (brush: Brush, random: Random, frame: Size, surface: SurfaceName, place: Placement): void => {
   const [[leftX, leftY], [rightX, rightY]] = [place(0, 0.5), place(1, 0.5)]
   // People often square a bib up with the stripes or boards under it, which is the harder case.
-  const squaredUp = (Math.atan2(rightY - leftY, rightX - leftX) * 180) / Math.PI + dice.pick([0, 90]) + dice.around(5)
-  brush.turned([frame.width / 2, frame.height / 2], dice.chance(0.5) ? squaredUp : dice.between(0, 180), () => {
-    brush.canvas.concat(Skia.Matrix([1, 0, 0, 0, 1, 0, dice.around(0.0003), dice.around(0.0003), 1]))
-    SURFACES[surface](brush, dice)
+  const squaredUp = (Math.atan2(rightY - leftY, rightX - leftX) * 180) / Math.PI + random.pick([0, 90]) + random.around(5)
+  brush.turned([frame.width / 2, frame.height / 2], random.chance(0.5) ? squaredUp : random.between(0, 180), () => {
+    brush.canvas.concat(Skia.Matrix([1, 0, 0, 0, 1, 0, random.around(0.0003), random.around(0.0003), 1]))
+    SURFACES[surface](brush, random)
   })
 }
 
-const drawLighting = (brush: Brush, dice: Dice): void => {
-  const [angle, reach] = [dice.between(0, 2 * Math.PI), dice.between(500, 1200)]
-  const [x, y] = [dice.between(0, 1000), dice.between(0, 1000)]
-  const lit = blend(WHITE, anyColor(dice), dice.between(0, 0.25))
-  const dim = blend(lit, blend(anyColor(dice), BLACK, 0.5), dice.between(0.05, 0.55))
+const drawLighting = (brush: Brush, random: Random): void => {
+  const [angle, reach] = [random.between(0, 2 * Math.PI), random.between(500, 1200)]
+  const [x, y] = [random.between(0, 1000), random.between(0, 1000)]
+  const lit = blend(WHITE, anyColor(random), random.between(0, 0.25))
+  const dim = blend(lit, blend(anyColor(random), BLACK, 0.5), random.between(0.05, 0.55))
   brush.tint([x, y], lit, [x + reach * Math.cos(angle), y + reach * Math.sin(angle)], dim)
-  const exposure = dice.between(0.05, 0.3)
+  const exposure = random.between(0.05, 0.3)
   brush.canvas.drawColor(Float32Array.of(exposure, exposure, exposure, 1), BlendMode.ColorDodge)
-  if (dice.chance(0.3)) brush.box(0, 0, 1000, 1000, [150, 145, 140], { alpha: dice.between(0.05, 0.3) })
-  brush.mottle(1.7, 1.7, dice.between(0.01, 0.06))
+  if (random.chance(0.3)) brush.box(0, 0, 1000, 1000, [150, 145, 140], { alpha: random.between(0.05, 0.3) })
+  brush.mottle(1.7, 1.7, random.between(0.01, 0.06))
 }
 
 /** An invented photo and its true corners. The same seed always gives the same scene. */
 export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
   withSkia((hold) => {
-    const dice = seededDice(seed)
+    const random = randomFrom(seed)
     const { surface = ROTA[seed % ROTA.length], subject = "bib", longSide = 1000 } = options
-    const frame = dice.pick(FRAMES)
+    const frame = random.pick(FRAMES)
     const sheet =
       subject === "page"
-        ? { width: Math.round(dice.between(340, 480)), height: 600 }
-        : { width: 560, height: Math.round(560 / dice.between(1, 1.65)) }
+        ? { width: Math.round(random.between(340, 480)), height: 600 }
+        : { width: 560, height: Math.round(560 / random.between(1, 1.65)) }
     const isHeld = surface === "room"
     const place =
       subject === "closeUp"
-        ? closeView(dice, sheet, frame)
-        : randomView(dice, sheet, frame, isHeld ? dice.pick([35, 80]) : dice.pick([0, 12, 35]))
+        ? closeView(random, sheet, frame)
+        : randomView(random, sheet, frame, isHeld ? random.pick([35, 80]) : random.pick([0, 12, 35]))
 
     const picture = drawOffscreen({ width: sheet.width + 2 * RIM, height: sheet.height + 2 * RIM }, hold, (canvas) => {
       canvas.translate(RIM, RIM)
       const paint = subject === "page" ? paintPage : paintBib
-      paint(brushFor(canvas, dice, hold), dice, sheet)
+      paint(brushFor(canvas, random, hold), random, sheet)
     })
 
     const scale = longSide / 1000
@@ -126,25 +127,25 @@ export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
       { width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) },
       hold,
       (canvas) => {
-        const brush = brushFor(canvas, dice, hold)
+        const brush = brushFor(canvas, random, hold)
         canvas.scale(scale, scale)
-        drawSurface(brush, dice, frame, surface, place)
+        drawSurface(brush, random, frame, surface, place)
         if (subject !== "nothing") {
-          if (surface === "desk" && dice.chance(0.3)) addPile(brush, dice, place)
-          if (!isHeld && dice.chance(0.7)) drawContactShadow(brush, dice, place)
+          if (surface === "desk" && random.chance(0.3)) addPile(brush, random, place)
+          if (!isHeld && random.chance(0.7)) drawContactShadow(brush, random, place)
           drawSheet(brush, picture, sheet, place, hold)
         }
-        if (isHeld || dice.chance(0.1)) dice.repeat(1, 2, () => addHand(brush, dice, place))
-        if (!isHeld && dice.chance(0.2)) addMedal(brush, dice, place)
-        if (surface === "desk") dice.repeat(0, 3, () => addPen(brush, dice, place))
-        if (dice.chance(0.35)) addShadow(brush, dice, place)
-        if (dice.chance(0.2)) addGlare(brush, dice, place)
-        drawLighting(brush, dice)
+        if (isHeld || random.chance(0.1)) random.repeat(1, 2, () => addHand(brush, random, place))
+        if (!isHeld && random.chance(0.2)) addMedal(brush, random, place)
+        if (surface === "desk") random.repeat(0, 3, () => addPen(brush, random, place))
+        if (random.chance(0.35)) addShadow(brush, random, place)
+        if (random.chance(0.2)) addGlare(brush, random, place)
+        drawLighting(brush, random)
       },
     )
     return {
       photo: encodeImage(image, "jpg"),
-      corners: subject === "bib" || subject === "page" ? asShares(cornersOf(place), frame) : null,
+      corners: subject === "bib" || subject === "page" ? normalised(cornersOf(place), frame) : null,
       surface,
     }
   })

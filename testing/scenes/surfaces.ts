@@ -1,133 +1,134 @@
 import { ClipOp } from "@shopify/react-native-skia"
 import type { Point } from "@/types"
 import type { Brush } from "./brush"
-import { anyColor, BLACK, blend, greyColor, inkColor, paperColor, roomColor, WHITE, woodColor, type Dice } from "./dice"
+import { anyColor, BLACK, blend, greyColor, inkColor, paperColor, roomColor, WHITE, woodColor } from "./colors"
+import { type Random } from "./random"
 
 // Surfaces are drawn around the origin. The photo's long side is 1000 units.
 const REACH = 900
 
-type Painter = (brush: Brush, dice: Dice) => void
+type Painter = (brush: Brush, random: Random) => void
 
-const every = (pitch: number, dice: Dice, draw: (position: number) => void): void => {
-  for (let position = -REACH - dice.between(0, pitch); position < REACH; position += pitch) draw(position)
+const every = (pitch: number, random: Random, draw: (position: number) => void): void => {
+  for (let position = -REACH - random.between(0, pitch); position < REACH; position += pitch) draw(position)
 }
-const somewhere = (dice: Dice): Point => [dice.between(-600, 600), dice.between(-600, 600)]
-const clothGround = (dice: Dice) => dice.pick([paperColor, anyColor, inkColor])(dice)
+const somewhere = (random: Random): Point => [random.between(-600, 600), random.between(-600, 600)]
+const clothGround = (random: Random) => random.pick([paperColor, anyColor, inkColor])(random)
 
-const folds: Painter = (brush, dice) => brush.mottle(dice.between(60, 250), dice.between(30, 90), dice.between(0, 0.25))
+const folds: Painter = (brush, random) => brush.mottle(random.between(60, 250), random.between(30, 90), random.between(0, 0.25))
 
-const grain: Painter = (brush, dice) => {
-  brush.mottle(dice.between(100, 500), dice.between(2, 7), dice.between(0.1, 0.45))
-  brush.mottle(dice.between(200, 600), dice.between(10, 40), dice.between(0.05, 0.35))
-}
-
-const plain: Painter = (brush, dice) => {
-  brush.fill(roomColor(dice))
-  folds(brush, dice)
+const grain: Painter = (brush, random) => {
+  brush.mottle(random.between(100, 500), random.between(2, 7), random.between(0.1, 0.45))
+  brush.mottle(random.between(200, 600), random.between(10, 40), random.between(0.05, 0.35))
 }
 
-const pale: Painter = (brush, dice) => {
-  brush.fill(blend(paperColor(dice), roomColor(dice), dice.between(0.06, 0.4)))
+const plain: Painter = (brush, random) => {
+  brush.fill(roomColor(random))
+  folds(brush, random)
+}
+
+const pale: Painter = (brush, random) => {
+  brush.fill(blend(paperColor(random), roomColor(random), random.between(0.06, 0.4)))
   brush.mottle(200, 200, 0.04)
 }
 
-const wood: Painter = (brush, dice) => {
-  brush.fill(woodColor(dice))
-  grain(brush, dice)
+const wood: Painter = (brush, random) => {
+  brush.fill(woodColor(random))
+  grain(brush, random)
 }
 
-const slats: Painter = (brush, dice) => {
-  const color = dice.pick([woodColor, greyColor])(dice)
-  const [pitch, gap, darkness] = [dice.between(50, 240), dice.between(2, 18), dice.between(0.4, 0.95)]
-  every(pitch, dice, (y) => {
-    brush.box(-REACH, y, 2 * REACH, pitch + 1, blend(color, woodColor(dice), dice.between(0, 0.35)))
+const slats: Painter = (brush, random) => {
+  const color = random.pick([woodColor, greyColor])(random)
+  const [pitch, gap, darkness] = [random.between(50, 240), random.between(2, 18), random.between(0.4, 0.95)]
+  every(pitch, random, (y) => {
+    brush.box(-REACH, y, 2 * REACH, pitch + 1, blend(color, woodColor(random), random.between(0, 0.35)))
     brush.box(-REACH, y, 2 * REACH, gap, BLACK, { alpha: darkness })
   })
-  grain(brush, dice)
+  grain(brush, random)
 }
 
-const tiles: Painter = (brush, dice) => {
-  const [color, other, pitch, joint] = [roomColor(dice), roomColor(dice), dice.between(70, 330), dice.between(2, 9)]
-  const variety = dice.pick([0.05, 0.15, 0.8])
-  brush.fill(greyColor(dice))
+const tiles: Painter = (brush, random) => {
+  const [color, other, pitch, joint] = [roomColor(random), roomColor(random), random.between(70, 330), random.between(2, 9)]
+  const variety = random.pick([0.05, 0.15, 0.8])
+  brush.fill(greyColor(random))
   for (let y = -REACH; y < REACH; y += pitch) {
     for (let x = -REACH; x < REACH; x += pitch)
-      brush.box(x, y, pitch - joint, pitch - joint, blend(color, other, dice.between(0, variety)))
+      brush.box(x, y, pitch - joint, pitch - joint, blend(color, other, random.between(0, variety)))
   }
-  brush.mottle(30, 30, dice.between(0, 0.2))
+  brush.mottle(30, 30, random.between(0, 0.2))
 }
 
-const speckled: Painter = (brush, dice) => {
-  const blob = dice.between(2, 12)
-  brush.fill(blend(roomColor(dice), WHITE, 0.25))
-  brush.mottle(blob, blob, dice.between(0.25, 0.95))
+const speckled: Painter = (brush, random) => {
+  const blob = random.between(2, 12)
+  brush.fill(blend(roomColor(random), WHITE, 0.25))
+  brush.mottle(blob, blob, random.between(0.25, 0.95))
 }
 
-const gingham: Painter = (brush, dice) => {
-  brush.fill(dice.chance(0.7) ? paperColor(dice) : anyColor(dice))
-  const pitch = dice.between(25, 170)
-  dice.repeat(1, 2, (layer) => {
-    const [color, width] = [inkColor(dice), pitch * (layer === 0 ? 0.5 : dice.between(0.05, 0.25))]
-    every(pitch, dice, (y) => brush.box(-REACH, y, 2 * REACH, width, color, { alpha: 0.55 }))
-    every(pitch, dice, (x) => brush.box(x, -REACH, width, 2 * REACH, color, { alpha: 0.55 }))
+const gingham: Painter = (brush, random) => {
+  brush.fill(random.chance(0.7) ? paperColor(random) : anyColor(random))
+  const pitch = random.between(25, 170)
+  random.repeat(1, 2, (layer) => {
+    const [color, width] = [inkColor(random), pitch * (layer === 0 ? 0.5 : random.between(0.05, 0.25))]
+    every(pitch, random, (y) => brush.box(-REACH, y, 2 * REACH, width, color, { alpha: 0.55 }))
+    every(pitch, random, (x) => brush.box(x, -REACH, width, 2 * REACH, color, { alpha: 0.55 }))
   })
-  folds(brush, dice)
+  folds(brush, random)
 }
 
-const stripes: Painter = (brush, dice) => {
-  brush.fill(clothGround(dice))
-  const pitch = dice.between(20, 200)
-  dice.repeat(1, 3, () => {
-    const [color, width] = [clothGround(dice), pitch * dice.between(0.12, 0.5)]
-    every(pitch, dice, (y) => brush.box(-REACH, y, 2 * REACH, width, color))
+const stripes: Painter = (brush, random) => {
+  brush.fill(clothGround(random))
+  const pitch = random.between(20, 200)
+  random.repeat(1, 3, () => {
+    const [color, width] = [clothGround(random), pitch * random.between(0.12, 0.5)]
+    every(pitch, random, (y) => brush.box(-REACH, y, 2 * REACH, width, color))
   })
-  folds(brush, dice)
+  folds(brush, random)
 }
 
-const print: Painter = (brush, dice) => {
-  brush.fill(clothGround(dice))
-  const palette = [clothGround(dice), clothGround(dice), anyColor(dice), inkColor(dice)].slice(dice.pick([0, 1, 3]))
-  const [pitch, scatter, petals] = [dice.between(55, 190), dice.pick([0, 0.5]), dice.pick([1, 4, 6])]
-  every(pitch, dice, (y) =>
-    every(pitch, dice, (x) => {
-      const [color, size] = [dice.pick(palette), pitch * (0.27 + dice.around(scatter / 3))]
-      brush.turned([x + dice.around(pitch * scatter), y + dice.around(pitch * scatter)], dice.between(0, 360), () => {
+const print: Painter = (brush, random) => {
+  brush.fill(clothGround(random))
+  const palette = [clothGround(random), clothGround(random), anyColor(random), inkColor(random)].slice(random.pick([0, 1, 3]))
+  const [pitch, scatter, petals] = [random.between(55, 190), random.pick([0, 0.5]), random.pick([1, 4, 6])]
+  every(pitch, random, (y) =>
+    every(pitch, random, (x) => {
+      const [color, size] = [random.pick(palette), pitch * (0.27 + random.around(scatter / 3))]
+      brush.turned([x + random.around(pitch * scatter), y + random.around(pitch * scatter)], random.between(0, 360), () => {
         if (petals === 4) return brush.box(-size, -size, 2 * size, 1.5 * size, color)
         if (petals === 1) return brush.disc([0, 0], size, color)
         for (let petal = 0; petal < petals; petal++) {
           brush.disc([size * Math.cos(petal * 1.05), size * Math.sin(petal * 1.05)], size / 2, color)
         }
-        brush.disc([0, 0], size / 2, dice.pick(palette))
+        brush.disc([0, 0], size / 2, random.pick(palette))
       })
     }),
   )
-  folds(brush, dice)
+  folds(brush, random)
 }
 
-const thing: Painter = (brush, dice) => {
-  const [color, size] = [dice.pick([roomColor, roomColor, anyColor, inkColor, paperColor])(dice), dice.between(30, 220)]
-  brush.turned(somewhere(dice), dice.chance(0.5) ? dice.around(10) : dice.between(0, 360), () =>
-    dice.pick([
+const thing: Painter = (brush, random) => {
+  const [color, size] = [random.pick([roomColor, roomColor, anyColor, inkColor, paperColor])(random), random.between(30, 220)]
+  brush.turned(somewhere(random), random.chance(0.5) ? random.around(10) : random.between(0, 360), () =>
+    random.pick([
       () => brush.disc([0, 0], size / 2, color),
-      () => brush.box(0, 0, size, size * dice.between(0.3, 1.5), color),
+      () => brush.box(0, 0, size, size * random.between(0.3, 1.5), color),
       () => {
         brush.box(0, 0, size * 1.4, size, color)
-        brush.text("Aa 12", size * 0.7, size * 0.6, size / 3, anyColor(dice))
+        brush.text("Aa 12", size * 0.7, size * 0.6, size / 3, anyColor(random))
       },
-      () => dice.repeat(3, 8, (row) => brush.box(0, (row * size) / 5, size * 2, size / 9, color)),
+      () => random.repeat(3, 8, (row) => brush.box(0, (row * size) / 5, size * 2, size / 9, color)),
       () =>
         brush.stroke(
           [
             [0, 0],
             [size * 2, 0],
           ],
-          dice.between(3, 25),
+          random.between(3, 25),
           color,
         ),
       () =>
         brush.stroke(
           Array.from({ length: 16 }, (_, i): Point => [i * 45, size * Math.sin(i / 3)]),
-          dice.between(3, 9),
+          random.between(3, 9),
           color,
         ),
     ])(),
@@ -135,27 +136,27 @@ const thing: Painter = (brush, dice) => {
 }
 
 /** Covers everything beyond a line that passes at `distance` from the middle. */
-const beyond = (brush: Brush, dice: Dice, distance: number, paint: Painter): void => {
-  brush.turned([0, 0], dice.pick([0, 90, 180, 270]) + dice.around(30), () => {
+const beyond = (brush: Brush, random: Random, distance: number, paint: Painter): void => {
+  brush.turned([0, 0], random.pick([0, 90, 180, 270]) + random.around(30), () => {
     brush.canvas.clipRect({ x: distance, y: -REACH, width: 2 * REACH, height: 2 * REACH }, ClipOp.Intersect, true)
-    paint(brush, dice)
+    paint(brush, random)
   })
 }
 
-const desk: Painter = (brush, dice) => {
-  dice.pick([plain, pale, pale, wood])(brush, dice)
-  dice.repeat(0, 3, () => beyond(brush, dice, dice.between(300, 500), dice.pick([plain, speckled, slats])))
-  dice.repeat(2, 16, () => thing(brush, dice))
+const desk: Painter = (brush, random) => {
+  random.pick([plain, pale, pale, wood])(brush, random)
+  random.repeat(0, 3, () => beyond(brush, random, random.between(300, 500), random.pick([plain, speckled, slats])))
+  random.repeat(2, 16, () => thing(brush, random))
 }
 
-const room: Painter = (brush, dice) => {
-  plain(brush, dice)
-  dice.repeat(2, 5, () =>
-    beyond(brush, dice, dice.between(0, 420), dice.pick([plain, plain, plain, pale, wood, tiles, speckled, slats])),
+const room: Painter = (brush, random) => {
+  plain(brush, random)
+  random.repeat(2, 5, () =>
+    beyond(brush, random, random.between(0, 420), random.pick([plain, plain, plain, pale, wood, tiles, speckled, slats])),
   )
-  dice.repeat(4, dice.pick([30, 30, 150]), () => thing(brush, dice))
-  const shade = dice.between(25, 120)
-  brush.mottle(shade, shade, dice.between(0.15, 0.55))
+  random.repeat(4, random.pick([30, 30, 150]), () => thing(brush, random))
+  const shade = random.between(25, 120)
+  brush.mottle(shade, shade, random.between(0.15, 0.55))
 }
 
 export const SURFACES = { plain, pale, wood, slats, tiles, speckled, gingham, stripes, print, desk, room }

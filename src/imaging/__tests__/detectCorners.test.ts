@@ -6,7 +6,8 @@ import type { Corners, EncodedImage, Size } from "@/types"
 import { FOUND_OVERLAP, overlap, tally, type Attempt } from "@testing/overlap"
 import labels from "@testing/photos/corners.json"
 import { brushFor, type Brush } from "@testing/scenes/brush"
-import { BLACK, seededDice, WHITE, type Rgb } from "@testing/scenes/dice"
+import { BLACK, WHITE, type Rgb } from "@testing/scenes/colors"
+import { randomFrom } from "@testing/scenes/random"
 import { renderScene, SURFACE_NAMES, UNSEEN_SEED } from "@testing/scenes/renderScene"
 import { paintBib } from "@testing/scenes/sheets"
 
@@ -16,7 +17,7 @@ const TABLE: Rgb = [120, 85, 55]
 const paintPhoto = (size: Size, paint: (brush: Brush) => void): EncodedImage =>
   withSkia((hold) =>
     encodeImage(
-      drawOffscreen(size, hold, (canvas) => paint(brushFor(canvas, seededDice(1), hold))),
+      drawOffscreen(size, hold, (canvas) => paint(brushFor(canvas, randomFrom(1), hold))),
       "png",
     ),
   )
@@ -79,7 +80,7 @@ describe("detectCorners", () => {
   })
 
   it.each([1, 2, 3, 4, 5, 6])("doesn't cut a piece out of bib %d when it fills the frame", async (seed) => {
-    const corners = await detectCorners(paintPhoto(PHOTO, (brush) => paintBib(brush, seededDice(seed), PHOTO)))
+    const corners = await detectCorners(paintPhoto(PHOTO, (brush) => paintBib(brush, randomFrom(seed), PHOTO)))
     expect(
       corners
         ? overlap(corners, [

@@ -14,8 +14,8 @@ export const normalOf = ([from, to]: Line): Point => {
 }
 
 export const crossing = ([a, b]: Line, [c, d]: Line): Point => {
-  const share = turnOf(c, d, a) / (turnOf(c, d, a) - turnOf(c, d, b))
-  return [a[0] + (b[0] - a[0]) * share, a[1] + (b[1] - a[1]) * share]
+  const fraction = turnOf(c, d, a) / (turnOf(c, d, a) - turnOf(c, d, b))
+  return [a[0] + (b[0] - a[0]) * fraction, a[1] + (b[1] - a[1]) * fraction]
 }
 
 export const quadBetween = (sides: Line[]): Corners =>
@@ -26,7 +26,7 @@ export const withSide = (quad: Corners, side: number, line: Line): Corners =>
 
 const SHORTEST_SIDE = 8
 const SHARPEST_CORNER_SINE = 0.6
-/** A corner may be cut off by the frame, by this share of the photo. */
+/** A corner may be cut off by the frame, by this fraction of the photo. */
 const OVERHANG = 0.08
 
 /** Convex, clockwise, in the photo, and not too thin or slanted to be a rectangle in perspective. */

@@ -12,7 +12,7 @@ const SURE = 3
 /** Corners this close, in pixels, make the same shape. */
 const SAME = 2
 const ALREADY_GROWN = 8
-/** Half the side of each square that is tried in the photo's middle, as a share of the photo's short side. */
+/** Half the side of each square that is tried in the photo's middle, as a fraction of the photo's short side. */
 const MIDDLE_SQUARES = [0.17, 0.3]
 
 export interface Candidate {
@@ -64,9 +64,9 @@ const middleSquares = (edges: Edges): Corners[] => {
   const { width, height } = edges
   const angle = mainDirection(edges)
   return MIDDLE_SQUARES.map(
-    (share) =>
+    (fraction) =>
       SIDES.map((corner) => {
-        const radius = Math.SQRT2 * share * Math.min(width, height)
+        const radius = Math.SQRT2 * fraction * Math.min(width, height)
         const bearing = angle + ((corner + 0.5) * Math.PI) / 2
         return [width / 2 + radius * Math.cos(bearing), height / 2 + radius * Math.sin(bearing)]
       }) as Corners,

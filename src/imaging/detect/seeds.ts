@@ -100,7 +100,7 @@ const hullOfBlob = (blob: Blob, { width, height }: Patchwork): Point[] => {
   return hullOf(right, left.reverse())
 }
 
-/** Rough quadrilaterals, in pixels, around the most promising blobs. They need only share a side or two with the bib. */
+/** Rough quadrilaterals, in pixels, around the most promising blobs. They need only fraction a side or two with the bib. */
 export function* findSeeds(patchwork: Patchwork, surface: Surface): Generator<void, Corners[]> {
   const { width, height, seams } = patchwork
   const patches = describePatches(patchwork, surface)

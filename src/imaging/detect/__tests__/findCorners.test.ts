@@ -4,7 +4,7 @@ import type { Pixels } from "@/imaging/detect/planes"
 import { runAtOnce } from "@/imaging/detect/stages"
 import type { Corners, Size } from "@/types"
 import { turnOf } from "@/utils/shape/geometry"
-import { seededDice } from "@testing/scenes/dice"
+import { randomFrom } from "@testing/scenes/random"
 
 const SIZE = { width: 256, height: 192 }
 
@@ -19,13 +19,14 @@ const pixelsOf = (size: Size, colorAt: (x: number, y: number) => number[]): Pixe
 const isConvexAndInside = (corners: Corners): boolean =>
   corners.every(
     (corner, index) =>
-      corner.every((share) => share >= 0 && share <= 1) && turnOf(corner, corners[(index + 1) % 4], corners[(index + 2) % 4]) > 0,
+      corner.every((fraction) => fraction >= 0 && fraction <= 1) &&
+      turnOf(corner, corners[(index + 1) % 4], corners[(index + 2) % 4]) > 0,
   )
 
 describe("findCorners", () => {
   it("declines pure noise", () => {
-    const dice = seededDice(7)
-    expect(runAtOnce(findCorners(pixelsOf(SIZE, () => [0, 0, 0].map(() => dice.between(0, 256)))))).toBeNull()
+    const random = randomFrom(7)
+    expect(runAtOnce(findCorners(pixelsOf(SIZE, () => [0, 0, 0].map(() => random.between(0, 256)))))).toBeNull()
   })
 
   it("gives a sound shape or none for any pile of rectangles, also ones that leave the frame", () => {
@@ -33,13 +34,13 @@ describe("findCorners", () => {
     let answers = 0
     fc.assert(
       fc.property(sizes, fc.nat(), (size, seed) => {
-        const dice = seededDice(seed)
-        const boxes = Array.from({ length: dice.pick([1, 2, 6]) }, () => ({
-          x: dice.between(0.2, 0.8) * size.width,
-          y: dice.between(0.2, 0.8) * size.height,
-          slant: dice.around(1),
-          reach: dice.between(0.1, 0.5) * Math.min(size.width, size.height),
-          color: [0, 0, 0].map(() => dice.between(0, 256)),
+        const random = randomFrom(seed)
+        const boxes = Array.from({ length: random.pick([1, 2, 6]) }, () => ({
+          x: random.between(0.2, 0.8) * size.width,
+          y: random.between(0.2, 0.8) * size.height,
+          slant: random.around(1),
+          reach: random.between(0.1, 0.5) * Math.min(size.width, size.height),
+          color: [0, 0, 0].map(() => random.between(0, 256)),
         }))
         const corners = runAtOnce(
           findCorners(

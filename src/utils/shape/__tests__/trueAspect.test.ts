@@ -1,7 +1,7 @@
 import * as fc from "fast-check"
 import type { Corners, Point, Size } from "@/types"
 import { trueAspect } from "@/utils/shape/trueAspect"
-import { asShares, cornersOf, viewOf, type Pose } from "@testing/scenes/camera"
+import { normalised, cornersOf, viewOf, type Pose } from "@testing/scenes/camera"
 
 const PHOTO = { width: 2000, height: 1500 }
 const BIB = { width: 200, height: 150 }
@@ -14,13 +14,16 @@ const sheets = between(0.6, 1.8).map((aspect) => ({ width: 150 * aspect, height:
 
 const shoot = (sheet: Size, pose: Partial<Pose>, slips: Point[] = []): Corners => {
   const corners = cornersOf(viewOf(sheet, PHOTO, { ...STRAIGHT_ON, ...pose }))
-  return asShares(corners.map(([x, y], index) => [x + (slips[index]?.[0] ?? 0), y + (slips[index]?.[1] ?? 0)]) as Corners, PHOTO)
+  return normalised(
+    corners.map(([x, y], index) => [x + (slips[index]?.[0] ?? 0), y + (slips[index]?.[1] ?? 0)]) as Corners,
+    PHOTO,
+  )
 }
 const errorOf = (corners: Corners, sheet: Size, photo = PHOTO): number =>
   Math.abs(trueAspect(corners, photo) / (sheet.width / sheet.height) - 1)
 
 describe("trueAspect", () => {
-  it("measures an upright rectangle in pixels, not in shares of the photo", () => {
+  it("measures an upright rectangle in pixels, not in fractions of the photo", () => {
     expect(
       trueAspect(
         [
