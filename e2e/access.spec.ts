@@ -82,3 +82,19 @@ test("a crash in a screen shows a way back", async ({ app, page, complaints }) =
   await expect(app.tiles).toBeVisible()
   expect(complaints.splice(0).filter((complaint) => !complaint.includes("Broken on purpose"))).toEqual([])
 })
+
+test("nothing behind a sheet can be reached, and its title and Close stay while it scrolls", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await app.startWith({ count: 70 })
+  await app.tap("Filters")
+  await expect(app.button("Settings")).toHaveCount(0)
+  await page.keyboard.press("Tab")
+  await expect(page.getByRole("dialog").locator(":focus")).toHaveCount(1)
+
+  await app.button("Apply").tap({ trial: true })
+  await page.getByRole("dialog").getByRole("group").last().scrollIntoViewIfNeeded()
+  await expect(page.getByRole("dialog").getByRole("heading")).toBeInViewport()
+  await expect(app.button("Close")).toBeInViewport()
+  await app.tap("Close")
+  await expect(app.button("Settings")).toBeVisible()
+})

@@ -8,7 +8,8 @@ import { Provider } from "react-redux"
 import BackupFlow from "@/components/backup/BackupFlow"
 import { paperTheme } from "@/components/shell/paperTheme"
 import Banner from "@/components/ui/Banner"
-import { noteTouch } from "@/components/ui/lastTouch"
+import BehindOverlays from "@/components/ui/BehindOverlays"
+import DoubleTapGuard from "@/components/ui/DoubleTapGuard"
 import { ServicesContext } from "@/hooks/useServices"
 import type { AppStore } from "@/store/createAppStore"
 import theme from "@/theme"
@@ -16,18 +17,20 @@ import theme from "@/theme"
 const stillPaperTheme = { ...paperTheme, animation: { scale: 0 } }
 
 const AppProviders = ({ store, children }: { store: AppStore; children: ReactNode }): ReactElement => (
-  <GestureHandlerRootView style={styles.root} onStartShouldSetResponderCapture={noteTouch}>
-    <Provider store={store}>
-      <ServicesContext value={store.services}>
-        <KeyboardProvider preload={false}>
-          <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>
-            {children}
-            <BackupFlow />
-            <Banner />
-          </PaperProvider>
-        </KeyboardProvider>
-      </ServicesContext>
-    </Provider>
+  <GestureHandlerRootView style={styles.root}>
+    <DoubleTapGuard>
+      <Provider store={store}>
+        <ServicesContext value={store.services}>
+          <KeyboardProvider preload={false}>
+            <PaperProvider theme={useReducedMotion() ? stillPaperTheme : paperTheme}>
+              <BehindOverlays>{children}</BehindOverlays>
+              <BackupFlow />
+              <Banner />
+            </PaperProvider>
+          </KeyboardProvider>
+        </ServicesContext>
+      </Provider>
+    </DoubleTapGuard>
   </GestureHandlerRootView>
 )
 

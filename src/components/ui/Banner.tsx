@@ -15,9 +15,9 @@ const BELOW_TITLE = 56
 const { colors } = theme
 
 const TONES = {
-  success: { background: colors.success, ink: colors.onBackground, icon: "check-circle-outline" },
-  failure: { background: colors.failure, ink: colors.onBackground, icon: "alert-circle-outline" },
-  warning: { background: colors.warning, ink: colors.text, icon: "alert-outline" },
+  success: { background: colors.success, color: colors.onBackground, icon: "check-circle-outline" },
+  failure: { background: colors.failure, color: colors.onBackground, icon: "alert-circle-outline" },
+  warning: { background: colors.warning, color: colors.text, icon: "alert-outline" },
 } as const
 
 /** Results and failures, over whatever is on screen. Gone after a tap or a few seconds. */
@@ -34,20 +34,20 @@ const Banner = (): ReactElement | null => {
   }, [dispatch, message])
 
   if (!message) return null
-  const { background, ink, icon } = TONES[message.tone]
+  const { background, color, icon } = TONES[message.tone]
   return (
     <Portal>
-      <View role="alert" style={[styles.place, { top: top + BELOW_TITLE }]}>
+      <View role="alert" style={[styles.position, { top: top + BELOW_TITLE }]}>
         <Tappable
           accessibilityHint="Dismisses the message"
           onPress={() => dispatch(bannerDismissed())}
           style={[styles.banner, { backgroundColor: background }]}
         >
-          <Icon name={icon} color={ink} />
-          <AppText color={ink} style={styles.text}>
+          <Icon name={icon} color={color} />
+          <AppText color={color} style={styles.text}>
             {message.text}
           </AppText>
-          <Icon name="close" size={20} color={ink} />
+          <Icon name="close" size={20} color={color} />
         </Tappable>
       </View>
     </Portal>
@@ -55,7 +55,7 @@ const Banner = (): ReactElement | null => {
 }
 
 const styles = StyleSheet.create({
-  place: { position: "absolute", alignSelf: "center", width: "92%", maxWidth: theme.contentWidth },
+  position: { position: "absolute", alignSelf: "center", width: "92%", maxWidth: theme.contentWidth },
   banner: {
     flexDirection: "row",
     alignItems: "center",

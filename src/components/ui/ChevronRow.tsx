@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import AppText from "@/components/ui/AppText"
+import { ignoreSecondTap } from "@/components/ui/doubleTap"
 import Icon from "@/components/ui/Icon"
 import Tappable from "@/components/ui/Tappable"
 import theme from "@/theme"
@@ -21,11 +22,15 @@ const ChevronRow = ({ title, detail, label, leading, trailing, isDisabled, onPre
   <Tappable
     aria-label={label ?? [title, detail].filter(Boolean).join(", ")}
     disabled={isDisabled}
-    onPress={onPress}
+    onPress={() => {
+      // It may lead out of the app, as to a picker of the system, and then nothing here changes.
+      ignoreSecondTap()
+      onPress()
+    }}
     style={styles.row}
   >
     {leading}
-    <View style={styles.words}>
+    <View style={styles.text}>
       <AppText variant="strong">{title}</AppText>
       {detail ? (
         <AppText variant="small" color={theme.colors.textMuted}>
@@ -50,7 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.row,
     backgroundColor: theme.colors.row,
   },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 })
 
 export default ChevronRow

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { Chip } from "react-native-paper"
+import { useGuardedPress } from "@/components/ui/doubleTap"
 import Icon from "@/components/ui/Icon"
 import RunnerDot from "@/components/ui/RunnerDot"
 import theme from "@/theme"
@@ -26,7 +27,7 @@ const ChoiceChip = ({ label, isChosen, onPress, dotColor, isOnBackground }: Prop
       selected={isChosen}
       showSelectedCheck={false}
       icon={mark ? () => mark : undefined}
-      onPress={onPress}
+      onPress={useGuardedPress(onPress)}
       style={[styles.chip, isOnBackground && styles.onBackground, isChosen && styles.chosen]}
       textStyle={[styles.label, isOnBackground && !isChosen && styles.labelOnBackground]}
     >

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
-import { Dialog as PaperDialog, Portal } from "react-native-paper"
+import { Dialog as PaperDialog } from "react-native-paper"
 import AppText from "@/components/ui/AppText"
-import DoubleTapShield from "@/components/ui/DoubleTapShield"
+import Overlay from "@/components/ui/Overlay"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
@@ -26,9 +26,9 @@ const Dialog = ({ title, onDismiss, actions, testID, children }: Props): ReactEl
   const scrollsWhole = isShort || hasLargeText
   const buttons = <View style={[styles.actions, scrollsWhole && styles.actionsInside]}>{actions}</View>
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <View style={styles.room}>
+    <Overlay title={title} onDismiss={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
           <PaperDialog
             visible
             dismissable={Boolean(onDismiss)}
@@ -51,14 +51,13 @@ const Dialog = ({ title, onDismiss, actions, testID, children }: Props): ReactEl
             {!scrollsWhole && buttons}
           </PaperDialog>
         </View>
-        <DoubleTapShield />
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   )
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1 },
+  fill: { flex: 1 },
   dialog: {
     width: "92%",
     maxWidth: 440,

@@ -1,25 +1,36 @@
-import { useEffect, useState, type ReactElement } from "react"
+import { useSegments } from "expo-router"
+import { useLayoutEffect, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { lastTouch } from "@/components/ui/lastTouch"
+import { forgetTapIn, ignoreSecondTap, shieldedSpot } from "@/components/ui/doubleTap"
+import { useObservable } from "@/components/ui/observable"
 
-const DOUBLE_TAP_MS = 450
-const SIZE = 64
+const SIZE = 56
+// A browser sends its click just after the finger lifts, to whatever lies there by then.
+const CLICK_DELAY_MS = 50
 
-/** Covers, for a moment, the spot whose tap opened a screen or dialog, so that a second tap can't press what lies there now. */
+const outlastClick = (): void => forgetTapIn(CLICK_DELAY_MS)
+
+/** A view over the spot just tapped, once that tap has changed what lies there. It takes the second tap of a double tap. */
 const DoubleTapShield = (): ReactElement | null => {
-  const [touch, setTouch] = useState(() => (Date.now() - lastTouch.time < DOUBLE_TAP_MS ? { ...lastTouch } : null))
+  const spot = useObservable(shieldedSpot)
+  const screen = useSegments().join("/")
+  useLayoutEffect(() => ignoreSecondTap(), [screen])
 
-  useEffect(() => {
-    if (!touch) return
-    const timer = setTimeout(() => setTouch(null), touch.time + DOUBLE_TAP_MS - Date.now())
-    return () => clearTimeout(timer)
-  }, [touch])
-
-  return touch && <View collapsable={false} style={[styles.shield, { left: touch.x - SIZE / 2, top: touch.y - SIZE / 2 }]} />
+  return (
+    spot && (
+      <View
+        testID="double-tap-shield"
+        collapsable={false}
+        onTouchStart={() => forgetTapIn()}
+        onTouchEnd={outlastClick}
+        style={[styles.shield, { left: spot[0] - SIZE / 2, top: spot[1] - SIZE / 2 }]}
+      />
+    )
+  )
 }
 
 const styles = StyleSheet.create({
-  shield: { position: "absolute", zIndex: 10, width: SIZE, height: SIZE },
+  shield: { position: "absolute", width: SIZE, height: SIZE },
 })
 
 export default DoubleTapShield

@@ -15,7 +15,7 @@ interface Props<Option> {
 const LARGEST_FONT = Math.min(theme.fontSizes.body, 22)
 
 // On iOS the control is the system's own, which can't find the app's typefaces.
-const lettering = (fontFamily: string): FontStyle => ({
+const fontStyleOf = (fontFamily: string): FontStyle => ({
   color: theme.colors.text,
   fontSize: LARGEST_FONT,
   ...(Platform.OS !== "ios" && { fontFamily, fontWeight: "normal" }),
@@ -34,8 +34,8 @@ const Segments = <Option extends string>({ options, labels, chosen, onChoose }: 
       appearance="light"
       backgroundColor={theme.colors.card}
       tintColor={theme.colors.row}
-      fontStyle={lettering(theme.fonts.regular)}
-      activeFontStyle={lettering(theme.fonts.medium)}
+      fontStyle={fontStyleOf(theme.fonts.regular)}
+      activeFontStyle={fontStyleOf(theme.fonts.medium)}
       sliderStyle={styles.slider}
       tabStyle={styles.tab}
       style={[styles.track, { height: Math.max(theme.touchTarget, 30 * textScale) }]}

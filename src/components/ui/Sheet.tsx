@@ -1,13 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet"
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native"
-import { Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import AppText from "@/components/ui/AppText"
-import IconButton from "@/components/ui/IconButton"
+import Overlay from "@/components/ui/Overlay"
+import SheetHeader, { SheetHeaderContext } from "@/components/ui/SheetHeader"
 import theme from "@/theme"
 
-const TALLEST = 680
+const MAX_HEIGHT = 680
 const SLIDE = { duration: 220 }
 
 interface Props {
@@ -22,9 +21,8 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.5} accessibilityLabel="Dismiss" />
 )
 
-// The library's own background and handle announce themselves as sliders.
-const Backing = ({ style }: ViewProps): ReactElement => <View style={[style, styles.backing]} />
-const Grip = (): ReactElement => <View style={styles.grip} />
+// The library's own background announces itself as a slider.
+const Background = ({ style }: ViewProps): ReactElement => <View style={[style, styles.background]} />
 
 /** The app's bottom sheet. It is open while it is mounted. */
 const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
@@ -32,7 +30,7 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
   const insets = useSafeAreaInsets()
   const window = useWindowDimensions()
   const margin = Math.max(insets.left, insets.right, (window.width - theme.contentWidth) / 2)
-  const tallest = Math.min(TALLEST, window.height - insets.top - theme.gap)
+  const maxHeight = Math.min(MAX_HEIGHT, window.height - insets.top - theme.gap)
   const clearOfHomeBar = { paddingBottom: insets.bottom + theme.gap }
 
   useEffect(() => {
@@ -45,8 +43,8 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
   }, [])
 
   return (
-    <Portal>
-      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <Overlay title={title} onDismiss={onClose}>
+      <SheetHeaderContext value={{ title, onClose }}>
         <BottomSheet
           ref={sheet}
           accessible={false}
@@ -55,41 +53,32 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
           animationConfigs={SLIDE}
           enablePanDownToClose
           enableDynamicSizing={!footer}
-          maxDynamicContentSize={tallest}
-          snapPoints={footer ? [tallest] : undefined}
+          maxDynamicContentSize={maxHeight}
+          snapPoints={footer ? [maxHeight] : undefined}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundComponent={Backing}
-          handleComponent={Grip}
+          backgroundComponent={Background}
+          handleComponent={SheetHeader}
           style={{ marginHorizontal: margin }}
         >
           <BottomSheetScrollView contentContainerStyle={StyleSheet.flatten([styles.content, !footer && clearOfHomeBar])}>
-            <View style={styles.titleRow}>
-              <AppText role="heading" variant="heading" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close" color={theme.colors.text} onPress={onClose} />
-            </View>
             {children}
           </BottomSheetScrollView>
           {footer ? <View style={[styles.footer, clearOfHomeBar]}>{footer}</View> : null}
         </BottomSheet>
-      </View>
-    </Portal>
+      </SheetHeaderContext>
+    </Overlay>
   )
 }
 
 const styles = StyleSheet.create({
-  backing: {
+  background: {
     backgroundColor: theme.colors.card,
     borderTopLeftRadius: theme.radii.card,
     borderTopRightRadius: theme.radii.card,
     pointerEvents: "none",
   },
-  grip: { alignSelf: "center", width: 36, height: 4, marginTop: 8, borderRadius: 2, backgroundColor: theme.colors.border },
-  content: { paddingHorizontal: theme.gap, gap: 8 },
-  titleRow: { flexDirection: "row", alignItems: "center", marginRight: -10 },
-  title: { flex: 1 },
+  content: { paddingHorizontal: theme.gap, paddingTop: 4, gap: 8 },
   footer: { paddingHorizontal: theme.gap, paddingTop: 12, borderTopWidth: 1, borderTopColor: theme.colors.row },
 })
 

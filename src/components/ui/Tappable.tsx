@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
+import { useGuardedPress } from "@/components/ui/doubleTap"
 import theme from "@/theme"
 
 interface Props extends Omit<PressableProps, "style"> {
@@ -7,11 +8,12 @@ interface Props extends Omit<PressableProps, "style"> {
 }
 
 /** A button of any shape, at half opacity while pressed or disabled. */
-const Tappable = ({ style, disabled, ...rest }: Props): ReactElement => (
+const Tappable = ({ style, disabled, onPress, ...rest }: Props): ReactElement => (
   <Pressable
     role="button"
     {...rest}
     disabled={disabled}
+    onPress={useGuardedPress(onPress)}
     style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
   />
 )

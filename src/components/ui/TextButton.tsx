@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { Button } from "react-native-paper"
+import { useGuardedPress } from "@/components/ui/doubleTap"
 import Icon, { type IconName } from "@/components/ui/Icon"
 import theme from "@/theme"
 
@@ -34,7 +35,7 @@ const TextButton = ({ label, onPress, look = "main", icon, isBusy, isDisabled, s
     icon={icon && (() => <Icon name={icon} size={20} color={LOOKS[look].textColor} />)}
     loading={isBusy}
     disabled={isDisabled}
-    onPress={onPress}
+    onPress={useGuardedPress(onPress)}
     theme={{ colors: { surfaceDisabled: LOOKS[look].buttonColor, onSurfaceDisabled: LOOKS[look].textColor } }}
     style={[styles.button, look === "outline" && styles.outline, isDisabled && styles.disabled, style]}
     contentStyle={styles.content}

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode, Ref } from "react"
 import { StyleSheet, View, type TextInput as NativeTextInput } from "react-native"
 import { TextInput, type TextInputProps } from "react-native-paper"
 import AppText from "@/components/ui/AppText"
+import { forgetTap } from "@/components/ui/doubleTap"
 import theme from "@/theme"
 
-export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref"> {
+export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "onChange" | "ref"> {
   label: string
   isRequired?: boolean
   problem?: string
@@ -31,6 +32,7 @@ const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, .
       <TextInput
         {...rest}
         ref={ref}
+        onChange={forgetTap}
         mode="outlined"
         multiline={multiline}
         aria-label={label}
