@@ -5,7 +5,7 @@ import Screen from "@/components/ui/Screen"
 import EmptyState from "@/components/ui/EmptyState"
 import PlusButton from "@/components/ui/PlusButton"
 import TextButton from "@/components/ui/TextButton"
-import AsleepWhileHidden from "@/components/wall/AsleepWhileHidden"
+import FreezeWhileCovered from "@/components/wall/FreezeWhileCovered"
 import BibWall from "@/components/wall/BibWall"
 import EmptyWall from "@/components/wall/EmptyWall"
 import FilterSheet from "@/components/wall/FilterSheet"
@@ -42,7 +42,7 @@ const WallScreen = (): ReactElement => {
             <TextButton look="outline" label="Clear filters" onPress={() => dispatch(filterApplied(NO_FILTER))} />
           </EmptyState>
         )}
-        <AsleepWhileHidden>{hasMatches && frame && <BibWall frame={frame} />}</AsleepWhileHidden>
+        <FreezeWhileCovered>{hasMatches && frame && <BibWall frame={frame} />}</FreezeWhileCovered>
         {hasBibs && (
           <PlusButton label="Add Bib" onPress={add} clearance={isShort ? stripMetrics(textScale, isTablet).width : 0} />
         )}
