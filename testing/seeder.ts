@@ -3,7 +3,8 @@ import { createServices } from "@/services/createServices"
 import { createStorage } from "@/services/storage/storage"
 import theme from "@/theme"
 import { inventBibImage } from "@testing/bibImages"
-import { inventRaces, raceDetails, seededRandom } from "@testing/races"
+import { inventRaces, raceDetails } from "@testing/races"
+import { seededRandom } from "@testing/seededRandom"
 
 /**
  * Fills a device through the real services. The plan is `{ count, years, lastYear, runners, seed }` for invented races,

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto"
 import { readdirSync } from "node:fs"
 import { readBackup } from "@/backup/readBackup"
 import { contentsOf, editedBackup, launch, launchWith, sampleBackup } from "@testing/backupRig"
-import { seededRandom } from "@testing/races"
+import { seededRandom } from "@testing/seededRandom"
 import { VARIED_RACES } from "@testing/variedRaces"
 
 const PLAIN = sampleBackup("same/plain.zip")
