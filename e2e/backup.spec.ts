@@ -72,7 +72,7 @@ test("11. Bad backup", async ({ page, app }) => {
   await app.tap("Settings")
   for (const [file, cause] of [
     ["plain-text.txt", "The file isn't a zip archive."],
-    ["damaged-photo.zip", "is damaged."],
+    ["cut-short.zip", "was cut short."],
   ]) {
     await app.chooseFile("Import backup", `testing/backups/refused/${file}`)
     await expect(page.getByTestId("import-result")).toContainText("This backup isn't supported")
@@ -82,7 +82,7 @@ test("11. Bad backup", async ({ page, app }) => {
   expect(await storedContents(page)).toEqual(before)
 })
 
-test("Replace all waits for its word, and Merge says what it skipped", async ({ page, app }) => {
+test("Replace all waits for its word, and Merge asks about a taken name and says what it skipped", async ({ page, app }) => {
   await app.startWith(VARIED_RACES)
   await app.tap("Settings")
   await app.chooseFile("Import backup", "testing/backups/same/recompressed-folder.zip")
@@ -91,7 +91,9 @@ test("Replace all waits for its word, and Merge says what it skipped", async ({ 
   await expect(app.button("Replace all")).toBeDisabled()
   await app.tap("Cancel")
   await app.tap("Merge")
-  await expect(page.getByTestId("import-result")).toContainText("Added 7 bibs and 3 runners.")
+  await expect(app.text("Is “Me” the same person?")).toBeVisible()
+  await app.tap("Same person")
+  await expect(page.getByTestId("import-result")).toContainText("Added 7 bibs and 2 runners.")
   await app.tap("OK")
 
   await app.chooseFile("Import backup", PLAIN)
@@ -105,6 +107,19 @@ test("Replace all waits for its word, and Merge says what it skipped", async ({ 
   await app.tap("Back")
   await expect(app.tiles).toHaveCount(7)
   await expect.poll(async () => (await listImages(page)).length).toBe(13)
+})
+
+test("a damaged photo is announced before anything changes, and the result names its race", async ({ page, app }) => {
+  await app.start()
+  await app.chooseFile("Import Backup", "testing/backups/rescued/damaged-photo.zip")
+  await expect(app.text("1 photo is damaged or missing")).toBeVisible()
+  await app.tap("Import the rest")
+  await app.tap("Merge")
+  await expect(page.getByTestId("import-result")).toContainText(/Classic bib:\s+• Three Bridges Marathon/)
+  await app.tap("OK")
+  await expect(app.tiles).toHaveCount(7)
+  await app.tap("Settings")
+  await expect(page.getByTestId("last-backup")).toContainText(/Last backup: .*2026.*1 bib has changed since/)
 })
 
 test("an export says how many photos were missing", async ({ page, app }) => {

@@ -72,6 +72,36 @@ test("Stats covers all years or the months of one, with the empty periods", asyn
   await app.tap("2023")
   await expect(chart).toHaveAccessibleName(/^Jan: 5.0 km; Feb: 0.0 km; .* Jun: 10.0 km; .* Dec: 0.0 km$/)
   await expect(page.getByTestId("finish-times")).toContainText("Median0:23:01")
+
+  await chart.getByText("Jan").tap()
+  await expect(app.text("Jan: 5.0 km")).toBeVisible()
+  const [[january], [july]] = await Promise.all(["Jan", "Jul"].map((month) => centreOf(chart.getByText(month))))
+  await page.touchscreen.tap(january + ((july - january) * 5) / 6, (await centreOf(chart))[1])
+  await expect(app.text("Jun: 10.0 km")).toBeVisible()
+
+  for (const name of ["Runner: All runners", "Me"]) await app.tap(name)
+  await expect(app.text("No races in 2023 for Me.")).toBeVisible()
+  await expect(app.button("Year: 2023")).toBeVisible()
+})
+
+test.describe("in a language that writes the day first", () => {
+  test.use({ locale: "en-GB" })
+
+  test("a best's date reads in order under an Arabic name, and only as far as it is known", async ({ app, page }) => {
+    const arabic = { name: "ماراثون دبي", date: "2023-04-25", finishSeconds: 3000 }
+    await app.startWith({ races: [arabic, { ...FIVE_K, date: "2009-01-01", datePrecision: "YEAR", finishSeconds: 1500 }] })
+    await app.tab("Bests")
+    await expect(bestRows(page).first()).toHaveAccessibleName(/, 2009, 0:25:00/)
+    const lefts = await app.text("25 Apr 2023", false).evaluate(({ firstChild: text }) =>
+      ["25", "Apr", "2023"].map((word) => {
+        const range = new Range()
+        range.setStart(text, text.data.indexOf(word))
+        range.setEnd(text, text.data.indexOf(word) + word.length)
+        return range.getBoundingClientRect().left
+      }),
+    )
+    expect(lefts).toEqual([...lefts].sort((one, other) => one - other))
+  })
 })
 
 test("a long list of bests mounts only the rows near the view, also after the tab was hidden", async ({ app, page }) => {

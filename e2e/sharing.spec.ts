@@ -41,9 +41,9 @@ test("9. Multi-page share", async ({ app, page }) => {
   const downloads = downloadsOf(page)
   for (const name of ["Share", "Bibs to share: Current filter", "2022"]) await app.tap(name)
   await app.text("Square").tap()
-  await expect(preview(page, "Me, 2022, 9 bibs, 1/3")).toBeInViewport()
+  await expect(preview(page, "Me, 2022, 7 bibs, 1/3")).toBeInViewport()
   await app.tap("Previous page")
-  await expect(preview(page, "Me, 2022, 2 bibs, 3/3")).toBeInViewport()
+  await expect(preview(page, "Me, 2022, 6 bibs, 3/3")).toBeInViewport()
   await expect(app.text("Page 3 of 3")).toBeVisible()
 
   await app.tap("Share")
@@ -53,10 +53,19 @@ test("9. Multi-page share", async ({ app, page }) => {
   const pages = []
   for (const download of downloads) pages.push(await readSharedPage(page, readFileSync(await download.path()), numbers))
   expect(pages).toEqual([
-    { width: 1080, height: 1080, rows: [3, 3, 3], number: "1/3" },
-    { width: 1080, height: 1080, rows: [3, 3, 3], number: "2/3" },
-    { width: 1080, height: 1080, rows: [2], number: "3/3" },
+    { width: 1080, height: 1080, rows: [3, 3, 1], number: "1/3" },
+    { width: 1080, height: 1080, rows: [3, 3, 1], number: "2/3" },
+    { width: 1080, height: 1080, rows: [2, 2, 2], number: "3/3" },
   ])
+})
+
+test("a year keeps the wall's runner, and offers only their years", async ({ app, page }) => {
+  await app.startWith({ races: [{ date: "2023-05-01" }, { date: "2021-05-01" }, { date: "2023-04-02", runner: "Zoë" }] })
+  for (const name of ["Filters", "Zoë", "Apply", "Share", "Bibs to share: Current filter"]) await app.tap(name)
+  await expect(page.getByRole("dialog").getByRole("button", { name: /^20/ })).toHaveText(["2023"])
+  await app.tap("2023")
+  await expect(app.button("Bibs to share: 2023")).toBeVisible()
+  await expect(preview(page, "Zoë, 2023, 1 bib")).toBeVisible()
 })
 
 test("the current filter is shared, and a failed preview or share can be retried", async ({ app, page }) => {

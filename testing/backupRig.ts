@@ -1,7 +1,8 @@
 import JSZip from "jszip"
 import { createHash } from "node:crypto"
 import { readFileSync } from "node:fs"
-import { chooseBackup, closeImport, exportBackup, importBackup } from "@/reducers/backupSlice"
+import { exportBackup } from "@/reducers/exportThunks"
+import { answerSamePerson, chooseBackup, closeImport, importBackup, importTheRest } from "@/reducers/importThunks"
 import { loadCollection } from "@/reducers/startupSlice"
 import { createAppStore } from "@/store/createAppStore"
 import { createTestDevice } from "@testing/device"
@@ -22,15 +23,21 @@ export const launch = async (device = createTestDevice()) => {
   return {
     device,
     store,
-    /** Resolves to the last stage of the flow, which is then closed. */
-    importFile: async (bytes, mode = "merge") => {
+    /** Resolves to the last stage of the flow, which is then closed, and the questions that came on the way if any did. */
+    importFile: async (bytes, mode = "merge", { isSamePerson = false } = {}) => {
+      const flow = () => store.getState().backup
+      const asked = {}
       device.picks.push(bytes)
       await store.dispatch(chooseBackup())
+      if (flow().stage === "damaged") asked.damagedPhotoCount = flow().backup.damagedPhotoCount
+      await store.dispatch(importTheRest())
       await store.dispatch(importBackup(mode))
-      const { backup } = store.getState()
+      if (flow().stage === "matching") asked.namesakes = flow().unanswered.map(({ incoming }) => incoming.name)
+      while (flow().stage === "matching") await store.dispatch(answerSamePerson(isSamePerson))
+      const last = flow()
       await store.dispatch(closeImport())
       await settle()
-      return backup
+      return { ...last, ...asked }
     },
     /** Resolves to the files that reached the share sheet. */
     exportFiles: async () => {
@@ -69,6 +76,10 @@ export const contentsOf = ({ storage }, collection = "bibwall-1") => {
     strayFiles: [...unnamed.keys()],
   }
 }
+
+export const storedFiles = ({ device }) => device.storage.folders.get("bibwall-1-images")
+
+export const bibNamed = ({ store }, raceName) => store.getState().bibs.find(({ name }) => name === raceName)
 
 export const manifestIn = async (bytes) => JSON.parse(await (await JSZip.loadAsync(bytes)).file("manifest.json").async("string"))
 

@@ -125,6 +125,7 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
         copies.push(picks.shift())
         return sourceOver(copies.at(-1))
       },
+      pickFolder: async () => null,
       clear: async () => void copies.splice(0),
       copies,
     },

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { BIB_STYLES, type BibImage, type Race, type Runner } from "@/types"
+import { BIB_STYLES, type BibImage, type EncodedImage, type Race, type Runner } from "@/types"
 import { idSchema, orNull } from "@/utils/race/recordSchemas"
 import { storedShapeSchemas } from "@/utils/shape/storedShape"
 
@@ -13,6 +13,15 @@ export interface Manifest {
   runners: Runner[]
   races: Race[]
   images: BibImage[]
+}
+
+/** A photo bib's files, as far as they are sound. */
+export interface PhotoFiles {
+  shaped: EncodedImage
+  original: EncodedImage | null
+  thumbnail: EncodedImage | null
+  /** The shaped image was damaged, and this one is new from the original. */
+  wasCutAgain: boolean
 }
 
 const fileNameSchema = z.string().regex(/^(?!\.\.?$)[^/\\]+$/, "A file name can't be empty or have a folder part")

@@ -1,21 +1,24 @@
-import { identifyImage } from "@/backup/imageHeader"
 import { LIMITS } from "@/backup/limits"
 import { fileNamesOf, IMAGE_FOLDER, MANIFEST_PATH, type Manifest } from "@/backup/manifest"
 import { mapInTurn, stretchOf, type Progress } from "@/backup/progress"
 import { readManifest } from "@/backup/readManifest"
 import { quoted, Refusal } from "@/backup/refusal"
 import { listZip, type ByteSource, type ZippedFile } from "@/backup/zipReader"
-import type { BibImage, EncodedImage } from "@/types"
+import type { BibImage } from "@/types"
+import { wholeImage } from "@/utils/images/wholeImage"
 
-/** An archive that has passed every check. Its images stay in the file until they are asked for. */
+/** An archive whose records have passed every check. Its images stay in the file until they are asked for. */
 export interface Backup extends Manifest {
   manifestBytes: number
+  /** Bibs whose shaped image or original is damaged or missing. A thumbnail doesn't count, since it is made again. */
+  damagedPhotoCount: number
   /** The size of all the files that a bib brings. */
   bytesOf: (image: BibImage | undefined) => number
-  readImage: (fileName: string) => Promise<EncodedImage>
+  /** Null for a file that is damaged or missing. */
+  readFile: (fileName: string) => Promise<Uint8Array | null>
 }
 
-const MANIFEST_SHARE = 0.1
+const MANIFEST_FRACTION = 0.1
 const TOO_LARGE = "It holds more than 4 GiB."
 
 /** At the top, or inside a folder where someone unzipped the backup and zipped it again. */
@@ -27,45 +30,47 @@ const findManifest = (files: ZippedFile[]): ZippedFile => {
   return topmost ?? manifests[0]
 }
 
-const readImageFile = async (file: ZippedFile): Promise<EncodedImage> => {
-  const image = identifyImage(await file.read())
-  if (!image) throw new Refusal(`${quoted(file.path)} isn't a JPEG or PNG image.`)
-  if (image.width * image.height > LIMITS.imagePixels)
+const isSoundImage = async (file: ZippedFile): Promise<boolean> => {
+  if (file.size > LIMITS.imageBytes) throw new Refusal(`${quoted(file.path)} is larger than ${LIMITS.imageBytes / 1e6} MB.`)
+  // A failure of the device's own storage is no damage in the backup, and stays a failure.
+  const image = wholeImage(await file.read().catch((error: unknown) => (error instanceof Refusal ? null : Promise.reject(error))))
+  if (image && image.width * image.height > LIMITS.imagePixels)
     throw new Refusal(`${quoted(file.path)} is larger than ${LIMITS.imagePixels / 1e6} megapixels.`)
-  return image
+  return image !== null
 }
 
-/** Reads the whole archive once, an entry at a time, so that nobody is asked to replace their bibs with a damaged one. */
+/** Reads the whole archive once, an entry at a time, so that its damage is known before anything changes. */
 export const readBackup = async (source: ByteSource, progress: Progress): Promise<Backup> => {
   if (source.size === 0) throw new Refusal("The file is empty.")
   if (source.size > LIMITS.totalBytes) throw new Refusal(TOO_LARGE)
   const files = await listZip(source)
   const manifestFile = findManifest(files)
   if (manifestFile.size > LIMITS.manifestBytes) throw new Refusal(`The manifest is larger than ${LIMITS.manifestBytes / 1e6} MB.`)
-  const manifest = await readManifest(await manifestFile.read(), stretchOf(progress, 0, MANIFEST_SHARE))
+  const manifest = await readManifest(await manifestFile.read(), stretchOf(progress, 0, MANIFEST_FRACTION))
 
   const imageFolder = manifestFile.path.slice(0, -MANIFEST_PATH.length) + IMAGE_FOLDER
   const filesByPath = new Map(files.map((file) => [file.path, file]))
-  const fileNamed = (name: string): ZippedFile => {
-    const file = filesByPath.get(imageFolder + name)
-    if (!file) throw new Refusal(`The photo ${quoted(name)} is missing from it.`)
-    if (file.size > LIMITS.imageBytes) throw new Refusal(`${quoted(file.path)} is larger than ${LIMITS.imageBytes / 1e6} MB.`)
-    return file
-  }
-  const bytesOf: Backup["bytesOf"] = (image) => fileNamesOf(image).reduce((bytes, name) => bytes + fileNamed(name).size, 0)
+  const fileNamed = (name: string): ZippedFile | undefined => filesByPath.get(imageFolder + name)
+  const bytesOf: Backup["bytesOf"] = (image) =>
+    fileNamesOf(image).reduce((bytes, name) => bytes + (fileNamed(name)?.size ?? 0), 0)
 
-  // A thumbnail is the one file that can be made again.
-  const images = manifest.images.map((image) =>
-    image.thumbnailFileName && !filesByPath.has(imageFolder + image.thumbnailFileName)
-      ? { ...image, thumbnailFileName: null }
-      : image,
-  )
+  const { images } = manifest
   // A file counts once for each bib that names it, since each gets a copy of its own.
   if (images.reduce((bytes, image) => bytes + bytesOf(image), manifestFile.size) > LIMITS.totalBytes) throw new Refusal(TOO_LARGE)
 
-  const readImage: Backup["readImage"] = (name) => readImageFile(fileNamed(name))
-  await mapInTurn([...new Set(images.flatMap(fileNamesOf))], stretchOf(progress, MANIFEST_SHARE, 1), async (name) => {
-    await readImage(name)
+  const soundFiles = new Map<string, ZippedFile>()
+  await mapInTurn([...new Set(images.flatMap(fileNamesOf))], stretchOf(progress, MANIFEST_FRACTION, 1), async (name) => {
+    const file = fileNamed(name)
+    if (file && (await isSoundImage(file))) soundFiles.set(name, file)
   })
-  return { ...manifest, images, manifestBytes: manifestFile.size, bytesOf, readImage }
+  const isDamaged = ({ kind, fileName, originalFileName }: BibImage): boolean =>
+    kind === "PHOTO" && [fileName, originalFileName].some((name) => name !== null && !soundFiles.has(name))
+
+  return {
+    ...manifest,
+    manifestBytes: manifestFile.size,
+    damagedPhotoCount: images.filter(isDamaged).length,
+    bytesOf,
+    readFile: async (name) => soundFiles.get(name)?.read() ?? null,
+  }
 }

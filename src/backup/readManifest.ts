@@ -3,14 +3,38 @@ import { LIMITS } from "@/backup/limits"
 import { FORMAT, FORMAT_VERSION, imageSchema, type Manifest } from "@/backup/manifest"
 import { mapInTurn, stretchOf, type Progress } from "@/backup/progress"
 import { quoted, Refusal } from "@/backup/refusal"
+import type { Race, Runner } from "@/types"
 import { wholeText } from "@/utils/numbers"
 import { momentSchema, raceSchema, runnerSchema } from "@/utils/race/recordSchemas"
+import { repairRace, repairRunner } from "@/utils/race/repairText"
 
 const formatSchema = z.object({ format: z.literal(FORMAT) })
 const versionSchema = z.object({ version: z.int().positive() })
 const records = z.array(z.unknown())
 const listsSchema = z.object({ exportedAt: momentSchema, runners: records, races: records, images: records })
 const namedSchema = z.object({ name: z.string().trim().min(1) })
+
+const optionalText = z.string().nullish()
+const textsSchema = z.object({
+  name: z.string().min(1),
+  location: optionalText,
+  bibNumber: optionalText,
+  notes: optionalText,
+  resultsUrl: optionalText,
+})
+
+/** Text is repaired before it is checked, since half an emoji can make a name too long, and an invisible one is blank. */
+const withRepairedText = <Row>(schema: z.ZodType<Row>, repair: (row: Row) => Row): z.ZodType<Row> =>
+  z.preprocess((given) => (textsSchema.safeParse(given).success ? repair(given as Row) : given), schema)
+
+/** The precision says how much of the date is known, so a day or month beyond it is dropped. */
+const onFirstDay = (race: Race): Race =>
+  race.datePrecision === "DAY"
+    ? race
+    : { ...race, date: race.datePrecision === "YEAR" ? `${race.date.slice(0, 4)}-01-01` : `${race.date.slice(0, 7)}-01` }
+
+const importedRunnerSchema = withRepairedText<Runner>(runnerSchema, repairRunner)
+const importedRaceSchema = withRepairedText<Race>(raceSchema, repairRace).transform(onFirstDay)
 
 const faultOf = (issue: z.core.$ZodRawIssue): string => {
   if (issue.input === undefined || issue.input === null) return "is missing"
@@ -24,15 +48,15 @@ const faultOf = (issue: z.core.$ZodRawIssue): string => {
 const plainWords: z.core.$ZodErrorMap = (issue) =>
   issue.path?.length ? `Its ${issue.path.join(".")} field ${faultOf(issue)}` : "It isn't a record"
 
-const checked = <Value>(rule: z.ZodType<Value>, value: unknown, subject: () => string): Value => {
-  const result = rule.safeParse(value, { error: plainWords })
+const checked = <Value>(schema: z.ZodType<Value>, value: unknown, subject: () => string): Value => {
+  const result = schema.safeParse(value, { error: plainWords })
   if (!result.success) throw new Refusal(`${subject()}: ${result.error.issues[0].message}.`)
   return result.data
 }
 
 const checkedList = <Row extends { id: string }>(
   noun: string,
-  rule: z.ZodType<Row>,
+  schema: z.ZodType<Row>,
   rows: unknown[],
   progress: Progress,
 ): Promise<Row[]> => {
@@ -42,7 +66,7 @@ const checkedList = <Row extends { id: string }>(
       const name = namedSchema.safeParse(given).data?.name
       return `${noun} ${wholeText(index + 1)}${name ? `, ${quoted(name)}` : ""}`
     }
-    const row = checked(rule, given, subject)
+    const row = checked(schema, given, subject)
     if (ids.has(row.id)) throw new Refusal(`${subject()}: Its id is used twice.`)
     ids.add(row.id)
     return row
@@ -78,8 +102,8 @@ export const readManifest = async (bytes: Uint8Array, progress: Progress): Promi
   if (races.length > LIMITS.races) throw new Refusal(`It holds more than ${wholeText(LIMITS.races)} races.`)
   const manifest = {
     exportedAt,
-    runners: await checkedList("Runner", runnerSchema, runners, stretchOf(progress, 0, 0.02)),
-    races: await checkedList("Race", raceSchema, races, stretchOf(progress, 0.02, 0.6)),
+    runners: await checkedList("Runner", importedRunnerSchema, runners, stretchOf(progress, 0, 0.02)),
+    races: await checkedList("Race", importedRaceSchema, races, stretchOf(progress, 0.02, 0.6)),
     images: await checkedList("Image", imageSchema, images, stretchOf(progress, 0.6, 1)),
   }
   checkReferences(manifest)

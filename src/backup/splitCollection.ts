@@ -12,13 +12,15 @@ export interface WeighedBib {
 
 export interface ArchivePlan {
   manifest: Manifest
-  /** The archive will be no larger. */
+  /** The archive will be no larger, unless a photo is cut again. */
   totalBytes: number
 }
 
 // Room for an entry's two headers with its name, and for a record's commas and its turning into a Classic one.
 const ENTRY_OVERHEAD = 256
 const RECORD_OVERHEAD = 32
+// The rest is for damaged photos, whose new cuts are larger than the files that were weighed.
+const FULL_FRACTION = 0.95
 
 export const weighBib = (race: Race, image: BibImage, fileSizes: number[]): WeighedBib => {
   const manifestBytes = encodeJson([race, image]).length + RECORD_OVERHEAD
@@ -44,7 +46,7 @@ export const splitCollection = (
     const isFull =
       plan.manifest.races.length >= limits.races ||
       plan.manifestBytes + manifestBytes > limits.manifestBytes ||
-      plan.totalBytes + totalBytes > limits.totalBytes
+      plan.totalBytes + totalBytes > limits.totalBytes * FULL_FRACTION
     if (isFull) {
       plan = emptyPlan()
       plans.push(plan)

@@ -1,7 +1,9 @@
 import "@/backup/globalBuffer"
 import JSZip from "jszip"
 import { crc32 } from "@/backup/crc32"
+import { LIMITS } from "@/backup/limits"
 import { joinBytes } from "@/utils/bytes"
+import { PlainError } from "@/utils/failures"
 
 export interface FileToZip {
   path: string
@@ -39,8 +41,13 @@ const addLazily = (zip: JSZip, path: string, onTurn: (supply: (bytes: Uint8Array
 export const writeZip = (files: FileToZip[], sink: ByteSink): Promise<void> =>
   new Promise((resolve, reject) => {
     const unwritten: Uint8Array[] = []
+    let length = 0
     const flush = async (): Promise<void> => {
-      if (unwritten.length > 0) await sink(joinBytes(unwritten.splice(0)))
+      const bytes = joinBytes(unwritten.splice(0))
+      length += bytes.length
+      // jszip would go on, and write an archive that nothing can read.
+      if (length > LIMITS.totalBytes) throw new PlainError("The archive would be larger than 4 GiB.")
+      if (bytes.length > 0) await sink(bytes)
     }
 
     const zip = new JSZip()

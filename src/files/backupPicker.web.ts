@@ -14,6 +14,9 @@ export const backupPicker: BackupPicker = {
     }
   },
 
+  // An export is a download here, so the screens offer no folder.
+  pickFolder: async () => null,
+
   // The browser reads the file where it is, and makes no copy.
   clear: async () => undefined,
 }

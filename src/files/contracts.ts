@@ -1,3 +1,4 @@
+import type { Progress } from "@/backup/progress"
 import type { ByteSource } from "@/backup/zipReader"
 import type { ImageExtension, Photo } from "@/types"
 
@@ -48,10 +49,15 @@ export interface ShareFolders {
   backups: ShareFolder
 }
 
-/** Where a file that the person picks comes in. */
+/** Copies a file into a folder of the person's. It replaces nothing there, and leaves nothing if it fails. */
+export type PickedFolder = (file: OutgoingFile, progress: Progress) => Promise<void>
+
+/** The system's pickers, for a backup to import or a folder to save one in. */
 export interface BackupPicker {
   /** Null where the person cancels. The file can be read until `clear`. */
   pick: () => Promise<ByteSource | null>
+  /** For Android, whose share sheet may offer no way to save. Null where the person cancels. */
+  pickFolder: () => Promise<PickedFolder | null>
   /** Removes the app's copies of picked files, never the files themselves. */
   clear: () => Promise<void>
 }

@@ -64,7 +64,7 @@ const decodeIfSound = (bytes: Uint8Array | null, hold: Hold): SkImage | null => 
 export interface PageSupplies {
   unit: Unit
   fonts: Fonts
-  /** Null where the bib has no file, or it is gone. */
+  /** Null where the bib has no file, or it is past saving. */
   readPhoto: (bib: Bib) => Promise<Uint8Array | null>
 }
 

@@ -5,6 +5,7 @@ import bestIds from "@/reducers/bestsSlice"
 import bibs from "@/reducers/bibsSlice"
 import draft from "@/reducers/draftSlice"
 import images from "@/reducers/imagesSlice"
+import lastBackup from "@/reducers/lastBackupSlice"
 import runners from "@/reducers/runnersSlice"
 import settings from "@/reducers/settingsSlice"
 import sharing from "@/reducers/sharingSlice"
@@ -19,6 +20,7 @@ const slices = combineReducers({
   bibs,
   draft,
   images,
+  lastBackup,
   runners,
   settings,
   sharing,

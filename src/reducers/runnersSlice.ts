@@ -14,16 +14,15 @@ const runnersSlice = createSlice({
   extraReducers: (builder) => builder.addMatcher(carriesOverview, (runners, { payload }) => keepIfSame(runners, payload.runners)),
 })
 
-/** Resolves to true, or to undefined after the banner has said why not. */
-type Changing = Thunk<Promise<true | undefined>>
-
-export const saveRunner = (entry: RunnerEntry): Changing =>
+/** Resolves to the runner, or to undefined after the banner has said why not. */
+export const saveRunner = (entry: RunnerEntry): Thunk<Promise<Runner | undefined>> =>
   reportingFailure(async (dispatch, _, services) => {
-    dispatch(runnerStored(await services.runners.save(entry)))
-    return true as const
+    const { runner, ...overview } = await services.runners.save(entry)
+    dispatch(runnerStored(overview))
+    return runner
   })
 
-export const deleteRunner = (runnerId: string, heirId: string | null): Changing =>
+export const deleteRunner = (runnerId: string, heirId: string | null): Thunk<Promise<true | undefined>> =>
   reportingFailure(async (dispatch, _, services) => {
     dispatch(collectionLoaded(await services.runners.remove(runnerId, heirId)))
     return true as const

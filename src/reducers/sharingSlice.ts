@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import { reportingFailure } from "@/reducers/bannerSlice"
 import type { Thunk } from "@/reducers/thunk"
 import type { Settings } from "@/types"
-import { dataUriOf } from "@/utils/images/dataUri"
 import { explainFailure } from "@/utils/failures"
 import type { SharePage } from "@/utils/images/sharePages"
 
@@ -22,16 +21,8 @@ const sharingSlice = createSlice({
 const { pageStarted, drawingFailed } = sharingSlice.actions
 export const { drawingEnded } = sharingSlice.actions
 
-type WithUnit<Result> = Thunk<Promise<Result>, { settings: Settings }>
-
-/** Resolves to an address that an image view can show. */
-export const previewPage =
-  (page: SharePage, signal: AbortSignal): WithUnit<string> =>
-  async (_, getState, { sharing }) =>
-    dataUriOf(await sharing.drawPage(page, getState().settings.unit, signal))
-
 /** Draws every page, then opens the share sheet with all of them. */
-export const sharePages = (pages: SharePage[], signal: AbortSignal): WithUnit<void> =>
+export const sharePages = (pages: SharePage[], signal: AbortSignal): Thunk<Promise<void>, { settings: Settings }> =>
   reportingFailure(async (dispatch, getState, { sharing }) => {
     dispatch(pageStarted(pages[0]))
     const files = await sharing

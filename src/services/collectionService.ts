@@ -1,5 +1,6 @@
 import { selectBestIds } from "@/database/bestTable"
 import type { Sql } from "@/database/connection"
+import { selectLastBackup, type LastBackup } from "@/database/lastBackupTable"
 import { selectBibs } from "@/database/raceTable"
 import { selectRunners } from "@/database/runnerTable"
 import { selectSettings } from "@/database/settingsTable"
@@ -12,6 +13,7 @@ export interface Overview {
   runners: Runner[]
   bestIds: string[]
   settings: Settings
+  lastBackup: LastBackup
 }
 
 export interface Collection extends Overview {
@@ -28,6 +30,7 @@ export const readOverview = async (sql: Sql): Promise<Overview> => ({
   runners: await selectRunners(sql),
   bestIds: await selectBestIds(sql),
   settings: await readSettings(sql),
+  lastBackup: await selectLastBackup(sql),
 })
 
 export const readCollection = async (sql: Sql): Promise<Collection> => ({

@@ -1,54 +1,34 @@
 import type { Progress } from "@/backup/progress"
 import { readBackup, type Backup } from "@/backup/readBackup"
 import type { ByteSource } from "@/backup/zipReader"
+import { cleanEarlierImports, type CleaningListener } from "@/services/backup/cleanEarlierImports"
+import { storeBackup, type ImportChoice, type StoredBackup } from "@/services/backup/storeBackup"
 import type { Device } from "@/services/device"
-import { storeBackup, type ImportMode, type StoredBackup } from "@/services/backup/storeBackup"
 import type { CollectionStorage } from "@/services/storage/storage"
-
-export interface BackupSummary {
-  exportedAt: string
-  bibCount: number
-  photoCount: number
-  runnerCount: number
-}
 
 export interface ImportService {
   pick: () => Promise<ByteSource | null>
-  /** Changes nothing. The backup is held for `store` or `restore`, until `release`. */
-  check: (file: ByteSource, progress: Progress) => Promise<BackupSummary>
-  store: (mode: ImportMode, progress: Progress) => Promise<StoredBackup>
+  /** Changes nothing. The backup's images can be read until `release`. */
+  check: (file: ByteSource, progress: Progress) => Promise<Backup>
+  store: (backup: Backup, choice: ImportChoice, progress: Progress) => Promise<StoredBackup>
   /** For a damaged database, which is set aside with its images. */
-  restore: (progress: Progress) => Promise<StoredBackup>
+  restore: (backup: Backup, progress: Progress) => Promise<StoredBackup>
   release: () => Promise<void>
+  cleanEarlierImports: (listener: CleaningListener) => Promise<void>
 }
 
-export const createImportService = (device: Device, storage: CollectionStorage): ImportService => {
-  let held: Backup | undefined
+export const createImportService = (device: Device, storage: CollectionStorage): ImportService => ({
+  pick: device.backupPicker.pick,
 
-  const checkedBackup = (): Backup => {
-    if (!held) throw new Error("No backup has been checked.")
-    return held
-  }
+  check: readBackup,
 
-  return {
-    pick: device.backupPicker.pick,
+  store: (backup, choice, progress) => storage.change((collection) => storeBackup(device, collection, backup, choice, progress)),
 
-    check: async (file, progress) => {
-      held = await readBackup(file, progress)
-      const { exportedAt, races, images, runners } = held
-      const photoCount = images.filter(({ kind }) => kind === "PHOTO").length
-      return { exportedAt, bibCount: races.length, photoCount, runnerCount: runners.length }
-    },
+  restore: (backup, progress) =>
+    storage.replaceCollection((collection) => storeBackup(device, collection, backup, { mode: "replace" }, progress)),
 
-    store: (mode, progress) => storage.change((collection) => storeBackup(device, collection, checkedBackup(), mode, progress)),
+  // A copy that stays is removed at the next start.
+  release: () => device.backupPicker.clear().catch(() => undefined),
 
-    restore: (progress) =>
-      storage.replaceCollection((collection) => storeBackup(device, collection, checkedBackup(), "replace", progress)),
-
-    release: async () => {
-      held = undefined
-      // A copy that stays is removed at the next start.
-      await device.backupPicker.clear().catch(() => undefined)
-    },
-  }
-}
+  cleanEarlierImports: (listener) => cleanEarlierImports(device, storage, listener),
+})

@@ -4,12 +4,13 @@ import { deleteRunnerRow, handOverRaces, hasRaces, putRunners, selectRunners } f
 import { readCollection, readOverview, type Collection, type Overview } from "@/services/collectionService"
 import type { Device } from "@/services/device"
 import type { CollectionStorage } from "@/services/storage/storage"
+import type { Runner } from "@/types"
 import { PlainError } from "@/utils/failures"
 import { runnerSchema } from "@/utils/race/recordSchemas"
 import { readRunnerName, type RunnerEntry } from "@/utils/race/runners"
 
 export interface RunnerService {
-  save: (entry: RunnerEntry) => Promise<Overview>
+  save: (entry: RunnerEntry) => Promise<Overview & { runner: Runner }>
   /** The heir takes over the races. Only a runner without any can go without one. */
   remove: (runnerId: string, heirId: string | null) => Promise<Collection>
 }
@@ -22,8 +23,9 @@ export const createRunnerService = (device: Device, storage: CollectionStorage):
       if (!stored) throw new PlainError("This runner has been deleted.")
       const { value: name, problem } = readRunnerName(entry, runners)
       if (problem) throw new PlainError(problem)
-      await putRunners(sql, [runnerSchema.parse({ ...stored, name, color: entry.color })])
-      return readOverview(sql)
+      const runner = runnerSchema.parse({ ...stored, name, color: entry.color })
+      await putRunners(sql, [runner])
+      return { ...(await readOverview(sql)), runner }
     }),
 
   remove: (runnerId, heirId) =>

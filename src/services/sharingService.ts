@@ -1,10 +1,13 @@
+import { selectImage } from "@/database/imageTable"
 import type { OutgoingFile } from "@/files/contracts"
 import { renderSharePage } from "@/imaging/sharePage"
+import { soundPhoto } from "@/services/backup/soundPhoto"
 import type { Device } from "@/services/device"
 import type { CollectionStorage } from "@/services/storage/storage"
 import type { Bib, EncodedImage, Unit } from "@/types"
 import { createJobQueue } from "@/utils/jobQueue"
 import { pageFileName, type SharePage } from "@/utils/images/sharePages"
+import { wholeImage } from "@/utils/images/wholeImage"
 
 /** Drawing rejects soon after its signal is aborted. */
 export interface SharingService {
@@ -32,11 +35,17 @@ export const createSharingService = (device: Device, storage: CollectionStorage)
 
   const draw = async (page: SharePage, unit: Unit, signal: AbortSignal): Promise<EncodedImage> => {
     stopIfAborted(signal)
-    const readPhoto = async ({ front: { fileName } }: Bib): Promise<Uint8Array | null> => {
+    const readPhoto = async ({ id, front: { fileName } }: Bib): Promise<Uint8Array | null> => {
       // Skia draws on the JavaScript thread. Touches and progress get their turn between bibs.
       await new Promise((resolve) => setTimeout(resolve))
       stopIfAborted(signal)
-      return fileName ? storage.read(({ images }) => images.read(fileName)) : null
+      if (!fileName) return null
+      return storage.read(async ({ sql, images }) => {
+        const stored = wholeImage(await images.read(fileName))
+        if (stored) return stored.bytes
+        const image = await selectImage(sql, id)
+        return (image && (await soundPhoto(image, images.read)))?.shaped.bytes ?? null
+      })
     }
     return renderSharePage(page, { unit, readPhoto, fonts: await device.fonts() })
   }

@@ -1,33 +1,47 @@
 import type { ReactElement } from "react"
-import BackupProgress from "@/components/backup/BackupProgress"
+import DamageNotice from "@/components/backup/DamageNotice"
 import ImportChoice from "@/components/backup/ImportChoice"
 import ImportResult from "@/components/backup/ImportResult"
+import ProgressDialog from "@/components/backup/ProgressDialog"
+import { reportLines } from "@/components/backup/reportLines"
+import SamePersonQuestion from "@/components/backup/SamePersonQuestion"
+import { useEarlierImportsCleaning } from "@/components/backup/useEarlierImportsCleaning"
+import AppText from "@/components/ui/AppText"
 import { useAppSelector } from "@/hooks/storeHooks"
-import type { ImportCounts } from "@/reducers/backupSlice"
-import { countText } from "@/utils/numbers"
+import type { BackupJob } from "@/reducers/backupSlice"
+import theme from "@/theme"
 
-const bibsAndRunners = (bibs: number, runners: number): string =>
-  countText(bibs, "bib") + (runners > 0 ? ` and ${countText(runners, "runner")}` : "")
-
-const countLines = ({ addedBibs, addedRunners, skippedBibs, skippedRunners }: ImportCounts): string[] => [
-  `Added ${bibsAndRunners(addedBibs, addedRunners)}.`,
-  ...(skippedBibs + skippedRunners > 0 ? [`Skipped ${bibsAndRunners(skippedBibs, skippedRunners)} already on this device.`] : []),
-]
+const JOB_TITLES: Record<BackupJob, string> = {
+  exporting: "Creating backup",
+  saving: "Saving backup",
+  checking: "Checking backup",
+  importing: "Importing backup",
+}
 
 /** The dialogs of an export or an import, over whatever screen started it. */
 const BackupFlow = (): ReactElement | null => {
-  const backup = useAppSelector((state) => state.backup)
-  switch (backup.stage) {
+  const flow = useAppSelector((state) => state.backup)
+  useEarlierImportsCleaning()
+  switch (flow.stage) {
     case "idle":
+    case "picking":
       return null
     case "working":
-      return <BackupProgress job={backup.job} share={backup.share} />
+      return (
+        <ProgressDialog title={JOB_TITLES[flow.job]} fraction={flow.fraction}>
+          <AppText color={theme.colors.textMuted}>{Math.floor(flow.fraction * 100)}% done. Keep Bib Wall open.</AppText>
+        </ProgressDialog>
+      )
+    case "damaged":
+      return <DamageNotice backup={flow.backup} />
     case "choosing":
-      return <ImportChoice summary={backup.summary} />
+      return <ImportChoice backup={flow.backup} />
+    case "matching":
+      return <SamePersonQuestion key={flow.unanswered.length} backup={flow.backup} namesakes={flow.unanswered[0]} />
     case "imported":
-      return <ImportResult title="Backup imported" lines={countLines(backup.counts)} />
+      return <ImportResult title="Backup imported" lines={reportLines(flow.report)} />
     case "failed":
-      return <ImportResult title={backup.title} lines={[backup.reason, "Nothing on this device has changed."]} />
+      return <ImportResult title={flow.title} lines={[flow.reason, "Nothing on this device has changed."]} />
   }
 }
 

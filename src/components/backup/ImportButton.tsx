@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch } from "@/hooks/storeHooks"
-import { chooseBackup } from "@/reducers/backupSlice"
+import { chooseBackup } from "@/reducers/importThunks"
 
 const ImportButton = (): ReactElement => {
   const dispatch = useAppDispatch()

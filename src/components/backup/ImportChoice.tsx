@@ -1,22 +1,24 @@
 import { useState, type ReactElement } from "react"
+import type { Backup } from "@/backup/readBackup"
 import ReplaceConfirmation from "@/components/backup/ReplaceConfirmation"
 import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
-import { closeImport, importBackup, type BackupSummary } from "@/reducers/backupSlice"
+import { closeImport, importBackup } from "@/reducers/importThunks"
 import theme from "@/theme"
 import { localDay, longDayText } from "@/utils/race/days"
 import { countText } from "@/utils/numbers"
 
 const SET_ASIDE = "The damaged database and its photos are set aside, and nothing is deleted."
 
-const ImportChoice = ({ summary }: { summary: BackupSummary }): ReactElement => {
+const ImportChoice = ({ backup: { exportedAt, races, images, runners } }: { backup: Backup }): ReactElement => {
   const dispatch = useAppDispatch()
   const isDamaged = useAppSelector((state) => state.startup.status === "failed")
   const presentCount = useAppSelector((state) => state.bibs.length)
   const [isConfirming, setConfirming] = useState(false)
-  const { exportedAt, bibCount, photoCount, runnerCount } = summary
+  const bibCount = races.length
+  const photoCount = images.filter(({ kind }) => kind === "PHOTO").length
   const cancel = (): void => void dispatch(closeImport())
 
   if (isConfirming) {
@@ -44,7 +46,7 @@ const ImportChoice = ({ summary }: { summary: BackupSummary }): ReactElement => 
       }
     >
       <AppText variant="strong">
-        {[countText(bibCount, "bib"), countText(photoCount, "photo"), countText(runnerCount, "runner")].join(", ")}
+        {[countText(bibCount, "bib"), countText(photoCount, "photo"), countText(runners.length, "runner")].join(", ")}
       </AppText>
       <AppText color={theme.colors.textMuted}>Created {longDayText(localDay(new Date(exportedAt)))}</AppText>
       <AppText>

@@ -4,7 +4,7 @@ import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch } from "@/hooks/storeHooks"
-import { closeImport } from "@/reducers/backupSlice"
+import { closeImport } from "@/reducers/importThunks"
 
 const ImportResult = ({ title, lines }: { title: string; lines: string[] }): ReactElement => {
   const dispatch = useAppDispatch()

@@ -8,22 +8,22 @@ import theme from "@/theme"
 import type { Unit } from "@/types"
 import type { TimedRace } from "@/utils/race/bests"
 import { COURSE_LABELS } from "@/utils/race/courses"
-import { shortDayText } from "@/utils/race/days"
-import { distanceName } from "@/utils/race/distances"
 import { durationText, paceText } from "@/utils/race/durations"
+import { shortDateText } from "@/utils/race/raceDates"
+import { isolated } from "@/utils/textDirection"
 
-const BestRow = ({ race, unit }: { race: TimedRace; unit: Unit }): ReactElement => {
+const BestRow = ({ race, distanceName, unit }: { race: TimedRace; distanceName: string; unit: Unit }): ReactElement => {
   const hasRoomBeside = !useWindowClass().hasLargeText
-  const contest = `${distanceName(race, unit)} · ${COURSE_LABELS[race.courseType]}`
+  const contest = `${distanceName} · ${COURSE_LABELS[race.courseType]}`
   const time = durationText(race.finishSeconds)
   const pace = paceText(race.finishSeconds, race.distanceMeters, unit)
-  const day = shortDayText(race.date)
+  const day = shortDateText(race)
   const title = hasRoomBeside ? [contest] : [contest, time]
   const detail = hasRoomBeside ? [race.name, day] : [pace, race.name, day]
   return (
     <ChevronRow
       title={title.join("\n")}
-      detail={detail.join("\n")}
+      detail={detail.map(isolated).join("\n")}
       label={[...title, ...detail, ...(hasRoomBeside ? [time, pace] : [])].join(", ")}
       onPress={() => router.navigate(`/bib/${race.id}`)}
       trailing={

@@ -12,6 +12,7 @@ import { useRunnerScope } from "@/hooks/useRunnerScope"
 import theme from "@/theme"
 import type { Runner } from "@/types"
 import { bestsByRunner, type TimedRace } from "@/utils/race/bests"
+import { groupNamer } from "@/utils/stats/groupNames"
 
 const BestsScreen = (): ReactElement => {
   const { bibs, runners, bestIds, unit, wallRunnerIds } = useRecordsInView()
@@ -20,10 +21,18 @@ const BestsScreen = (): ReactElement => {
     () => bestsByRunner(bibs, bestIds, scope).flatMap<Runner | TimedRace>(({ runner, races }) => [runner, ...races]),
     [bibs, bestIds, scope],
   )
+  const nameOf = useMemo(
+    () =>
+      groupNamer(
+        rows.filter((row) => "runnerId" in row),
+        unit,
+      ),
+    [rows, unit],
+  )
 
   const drawRow = ({ item }: { item: Runner | TimedRace }): ReactElement =>
     "runnerId" in item ? (
-      <BestRow race={item} unit={unit} />
+      <BestRow race={item} distanceName={nameOf(item)} unit={unit} />
     ) : (
       <View style={styles.runner}>
         <RunnerDot color={item.color} />

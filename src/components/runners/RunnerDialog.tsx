@@ -16,10 +16,11 @@ interface Props {
   /** Absent for a new runner. */
   runner?: Runner
   onDelete?: () => void
+  onSaved?: (runner: Runner) => void
   onClose: () => void
 }
 
-const RunnerDialog = ({ runner, onDelete, onClose }: Props): ReactElement => {
+const RunnerDialog = ({ runner, onDelete, onSaved, onClose }: Props): ReactElement => {
   const dispatch = useAppDispatch()
   const runners = useAppSelector(selectAllRunners)
   const [start] = useState<RunnerEntry>(
@@ -37,7 +38,12 @@ const RunnerDialog = ({ runner, onDelete, onClose }: Props): ReactElement => {
   const save = (): void => {
     const reading = readRunnerName(entry, runners)
     if (reading.problem) return setProblem(reading.problem)
-    void run(async () => (await dispatch(saveRunner(entry))) && onClose())
+    void run(async () => {
+      const saved = await dispatch(saveRunner(entry))
+      if (!saved) return
+      onSaved?.(saved)
+      onClose()
+    })
   }
 
   return (

@@ -1,14 +1,12 @@
 import { useCallback, useEffect, useRef, type ReactElement } from "react"
-import { View } from "react-native"
-import { ProgressBar } from "react-native-paper"
 import { CREATING_IMAGE, IMAGE_FAILED } from "@/components/sharing/wording"
 import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
+import ProgressDialog from "@/components/backup/ProgressDialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
 import { drawingEnded, sharePages } from "@/reducers/sharingSlice"
-import theme from "@/theme"
 import type { SharePage } from "@/utils/images/sharePages"
 
 /** The way to the share sheet, with the progress or the failure on the way there. */
@@ -37,16 +35,9 @@ const ShareButton = ({ pages }: { pages: SharePage[] }): ReactElement => {
     <>
       <TextButton label="Share" isBusy={isBusy} isDisabled={pages.length === 0} onPress={share} />
       {sharing.status === "drawing" && (
-        <Dialog title={CREATING_IMAGE} actions={cancel}>
+        <ProgressDialog title={CREATING_IMAGE} fraction={(sharing.number - 1) / sharing.pageCount} actions={cancel}>
           <AppText aria-live="polite">{`${sharing.number} of ${sharing.pageCount}`}</AppText>
-          <View>
-            <ProgressBar
-              progress={(sharing.number - 1) / sharing.pageCount}
-              color={theme.colors.link}
-              aria-label={CREATING_IMAGE}
-            />
-          </View>
-        </Dialog>
+        </ProgressDialog>
       )}
       {sharing.status === "failed" && (
         <Dialog

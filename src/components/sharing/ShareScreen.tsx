@@ -8,7 +8,7 @@ import Segments from "@/components/ui/Segments"
 import YearPicker from "@/components/ui/YearPicker"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
-import { selectAllBibs, selectAllRunners, selectShownBibs, selectYears } from "@/reducers/selectors"
+import { selectAllBibs, selectAllRunners, selectFilter, selectShownBibs } from "@/reducers/selectors"
 import theme from "@/theme"
 import { yearOf } from "@/utils/race/days"
 import { planPages, SHARE_FORMATS, type ShareFormat } from "@/utils/images/sharePages"
@@ -19,13 +19,19 @@ const ShareScreen = (): ReactElement => {
   const allBibs = useAppSelector(selectAllBibs)
   const shownBibs = useAppSelector(selectShownBibs)
   const runners = useAppSelector(selectAllRunners)
-  const years = useAppSelector(selectYears)
+  const { runnerIds } = useAppSelector(selectFilter)
   const { isShort } = useWindowClass()
   const [year, setYear] = useState<number | null>(null)
   const [format, setFormat] = useState<ShareFormat>("PORTRAIT")
+  // A year keeps the wall's runners, and no other part of its filter.
+  const theirBibs = useMemo(
+    () => allBibs.filter(({ runnerId }) => runnerIds.length === 0 || runnerIds.includes(runnerId)),
+    [allBibs, runnerIds],
+  )
+  const years = useMemo(() => [...new Set(theirBibs.map(({ date }) => yearOf(date)))], [theirBibs])
   const pages = useMemo(
-    () => planPages(year === null ? shownBibs : allBibs.filter(({ date }) => yearOf(date) === year), runners, format),
-    [allBibs, shownBibs, runners, year, format],
+    () => planPages(year === null ? shownBibs : theirBibs.filter(({ date }) => yearOf(date) === year), runners, format),
+    [theirBibs, shownBibs, runners, year, format],
   )
 
   const choices = (
@@ -34,7 +40,10 @@ const ShareScreen = (): ReactElement => {
       <Segments options={SHARE_FORMATS} labels={FORMAT_LABELS} chosen={format} onChoose={setFormat} />
     </View>
   )
-  const advice = years.length > 0 ? "No bib matches the wall's filter. Choose a year instead." : "Add a bib to the wall first."
+  const advice =
+    allBibs.length > 0
+      ? `No bib matches the wall's filter.${years.length > 0 ? " Choose a year instead." : ""}`
+      : "Add a bib to the wall first."
   const preview = (
     <View style={styles.preview}>
       {pages.length > 0 ? (

@@ -1,7 +1,9 @@
 import { useEffect, useState } from "react"
-import { useAppDispatch } from "@/hooks/storeHooks"
-import { previewPage } from "@/reducers/sharingSlice"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { useServices } from "@/hooks/useServices"
+import { selectUnit } from "@/reducers/selectors"
 import { explainFailure } from "@/utils/failures"
+import { dataUriOf } from "@/utils/images/dataUri"
 import type { SharePage } from "@/utils/images/sharePages"
 
 interface Outcome {
@@ -11,20 +13,22 @@ interface Outcome {
 
 /** A share page's picture, or why there is none. Neither while it is being drawn. */
 export const useDrawnPage = (page: SharePage): Outcome & { retry: () => void } => {
-  const dispatch = useAppDispatch()
+  const { sharing } = useServices()
+  const unit = useAppSelector(selectUnit)
   const [outcome, setOutcome] = useState<Outcome>({})
   const [attempt, setAttempt] = useState(1)
 
   useEffect(() => {
     const drawing = new AbortController()
-    void dispatch(previewPage(page, drawing.signal))
+    void sharing
+      .drawPage(page, unit, drawing.signal)
       .then(
-        (address) => ({ address }),
+        (image) => ({ address: dataUriOf(image) }),
         (error: unknown) => ({ problem: explainFailure(error) }),
       )
       .then((drawn) => drawing.signal.aborted || setOutcome(drawn))
     return () => drawing.abort()
-  }, [dispatch, page, attempt])
+  }, [sharing, page, unit, attempt])
 
   const retry = (): void => {
     setOutcome({})

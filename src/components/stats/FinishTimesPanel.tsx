@@ -5,12 +5,11 @@ import AppText from "@/components/ui/AppText"
 import Panel from "@/components/ui/Panel"
 import theme from "@/theme"
 import type { Unit } from "@/types"
-import { distanceName } from "@/utils/race/distances"
 import { durationText, paceText } from "@/utils/race/durations"
 import { countText } from "@/utils/numbers"
 import type { Effort, FinishTimes } from "@/utils/stats/statistics"
 
-const FinishTimesPanel = ({ times, unit }: { times: FinishTimes; unit: Unit }): ReactElement => {
+const FinishTimesPanel = ({ name, times, unit }: { name: string; times: FinishTimes; unit: Unit }): ReactElement => {
   const figure = (label: string, { seconds, meters }: Effort): ReactElement => (
     <Figure label={label} value={durationText(seconds)} note={paceText(seconds, meters, unit)} />
   )
@@ -18,7 +17,7 @@ const FinishTimesPanel = ({ times, unit }: { times: FinishTimes; unit: Unit }): 
     <Panel testID="finish-times">
       <View style={[styles.line, styles.top]}>
         <AppText role="heading" variant="heading" style={styles.name}>
-          {distanceName(times.distance, unit)}
+          {name}
         </AppText>
         <AppText variant="small" color={theme.colors.textMuted}>
           {countText(times.count, "timed race")}

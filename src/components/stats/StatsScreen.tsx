@@ -10,16 +10,28 @@ import TitledScreen from "@/components/ui/TitledScreen"
 import YearPicker from "@/components/ui/YearPicker"
 import { useRecordsInView } from "@/hooks/useRecordsInView"
 import { useRunnerScope } from "@/hooks/useRunnerScope"
+import { runnersText } from "@/utils/race/runners"
+import { groupNamer } from "@/utils/stats/groupNames"
 import { statisticsOf } from "@/utils/stats/statistics"
+import { isolated } from "@/utils/textDirection"
 
 const StatsScreen = (): ReactElement => {
   const { bibs, runners, unit, wallRunnerIds } = useRecordsInView()
   const [scope, chooseRunners] = useRunnerScope(runners, wallRunnerIds)
-  const [wantedYear, chooseYear] = useState<number | null>(null)
-  const { years, year, all, timed, periods, finishTimes } = useMemo(
-    () => statisticsOf(bibs, scope, wantedYear),
-    [bibs, scope, wantedYear],
+  const [year, chooseYear] = useState<number | null>(null)
+  const { years, all, timed, periods, withoutMonth, finishTimes } = useMemo(
+    () => statisticsOf(bibs, scope, year),
+    [bibs, scope, year],
   )
+  const nameOf = useMemo(
+    () =>
+      groupNamer(
+        finishTimes.map(({ distance }) => distance),
+        unit,
+      ),
+    [finishTimes, unit],
+  )
+  const absence = bibs.length > 0 && year !== null ? `No races in ${year} for ${isolated(runnersText(scope))}.` : undefined
 
   const overview = (
     <View style={styles.overview}>
@@ -32,7 +44,7 @@ const StatsScreen = (): ReactElement => {
       {all.count > 0 && (
         <>
           <TotalsPanel all={all} timed={timed} unit={unit} />
-          <DistanceChart periods={periods} period={year === null ? "year" : "month"} unit={unit} />
+          <DistanceChart periods={periods} period={year === null ? "year" : "month"} withoutMonth={withoutMonth} unit={unit} />
         </>
       )}
     </View>
@@ -44,9 +56,9 @@ const StatsScreen = (): ReactElement => {
         testID="stats"
         data={finishTimes}
         keyExtractor={({ group }) => group}
-        renderItem={({ item }) => <FinishTimesPanel times={item} unit={unit} />}
+        renderItem={({ item }) => <FinishTimesPanel name={nameOf(item.distance)} times={item} unit={unit} />}
         ListHeaderComponent={overview}
-        ListEmptyComponent={all.count === 0 ? <EmptyState title="Add a race to see stats" /> : null}
+        ListEmptyComponent={all.count === 0 ? <EmptyState title="Add a race to see stats" message={absence} /> : null}
         initialNumToRender={6}
         rowGap={12}
       />

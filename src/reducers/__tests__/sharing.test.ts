@@ -1,9 +1,10 @@
 import { Skia } from "@shopify/react-native-skia"
 import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
-import { previewPage, sharePages } from "@/reducers/sharingSlice"
+import { sharePages } from "@/reducers/sharingSlice"
 import { createAppStore } from "@/store/createAppStore"
 import theme from "@/theme"
 import { cellsOf, planPages } from "@/utils/images/sharePages"
+import { cutShort } from "@testing/backupImages"
 import { pixelsOf } from "@testing/pixels"
 import { startWith } from "@testing/startedApp"
 
@@ -46,10 +47,10 @@ test.each([
 })
 
 test("the preview is the image that is shared", async () => {
-  const { device, dispatch, pages, share } = await start(TWENTY)
+  const { device, services, pages, share } = await start(TWENTY)
   await share()
-  const address = await dispatch(previewPage(pages[2], new AbortController().signal))
-  expect(address === `data:image/jpeg;base64,${device.shared[0][2].bytes.toString("base64")}`).toBe(true)
+  const { bytes } = await services.sharing.drawPage(pages[2], "KM", new AbortController().signal)
+  expect(device.shared[0][2].bytes.equals(bytes)).toBe(true)
 })
 
 test("a photo comes from its full-size file, whole and in proportion", async () => {
@@ -73,15 +74,17 @@ test("a photo comes from its full-size file, whole and in proportion", async () 
   }
 })
 
-test("a trace keeps its surround clear, a generated bib is drawn, and a lost or damaged photo becomes a name plate", async () => {
+test("a trace keeps its surround clear, a generated bib is drawn, and a photo that is past saving becomes a name plate", async () => {
   const races = [{ isTraced: true }, { style: "CLASSIC" }, {}, {}].map((race, index) => ({
     ...race,
     date: `2022-01-0${9 - index}`,
   }))
   const { device, pages, images, share } = await start({ races })
   const [traced, , lost, damaged] = pages[0].bibs.map(({ front }) => front)
-  images.delete(lost.fileName)
-  images.set(damaged.fileName, Uint8Array.from([1, 2, 3]))
+  for (const field of ["fileName", "originalFileName"]) {
+    images.delete(lost[field])
+    images.set(damaged[field], cutShort(images.get(damaged[field])))
+  }
   await share()
 
   const expectColor = colorChecker(device.shared[0][0].bytes, pages[0])
@@ -89,6 +92,20 @@ test("a trace keeps its surround clear, a generated bib is drawn, and a lost or 
   expectColor(1, [-235, 0], theme.bibStyles.CLASSIC.background)
   expectColor(2, [-235, 0], theme.colors.row)
   expectColor(3, [-235, 0], theme.colors.row)
+})
+
+test("a photo that is cut short is cut again from its original, and not drawn half black", async () => {
+  const { device, pages, images, share } = await start({ count: 1 })
+  const { fileName, originalFileName } = pages[0].bibs[0].front
+  const red = withSkia((hold) =>
+    encodeImage(
+      drawOffscreen({ width: 800, height: 600 }, hold, (canvas) => canvas.clear(Skia.Color("red"))),
+      "jpg",
+    ),
+  )
+  images.set(fileName, cutShort(images.get(fileName))).set(originalFileName, red.bytes)
+  await share()
+  for (const down of [-100, 100]) colorChecker(device.shared[0][0].bytes, pages[0])(0, [0, down], "red")
 })
 
 test("a full disk shares nothing and leaves nothing, and a retry works", async () => {

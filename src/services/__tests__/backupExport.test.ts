@@ -2,11 +2,12 @@ import JSZip from "jszip"
 import { LIMITS } from "@/backup/limits"
 import { createExportService } from "@/services/exportService"
 import { createStorage } from "@/services/storage/storage"
-import { contentsOf, launch, launchWith, manifestIn } from "@testing/backupRig"
+import { wholeImage } from "@/utils/images/wholeImage"
+import { cutShort } from "@testing/backupImages"
+import { bibNamed, contentsOf, launch, launchWith, manifestIn, storedFiles } from "@testing/backupRig"
 import { VARIED_RACES } from "@testing/variedRaces"
 
-const storedFiles = ({ device }) => device.storage.folders.get("bibwall-1-images")
-const tracedBib = ({ store }) => store.getState().bibs.find(({ name }) => name === "東京マラソン")
+const tracedBib = (app) => bibNamed(app, "東京マラソン")
 
 const importedElsewhere = async (files) => {
   const target = await launch()
@@ -34,28 +35,32 @@ test("another reader finds the manifest and each photo's three files, with the r
   ])
 })
 
-test("an empty collection makes a backup that imports", async () => {
-  const target = await importedElsewhere(await (await launch()).exportFiles())
-  expect(target.store.getState().bibs).toEqual([])
+test("exporting no bibs says so, and makes no file", async () => {
+  const app = await launch()
+  expect(await app.exportFiles()).toBeUndefined()
+  expect(app.device.shareFolders.backups.files.size).toBe(0)
+  expect(app.store.getState()).toMatchObject({ banner: { text: "There are no bibs to back up yet." }, lastBackup: { madeAt: null } })
 })
 
 describe.each([
   ["missing", (files, name) => files.delete(name)],
   ["empty", (files, name) => files.set(name, new Uint8Array())],
+  ["cut short", (files, name) => files.set(name, cutShort(files.get(name)))],
   ["not an image", (files, name) => files.set(name, new Uint8Array(500))],
   [
     "unreadable",
     (files, name) => {
+      const get = files.get.bind(files)
       files.get = (asked) => {
         if (asked === name) throw new Error("I/O error")
-        return Map.prototype.get.call(files, asked)
+        return get(asked)
       }
     },
   ],
 ])("a stored file that is %s", (_, spoil) => {
-  test("makes its bib Classic in the archive only", async () => {
+  test("makes its bib Classic in the archive only, where the original is too", async () => {
     const source = await launchWith(VARIED_RACES)
-    spoil(storedFiles(source), tracedBib(source).front.fileName)
+    for (const field of ["fileName", "originalFileName"]) spoil(storedFiles(source), tracedBib(source).front[field])
     const before = contentsOf(source.device)
     const target = await importedElsewhere(await source.exportFiles())
     expect(tracedBib(target).front).toMatchObject({ kind: "GENERATED", style: "CLASSIC" })
@@ -74,14 +79,21 @@ describe.each([
   })
 })
 
-test("a photo that has a header but can't be decoded doesn't get its backup refused", async () => {
+test.each(["東京マラソン", "A third of the way"])("the photo of %s, cut short, is cut again in the archive only", async (name) => {
   const source = await launchWith(VARIED_RACES)
-  const { fileName, thumbnailFileName } = tracedBib(source).front
-  const bytes = storedFiles(source).get(fileName).slice(0, 30)
-  new DataView(bytes.buffer).setUint32(16, 1200)
-  storedFiles(source).set(fileName, bytes).delete(thumbnailFileName)
+  const { fileName } = bibNamed(source, name).front
+  storedFiles(source).set(fileName, cutShort(storedFiles(source).get(fileName)))
+  const before = contentsOf(source.device)
   const target = await importedElsewhere(await source.exportFiles())
-  expect(tracedBib(target).front).toMatchObject({ kind: "PHOTO", thumbnailFileName: null })
+  expect(wholeImage(storedFiles(target).get(bibNamed(target, name).front.fileName)).extension).toBe(fileName.slice(-3))
+  expect(source.store.getState().banner.text).toContain("damaged for 1 bib, so the backup has a new cut of its original")
+  expect(contentsOf(source.device)).toEqual(before)
+})
+
+test("a photo that is missing makes its bib Classic, even beside a sound original", async () => {
+  const source = await launchWith(VARIED_RACES)
+  storedFiles(source).delete(tracedBib(source).front.fileName)
+  expect(tracedBib(await importedElsewhere(await source.exportFiles())).front.style).toBe("CLASSIC")
 })
 
 test("a stored record that an import would refuse fails the export", async () => {
@@ -97,6 +109,7 @@ test("a share sheet that fails is reported, and the file is removed", async () =
   await source.exportFiles()
   expect(source.store.getState().banner.tone).toBe("failure")
   expect(source.device.shareFolders.backups.files.size).toBe(0)
+  expect(source.store.getState().lastBackup.madeAt).toBeNull()
 })
 
 describe("a collection that passes a limit", () => {
@@ -108,8 +121,8 @@ describe("a collection that passes a limit", () => {
     async (limit) => {
       const source = await launchWith(PLAN)
       const exporter = exporterWith(source, limit)
-      const shares = []
-      await exporter.share(await exporter.create(async (share) => void shares.push(share)))
+      const fractions = []
+      await exporter.share(await exporter.create(async (fraction) => void fractions.push(fraction)))
       const [files] = source.device.shared
 
       expect(files.length).toBeGreaterThan(1)
@@ -121,8 +134,8 @@ describe("a collection that passes a limit", () => {
         for (const [name, most] of Object.entries(limit)) expect(figures[name]).toBeLessThanOrEqual(most)
       }
       expect(contentsOf((await importedElsewhere(files.reverse())).device)).toEqual(contentsOf(source.device))
-      expect(shares.every((share, index) => share >= (shares[index - 1] ?? 0) - 1e-9)).toBe(true)
-      expect(shares.at(-1)).toBeCloseTo(1)
+      expect(fractions.every((fraction, index) => fraction >= (fractions[index - 1] ?? 0) - 1e-9)).toBe(true)
+      expect(fractions.at(-1)).toBeCloseTo(1)
     },
   )
 

@@ -1,12 +1,19 @@
-import { contentsOf, launch, launchWith, sampleBackup } from "@testing/backupRig"
+import { cutShort } from "@testing/backupImages"
+import { contentsOf, editedBackup, launch, launchWith, sampleBackup } from "@testing/backupRig"
 import { copyStorage, createTestDevice } from "@testing/device"
 import { VARIED_RACES } from "@testing/variedRaces"
 
 const PLAIN = sampleBackup("same/plain.zip")
 
-let start
+let start, damagedBackup
 beforeAll(async () => {
   start = (await launchWith(VARIED_RACES)).device
+  // Of the three photos one is cut again, one keeps the device's own, and one loses its original.
+  damagedBackup = await editedBackup((await (await launchCopy(start)).exportFiles())[0].bytes, async ({ images }, zip) => {
+    const [first, second, third] = images.filter(({ kind }) => kind === "PHOTO")
+    zip.file(`images/${first.fileName}`, cutShort(await zip.file(`images/${first.fileName}`).async("uint8array")))
+    for (const name of [second.fileName, second.originalFileName, third.originalFileName]) zip.remove(`images/${name}`)
+  })
 })
 
 const restart = ({ storage }) => launch(createTestDevice(storage))
@@ -24,16 +31,18 @@ const failingEachWrite = async (device, options, job, check) => {
 }
 
 describe.each([{ kill: false }, { kill: true }])("a failure at each write (%j)", (options) => {
-  test.each(["merge", "replace"])("of a %s leaves the old collection or, past the commit, the new one", async (mode) => {
+  test.each(["merge", "replace", "rescue"])("of a %s leaves the old collection or, past the commit, the new one", async (job) => {
+    const [file, mode] = job === "rescue" ? [damagedBackup, "replace"] : [PLAIN, job]
     const finished = await launchCopy(start)
-    await finished.importFile(PLAIN, mode)
+    const { report } = await finished.importFile(file, mode)
+    expect(report.rescued.map(({ rescue }) => rescue)).toEqual(job === "rescue" ? ["cutAgain", "keptOwn", "withoutOriginal"] : [])
     const wanted = { failed: contentsOf(start), imported: contentsOf(finished.device) }
 
     const stages = []
     await failingEachWrite(
       start,
       options,
-      (app) => app.importFile(PLAIN, mode),
+      (app) => app.importFile(file, mode),
       async (app, { stage }) => {
         stages.push(stage)
         expect(app.store.getState().bibs).toHaveLength(wanted[stage].races.length)
@@ -45,13 +54,14 @@ describe.each([{ kill: false }, { kill: true }])("a failure at each write (%j)",
     expect(stages.indexOf("imported")).toBe(stages.lastIndexOf("failed") + 1)
   })
 
-  test("of an export shares nothing and leaves no file", async () => {
+  test("of an export shares nothing and leaves no file, unless only its date is lost", async () => {
     const writes = await failingEachWrite(
       start,
       options,
       (app) => app.exportFiles(),
       (app, shared) => {
-        expect(shared).toBeUndefined()
+        if (shared) return expect(app.store.getState().banner.tone).toBe("success")
+        expect(app.store.getState().lastBackup).toEqual({ madeAt: null, changedCount: 4 })
         expect(app.device.shareFolders.backups.files.size).toBe(0)
         expect(app.store.getState()).toMatchObject({ banner: { tone: "failure" }, backup: { stage: "idle" } })
       },

@@ -1,16 +1,18 @@
 import { readdirSync } from "node:fs"
-import { identifyImage } from "@/backup/imageHeader"
 import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
-import { chooseBackup, closeImport, importBackup } from "@/reducers/backupSlice"
+import { chooseBackup, closeImport, importBackup } from "@/reducers/importThunks"
+import { filterApplied, searchChanged } from "@/reducers/wallSlice"
+import { wholeImage } from "@/utils/images/wholeImage"
+import { NO_FILTER } from "@/utils/wall/wallFilter"
 import { distanceGroup } from "@/utils/race/distances"
-import { contentsOf, editedBackup, launch, launchWith, manifestIn, sampleBackup } from "@testing/backupRig"
+import { bibNamed, contentsOf, editedBackup, launch, launchWith, manifestIn, sampleBackup, storedFiles } from "@testing/backupRig"
 import { createTestDevice } from "@testing/device"
 import { VARIED_RACES } from "@testing/variedRaces"
 
 const PLAIN = sampleBackup("same/plain.zip")
 
-const storedImage = ({ device }, name) => identifyImage(device.storage.folders.get("bibwall-1-images").get(name))
-const frontOf = ({ store }, raceName) => store.getState().bibs.find(({ name }) => name === raceName).front
+const storedImage = (app, name) => wholeImage(storedFiles(app).get(name))
+const frontOf = (app, raceName) => bibNamed(app, raceName).front
 
 const importedAfter = async (edit) => {
   const app = await launch()
@@ -21,8 +23,8 @@ const importedAfter = async (edit) => {
 test("the family's backup imports as its 150 bibs, and merging it again adds nothing", async () => {
   const expected = JSON.parse(sampleBackup("family.expected.json"))
   const app = await launch()
-  const { counts } = await app.importFile(sampleBackup("family.zip"))
-  expect(counts).toEqual({ addedBibs: 150, skippedBibs: 0, addedRunners: 3, skippedRunners: 0 })
+  const { report } = await app.importFile(sampleBackup("family.zip"))
+  expect(report).toMatchObject({ addedBibs: 150, skippedBibs: 0, addedRunners: 3, skippedRunners: 0 })
 
   const { bibs, bestIds, runners } = app.store.getState()
   const byYear = {}
@@ -45,14 +47,15 @@ test("the family's backup imports as its 150 bibs, and merging it again adds not
 
   const before = contentsOf(app.device)
   const again = await app.importFile(sampleBackup("family.zip"))
-  expect(again.counts).toEqual({ addedBibs: 0, skippedBibs: 150, addedRunners: 0, skippedRunners: 3 })
+  expect(again.report).toMatchObject({ addedBibs: 0, skippedBibs: 150, addedRunners: 0, skippedRunners: 3 })
   expect(contentsOf(app.device)).toEqual(before)
 })
 
 test.each(readdirSync("testing/backups/same"))("%s imports as the same 7 bibs", async (name) => {
   const [app, reference] = [await launch(), await launch()]
   await reference.importFile(PLAIN)
-  expect((await app.importFile(sampleBackup(`same/${name}`))).counts.addedBibs).toBe(7)
+  expect(await app.importFile(sampleBackup(`same/${name}`))).toEqual({
+ stage: "imported", report: expect.objectContaining({ addedBibs: 7, rescued: [] }) })
   expect(contentsOf(app.device)).toEqual(contentsOf(reference.device))
 })
 
@@ -60,7 +63,7 @@ test("the counts come before any change, and cancelling drops the picker's copy"
   const { device, store } = await launch()
   device.picks.push(PLAIN)
   await store.dispatch(chooseBackup())
-  expect(store.getState().backup.summary).toMatchObject({ bibCount: 7, photoCount: 6, runnerCount: 3 })
+  expect(store.getState().backup).toMatchObject({ stage: "choosing", backup: { races: { length: 7 }, runners: { length: 3 } } })
   await store.dispatch(closeImport())
   await store.dispatch(importBackup("merge"))
   expect(contentsOf(device).races).toEqual([])
@@ -73,12 +76,19 @@ test("a cancelled picker shows nothing", async () => {
   expect(store.getState().backup).toEqual({ stage: "idle" })
 })
 
+test("a double tap opens the picker once", async () => {
+  const { device, store } = await launch()
+  device.picks.push(PLAIN, PLAIN)
+  await Promise.all([store.dispatch(chooseBackup()), store.dispatch(chooseBackup())])
+  expect(device.picks).toHaveLength(1)
+})
+
 test("a double tap on Merge imports once", async () => {
   const { device, store } = await launch()
   device.picks.push(PLAIN)
   await store.dispatch(chooseBackup())
   await Promise.all([store.dispatch(importBackup("merge")), store.dispatch(importBackup("merge"))])
-  expect(store.getState().backup.counts.addedBibs).toBe(7)
+  expect(store.getState().backup.report.addedBibs).toBe(7)
 })
 
 describe("Merge", () => {
@@ -90,6 +100,39 @@ describe("Merge", () => {
     expect(after.races).toHaveLength(11)
     expect(after.images).toEqual(expect.arrayContaining(before.images))
     expect(after.runners.map(({ name }) => name).sort()).toEqual(["Me", "Me (2)", "Zoë", "Zoë 🏃", "Łukasz"])
+    const colorOf = (runnerName) => after.runners.find(({ name }) => name === runnerName).color
+    expect(after.runners.filter(({ color }) => color === colorOf("Me (2)"))).toHaveLength(1)
+  })
+
+  test("asks about a name that is taken, and the same person keeps one set of bests", async () => {
+    const app = await launchWith({ races: [{ name: "New phone 10K", finishSeconds: 1700 }] })
+    const [me] = app.store.getState().runners
+    const result = await app.importFile(PLAIN, "merge", { isSamePerson: true })
+    expect(result).toMatchObject({ namesakes: ["Me"], report: { addedBibs: 7, addedRunners: 2, renamed: [] } })
+    const { races, bests } = contentsOf(app.device)
+    expect(races.filter(({ runnerId }) => runnerId === me.id)).toHaveLength(6)
+    expect(bests.filter(({ distanceCategory }) => distanceCategory === "10K")).toMatchObject([{ finishSeconds: 1700 }])
+    expect(await app.importFile(PLAIN)).toEqual({ stage: "imported", report: expect.objectContaining({ addedRunners: 0 }) })
+  })
+
+  test("says who was renamed, and doesn't bring back a runner whose races were handed over", async () => {
+    const app = await launchWith({ count: 1 })
+    expect((await app.importFile(PLAIN)).report.renamed).toEqual([{ from: "Me", to: "Me (2)" }])
+    const idOf = (runnerName) => app.store.getState().runners.find(({ name }) => name === runnerName).id
+    await app.store.services.runners.remove(idOf("Me (2)"), idOf("Me"))
+    const before = contentsOf(app.device)
+    await app.importFile(PLAIN)
+    expect(contentsOf(app.device)).toEqual(before)
+  })
+
+  test("changes nothing when it is cancelled at the question", async () => {
+    const { device, store } = await launchWith({ count: 1 })
+    const before = contentsOf(device)
+    device.picks.push(PLAIN)
+    for (const step of [chooseBackup(), importBackup("merge")]) await store.dispatch(step)
+    expect(store.getState().backup.stage).toBe("matching")
+    await store.dispatch(closeImport())
+    expect([contentsOf(device), device.backupPicker.copies]).toEqual([before, []])
   })
 
   test("leaves a race that the device has as it is, even where the backup's differs", async () => {
@@ -118,6 +161,17 @@ test("Replace all leaves only the backup's rows and files, and the device's unit
   const withoutThumbnails = ({ images, ...rest }) => ({ ...rest, images: images.map(({ thumbnailFileName, ...image }) => image) })
   expect(withoutThumbnails(contentsOf(app.device))).toEqual(withoutThumbnails(contentsOf(reference.device)))
   expect(app.store.getState().settings).toEqual({ unit: "MI", lastRunnerId: null, lastDistanceUnit: null })
+})
+
+test.each([
+  ["replace", { filter: NO_FILTER, search: null }],
+  ["merge", { filter: { favoritesOnly: true }, search: "city" }],
+])("after a %s the wall has %j", async (mode, wall) => {
+  const app = await launchWith(VARIED_RACES)
+  app.store.dispatch(filterApplied({ ...NO_FILTER, favoritesOnly: true }))
+  app.store.dispatch(searchChanged("city"))
+  await app.importFile(PLAIN, mode)
+  expect(app.store.getState().wall).toMatchObject(wall)
 })
 
 describe("an unusual backup", () => {
@@ -156,6 +210,28 @@ describe("an unusual backup", () => {
     const front = frontOf(app, FIRST_RACE)
     expect(front).toMatchObject({ width: 2000, height: 200 })
     expect(storedImage(app, front.fileName).width).toBe(2000)
+  })
+
+  test("half an emoji and invisible names are repaired, and the collection exports", async () => {
+    const app = await importedAfter(({ runners, races }) => {
+      Object.assign(races[0], { name: `${"x".repeat(80)}\ud83c`, notes: "\udf89 Hot" })
+      races[1].name = "\ufeff"
+      runners[1].name = runners[2].name = "\u200b"
+    })
+    expect(bibNamed(app, "x".repeat(80)).notes).toBe(" Hot")
+    expect(bibNamed(app, "Unnamed race")).toBeDefined()
+    expect(app.store.getState().runners.map(({ name }) => name)).toEqual(["Me", "Unnamed runner", "Unnamed runner (2)"])
+    expect(await app.exportFiles()).toHaveLength(1)
+  })
+
+  test.each([
+    ["YEAR", "2009-01-01"],
+    ["MONTH", "2009-05-01"],
+    [null, "2009-05-17"],
+  ])("17 May 2009 with the precision %s is stored as %s, and keeps it in the next backup", async (datePrecision, date) => {
+    const app = await importedAfter(({ races }) => Object.assign(races[0], { date: "2009-05-17", datePrecision }))
+    const { races } = await manifestIn((await app.exportFiles())[0].bytes)
+    expect(races.find(({ name }) => name === FIRST_RACE)).toMatchObject({ date, datePrecision: datePrecision ?? "DAY" })
   })
 
   test("a runner without races and a date far ahead are kept", async () => {

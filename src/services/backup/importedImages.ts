@@ -1,50 +1,56 @@
+import type { PhotoFiles } from "@/backup/manifest"
 import type { Backup } from "@/backup/readBackup"
-import { Refusal } from "@/backup/refusal"
-import { thumbnailFromFile } from "@/imaging/thumbnail"
-import { asNewFile, generatedImage, imageFor, type ImageRecord } from "@/services/storage/bibImages"
+import { selectImage } from "@/database/imageTable"
+import { cleanImage } from "@/imaging/cleanImage"
+import { soundPhoto, unlessUndrawable } from "@/services/backup/soundPhoto"
 import type { Device } from "@/services/device"
-import type { BibImage, BibStyle, EncodedImage, Race, Unit } from "@/types"
-import { IMAGE_EDGE, THUMBNAIL_EDGE } from "@/utils/images/imageLimits"
+import { asNewFile, generatedImage, imageFor, type ImageRecord } from "@/services/storage/bibImages"
+import type { CollectionFiles } from "@/services/storage/collectionFiles"
+import type { BibImage, BibStyle, Race, Unit } from "@/types"
+import { THUMBNAIL_EDGE } from "@/utils/images/imageLimits"
 
-/** The app's own images fit already, and keep their bytes. */
-const within = (image: EncodedImage, longEdge: number): EncodedImage => {
-  if (Math.max(image.width, image.height) <= longEdge) return image
-  try {
-    return thumbnailFromFile(image.bytes, image.extension, longEdge)
-  } catch {
-    throw new Refusal("One of its photos can't be read.")
-  }
-}
+/** What became of a bib whose photo is damaged in the backup, or missing from it. */
+export type Rescue = "cutAgain" | "keptOwn" | "classic" | "withoutOriginal"
 
-// A thumbnail that can't be made now is no reason to lose a bib. The wall tries again when it shows the tile.
-const thumbnailOrNull = (image: EncodedImage): EncodedImage | null => {
-  try {
-    return within(image, THUMBNAIL_EDGE)
-  } catch {
-    return null
-  }
+export interface ImportedImage extends ImageRecord {
+  rescue?: Rescue
 }
 
 const drawnImage = (device: Device, race: Race, style: BibStyle, unit: Unit): Promise<ImageRecord> =>
   imageFor(device, { kind: "GENERATED", style }, race, unit).catch(() => ({ image: generatedImage(style, null), files: [] }))
 
-/** A bib's row and files as this device stores them: under new names, with the type and size that the bytes have. */
+/** Under new names, with the type and size that the bytes have. */
+const photoImage = (device: Device, image: BibImage, { shaped, original, thumbnail }: PhotoFiles): ImageRecord => {
+  // A thumbnail that can't be made now is tried again when the wall shows the tile.
+  const small = unlessUndrawable(() => cleanImage(thumbnail ?? shaped, THUMBNAIL_EDGE))
+  const files = [shaped, original, small].map((encoded) => encoded && asNewFile(device, encoded))
+  const [fileName, originalFileName, thumbnailFileName] = files.map((file) => file?.name ?? null)
+  return {
+    files: files.filter((file) => file !== null),
+    image: { ...image, style: null, width: shaped.width, height: shaped.height, fileName, originalFileName, thumbnailFileName },
+  }
+}
+
+/** A bib's row and files as this device will store them. */
 export const importedImage = async (
   device: Device,
+  { sql, images }: CollectionFiles,
   backup: Backup,
   race: Race,
   given: BibImage | undefined,
   unit: Unit,
-): Promise<ImageRecord> => {
-  if (given?.kind !== "PHOTO" || !given.fileName) return drawnImage(device, race, given?.style ?? "CLASSIC", unit)
+): Promise<ImportedImage> => {
+  if (given?.kind !== "PHOTO") return drawnImage(device, race, given?.style ?? "CLASSIC", unit)
 
-  const shaped = within(await backup.readImage(given.fileName), IMAGE_EDGE)
-  const original = given.originalFileName ? within(await backup.readImage(given.originalFileName), IMAGE_EDGE) : null
-  const thumbnail = thumbnailOrNull(given.thumbnailFileName ? await backup.readImage(given.thumbnailFileName) : shaped)
-  const files = [shaped, original, thumbnail].map((image) => image && asNewFile(device, image))
-  const [fileName, originalFileName, thumbnailFileName] = files.map((file) => file?.name ?? null)
-  return {
-    files: files.filter((file) => file !== null),
-    image: { ...given, style: null, width: shaped.width, height: shaped.height, fileName, originalFileName, thumbnailFileName },
+  const photo = await soundPhoto(given, backup.readFile)
+  if (photo) {
+    const lacksOriginal = given.originalFileName !== null && !photo.original
+    const rescue = photo.wasCutAgain ? "cutAgain" : lacksOriginal ? "withoutOriginal" : undefined
+    return { ...photoImage(device, given, photo), rescue }
   }
+
+  const own = await selectImage(sql, race.id)
+  const ownPhoto = own?.kind === "PHOTO" && (await soundPhoto(own, images.read))
+  if (ownPhoto) return { ...photoImage(device, own, ownPhoto), rescue: "keptOwn" }
+  return { ...(await drawnImage(device, race, "CLASSIC", unit)), rescue: "classic" }
 }

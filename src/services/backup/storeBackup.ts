@@ -1,29 +1,38 @@
-import { newRunners } from "@/backup/newRunners"
+import { mergeRunners, type Namesakes } from "@/backup/mergeRunners"
 import { mapInTurn, stretchOf, type Progress } from "@/backup/progress"
 import type { Backup } from "@/backup/readBackup"
 import { deleteCollection, selectIds } from "@/database/backupQueries"
 import { recomputeBests } from "@/database/bestTable"
 import { inTransaction } from "@/database/connection"
 import { putImages } from "@/database/imageTable"
+import { putLastBackup, selectLastBackup } from "@/database/lastBackupTable"
 import { putRaces } from "@/database/raceTable"
 import { putRunners, selectRunners } from "@/database/runnerTable"
 import { readCollection, readSettings, type Collection } from "@/services/collectionService"
 import type { Device } from "@/services/device"
-import { importedImage } from "@/services/backup/importedImages"
+import { importedImage, type Rescue } from "@/services/backup/importedImages"
 import { requireSpace, writeNewFiles, type NewFile, type CollectionFiles } from "@/services/storage/collectionFiles"
 import type { BibImage, Race } from "@/types"
 
-export type ImportMode = "merge" | "replace"
+export type ImportChoice = { mode: "merge"; samePeople: Namesakes[] } | { mode: "replace" }
 
-export interface ImportCounts {
+export interface RescuedBib {
+  race: Race
+  rescue: Rescue
+}
+
+export interface ImportReport {
   addedBibs: number
   skippedBibs: number
   addedRunners: number
   skippedRunners: number
+  /** Runners whose name was taken. */
+  renamed: { from: string; to: string }[]
+  rescued: RescuedBib[]
 }
 
 export interface StoredBackup {
-  counts: ImportCounts
+  report: ImportReport
   collection: Collection
 }
 
@@ -32,7 +41,7 @@ const BATCH_BYTES = 4e6
 const THUMBNAIL_BYTES = 60e3
 // Rows, their indexes and the journal.
 const DATABASE_BYTES_PER_MANIFEST_BYTE = 3
-const FILES_SHARE = 0.95
+const FILES_FRACTION = 0.95
 
 /** Writes the races' files under pending names, and resolves to the rows that will claim them. */
 const writeFiles = async (
@@ -42,7 +51,7 @@ const writeFiles = async (
   races: Race[],
   takenImageIds: Set<string>,
   progress: Progress,
-): Promise<BibImage[]> => {
+): Promise<{ images: BibImage[]; rescued: RescuedBib[] }> => {
   const givenByRace = new Map(backup.images.map((image) => [image.raceId, image]))
   const bytesFor = (given: BibImage | undefined): number =>
     backup.bytesOf(given) + (given?.thumbnailFileName ? 0 : THUMBNAIL_BYTES)
@@ -54,16 +63,18 @@ const writeFiles = async (
 
   const { unit } = await readSettings(collection.sql)
   const batch: NewFile[] = []
-  const rows = await mapInTurn(races, progress, async (race) => {
+  const rescued: RescuedBib[] = []
+  const images = await mapInTurn(races, progress, async (race) => {
     const given = givenByRace.get(race.id)
-    const { image, files } = await importedImage(device, backup, race, given, unit)
+    const { image, files, rescue } = await importedImage(device, collection, backup, race, given, unit)
+    if (rescue) rescued.push({ race, rescue })
     batch.push(...files)
     if (batch.reduce((sum, { bytes }) => sum + bytes.length, 0) >= BATCH_BYTES) await writeNewFiles(collection, batch.splice(0))
     // Under a taken id, the row would overwrite another race's image.
     return { ...image, raceId: race.id, id: given && !takenImageIds.has(given.id) ? given.id : device.newId() }
   })
   await writeNewFiles(collection, batch)
-  return rows
+  return { images, rescued }
 }
 
 /** Files first, then every row in one transaction. Until it commits, the collection is as it was. */
@@ -71,33 +82,44 @@ export const storeBackup = async (
   device: Device,
   collection: CollectionFiles,
   backup: Backup,
-  mode: ImportMode,
+  choice: ImportChoice,
   progress: Progress,
 ): Promise<StoredBackup> => {
   const { sql } = collection
-  const keptIds = async (table: "races" | "images"): Promise<Set<string>> =>
-    mode === "merge" ? selectIds(sql, table) : new Set()
-  const keptRaceIds = await keptIds("races")
-  const races = backup.races.filter(({ id }) => !keptRaceIds.has(id))
-  const runners = newRunners(backup.runners, mode === "merge" ? await selectRunners(sql) : [])
-  const images = await writeFiles(device, collection, backup, races, await keptIds("images"), stretchOf(progress, 0, FILES_SHARE))
+  const isMerge = choice.mode === "merge"
+  const keptIds = async (table: "races" | "images"): Promise<Set<string>> => (isMerge ? selectIds(sql, table) : new Set())
+  const present = { runners: isMerge ? await selectRunners(sql) : [], raceIds: await keptIds("races") }
+  const { runners, races } = mergeRunners(backup, present, isMerge ? choice.samePeople : [])
+  const writing = stretchOf(progress, 0, FILES_FRACTION)
+  const { images, rescued } = await writeFiles(device, collection, backup, races, await keptIds("images"), writing)
+
+  // Where every bib comes from this backup, or from another of its parts, it is the collection's last backup.
+  const isLastBackup = present.raceIds.size === 0 || (await selectLastBackup(sql)).madeAt === backup.exportedAt
+  const rescuedIds = new Set(rescued.map(({ race }) => race.id))
+  const soundIds = races.map(({ id }) => id).filter((id) => !rescuedIds.has(id))
 
   const steps = [
-    async () => mode === "replace" && deleteCollection(sql),
+    async () => !isMerge && deleteCollection(sql),
     () => putRunners(sql, runners),
     () => putRaces(sql, races),
     () => putImages(sql, images),
     () => recomputeBests(sql),
+    async () => isLastBackup && putLastBackup(sql, backup.exportedAt, soundIds),
   ]
   const stored = await inTransaction(sql, async () => {
-    await mapInTurn(steps, stretchOf(progress, FILES_SHARE, 1), (step) => step())
+    await mapInTurn(steps, stretchOf(progress, FILES_FRACTION, 1), (step) => step())
     return readCollection(sql)
   })
-  const counts = {
+  const givenNames = new Map(backup.runners.map(({ id, name }) => [id, name]))
+  const report = {
     addedBibs: races.length,
     skippedBibs: backup.races.length - races.length,
     addedRunners: runners.length,
     skippedRunners: backup.runners.length - runners.length,
+    renamed: runners
+      .map(({ id, name }) => ({ from: givenNames.get(id) ?? name, to: name }))
+      .filter(({ from, to }) => from !== to),
+    rescued,
   }
-  return { counts, collection: stored }
+  return { report, collection: stored }
 }

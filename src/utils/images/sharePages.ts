@@ -9,7 +9,7 @@ export const PAGE_SIZES: Record<ShareFormat, Size> = {
   PORTRAIT: { width: 1080, height: 1350 },
   SQUARE: { width: 1080, height: 1080 },
 }
-const BIBS_PER_PAGE: Record<ShareFormat, number> = { PORTRAIT: 12, SQUARE: 9 }
+const MOST_BIBS_PER_PAGE: Record<ShareFormat, number> = { PORTRAIT: 12, SQUARE: 9 }
 const MOST_COLUMNS = 3
 const USUAL_BIB_ASPECT = 4 / 3
 
@@ -36,15 +36,17 @@ export const planPages = (bibs: Bib[], runners: Runner[], format: ShareFormat): 
   const who = runnersText(runners.filter(({ id }) => runnerIds.has(id)))
   const [oldest, newest] = [bibs[bibs.length - 1], bibs[0]].map(({ date }) => yearOf(date))
   const when = oldest === newest ? String(newest) : `${oldest}–${newest}`
-  const perPage = BIBS_PER_PAGE[format]
-  const pageCount = Math.ceil(bibs.length / perPage)
+  const pageCount = Math.ceil(bibs.length / MOST_BIBS_PER_PAGE[format])
+  // Spread evenly, and the first pages take one more where it doesn't come out even.
+  const startOf = (index: number): number =>
+    index * Math.floor(bibs.length / pageCount) + Math.min(index, bibs.length % pageCount)
   return Array.from({ length: pageCount }, (_, index) => ({
     format,
     who,
     when,
     number: index + 1,
     pageCount,
-    bibs: bibs.slice(index * perPage, (index + 1) * perPage),
+    bibs: bibs.slice(startOf(index), startOf(index + 1)),
   }))
 }
 
@@ -58,16 +60,16 @@ export const pageFileName = ({ when, number, pageCount }: SharePage): string => 
   return `bib-wall-${when.replace("–", "-")}${position}.jpg`
 }
 
-/** A cell for each bib. The pages of a set share one grid; a page on its own gives its few bibs all the room. */
-export const cellsOf = ({ format, bibs, pageCount }: SharePage): Box[] => {
+/** A cell for each bib. The grid is the one that shows them largest, and a short last row is centred. */
+export const cellsOf = ({ format, bibs }: SharePage): Box[] => {
   const page = PAGE_SIZES[format]
-  const places = pageCount > 1 ? BIBS_PER_PAGE[format] : bibs.length
-  const share = (length: number, parts: number): number => (length - 2 * PAGE_MARGIN - (parts - 1) * GUTTER) / parts
+  const places = bibs.length
+  const partOf = (length: number, parts: number): number => (length - 2 * PAGE_MARGIN - (parts - 1) * GUTTER) / parts
 
   const grids = Array.from({ length: MOST_COLUMNS }, (_, index) => {
     const columns = index + 1
-    const width = share(page.width, columns)
-    const height = share(page.height - BAND_HEIGHT, Math.ceil(places / columns))
+    const width = partOf(page.width, columns)
+    const height = partOf(page.height - BAND_HEIGHT, Math.ceil(places / columns))
     return { columns, width, height, bibWidth: Math.min(width, height * USUAL_BIB_ASPECT) }
   })
   const { columns, width, height } = grids.reduce((best, grid) => (grid.bibWidth > best.bibWidth ? grid : best))

@@ -16,5 +16,19 @@ export const scaleFor = (tallest: number): ChartScale => {
 }
 
 /** Every how many bars a label fits. */
-export const labelStride = (slotWidth: number, labelWidth: number): number =>
+const labelStride = (slotWidth: number, labelWidth: number): number =>
   LABEL_STRIDES.find((stride) => stride * slotWidth >= labelWidth) ?? Math.ceil(labelWidth / slotWidth)
+
+/** The bars that have room for a label. With `bothEnds` they are counted from the last, and the first is one of them. */
+export const labelledBars = (count: number, slotWidth: number, labelWidth: number, bothEnds: boolean): number[] => {
+  const stride = labelStride(slotWidth, labelWidth)
+  const steps = Array.from({ length: Math.ceil(count / stride) }, (_, index) => index * stride)
+  if (!bothEnds) return steps
+  return [
+    0,
+    ...steps
+      .map((step) => count - 1 - step)
+      .filter((index) => index * slotWidth >= labelWidth)
+      .reverse(),
+  ]
+}

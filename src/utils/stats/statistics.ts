@@ -26,10 +26,12 @@ export interface FinishTimes {
 export interface Period {
   label: string
   meters: number
+  /** It stands for many years without a race. */
+  isGap?: boolean
 }
 
-// One mistyped year in a backup must not ask for two thousand bars.
-const MOST_FILLED_YEARS = 100
+// More in a row become one gap, so that a race of long ago doesn't squeeze the other bars into hairlines.
+const MOST_EMPTY_YEARS = 4
 
 const totalsOf = (races: Race[]): Totals => ({
   count: races.length,
@@ -72,45 +74,52 @@ const metersBy = (races: Race[], periodOf: (day: string) => number): Map<number,
   return sums
 }
 
+const emptyYears = (first: number, last: number): Period[] =>
+  last - first >= MOST_EMPTY_YEARS
+    ? [{ label: `${first}–${last}`, meters: 0, isGap: true }]
+    : Array.from({ length: last - first + 1 }, (_, index) => ({ label: String(first + index), meters: 0 }))
+
 /** From the first race's year to the last one's, with the empty years between. */
-const metersByYear = (races: Race[]): Period[] => {
-  const sums = metersBy(races, yearOf)
-  const last = Math.max(...sums.keys())
-  const first = Math.max(Math.min(...sums.keys()), last - MOST_FILLED_YEARS)
-  for (let year = first; year < last; year++) if (!sums.has(year)) sums.set(year, 0)
-  return [...sums].sort(([one], [other]) => one - other).map(([year, meters]) => ({ label: String(year), meters }))
-}
+const metersByYear = (races: Race[]): Period[] =>
+  [...metersBy(races, yearOf)]
+    .sort(([one], [other]) => one - other)
+    .flatMap(([year, meters], index, sums) => [
+      ...(index > 0 ? emptyYears(sums[index - 1][0] + 1, year - 1) : []),
+      { label: String(year), meters },
+    ])
+
+const hasMonth = ({ datePrecision }: Race): boolean => datePrecision !== "YEAR"
 
 /** All twelve months, for races of one year. */
 const metersByMonth = (races: Race[]): Period[] => {
-  const sums = metersBy(races, monthOf)
+  const sums = metersBy(races.filter(hasMonth), monthOf)
   return Array.from({ length: 12 }, (_, index) => ({ label: monthText(index + 1), meters: sums.get(index + 1) ?? 0 }))
 }
 
 export interface Statistics {
-  /** The years in which these runners raced, in the order of the races. */
+  /** The years in which these runners raced and the chosen one, newest first. */
   years: number[]
-  /** The wanted year, or null for all years where they didn't race in it. */
-  year: number | null
   all: Totals
   timed: Totals
   periods: Period[]
+  /** Races that count in the chosen year, but in none of its months. */
+  withoutMonth: Totals
   finishTimes: FinishTimes[]
 }
 
-export const statisticsOf = (everyRace: Race[], runners: Runner[], wantedYear: number | null): Statistics => {
+export const statisticsOf = (everyRace: Race[], runners: Runner[], year: number | null): Statistics => {
   const runnerIds = new Set(runners.map(({ id }) => id))
   const theirs = everyRace.filter(({ runnerId }) => runnerIds.has(runnerId))
-  const years = [...new Set(theirs.map(({ date }) => yearOf(date)))]
-  const year = years.find((raced) => raced === wantedYear) ?? null
+  const years = new Set(theirs.map(({ date }) => yearOf(date)))
+  if (year !== null) years.add(year)
   const races = year === null ? theirs : theirs.filter(({ date }) => yearOf(date) === year)
   const timed = races.filter(isTimed)
   return {
-    years,
-    year,
+    years: [...years].sort((one, other) => other - one),
     all: totalsOf(races),
     timed: totalsOf(timed),
     periods: year === null ? metersByYear(races) : metersByMonth(races),
+    withoutMonth: totalsOf(year === null ? [] : races.filter((race) => !hasMonth(race))),
     finishTimes: finishTimesOf(timed),
   }
 }

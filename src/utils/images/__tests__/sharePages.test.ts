@@ -13,14 +13,15 @@ const RUNNERS = ["Me", "Zoë", "Łukasz", "Ann"].map((name) => ({ id: name, name
 const bibsOf = (count) => Array.from({ length: count }, (_, id) => ({ id, runnerId: "Me", date: "2022-05-01" }))
 const anyFormat = fc.constantFrom(...SHARE_FORMATS)
 
-test("every bib is on one page, in order, and only the last page has room left", () => {
+test("every bib is on one page, in order, spread evenly over the fewest pages", () => {
   fc.assert(
     fc.property(fc.nat(300), anyFormat, (count, format) => {
       const bibs = bibsOf(count)
       const pages = planPages(bibs, RUNNERS, format)
       const most = { PORTRAIT: 12, SQUARE: 9 }[format]
       expect(pages.flatMap((page) => page.bibs)).toEqual(bibs)
-      expect(pages.slice(0, -1).filter((page) => page.bibs.length !== most)).toEqual([])
+      expect(pages).toHaveLength(Math.ceil(count / most))
+      for (const page of pages) expect([0, 1]).toContain(pages[0].bibs.length - page.bibs.length)
       expect(pages.filter((page) => page.bibs.length === 0 || page.bibs.length > most)).toEqual([])
       expect(pages.map(pageFileName)).toEqual([...new Set(pages.map(pageFileName))].sort())
     }),
@@ -44,6 +45,16 @@ test("cells lie on the page, below the band, and apart", () => {
       }
     }),
   )
+})
+
+test("13 portraits are 7 and 6, centred and reaching their pages' margins", () => {
+  const pages = planPages(bibsOf(13), RUNNERS, "PORTRAIT")
+  expect(pages.map(({ bibs }) => bibs.length)).toEqual([7, 6])
+  for (const cells of pages.map(cellsOf)) {
+    const lastRow = cells.filter(({ top }) => top === cells.at(-1).top)
+    expect(lastRow[0].left + lastRow.at(-1).left + lastRow[0].width).toBeCloseTo(1080)
+    expect([cells[0].left, cells[0].top, lastRow[0].top + lastRow[0].height].map(Math.round)).toEqual([40, 210, 1310])
+  }
 })
 
 test("pages are numbered, unless there is only one", () => {

@@ -2,7 +2,8 @@ import * as fc from "fast-check"
 import JSZip from "jszip"
 import { readFileSync } from "node:fs"
 import { bestsByRunner } from "@/utils/race/bests"
-import { labelStride, scaleFor } from "@/utils/stats/chartScale"
+import { labelledBars, scaleFor } from "@/utils/stats/chartScale"
+import { groupNamer } from "@/utils/stats/groupNames"
 import { distanceGroup } from "@/utils/race/distances"
 import { statisticsOf } from "@/utils/stats/statistics"
 import expected from "@testing/backups/family.expected.json"
@@ -62,8 +63,8 @@ const anyRace = fc
 
 test("totals, bars and times agree with the races in scope", () => {
   fc.assert(
-    fc.property(fc.array(anyRace, { maxLength: 60, size: "max" }), fc.constantFrom(null, 2022), (races, wantedYear) => {
-      const { year, all, timed, periods, finishTimes } = statisticsOf(races, [ME], wantedYear)
+    fc.property(fc.array(anyRace, { maxLength: 60, size: "max" }), fc.constantFrom(null, 2022), (races, year) => {
+      const { all, timed, periods, finishTimes } = statisticsOf(races, [ME], year)
       const mine = races.filter(({ runnerId, date }) => runnerId === ME.id && date.startsWith(String(year ?? "")))
       expect(all).toEqual({ count: mine.length, meters: sum(mine.map(({ distanceMeters }) => distanceMeters)) })
       expect(sum(periods.map(({ meters }) => meters))).toBe(all.meters)
@@ -101,14 +102,42 @@ test("years and months without a race have an empty bar", () => {
   expect(bars(2007)).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 10])
 })
 
-test("a year in which the runner didn't race gives way to all years", () => {
-  expect(statisticsOf([race()], [ME], 1999)).toMatchObject({ year: null, all: { count: 1 } })
+test("a year in which the runner didn't race stays chosen, and is empty", () => {
+  expect(statisticsOf([race()], [ME], 1999)).toMatchObject({ years: [2023, 1999], all: { count: 0 } })
 })
 
-test("a race in the year 23 keeps its bar, without two thousand empty ones", () => {
-  const { periods } = statisticsOf([race({ date: "2023-04-02" }), race({ date: "0023-04-02" })], [ME], null)
-  expect(periods).toHaveLength(102)
-  expect(periods[0]).toEqual({ label: "23", meters: 10000 })
+test("a race in 1900 keeps its bar, and the empty century is one gap", () => {
+  const races = ["2023", "2018", "1900"].map((year) => race({ date: `${year}-04-02` }))
+  const labels = statisticsOf(races, [ME], null).periods.map(({ label }) => label)
+  expect(labels).toEqual(["1900", "1901–2017", "2018", "2019", "2020", "2021", "2022", "2023"])
+})
+
+test("a race without a month counts in its year, but not in January", () => {
+  const races = [race({ date: "2009-01-01", datePrecision: "YEAR" }), race({ date: "2009-05-01", datePrecision: "MONTH" })]
+  const { all, periods, withoutMonth } = statisticsOf(races, [ME], 2009)
+  expect([all.meters, periods[0].meters, periods[4].meters, withoutMonth]).toEqual([20000, 0, 10000, { count: 1, meters: 10000 }])
+  expect(statisticsOf(races, [ME], null)).toMatchObject({ periods: [{ meters: 20000 }], withoutMonth: { count: 0 } })
+})
+
+describe("the names of custom distances", () => {
+  const namesOf = (lengths, unit) => {
+    const races = lengths.map((distanceMeters) => race({ distanceMeters }))
+    return races.map(groupNamer(races, unit))
+  }
+
+  test("add kilometres only where miles would look alike", () => {
+    expect(namesOf([8046.72, 8100, 16093.44, 16100], "MI")).toEqual(["5.0 mi (8.0 km)", "5.0 mi (8.1 km)", "10.0 mi", "10.0 mi"])
+    expect(namesOf([8046.72, 8100], "KM")).toEqual(["8.0 km", "8.1 km"])
+  })
+
+  test("differ between any two neighbouring groups", () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 49_000 }), fc.constantFrom("KM", "MI"), (tens, unit) => {
+        expect(new Set(namesOf([tens * 10, tens * 10 + 100], unit)).size).toBe(2)
+      }),
+      { seed: 1, numRuns: 500 },
+    )
+  })
 })
 
 test("the chart's scale reaches the tallest bar in at most four whole steps, and its labels don't collide", () => {
@@ -117,7 +146,13 @@ test("the chart's scale reaches the tallest bar in at most four whole steps, and
       const { step, stepCount } = scaleFor(meters / 1000)
       expect(step * stepCount).toBeGreaterThanOrEqual(meters / 1000)
       expect([Number.isInteger(step), stepCount <= 4]).toEqual([true, true])
-      expect(labelStride(slotWidth, 60) * slotWidth).toBeGreaterThanOrEqual(60)
+      const count = 1 + (meters % 70)
+      for (const bothEnds of [false, true]) {
+        const bars = labelledBars(count, slotWidth, 60, bothEnds)
+        expect(bars.filter((bar, index) => (bar - bars[index - 1]) * slotWidth < 60)).toEqual([])
+        expect(bars[0]).toBe(0)
+        if (bothEnds && bars.length > 1) expect(bars.at(-1)).toBe(count - 1)
+      }
     }),
   )
 })

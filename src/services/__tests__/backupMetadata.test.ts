@@ -1,0 +1,98 @@
+import JSZip from "jszip"
+import { readFileSync } from "node:fs"
+import { cleanImage } from "@/imaging/cleanImage"
+import { cleanEarlierImports } from "@/reducers/importThunks"
+import { wholeImage } from "@/utils/images/wholeImage"
+import { cutShort, SECRET, withMetadata } from "@testing/backupImages"
+import { bibNamed, contentsOf, editedBackup, launch, launchWith, manifestIn, storedFiles } from "@testing/backupRig"
+import { inventBibImage } from "@testing/bibImages"
+import { createTestDevice, emptyStorage } from "@testing/device"
+import { pixelsOf } from "@testing/pixels"
+import { VARIED_RACES } from "@testing/variedRaces"
+
+const hasSecret = (bytes) => Buffer.from(bytes).includes(SECRET)
+
+test.each([2, 3, 4, 5, 6, 7, 8])("orientation %i is applied to a JPEG and a PNG as Skia applies a JPEG's", (orientation) => {
+  const { bytes } = inventBibImage({ bibNumber: "47" }).photo.image
+  const png = cleanImage({ ...wholeImage(bytes), extension: "png" }, 399).bytes
+  const wanted = pixelsOf(withMetadata(bytes, orientation))
+  const spots = Array.from({ length: 400 }, (_, index) => [(index % 20) / 19, Math.floor(index / 20) / 19])
+  for (const given of [bytes, png]) {
+    const clean = cleanImage(wholeImage(withMetadata(given, orientation)), 2000)
+    const { at, width, height } = pixelsOf(clean.bytes)
+    expect([hasSecret(clean.bytes), width, height, width > height]).toEqual([false, clean.width, clean.height, orientation < 5])
+    expect(spots.filter((spot) => Math.abs(at(...spot)[1] - wanted.at(...spot)[1]) > 128).length).toBeLessThan(4)
+  }
+})
+
+test("an import stores each image with its metadata gone and every other byte kept", async () => {
+  const source = await launchWith(VARIED_RACES)
+  const tagged = await editedBackup((await source.exportFiles())[0].bytes, async (_, zip) => {
+    for (const file of zip.file(/^images/)) zip.file(file.name, withMetadata(await file.async("uint8array")))
+  })
+  const target = await launch()
+  await target.importFile(tagged)
+  expect(contentsOf(target.device)).toEqual(contentsOf(source.device))
+})
+
+describe("what release 1.0.0 stored", () => {
+  const ZURICH = "Zürich O'Neill 10% <b>"
+  const LONG_NAME = "x".repeat(79)
+
+  /** Its database, with broken text, and its images with metadata. One image lies on its side, and one is cut short. */
+  const storedByVersion1 = async () => {
+    const database = new globalThis.SqlJs.Database(readFileSync("testing/version1/bibwall-1.db"))
+    database.run("UPDATE races SET name = ? ->> 0 WHERE name = 'Run 🎉'", [JSON.stringify([`${LONG_NAME}\ud83c`])])
+    database.run("UPDATE runners SET name = ?", ["\u200b"])
+    const [{ values }] = database.exec(
+      "SELECT name, fileName, originalFileName, thumbnailFileName FROM images JOIN races ON races.id = raceId WHERE kind = 'PHOTO'",
+    )
+    const { bytes } = inventBibImage().photo.image
+    const files = new Map(
+      values.flatMap(([name, ...fileNames]) => fileNames.map((file) => [file, withMetadata(bytes, name === ZURICH ? 6 : 1)])),
+    )
+    files.set(values[0][2], cutShort(files.get(values[0][2])))
+    const storage = emptyStorage()
+    storage.databases.set("bibwall-1", database)
+    storage.folders.set("bibwall-1-images", files)
+    return launch(createTestDevice(storage))
+  }
+
+  const cleaned = async (app) => {
+    await app.store.dispatch(cleanEarlierImports())
+    return launch(createTestDevice(app.device.storage))
+  }
+
+  test("is cleaned behind the start, and the next start reads no file", async () => {
+    const app = await storedByVersion1()
+    const next = await cleaned(app)
+    expect([...storedFiles(next).values()].map(hasSecret)).toEqual(Array(9).fill(false))
+    expect(bibNamed(app, ZURICH).front).toMatchObject({ width: 270, height: 400 })
+    expect(bibNamed(app, LONG_NAME)).toBeDefined()
+    expect(app.store.getState().runners.map(({ name }) => name)).toEqual(["Unnamed runner", "Unnamed runner (2)"])
+    expect(app.store.getState().bibs).toEqual(next.store.getState().bibs)
+
+    const read = jest.spyOn(storedFiles(next), "get")
+    await next.store.dispatch(cleanEarlierImports())
+    expect(read).not.toHaveBeenCalled()
+  })
+
+  test.each([{ kill: false }, { kill: true }])("is cleaned by the next start after a failure at each write (%j)", async (options) => {
+    const wanted = contentsOf((await cleaned(await storedByVersion1())).device)
+    let write = 1
+    for (; ; write++) {
+      const app = await storedByVersion1()
+      app.device.failAt(write, options)
+      const next = await cleaned(app)
+      if (!app.device.fault.hasStruck) break
+      expect(contentsOf((await cleaned(next)).device)).toEqual(wanted)
+    }
+    expect(write).toBeGreaterThan(20)
+  })
+
+  test("exports without metadata or broken text, even before it is cleaned", async () => {
+    const [{ bytes }] = await (await storedByVersion1()).exportFiles()
+    expect([hasSecret(bytes), (await JSZip.loadAsync(bytes)).file(/^images/).length]).toEqual([false, 9])
+    expect((await manifestIn(bytes)).races[0].name).toBe(LONG_NAME)
+  })
+})
