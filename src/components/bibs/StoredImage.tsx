@@ -4,14 +4,16 @@ import type { StoredImageProps } from "@/components/bibs/storedImageProps"
 import { useServices } from "@/hooks/useServices"
 
 /** An image from private storage. A recycled view is blanked before it takes the next one. */
-const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement => {
+const StoredImage = ({ fileName, box, isZoomable, onLoad, onFail }: StoredImageProps): ReactElement => {
   const address = useServices().images.locate(fileName)
   return (
     <Image
       source={typeof address === "string" ? { uri: address } : undefined}
       recyclingKey={fileName}
       contentFit="contain"
-      cachePolicy="memory"
+      cachePolicy={isZoomable ? "none" : "memory"}
+      allowDownscaling={!isZoomable}
+      onLoad={onLoad}
       onError={onFail}
       style={{ position: "absolute", ...box }}
     />

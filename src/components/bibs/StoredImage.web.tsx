@@ -3,7 +3,7 @@ import type { StoredImageProps } from "@/components/bibs/storedImageProps"
 import { useServices } from "@/hooks/useServices"
 
 // In the browser a file's address comes later. It is set on the element itself, which spares each tile a second render.
-const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement => {
+const StoredImage = ({ fileName, box, onLoad, onFail }: StoredImageProps): ReactElement => {
   const { images } = useServices()
   const element = useRef<HTMLImageElement>(null)
   const fail = useEffectEvent(onFail)
@@ -35,6 +35,7 @@ const StoredImage = ({ fileName, box, onFail }: StoredImageProps): ReactElement 
       ref={element}
       alt=""
       draggable={false}
+      onLoad={onLoad}
       onError={onFail}
       style={{ position: "absolute", objectFit: "contain", contain: "strict", ...box }}
     />
