@@ -4,7 +4,7 @@ import { distanceBetween, turnOf } from "@/utils/shape/geometry"
 export const WHOLE_PHOTO: Box = { left: 0, top: 0, width: 1, height: 1 }
 
 // Lengths are in long sides of the picture. A phone's main camera has a focal length of about 0.75; zooming and cropping lengthen it.
-const USUAL_FOCAL_LENGTH = 0.75
+export const USUAL_FOCAL_LENGTH = 0.75
 const FOCAL_LOG_SPREAD = 0.15
 const FOCAL_LENGTHS = Array.from({ length: 121 }, (_, step) => 0.35 * 1.025 ** step)
 /** How far a corner placed by a finger is from the true one. */
