@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   "@shopify",
   "@gorhom",
   "gifted-charts-core",
+  "image-meta",
   "immer",
   "@reduxjs",
   "react-redux",
@@ -25,5 +26,7 @@ module.exports = {
     "^@testing/(.*)$": "<rootDir>/testing/$1",
     "^@shopify/react-native-skia$": "<rootDir>/testing/skia.js",
   },
+  // image-meta ships only as .mjs, which the preset leaves alone.
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join("|")})`],
 }

@@ -12,7 +12,7 @@ test("the browser's adapters keep the contract", async ({ page, origin, complain
   await page.evaluate(
     await bundled(`
       import { disk } from "@/files/disk.web"
-      import { createShareFolder } from "@/files/outbox.web"
+      import { createShareFolder } from "@/files/shareFiles.web"
       import { exerciseAdapters } from "@testing/adapterContract"
       const readAddress = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())
       globalThis.observed = exerciseAdapters({ disk, createShareFolder, readAddress })`),

@@ -73,7 +73,7 @@ test("the camera's torch can be switched, and a shot can be discarded", async ({
   await app.tap("Back")
   await app.tap("Discard")
   await expect(app.text("No bibs yet")).toBeVisible()
-  expect(await listImages(page)).toEqual([])
+  await expect.poll(() => listImages(page)).toEqual([])
 })
 
 test("3. Traced outline", async ({ app, page }) => {
@@ -137,8 +137,9 @@ test("a photo comes out upright and without metadata under each EXIF orientation
   await app.start()
   const photo = await drawnPhoto(page, { width: 600, height: 400 }, fourQuarters)
   for (const [index, expected] of UPRIGHT.entries()) {
-    await app.tap(index === 0 ? "Add Bib" : "Add another")
-    await app.pickPhoto(withExif(photo, index + 1))
+    if (index === 0) await app.tap("Add Bib")
+    await app.chooseFile(index === 0 ? "Photo library" : "Add another", withExif(photo, index + 1))
+    await page.getByTestId("shape-photo").waitFor()
     await app.saveRace({ "Race name": `Turn ${index + 1}`, Date: "2023-04-02" })
 
     const [{ originalFileName }] = await readRows(page, "SELECT * FROM images ORDER BY rowid DESC")
@@ -165,15 +166,19 @@ for (const [what, photo, kept] of [
   })
 }
 
-test("a file that is no image gets a message, and the sheet stays open", async ({ app }) => {
+test("a file is judged by its content: a refusal names it and the cause, and the sheet stays open", async ({ app, page }) => {
   await app.start()
   await app.tap("Add Bib")
-  for (const [name, mimeType] of [
-    ["notes.jpg", "image/jpeg"],
-    ["notes.txt", "text/plain"],
+  const png = await drawnPhoto(page, { width: 200, height: 200, mimeType: "image/png" }, fourQuarters)
+  const huge = Buffer.from(png.buffer)
+  for (const at of [16, 20]) huge.writeUInt32BE(20_000, at)
+  for (const [name, buffer, cause] of [
+    ["notes.jpg", Buffer.from("Not a picture"), "This file isn't a photo"],
+    ["huge.png", huge, "This photo has over 250 megapixels"],
+    ["broken.png", png.buffer.subarray(0, 40), "This photo can't be read"],
   ]) {
-    await app.chooseFile("Photo library", { name, mimeType, buffer: Buffer.from("Not a picture") })
-    await app.text("This file isn't a photo", false).tap()
+    await app.chooseFile("Photo library", { name, mimeType: "image/jpeg", buffer })
+    await app.text(`${name}: ${cause}`, false).tap()
   }
-  await expect(app.button("Camera")).toBeEnabled()
+  await app.pickPhoto({ ...(await drawnPhoto(page, { width: 200, height: 200 }, fourQuarters)), name: "scan", mimeType: "" })
 })

@@ -91,6 +91,7 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
   )
   const shared = []
   const picks = []
+  const released = []
   const copies = []
   let clock = Date.parse("2026-12-01T10:00:00.000Z")
 
@@ -130,8 +131,12 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
       copies,
     },
     shareFolders: { pages: createShareFolder(beforeWrite, shared), backups: createShareFolder(beforeWrite, shared) },
-    takeInPhoto: async () => {
-      throw new Error("Photos are taken in by the system, which tests reach through the browser.")
+    photoIntake: {
+      // Scaling is the system's work, which tests reach through the browser. A source here carries its own images.
+      prepare: async ({ image, preview = image, problem }) => (problem ? Promise.reject(problem) : { full: image, preview }),
+      release: (source) => void released.push(source),
+      clear: () => undefined,
+      released,
     },
     fonts: async () => testFonts(),
     regionUnit: () => "KM",

@@ -1,1 +1,11 @@
-export { default } from "@/components/capture/BibGenerator"
+import type { ReactElement } from "react"
+import BibGenerator from "@/components/capture/BibGenerator"
+import { useOpenDraft } from "@/components/capture/useOpenDraft"
+import BackToWall from "@/components/shell/BackToWall"
+
+const GenerateRoute = (): ReactElement => {
+  const draft = useOpenDraft()
+  return draft?.style ? <BibGenerator draft={draft} /> : <BackToWall />
+}
+
+export default GenerateRoute

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react"
 import NewRace from "@/components/capture/NewRace"
+import { useOpenDraft } from "@/components/capture/useOpenDraft"
 import BackToWall from "@/components/shell/BackToWall"
-import { useAppSelector } from "@/hooks/storeHooks"
-import { useKept } from "@/hooks/useKept"
 
 const NewRaceRoute = (): ReactElement => {
-  const newImage = useKept(useAppSelector((state) => state.draft.newImage))
-  return newImage ? <NewRace newImage={newImage} /> : <BackToWall />
+  const draft = useOpenDraft()
+  return draft && !draft.replacesRaceId && (draft.shape || draft.style) ? <NewRace draft={draft} /> : <BackToWall />
 }
 
 export default NewRaceRoute

@@ -1,4 +1,5 @@
 import { inTransaction, type Sql } from "@/database/connection"
+import { keepJournal, reserveJournal } from "@/database/reserveJournal"
 import { StartupError } from "@/utils/failures"
 
 const VERSION_1 = `
@@ -115,8 +116,52 @@ const UNCHECKED_RECORDS = `
   INSERT INTO uncheckedRecords SELECT id FROM runners UNION SELECT raceId FROM images WHERE kind = 'PHOTO';
 `
 
+const DRAFTS = `
+  CREATE TABLE drafts (
+    id TEXT PRIMARY KEY NOT NULL,
+    replacesRaceId TEXT,
+    fileName TEXT,
+    previewFileName TEXT,
+    draft TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TRIGGER claimDraftFiles AFTER INSERT ON drafts BEGIN
+    DELETE FROM pendingFiles WHERE name IN (new.fileName, new.previewFileName);
+  END;
+
+  CREATE TRIGGER releaseDraftFiles AFTER DELETE ON drafts BEGIN
+    INSERT OR IGNORE INTO pendingFiles VALUES (old.fileName), (old.previewFileName);
+  END;
+
+  CREATE TRIGGER exchangeDraftFiles AFTER UPDATE ON drafts WHEN old.fileName IS NOT new.fileName BEGIN
+    INSERT INTO pendingFiles SELECT DISTINCT value FROM json_each(json_array(old.fileName, old.previewFileName))
+      WHERE value IS NOT NULL;
+    DELETE FROM pendingFiles WHERE name IN (new.fileName, new.previewFileName);
+  END;
+
+  -- What the photo picker was last opened for, since Android may close the app behind it.
+  CREATE TABLE lastPick (id INTEGER PRIMARY KEY CHECK (id = 1), purpose TEXT NOT NULL) STRICT;
+`
+
+const REPLACED_IMAGES = `
+  CREATE TABLE replacedImages (
+    raceId TEXT PRIMARY KEY NOT NULL REFERENCES races (id) ON DELETE CASCADE,
+    image TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TRIGGER keepReplacedFiles AFTER INSERT ON replacedImages BEGIN
+    DELETE FROM pendingFiles
+      WHERE name IN (new.image ->> 'fileName', new.image ->> 'originalFileName', new.image ->> 'thumbnailFileName');
+  END;
+
+  CREATE TRIGGER releaseReplacedFiles AFTER DELETE ON replacedImages BEGIN
+    INSERT OR IGNORE INTO pendingFiles
+      VALUES (old.image ->> 'fileName'), (old.image ->> 'originalFileName'), (old.image ->> 'thumbnailFileName');
+  END;
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
-const STEPS = [VERSION_1, VAGUE_DATES, LAST_DISTANCE_UNIT, SHAPE_DETAILS, LAST_BACKUP, UNCHECKED_RECORDS]
+const STEPS = [VERSION_1, VAGUE_DATES, LAST_DISTANCE_UNIT, SHAPE_DETAILS, LAST_BACKUP, UNCHECKED_RECORDS, DRAFTS, REPLACED_IMAGES]
 
 const SCHEMA_VERSION = STEPS.length
 
@@ -129,6 +174,8 @@ export const migrate = async (sql: Sql): Promise<void> => {
   if (verdict !== "ok") throw new StartupError("damaged")
 
   await sql.execAsync("PRAGMA foreign_keys = ON")
+  await keepJournal(sql)
   if (version === SCHEMA_VERSION) return
+  await reserveJournal(sql)
   await inTransaction(sql, () => sql.execAsync(`${STEPS.slice(version).join("")} PRAGMA user_version = ${SCHEMA_VERSION}`))
 }

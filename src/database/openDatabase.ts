@@ -1,7 +1,9 @@
 import { openDatabaseAsync } from "expo-sqlite"
 import type { Sql, SqlValue } from "@/database/connection"
+import { prepareDatabaseFiles } from "@/database/prepareDatabaseFiles"
 
 export const openDatabase = async (collectionName: string): Promise<Sql> => {
+  await prepareDatabaseFiles()
   const database = await openDatabaseAsync(`${collectionName}.db`)
 
   // expo-sqlite's own shortcuts hide a failed statement's error behind the one that finalizing it then throws.

@@ -2,7 +2,7 @@ import type { Sql } from "@/database/connection"
 import { selectJson } from "@/database/jsonRows"
 
 export const addPendingFiles = async (sql: Sql, names: string[]): Promise<void> => {
-  await sql.runAsync("INSERT INTO pendingFiles SELECT value FROM json_each(?)", [JSON.stringify(names)])
+  await sql.runAsync("INSERT OR IGNORE INTO pendingFiles SELECT value FROM json_each(?)", [JSON.stringify(names)])
 }
 
 export const selectPendingFiles = (sql: Sql): Promise<string[]> =>

@@ -1,6 +1,6 @@
 import type { Progress } from "@/backup/progress"
 import type { ByteSource } from "@/backup/zipReader"
-import type { ImageExtension, Photo } from "@/types"
+import type { EncodedImage } from "@/types"
 
 /** A flat folder in the app's private storage. */
 export interface Folder {
@@ -65,9 +65,22 @@ export interface BackupPicker {
 /** A photo as the camera or the picker hands it over. */
 export interface PhotoSource {
   uri: string
-  mimeType?: string
+  fileName?: string | null
   fileSize?: number
+  /** Clockwise turns that it needs beyond what its own orientation tag says. */
+  quarterTurns?: number
 }
 
-/** Makes a photo upright, at most 2000 px long and free of metadata. Its address lasts until the next photo. */
-export type PhotoIntake = (uri: string, extension: ImageExtension) => Promise<Photo>
+/** Upright and free of metadata. The preview is the photo itself where that is small enough. */
+export interface PreparedPhoto {
+  full: EncodedImage
+  preview: EncodedImage
+}
+
+export interface PhotoIntake {
+  prepare: (source: PhotoSource) => Promise<PreparedPhoto>
+  /** Removes the camera's or the picker's copy, which still carries its GPS position. Never the person's own file. */
+  release: (source: PhotoSource) => void
+  /** Removes the copies that an earlier run left. */
+  clear: () => void
+}

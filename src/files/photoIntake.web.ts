@@ -1,23 +1,20 @@
 import type { PhotoIntake } from "@/files/contracts"
-import { shrinkToEdge } from "@/utils/shape/geometry"
-import { IMAGE_EDGE, JPEG_QUALITY } from "@/utils/images/imageLimits"
+import type { WorkerAnswer } from "@/files/photoWorker.web"
+import { PlainError } from "@/utils/failures"
 
-let lastAddress = ""
+// Started with the app, so that adding a bib needs no network.
+const worker = new Worker(new URL("./photoWorker.web", window.location.href))
 
-// The browser's own scaler: expo-image-manipulator's browser version resamples every pixel in JavaScript.
-export const takeInPhoto: PhotoIntake = async (sourceUri, extension) => {
-  const source = await (await fetch(sourceUri)).blob()
-  URL.revokeObjectURL(sourceUri)
-  const upright = await createImageBitmap(source)
-  const { width, height } = shrinkToEdge(upright, IMAGE_EDGE)
-  const canvas = new OffscreenCanvas(width, height)
-  const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D
-  context.imageSmoothingQuality = "medium"
-  context.drawImage(upright, 0, 0, width, height)
-  upright.close()
-  const blob = await canvas.convertToBlob({ type: extension === "png" ? "image/png" : "image/jpeg", quality: JPEG_QUALITY })
-
-  URL.revokeObjectURL(lastAddress)
-  lastAddress = URL.createObjectURL(blob)
-  return { uri: lastAddress, width, height, extension, bytes: new Uint8Array(await blob.arrayBuffer()) }
+export const photoIntake: PhotoIntake = {
+  prepare: async ({ uri }) => {
+    const { port1, port2 } = new MessageChannel()
+    worker.postMessage(uri, [port2])
+    const { data } = await new Promise<MessageEvent<WorkerAnswer>>((resolve) => (port1.onmessage = resolve))
+    port1.close()
+    if ("photo" in data) return data.photo
+    throw data.isPlain ? new PlainError(data.problem) : new Error(data.problem)
+  },
+  release: ({ uri }) => URL.revokeObjectURL(uri),
+  // The browser reads a picked file where it is, and makes no copy.
+  clear: () => undefined,
 }

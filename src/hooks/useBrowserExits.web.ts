@@ -10,12 +10,12 @@ const turnIntoAppBack = (event: Event & { navigationType?: string; userInitiated
 }
 
 /** The browser's own Back and Reload go round the navigator, so they are caught here while there is unsaved work. */
-export const useBrowserExits = (isGuarding: boolean): void =>
+export const useBrowserExits = (isGuarding: boolean, survivesReload: boolean): void =>
   useEffect(() => {
     if (!isGuarding) return
     const listening = new AbortController()
     const { navigation } = window as { navigation?: EventTarget }
-    window.addEventListener("beforeunload", holdReload, { signal: listening.signal })
+    if (!survivesReload) window.addEventListener("beforeunload", holdReload, { signal: listening.signal })
     navigation?.addEventListener("navigate", turnIntoAppBack, { signal: listening.signal })
     return () => listening.abort()
-  }, [isGuarding])
+  }, [isGuarding, survivesReload])

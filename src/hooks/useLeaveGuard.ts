@@ -14,7 +14,7 @@ export interface LeaveGuard {
 }
 
 /** Holds back every way out of a screen while it has unsaved work. */
-export const useLeaveGuard = (hasUnsavedWork: boolean): LeaveGuard => {
+export const useLeaveGuard = (hasUnsavedWork: boolean, { survivesReload = false } = {}): LeaveGuard => {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const [heldAction, setHeldAction] = useState<NavigationAction>()
@@ -22,7 +22,7 @@ export const useLeaveGuard = (hasUnsavedWork: boolean): LeaveGuard => {
 
   const isGuarding = hasUnsavedWork && isFocused && !exit
   usePreventRemove(isGuarding, ({ data }) => setHeldAction(data.action))
-  useBrowserExits(isGuarding)
+  useBrowserExits(isGuarding, survivesReload)
   useEffect(() => exit?.navigate(), [exit])
 
   return {

@@ -43,8 +43,6 @@ const storing = (store: (services: Services) => Promise<StoredBib>): Storing =>
     return stored.bib
   })
 
-export const addBib = (entry: RaceEntry, newImage: NewBibImage): Storing => storing(({ bibs }) => bibs.add(entry, newImage))
-
 export const editBib = (raceId: string, entry: RaceEntry): Storing => storing(({ bibs }) => bibs.edit(raceId, entry))
 
 export const replaceImage = (raceId: string, newImage: NewBibImage): Storing =>

@@ -1,55 +1,79 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
-import type { PhotoSource } from "@/files/contracts"
-import { shapePhoto } from "@/imaging/shapePhoto"
-import { reportingFailure } from "@/reducers/bannerSlice"
-import type { Thunk } from "@/reducers/thunk"
-import type { Services } from "@/services/createServices"
-import type { PhotoToShape } from "@/services/photoService"
-import type { NewBibImage, Photo, ShapeChoice } from "@/types"
-import type { RaceFormValues } from "@/utils/race/raceForm"
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit"
+import { bibRemoved, collectionLoaded } from "@/reducers/collectionEvents"
+import { isUnprepared, nextDraft, type Draft, type DraftSource } from "@/utils/drafts/draft"
 
-/** A bib on its way to the wall. It is held in memory, where a full disk can't take it away. */
-interface DraftState {
-  toShape: PhotoToShape | null
-  newImage: NewBibImage | null
-  /** What the race form starts with, beyond its defaults. */
-  typed: Partial<RaceFormValues>
+export interface DraftState {
+  /** Oldest first. Their photos are files; no bytes are held here. */
+  list: Draft[]
+  /** The one that the editor, the generator and the form work on. */
+  openId: string | null
+  /** What Add another and Next bib go by. */
+  lastSaved: { source: DraftSource; batchId?: string }
+  /** False while the storage refuses them, and they live in memory alone. */
+  areStored: boolean
+  isLoaded: boolean
 }
 
-const initialState: DraftState = { toShape: null, newImage: null, typed: {} }
+const initialState: DraftState = { list: [], openId: null, lastSaved: { source: "library" }, areStored: true, isLoaded: false }
+
+const keepOnly = (drafts: DraftState, isKept: (draft: Draft) => boolean): void => {
+  if (!drafts.list.every(isKept)) drafts.list = drafts.list.filter(isKept)
+}
 
 const draftSlice = createSlice({
-  name: "draft",
+  name: "drafts",
   initialState,
   reducers: {
-    photoArrived: (_, { payload }: PayloadAction<PhotoToShape>) => ({ ...initialState, toShape: payload }),
-    imageChosen: (draft, { payload }: PayloadAction<NewBibImage>) => {
-      draft.newImage = payload
+    loadingStarted: (drafts) => {
+      drafts.isLoaded = true
     },
-    typedKept: (draft, { payload }: PayloadAction<RaceFormValues>) => {
-      draft.typed = payload
+    draftsAdded: (drafts, { payload }: PayloadAction<Draft[]>) => {
+      drafts.list.push(...payload.filter((added) => !drafts.list.some(({ id }) => id === added.id)))
     },
-    draftDropped: () => initialState,
+    draftChanged: (drafts, { payload }: PayloadAction<Draft>) => {
+      drafts.list = drafts.list.map((draft) => (draft.id === payload.id ? payload : draft))
+    },
+    draftOpened: (drafts, { payload }: PayloadAction<string | null>) => {
+      drafts.openId = payload
+    },
+    draftsRemoved: (drafts, { payload }: PayloadAction<string[]>) => keepOnly(drafts, ({ id }) => !payload.includes(id)),
+    draftSaved: (drafts, { payload }: PayloadAction<Draft>) => {
+      keepOnly(drafts, ({ id }) => id !== payload.id)
+      if (!payload.replacesRaceId) drafts.lastSaved = { source: payload.source, batchId: payload.batch?.id }
+    },
+    storingEnded: (drafts, { payload: areStored }: PayloadAction<boolean>) => {
+      drafts.areStored = areStored
+    },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(bibRemoved, (drafts, { payload }) => keepOnly(drafts, ({ replacesRaceId }) => replacesRaceId !== payload.raceId))
+      .addCase(collectionLoaded, (drafts, { payload }) =>
+        keepOnly(drafts, ({ replacesRaceId }) => !replacesRaceId || payload.bibs.some(({ id }) => id === replacesRaceId)),
+      ),
 })
 
-export const { imageChosen, typedKept, draftDropped } = draftSlice.actions
+export const { loadingStarted, draftsAdded, draftChanged, draftOpened, draftsRemoved, draftSaved, storingEnded } =
+  draftSlice.actions
 
-/** Resolves to true once the photo is ready for the shape editor. */
-export type Opening = Thunk<Promise<true | undefined>>
+export interface WithDrafts {
+  drafts: DraftState
+}
 
-const opening = (open: (services: Services) => Promise<PhotoToShape>): Opening =>
-  reportingFailure(async (dispatch, _, services) => {
-    dispatch(draftSlice.actions.photoArrived(await open(services)))
-    return true as const
-  })
+export const selectDraft = ({ drafts }: WithDrafts, draftId: string | null): Draft | undefined =>
+  drafts.list.find(({ id }) => id === draftId)
 
-export const openPhoto = (source: PhotoSource): Opening => opening(({ photos }) => photos.takeIn(source))
+export const selectOpenDraft = (state: WithDrafts): Draft | undefined => selectDraft(state, state.drafts.openId)
 
-export const reopenOriginal = (raceId: string): Opening => opening(({ photos }) => photos.reopen(raceId))
+export const selectWaitingDrafts = createSelector(
+  [({ drafts }: WithDrafts) => drafts.list, ({ drafts }: WithDrafts) => drafts.openId],
+  (list, openId) => list.filter(({ id }) => id !== openId),
+)
 
-/** Cuts the bib out of its photo. */
-export const cutBib = (photo: Photo, choice: ShapeChoice): Thunk<Promise<NewBibImage | undefined>> =>
-  reportingFailure(async (): Promise<NewBibImage> => ({ kind: "PHOTO", photo: shapePhoto(photo, choice) }))
+/** The draft that follows the open one, or else the bib that was saved last. */
+export const selectNextDraft = (state: WithDrafts): Draft | undefined =>
+  nextDraft(selectWaitingDrafts(state), selectOpenDraft(state)?.batch?.id ?? state.drafts.lastSaved.batchId)
+
+export const selectUnpreparedCount = ({ drafts }: WithDrafts): number => drafts.list.filter(isUnprepared).length
 
 export default draftSlice.reducer

@@ -3,7 +3,7 @@ import backup from "@/reducers/backupSlice"
 import banner from "@/reducers/bannerSlice"
 import bestIds from "@/reducers/bestsSlice"
 import bibs from "@/reducers/bibsSlice"
-import draft from "@/reducers/draftSlice"
+import drafts from "@/reducers/draftSlice"
 import images from "@/reducers/imagesSlice"
 import lastBackup from "@/reducers/lastBackupSlice"
 import runners from "@/reducers/runnersSlice"
@@ -18,7 +18,7 @@ const slices = combineReducers({
   banner,
   bestIds,
   bibs,
-  draft,
+  drafts,
   images,
   lastBackup,
   runners,

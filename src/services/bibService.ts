@@ -1,7 +1,9 @@
 import { recomputeBests } from "@/database/bestTable"
 import { inTransaction, type Sql } from "@/database/connection"
+import { deleteDrafts, deleteOrphanedDrafts } from "@/database/draftTable"
 import { putImages, selectImage } from "@/database/imageTable"
 import { deleteRace, putRaces, selectBib } from "@/database/raceTable"
+import { keepReplacedImage } from "@/database/replacedImageTable"
 import { putRunners, selectRunners } from "@/database/runnerTable"
 import { rememberDistanceUnit, rememberRunner } from "@/database/settingsTable"
 import { imageFor } from "@/services/storage/bibImages"
@@ -19,9 +21,10 @@ export interface StoredBib extends Overview {
 }
 
 export interface BibService {
-  add: (entry: RaceEntry, newImage: NewBibImage) => Promise<StoredBib>
+  /** The draft that is named ends in the same transaction. */
+  add: (entry: RaceEntry, newImage: NewBibImage, draftId?: string) => Promise<StoredBib>
   edit: (raceId: string, entry: RaceEntry) => Promise<StoredBib>
-  replaceImage: (raceId: string, newImage: NewBibImage) => Promise<StoredBib>
+  replaceImage: (raceId: string, newImage: NewBibImage, draftId?: string) => Promise<StoredBib>
   setFavorite: (raceId: string, isFavorite: boolean) => Promise<Bib>
   remove: (raceId: string) => Promise<Overview>
 }
@@ -48,8 +51,11 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
     return inTransaction(sql, async () => {
       await alongside?.()
       await putRaces(sql, [checkedRace])
-      if (made)
-        await putImages(sql, [{ ...made.image, raceId: race.id, id: (await selectImage(sql, race.id))?.id ?? device.newId() }])
+      if (made) {
+        const replaced = await selectImage(sql, race.id)
+        await putImages(sql, [{ ...made.image, raceId: race.id, id: replaced?.id ?? device.newId() }])
+        if (replaced?.kind === "PHOTO") await keepReplacedImage(sql, replaced)
+      }
       await recomputeBests(sql)
       return { ...(await readOverview(sql)), bib: await readBib(sql, race.id) }
     })
@@ -65,7 +71,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
   }
 
   return {
-    add: ({ details, runnerId, distanceUnit }, newImage) =>
+    add: ({ details, runnerId, distanceUnit }, newImage, draftId) =>
       storage.change(async (collection) => {
         const runner = await runnerFor(collection.sql, runnerId)
         const now = device.now()
@@ -74,6 +80,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
           await putRunners(collection.sql, [runner])
           await rememberRunner(collection.sql, runner.id)
           if (distanceUnit) await rememberDistanceUnit(collection.sql, distanceUnit)
+          if (draftId) await deleteDrafts(collection.sql, [draftId])
         })
       }),
 
@@ -90,8 +97,12 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
         )
       }),
 
-    replaceImage: (raceId, newImage) =>
-      storage.change(async (collection) => store(collection, await readBib(collection.sql, raceId), newImage)),
+    replaceImage: (raceId, newImage, draftId) =>
+      storage.change(async (collection) =>
+        store(collection, await readBib(collection.sql, raceId), newImage, async () => {
+          if (draftId) await deleteDrafts(collection.sql, [draftId])
+        }),
+      ),
 
     setFavorite: (raceId, isFavorite) =>
       storage.change(async ({ sql }) => {
@@ -104,6 +115,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
       storage.change(({ sql }) =>
         inTransaction(sql, async () => {
           await deleteRace(sql, raceId)
+          await deleteOrphanedDrafts(sql)
           await recomputeBests(sql)
           return readOverview(sql)
         }),

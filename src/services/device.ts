@@ -9,7 +9,7 @@ export interface Device {
   backupPicker: BackupPicker
   shareFolders: ShareFolders
   openDatabase: (collectionName: string) => Promise<Sql>
-  takeInPhoto: PhotoIntake
+  photoIntake: PhotoIntake
   /** The typefaces that Skia draws with. */
   fonts: () => Promise<Fonts>
   regionUnit: () => Unit

@@ -1,48 +1,110 @@
 import { selectImage } from "@/database/imageTable"
 import type { PhotoSource } from "@/files/contracts"
-import { extensionOf } from "@/files/imageNames"
-import { decodeImage, sizeOf, withSkia } from "@/imaging/canvas"
+import { analysePhoto } from "@/imaging/photoAnalysis"
+import { shapePhoto } from "@/imaging/shapePhoto"
 import type { Device } from "@/services/device"
+import type { DraftFiles } from "@/services/drafts/draftFiles"
+import { readWholeImage } from "@/services/storage/readWholeImage"
 import type { CollectionStorage } from "@/services/storage/storage"
-import type { Photo, Shape } from "@/types"
+import type { Corners, Photo, ShapedPhoto } from "@/types"
+import type { Draft, DraftPhoto } from "@/utils/drafts/draft"
 import { PlainError } from "@/utils/failures"
-import { LARGEST_PHOTO_MEGABYTES, NOT_A_PHOTO } from "@/utils/images/imageLimits"
+import { dataUriOf } from "@/utils/images/dataUri"
+import { LARGEST_PHOTO_MEGABYTES } from "@/utils/images/imageLimits"
+import { createJobQueue } from "@/utils/jobQueue"
+import { WHOLE_PHOTO } from "@/utils/shape/corners"
 import { fromStoredShape } from "@/utils/shape/storedShape"
 
-const MAY_BE_TRANSPARENT = /png|webp|gif|avif|svg/
-
-export interface PhotoToShape {
+export interface EditorPhoto {
   photo: Photo
-  /** The shape as it was left, for a photo that has been shaped before. */
-  shape: Shape | null
+  /** Undefined unless they were looked for ahead of time. */
+  foundCorners?: Corners | null
 }
 
+/** A draft's photo, from the camera or the picker to the finished cut. */
 export interface PhotoService {
-  takeIn: (source: PhotoSource) => Promise<PhotoToShape>
-  reopen: (raceId: string) => Promise<PhotoToShape>
+  /** One photo at a time, so that memory holds one. The source is released afterwards. */
+  prepare: (source: PhotoSource) => Promise<DraftPhoto>
+  /** For sources that won't be prepared after all. */
+  release: (sources: PhotoSource[]) => void
+  /** For a prepared photo that no draft will take. */
+  drop: (photo: DraftPhoto | null) => void
+  /** A saved bib's original with its shape. Without a sound original, the shaped image stands in. */
+  reopen: (raceId: string) => Promise<Pick<Draft, "photo" | "shape">>
+  open: (photo: DraftPhoto) => Promise<EditorPhoto>
+  /** Reads the photo and finds its corners, so that the editor can open on them. */
+  lookAhead: (photo: DraftPhoto, signal: AbortSignal) => Promise<void>
+  /** The last cut is remembered, since the editor, the form and Save each ask for it. */
+  cut: (draft: Pick<Draft, "photo" | "shape">) => Promise<ShapedPhoto>
+  forget: (drafts: Draft[]) => void
 }
 
-export const createPhotoService = (device: Device, storage: CollectionStorage): PhotoService => ({
-  takeIn: async ({ uri, mimeType = "", fileSize = 0 }) => {
-    if (fileSize > LARGEST_PHOTO_MEGABYTES * 1e6)
-      throw new PlainError(`This photo is over ${LARGEST_PHOTO_MEGABYTES} MB. Choose a smaller one.`)
-    try {
-      return { photo: await device.takeInPhoto(uri, MAY_BE_TRANSPARENT.test(mimeType) ? "png" : "jpg"), shape: null }
-    } catch (error) {
-      throw error instanceof PlainError ? error : new PlainError(NOT_A_PHOTO, { cause: error })
-    }
-  },
+export const createPhotoService = (device: Device, storage: CollectionStorage, files: DraftFiles): PhotoService => {
+  const inTurn = createJobQueue()
+  let ahead: { fileName: string; opened: EditorPhoto } | undefined
+  let lastCut: { fileName: string; shape: string; shaped: ShapedPhoto } | undefined
 
-  reopen: (raceId) =>
-    storage.read(async ({ sql, images }) => {
-      const image = await selectImage(sql, raceId)
-      const name = image?.originalFileName
-      const bytes = name && (await images.read(name))
-      if (!bytes) throw new PlainError("The original photo is no longer on this device.")
-      const size = withSkia((hold) => sizeOf(decodeImage(bytes, hold)))
-      return {
-        photo: { ...size, bytes, extension: extensionOf(name), uri: await images.locate(name) },
-        shape: fromStoredShape(image),
-      }
-    }),
-})
+  const open: PhotoService["open"] = async (photo) => {
+    if (ahead?.fileName === photo.fileName) return ahead.opened
+    const image = await files.read(photo.previewFileName)
+    return { photo: { ...image, uri: files.isHeld(photo) ? dataUriOf(image) : await storage.locate(photo.previewFileName) } }
+  }
+
+  return {
+    prepare: (source) =>
+      inTurn(async () => {
+        if ((source.fileSize ?? 0) > LARGEST_PHOTO_MEGABYTES * 1e6)
+          throw new PlainError(`This photo is over ${LARGEST_PHOTO_MEGABYTES} MB. Choose a smaller one.`)
+        return files.hold(await device.photoIntake.prepare(source))
+      }).finally(() => device.photoIntake.release(source)),
+
+    release: (sources) => sources.forEach(device.photoIntake.release),
+
+    drop: files.forget,
+
+    reopen: (raceId) =>
+      storage.read(async ({ sql, images }) => {
+        const stored = await selectImage(sql, raceId)
+        const original = await readWholeImage(images, stored?.originalFileName)
+        const storedShape = stored && fromStoredShape(stored)
+        if (original) {
+          const photo = files.hold({ full: original, preview: original }, stored?.placeInFrame)
+          return { photo, shape: storedShape && { quarterTurns: 0, shape: storedShape } }
+        }
+        const shaped = await readWholeImage(images, stored?.fileName)
+        if (!shaped) throw new PlainError("This bib's photo is no longer on the device.")
+        return {
+          photo: files.hold({ full: shaped, preview: shaped }),
+          // The editor finds a cut-out's outline by itself.
+          shape: shaped.extension === "png" ? null : { quarterTurns: 0, shape: { mode: "CORNERS", corners: WHOLE_PHOTO } },
+        }
+      }),
+
+    open,
+
+    lookAhead: async (photo, signal) => {
+      const opened = await open(photo)
+      if (opened.foundCorners !== undefined) return
+      const analysing = new AbortController()
+      signal.addEventListener("abort", () => analysing.abort())
+      const foundCorners = await analysePhoto(opened.photo, analysing.signal)
+        .corners()
+        .finally(() => analysing.abort())
+      if (!signal.aborted) ahead = { fileName: photo.fileName, opened: { ...opened, foundCorners } }
+    },
+
+    cut: async ({ photo, shape }) => {
+      if (!photo || !shape) throw new PlainError("Shape the photo first.")
+      const { fileName, placeInFrame } = photo
+      if (lastCut?.fileName === fileName && lastCut.shape === JSON.stringify(shape)) return lastCut.shaped
+      lastCut = { fileName, shape: JSON.stringify(shape), shaped: shapePhoto(await files.read(fileName), shape, placeInFrame) }
+      return lastCut.shaped
+    },
+
+    forget: (drafts) => {
+      const isGone = (fileName?: string): boolean => drafts.some(({ photo }) => photo?.fileName === fileName)
+      if (isGone(ahead?.fileName)) ahead = undefined
+      if (isGone(lastCut?.fileName)) lastCut = undefined
+    },
+  }
+}

@@ -5,7 +5,7 @@ import { loadFontFiles } from "@/files/bundledFonts"
 import { disk } from "@/files/disk"
 import { backupPicker } from "@/files/backupPicker"
 import { createShareFolder } from "@/files/shareFiles"
-import { takeInPhoto } from "@/files/photoIntake"
+import { photoIntake } from "@/files/photoIntake"
 import { createFonts, type Fonts } from "@/imaging/lettering"
 import type { Device } from "@/services/device"
 import { unitOfRegion } from "@/utils/race/distances"
@@ -17,7 +17,7 @@ export const createRealDevice = (): Device => {
     backupPicker,
     shareFolders: { pages: createShareFolder("outbox-pages"), backups: createShareFolder("outbox-backups") },
     openDatabase,
-    takeInPhoto,
+    photoIntake,
     fonts: async () => (fonts ??= createFonts(await loadFontFiles())),
     regionUnit: () => unitOfRegion(getLocales()[0].regionCode),
     newId: randomUUID,

@@ -2,7 +2,7 @@ import { isSkiaLoaded, loadSkia } from "@/imaging/loadSkia"
 import type { Services } from "@/services/createServices"
 
 // What the wall needs in order to start, and the file picker, which has to open within a tap. None of them draws.
-const NEVER_WAITING = ["collection.load", "images.locate", "importer.pick"]
+const NEVER_WAITING = ["collection.load", "drafts.load", "images.locate", "importer.pick"]
 
 type Call = (...values: unknown[]) => unknown
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import FlipCard from "@/components/bibs/FlipCard"
 import RestyleSheet from "@/components/bibs/RestyleSheet"
+import AddNextBib from "@/components/capture/AddNextBib"
 import SourceSheet from "@/components/capture/SourceSheet"
 import ButtonRow from "@/components/ui/ButtonRow"
 import ConfirmDialog from "@/components/ui/ConfirmDialog"
@@ -16,7 +17,7 @@ import { deleteBib, setFavorite } from "@/reducers/bibsSlice"
 import theme from "@/theme"
 import type { Bib } from "@/types"
 
-type Overlay = "add" | "replace" | "restyle" | "delete"
+type Overlay = "replace" | "restyle" | "delete"
 
 const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): ReactElement => {
   const dispatch = useAppDispatch()
@@ -60,18 +61,10 @@ const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): Re
             )}
             <TextButton look="outline" label="Delete" onPress={() => setOverlay("delete")} />
           </ButtonRow>
-          {isJustAdded && (
-            <TextButton
-              look={isGenerated ? "outline" : "main"}
-              icon="plus"
-              label="Add another"
-              onPress={() => setOverlay("add")}
-            />
-          )}
+          {isJustAdded && <AddNextBib look={isGenerated ? "outline" : "main"} />}
         </View>
       </ScrollView>
 
-      {overlay === "add" && <SourceSheet onClose={close} />}
       {overlay === "replace" && <SourceSheet bib={bib} onClose={close} />}
       {overlay === "restyle" && <RestyleSheet bib={bib} onClose={close} />}
       {overlay === "delete" && (

@@ -1,48 +1,66 @@
-import { router } from "expo-router"
-import { useState, type ReactElement } from "react"
+import { router, useIsFocused } from "expo-router"
+import { useEffect, useEffectEvent, type ReactElement } from "react"
 import { STYLE_LABELS } from "@/components/bibs/styleLabels"
+import { useDraftExit } from "@/components/capture/useDraftExit"
 import DateField from "@/components/forms/DateField"
 import DistanceFields from "@/components/forms/DistanceFields"
 import FormScreen from "@/components/forms/FormScreen"
 import LiveGeneratedBib from "@/components/forms/LiveGeneratedBib"
 import RaceField from "@/components/forms/RaceField"
-import LeaveDialog from "@/components/ui/LeaveDialog"
 import Panel from "@/components/ui/Panel"
 import Segments from "@/components/ui/Segments"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
-import { useDraftOwner } from "@/components/capture/useDraftOwner"
-import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { useRaceForm } from "@/components/forms/useRaceForm"
-import { imageChosen, typedKept } from "@/reducers/draftSlice"
-import { BIB_STYLES, type BibStyle } from "@/types"
+import { changeDraft, editDraft } from "@/reducers/draftThunks"
+import { BIB_STYLES } from "@/types"
+import type { Draft } from "@/utils/drafts/draft"
 import { raceFormValues } from "@/utils/race/raceForm"
 
-const BibGenerator = (): ReactElement => {
+/** The first screen of a generated bib's draft. */
+const BibGenerator = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
   const { unit, lastRunnerId } = useAppSelector((state) => state.settings)
-  const [style, setStyle] = useState<BibStyle>("CLASSIC")
-  const race = useRaceForm(raceFormValues(undefined, unit, lastRunnerId))
-  const guard = useLeaveGuard(race.form.formState.isDirty)
-  useDraftOwner()
+  const values = { ...raceFormValues(undefined, unit, lastRunnerId), ...draft.typed }
+  const race = useRaceForm(values)
+  const { form } = race
+  const { id } = draft
+  const style = draft.style ?? "CLASSIC"
+  const exit = useDraftExit(draft)
+
+  // The race form works on the same draft, so this takes up its changes on the way back.
+  const isFocused = useIsFocused()
+  const catchUp = useEffectEvent(() => form.reset(values))
+  useEffect(() => {
+    if (!isFocused) return
+    catchUp()
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values: typed }) => void dispatch(editDraft(id, { typed: { ...typed }, step: "image" })),
+    })
+  }, [dispatch, form, id, isFocused])
 
   // Whatever is missing or wrong is asked for on the race form, which gets the text as typed.
   const goOn = (): void => {
-    dispatch(imageChosen({ kind: "GENERATED", style }))
-    dispatch(typedKept(race.form.getValues()))
+    void dispatch(changeDraft(id, { step: "form" }))
     router.navigate("/new-race")
   }
 
   return (
     <FormScreen title="Generate a bib" submitLabel="Continue" onSubmit={goOn}>
       <LiveGeneratedBib race={race} style={style} />
-      <Segments options={BIB_STYLES} labels={STYLE_LABELS} chosen={style} onChoose={setStyle} />
+      <Segments
+        options={BIB_STYLES}
+        labels={STYLE_LABELS}
+        chosen={style}
+        onChoose={(chosen) => void dispatch(editDraft(id, { style: chosen }))}
+      />
       <Panel>
         <RaceField race={race} name="name" next="bibNumber" />
         <RaceField race={race} name="bibNumber" next="date" />
         <DateField race={race} />
         <DistanceFields race={race} />
       </Panel>
-      <LeaveDialog guard={guard} message="What you typed will be lost." />
+      {exit.question}
     </FormScreen>
   )
 }

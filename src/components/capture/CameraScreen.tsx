@@ -1,7 +1,8 @@
 import { CameraView } from "expo-camera"
 import { router } from "expo-router"
-import { useRef, useState, type ReactElement } from "react"
+import { useEffect, useRef, useState, type ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { takeUprightPhoto } from "@/components/capture/takeUprightPhoto"
 import AppText from "@/components/ui/AppText"
 import IconButton from "@/components/ui/IconButton"
 import { goBack } from "@/components/ui/goBack"
@@ -13,14 +14,14 @@ import { useAppDispatch } from "@/hooks/storeHooks"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { reportingFailure } from "@/reducers/bannerSlice"
-import { openPhoto } from "@/reducers/draftSlice"
+import { addPhotos } from "@/reducers/photoThunks"
 import theme from "@/theme"
+import type { PhotoPurpose } from "@/utils/drafts/draft"
 
 const SHUTTER_SIZE = 72
 const TITLE = "New photo"
 
-/** The camera. `raceId` names the race whose photo is being replaced. */
-const CameraScreen = ({ raceId }: { raceId?: string }): ReactElement => {
+const CameraScreen = ({ purpose }: { purpose: PhotoPurpose }): ReactElement => {
   const dispatch = useAppDispatch()
   const camera = useRef<CameraView>(null)
   const [status, setStatus] = useState<"starting" | "ready" | "failed">("starting")
@@ -28,14 +29,17 @@ const CameraScreen = ({ raceId }: { raceId?: string }): ReactElement => {
   const [isShooting, runShot] = useOneAtATime()
   const { isShort } = useWindowClass()
 
+  // The person may go back while the photo is being prepared.
+  const shooting = useRef<AbortController>(undefined)
+  useEffect(() => () => shooting.current?.abort(), [])
+
   const shoot = (): Promise<void> =>
     runShot(async () => {
-      const shot = await dispatch(
-        reportingFailure(async () => camera.current?.takePictureAsync({ quality: 0.95, imageType: "jpg" })),
-      )
-      const isReady = shot && (await dispatch(openPhoto(shot)))
-      // The person may have gone back meanwhile.
-      if (isReady && camera.current) router.replace({ pathname: "/shape", params: raceId ? { raceId } : {} })
+      const { signal } = (shooting.current = new AbortController())
+      const shot = await dispatch(reportingFailure(async () => camera.current && takeUprightPhoto(camera.current)))
+      if (!shot || !(await dispatch(addPhotos({ source: "camera", files: [shot], purpose }, signal)))) return
+      if (purpose.retakesDraftId) goBack()
+      else router.replace("/shape")
     })
 
   if (status === "failed") {

@@ -1,51 +1,64 @@
 import { Image } from "expo-image"
 import { router } from "expo-router"
-import { useMemo, type ReactElement } from "react"
+import { usePreventRemove } from "expo-router/react-navigation"
+import { useCallback, useMemo, useState, type ReactElement } from "react"
+import { useLookAhead } from "@/components/capture/useLookAhead"
 import PreviewFrame from "@/components/forms/PreviewFrame"
 import RaceForm from "@/components/forms/RaceForm"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
-import { addBib } from "@/reducers/bibsSlice"
-import { typedKept } from "@/reducers/draftSlice"
-import { newcomerArrived } from "@/reducers/wallSlice"
-import type { NewBibImage, Bib } from "@/types"
+import { useBrowserExits } from "@/hooks/useBrowserExits"
+import { useLoaded } from "@/hooks/useLoaded"
+import { useServices } from "@/hooks/useServices"
+import { editDraft, saveAsBib } from "@/reducers/draftThunks"
+import { selectAllRunners } from "@/reducers/selectors"
+import { bibToShow } from "@/reducers/wallSlice"
+import type { Bib, RaceEntry } from "@/types"
+import { typedFor, type Draft } from "@/utils/drafts/draft"
 import { dataUriOf } from "@/utils/images/dataUri"
-import type { RaceFormValues } from "@/utils/race/raceForm"
 
-const NewRace = ({ newImage }: { newImage: NewBibImage }): ReactElement => {
+/** The race form, on a draft. Back loses nothing: it leads to the draft's first screen. */
+const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
-  const typed = useAppSelector((state) => state.draft.typed)
+  const { photos } = useServices()
+  const { id, photo, shape, style } = draft
+  const runners = useAppSelector(selectAllRunners)
+  const [isSaving, setSaving] = useState(false)
+  const areStored = useAppSelector((state) => state.drafts.areStored)
+  usePreventRemove(isSaving, () => undefined)
+  useBrowserExits(isSaving || !areStored, areStored)
+  useLookAhead()
 
-  const preview = useMemo(() => {
-    if (newImage.kind === "GENERATED") return newImage.style
-    const { thumbnail } = newImage.photo
-    const source = { uri: dataUriOf(thumbnail) }
+  const { value: cut } = useLoaded(useCallback(() => (photo ? photos.cut({ photo, shape }) : undefined), [photos, photo, shape]))
+  const picture = useMemo(() => {
+    const source = cut && { uri: dataUriOf(cut.thumbnail) }
     return (
-      <PreviewFrame of={thumbnail}>
+      <PreviewFrame of={cut?.thumbnail ?? photo ?? { width: 1, height: 1 }}>
         {(size) => <Image source={source} accessibilityLabel="" cachePolicy="none" style={size} />}
       </PreviewFrame>
     )
-  }, [newImage])
+  }, [cut, photo])
 
-  // The finished flow leaves the stack, so Back from the new bib goes to the wall.
-  const showBib = ({ id }: Bib): void => {
-    dispatch(newcomerArrived(id))
-    router.dismissAll()
-    router.push({ pathname: "/bib/[raceId]", params: { raceId: id, added: "1" } })
+  const save = async (entry: RaceEntry): Promise<Bib | undefined> => {
+    setSaving(true)
+    return dispatch(saveAsBib(id, entry)).finally(() => setSaving(false))
   }
 
-  const reshape = (values: RaceFormValues): void => {
-    dispatch(typedKept(values))
-    router.back()
+  // The finished flow leaves the stack, so Back from the new bib goes to the wall.
+  const showBib = ({ id: raceId }: Bib): void => {
+    dispatch(bibToShow({ raceId, reason: "added" }))
+    router.dismissAll()
+    router.push({ pathname: "/bib/[raceId]", params: { raceId, added: "1" } })
   }
 
   return (
     <RaceForm
       title="Race details"
-      preview={preview}
-      typed={typed}
-      onSave={(entry) => dispatch(addBib(entry, newImage))}
+      preview={style ?? picture}
+      typed={typedFor(draft, runners)}
+      onChange={(typed) => void dispatch(editDraft(id, { typed, step: "form" }))}
+      onSave={save}
       onSaved={showBib}
-      onReshape={newImage.kind === "PHOTO" ? reshape : undefined}
+      onReshape={photo ? router.back : undefined}
     />
   )
 }

@@ -1,49 +1,74 @@
-import { router } from "expo-router"
-import { useState, type ReactElement } from "react"
-import { useDraftOwner } from "@/components/capture/useDraftOwner"
+import { router, useIsFocused } from "expo-router"
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from "react"
+import { ActivityIndicator } from "react-native"
+import BatchProgress from "@/components/capture/BatchProgress"
+import DraftActions from "@/components/capture/DraftActions"
+import { useDraftExit } from "@/components/capture/useDraftExit"
 import ShapeEditor from "@/components/shape/ShapeEditor"
+import EmptyState from "@/components/ui/EmptyState"
 import { goBack } from "@/components/ui/goBack"
-import LeaveDialog from "@/components/ui/LeaveDialog"
 import TitledScreen from "@/components/ui/TitledScreen"
-import { useAppDispatch } from "@/hooks/storeHooks"
-import { useLeaveGuard } from "@/hooks/useLeaveGuard"
-import { replaceImage } from "@/reducers/bibsSlice"
-import { cutBib, imageChosen } from "@/reducers/draftSlice"
-import type { Photo, Shape, ShapeChoice } from "@/types"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { useLoaded } from "@/hooks/useLoaded"
+import { useServices } from "@/hooks/useServices"
+import { reportingFailure } from "@/reducers/bannerSlice"
+import { editDraft, saveAsReplacement } from "@/reducers/draftThunks"
+import theme from "@/theme"
+import type { ShapeChoice } from "@/types"
+import type { Draft } from "@/utils/drafts/draft"
+import { placeText } from "@/utils/drafts/draftTexts"
 
-interface Props {
-  photo: Photo
-  earlierShape: Shape | null
-  /** The race whose photo is being replaced. */
-  raceId?: string
-}
-
-const ShapeScreen = ({ photo, earlierShape, raceId }: Props): ReactElement => {
+/** The shape editor, on a draft. */
+const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
-  const [isChanged, setChanged] = useState(false)
-  const guard = useLeaveGuard(!earlierShape || isChanged)
-  useDraftOwner()
+  const { photos } = useServices()
+  const { id, photo, batch, replacesRaceId } = draft
+  const { value: opened, problem } = useLoaded(useCallback(() => (photo ? photos.open(photo) : undefined), [photos, photo]))
+  const [isSaving, setSaving] = useState(false)
+  const exit = useDraftExit(draft, isSaving)
 
-  const save = async (choice: ShapeChoice): Promise<void> => {
-    const newImage = !guard.isFinished && (await dispatch(cutBib(photo, choice)))
-    if (!newImage) return
-    if (!raceId) {
-      dispatch(imageChosen(newImage))
+  // The last of a batch was skipped, or turned out to be unreadable.
+  const isFocused = useIsFocused()
+  const isLeftEmpty = useAppSelector((state) => state.drafts.openId === null) && isFocused
+  const leave = useEffectEvent(() => exit.finish(goBack))
+  useEffect(() => void (isLeftEmpty && leave()), [isLeftEmpty])
+
+  const save = async (shape: ShapeChoice): Promise<void> => {
+    void dispatch(editDraft(id, { shape }))
+    setSaving(true)
+    if (replacesRaceId) {
+      if (await dispatch(saveAsReplacement(id, replacesRaceId))) return exit.finish(goBack)
+    } else if (await dispatch(reportingFailure(() => photos.cut({ ...draft, shape })))) {
+      void dispatch(editDraft(id, { step: "form" }))
       router.navigate("/new-race")
-    } else if (await dispatch(replaceImage(raceId, newImage))) {
-      guard.finish(goBack)
     }
+    setSaving(false)
   }
 
+  const actions = draft.source !== "stored" && <DraftActions draft={draft} />
   return (
-    <TitledScreen title="Shape your bib">
-      <ShapeEditor
-        photo={photo}
-        start={earlierShape && { quarterTurns: 0, shape: earlierShape }}
-        onChange={() => setChanged(true)}
-        onSave={save}
-      />
-      <LeaveDialog guard={guard} message={earlierShape ? "The bib keeps the shape that it had." : "This photo won't be kept."} />
+    <TitledScreen title={batch ? `Shape bib ${placeText(batch)}` : "Shape your bib"}>
+      {batch && <BatchProgress batch={batch} />}
+      {opened && (
+        <ShapeEditor
+          key={photo?.fileName}
+          {...opened}
+          placeInFrame={photo?.placeInFrame}
+          start={draft.shape}
+          actions={actions}
+          onChange={(shape) => void dispatch(editDraft(id, { shape, step: "image" }))}
+          onSave={save}
+        />
+      )}
+      {problem && (
+        <EmptyState title="The photo can't be opened" message={problem}>
+          {actions}
+        </EmptyState>
+      )}
+      {!photo && (
+        <EmptyState picture={<ActivityIndicator aria-hidden color={theme.colors.gold} />} title="Preparing the photo…" />
+      )}
+      {exit.question}
     </TitledScreen>
   )
 }

@@ -1,61 +1,91 @@
 import { Camera } from "expo-camera"
-import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from "expo-image-picker"
 import { router } from "expo-router"
-import { useState } from "react"
+import { useEffect, useRef, useState } from "react"
+import { isLibraryRestricted, pickPhotos } from "@/components/capture/pickPhotos"
 import { useAppDispatch } from "@/hooks/storeHooks"
-import { useOneAtATime } from "@/hooks/useOneAtATime"
+import { useServices } from "@/hooks/useServices"
 import { bannerShown } from "@/reducers/bannerSlice"
-import { openPhoto, reopenOriginal, type Opening } from "@/reducers/draftSlice"
-import { NOT_A_PHOTO } from "@/utils/images/imageLimits"
+import { startGenerated } from "@/reducers/draftThunks"
+import { addPhotos } from "@/reducers/photoThunks"
+import type { PhotoPurpose } from "@/utils/drafts/draft"
+import { explainFailure } from "@/utils/failures"
+import { MOST_PHOTOS_AT_ONCE } from "@/utils/images/imageLimits"
 
 export type RefusedSource = "camera" | "library"
 
-interface PhotoSources {
+export interface PhotoSources {
+  isForNewBib: boolean
   refused: RefusedSource | undefined
   isPreparing: boolean
-  fromCamera: () => Promise<void>
-  fromLibrary: () => Promise<void>
-  fromOriginal: (raceId: string) => Promise<void>
+  camera: () => Promise<void>
+  library: () => Promise<void>
+  generated: () => void
+  /** Calls off a photo that is being prepared, and forgets a refusal. */
+  cancel: () => void
 }
 
-const isLibraryRestricted = async (): Promise<boolean> => {
-  const { status, accessPrivileges } = await getMediaLibraryPermissionsAsync()
-  return status === "denied" || accessPrivileges === "limited"
-}
-
-/** The ways to a photo, for a new bib or for the race given. `onLeave` runs as the next screen opens. */
-export const usePhotoSources = (raceId: string | undefined, onLeave: () => void): PhotoSources => {
+/** The ways to a bib's image. `onDone` runs as the next screen opens. */
+export const usePhotoSources = (purpose: PhotoPurpose, onDone: () => void): PhotoSources => {
   const dispatch = useAppDispatch()
+  const { drafts } = useServices()
   const [refused, setRefused] = useState<RefusedSource>()
-  const [isPreparing, prepare] = useOneAtATime()
+  const [isPreparing, setPreparing] = useState(false)
+  const picking = useRef<AbortController>(undefined)
+  const isForNewBib = !purpose.replacesRaceId && !purpose.retakesDraftId
+  useEffect(() => () => picking.current?.abort(), [])
 
-  const goTo = (pathname: "/capture" | "/shape"): void => {
-    onLeave()
-    router.navigate({ pathname, params: raceId ? { raceId } : {} })
+  const pick = async (signal: AbortSignal): Promise<void> => {
+    void drafts.notePick(purpose)
+    let failure: unknown
+    const files = await pickPhotos(isForNewBib ? MOST_PHOTOS_AT_ONCE : 1).catch((error: unknown) => {
+      failure = error
+      return []
+    })
+    if (files.length === 0) {
+      // The system's picker needs no permission, so one is only blamed when nothing comes back.
+      if (await isLibraryRestricted()) setRefused("library")
+      else if (failure) dispatch(bannerShown({ tone: "failure", text: explainFailure(failure) }))
+      return
+    }
+
+    setRefused(undefined)
+    setPreparing(!signal.aborted)
+    const isOpen = await dispatch(addPhotos({ source: "library", files, purpose }, signal))
+    if (!signal.aborted) setPreparing(false)
+    if (!isOpen) return
+    onDone()
+    router.navigate("/shape")
   }
 
-  const shape = (opening: Opening): Promise<void> =>
-    prepare(async () => {
-      if (await dispatch(opening)) goTo("/shape")
-    })
-
   return {
+    isForNewBib,
     refused,
     isPreparing,
 
-    fromCamera: async () => {
-      if ((await Camera.requestCameraPermissionsAsync()).granted) goTo("/capture")
-      else setRefused("camera")
+    camera: async () => {
+      if (!(await Camera.requestCameraPermissionsAsync()).granted) return setRefused("camera")
+      setRefused(undefined)
+      onDone()
+      router.navigate({ pathname: "/capture", params: { ...purpose } })
     },
 
-    // The system's picker needs no permission, so one is only blamed when nothing comes back.
-    fromLibrary: async () => {
-      const result = await launchImageLibraryAsync({ mediaTypes: "images", quality: 1 }).catch(() => null)
-      if (result?.assets?.[0]) await shape(openPhoto(result.assets[0]))
-      else if (await isLibraryRestricted()) setRefused("library")
-      else if (!result) dispatch(bannerShown({ tone: "failure", text: NOT_A_PHOTO }))
+    // The picker takes a moment to appear, in which a second tap would open it again.
+    library: async () => {
+      if (picking.current && !picking.current.signal.aborted) return
+      const attempt = (picking.current = new AbortController())
+      await pick(attempt.signal).finally(() => attempt.abort())
     },
 
-    fromOriginal: (id) => shape(reopenOriginal(id)),
+    generated: () => {
+      dispatch(startGenerated())
+      onDone()
+      router.navigate("/generate")
+    },
+
+    cancel: () => {
+      picking.current?.abort()
+      setPreparing(false)
+      setRefused(undefined)
+    },
   }
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { useEffect, type ReactElement } from "react"
 import { useWatch } from "react-hook-form"
 import { Keyboard, StyleSheet, View } from "react-native"
 import DateField from "@/components/forms/DateField"
@@ -29,21 +29,26 @@ interface Props {
   preview: ReactElement | BibStyle
   stored?: Bib
   typed?: Partial<RaceFormValues>
+  onChange?: (values: RaceFormValues) => void
   /** Resolves to undefined if the save failed. The form then stays as it is. */
   onSave: (entry: RaceEntry) => Promise<Bib | undefined>
   onSaved: (bib: Bib) => void
   /** Offers the way back to the shape editor that keeps what was typed. */
-  onReshape?: (typed: RaceFormValues) => void
+  onReshape?: () => void
 }
 
 /** The one form for adding and editing a race. */
-const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }: Props): ReactElement => {
+const RaceForm = ({ title, preview, stored, typed, onChange, onSave, onSaved, onReshape }: Props): ReactElement => {
   const runners = useAppSelector(selectAllRunners)
   const { unit, lastRunnerId } = useAppSelector((state) => state.settings)
   const race = useRaceForm({ ...raceFormValues(stored, unit, lastRunnerId), ...typed }, stored)
   const { form } = race
   const [runnerId, courseType] = useWatch({ control: form.control, name: ["runnerId", "courseType"] })
-  const guard = useLeaveGuard(form.formState.isDirty)
+  const guard = useLeaveGuard(form.formState.isDirty && stored !== undefined)
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.({ ...values }) }),
+    [form, onChange],
+  )
   const isRoomy = !useWindowClass().hasLargeText
   const [isSaving, runSave] = useOneAtATime()
 
@@ -58,13 +63,7 @@ const RaceForm = ({ title, preview, stored, typed, onSave, onSaved, onReshape }:
     <FormScreen title={title} submitLabel="Save" isBusy={isSaving} onSubmit={() => runSave(() => save())}>
       {typeof preview === "string" ? <LiveGeneratedBib race={race} style={preview} /> : preview}
       {onReshape && (
-        <TextButton
-          look="quiet"
-          icon="vector-square"
-          label="Adjust shape"
-          onPress={() => guard.finish(() => onReshape(form.getValues()))}
-          style={styles.reshape}
-        />
+        <TextButton look="quiet" icon="vector-square" label="Adjust shape" onPress={onReshape} style={styles.reshape} />
       )}
       <Panel>
         <RaceField race={race} name="name" next="date" />

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react"
 import ImportButton from "@/components/backup/ImportButton"
+import { useRetryStartup } from "@/components/shell/useRetryStartup"
 import Icon from "@/components/ui/Icon"
 import Screen from "@/components/ui/Screen"
 import EmptyState from "@/components/ui/EmptyState"
 import TextButton from "@/components/ui/TextButton"
-import { useAppDispatch } from "@/hooks/storeHooks"
-import { loadCollection, type StartupFailure } from "@/reducers/startupSlice"
+import type { StartupFailure } from "@/reducers/startupSlice"
 import theme from "@/theme"
 
 const StartupProblem = ({ failure }: { failure: StartupFailure }): ReactElement => {
-  const dispatch = useAppDispatch()
+  const retry = useRetryStartup()
   return (
     <Screen>
       <EmptyState
@@ -17,7 +17,7 @@ const StartupProblem = ({ failure }: { failure: StartupFailure }): ReactElement 
         title="Your bibs can't be opened"
         message={failure.explanation}
       >
-        <TextButton label="Try again" onPress={() => dispatch(loadCollection())} />
+        <TextButton label="Try again" onPress={retry} />
         {failure.cause === "damaged" && <ImportButton />}
       </EmptyState>
     </Screen>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import SourceSheet from "@/components/capture/SourceSheet"
+import WaitingDrafts from "@/components/capture/WaitingDrafts"
 import Screen from "@/components/ui/Screen"
 import EmptyState from "@/components/ui/EmptyState"
 import PlusButton from "@/components/ui/PlusButton"
@@ -14,7 +15,6 @@ import { useHiddenNewcomerNotice } from "@/components/wall/useHiddenNewcomerNoti
 import WallHeader from "@/components/wall/WallHeader"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useFrameSize } from "@/hooks/useFrameSize"
-import { useInterruptedPick } from "@/components/capture/useInterruptedPick"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectShownBibs } from "@/reducers/selectors"
 import { filterApplied } from "@/reducers/wallSlice"
@@ -30,11 +30,11 @@ const WallScreen = (): ReactElement => {
   const closeSheet = (): void => setSheet(undefined)
   const add = (): void => setSheet("add")
   useHiddenNewcomerNotice()
-  useInterruptedPick()
 
   return (
     <Screen isTab>
       <WallHeader hasBibs={hasBibs} onFilter={() => setSheet("filter")} />
+      <WaitingDrafts />
       <View style={styles.frame} onLayout={measureFrame}>
         {!hasBibs && <EmptyWall onAdd={add} />}
         {hasBibs && !hasMatches && (

@@ -1,13 +1,12 @@
 import { bannerShown, reportingFailure } from "@/reducers/bannerSlice"
-import { addBib } from "@/reducers/bibsSlice"
 import { loadCollection } from "@/reducers/startupSlice"
-import { inventBibImage } from "@testing/bibImages"
+import { addBib } from "@testing/addBib"
 import { raceDetails } from "@testing/races"
 import { startWith } from "@testing/startedApp"
 
 test("a failure's banner goes when the retry has saved", async () => {
   const { dispatch, getState, device } = await startWith({ count: 1 })
-  const save = addBib({ details: raceDetails({}), runnerId: null }, inventBibImage())
+  const save = addBib({ details: raceDetails({}), runnerId: null })
   device.failAt(1)
   expect(await dispatch(save)).toBeUndefined()
   expect(getState().banner.tone).toBe("failure")

@@ -1,10 +1,10 @@
-import { addBib, deleteBib, editBib, setFavorite } from "@/reducers/bibsSlice"
+import { deleteBib, editBib, setFavorite } from "@/reducers/bibsSlice"
 import { repairThumbnail } from "@/reducers/imagesSlice"
 import { selectShownBibs } from "@/reducers/selectors"
 import { loadCollection } from "@/reducers/startupSlice"
 import { filterApplied } from "@/reducers/wallSlice"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
-import { inventBibImage } from "@testing/bibImages"
+import { addBib } from "@testing/addBib"
 import { inventRaces, raceDetails } from "@testing/races"
 import { startWith } from "@testing/startedApp"
 
@@ -14,12 +14,7 @@ test("after adds, edits, favorites and deletes the store holds what a restart lo
   const { dispatch, getState } = await startWith({ count: 12, years: 2 })
   for (const [step, { date, finishSeconds }] of inventRaces({ count: 24, years: 2, seed: 5 }).entries()) {
     const { id, isFavorite } = getState().bibs[(step * 5) % 11]
-    const changes = [
-      addBib(entry({ finishSeconds }), inventBibImage()),
-      editBib(id, entry({ date })),
-      setFavorite(id, !isFavorite),
-      deleteBib(id),
-    ]
+    const changes = [addBib(entry({ finishSeconds })), editBib(id, entry({ date })), setFavorite(id, !isFavorite), deleteBib(id)]
     await dispatch(changes[step % 4])
   }
   const { bibs, bestIds, banner } = getState()
@@ -48,7 +43,7 @@ test("a filter on a year or distance that no longer exists is dropped, and the r
 test("a failed save shows its cause and adds nothing", async () => {
   const { device, dispatch, getState } = await startWith({ count: 1 })
   device.failAt(2, { message: "ENOSPC" })
-  expect(await dispatch(addBib(entry({}), inventBibImage()))).toBeUndefined()
+  expect(await dispatch(addBib(entry({})))).toBeUndefined()
   expect(getState()).toMatchObject({ banner: { tone: "failure", text: "Not enough space" }, bibs: { length: 1 } })
 })
 

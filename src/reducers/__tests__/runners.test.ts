@@ -1,11 +1,11 @@
 import * as fc from "fast-check"
-import { addBib, deleteBib, editBib } from "@/reducers/bibsSlice"
+import { deleteBib, editBib } from "@/reducers/bibsSlice"
 import { deleteRunner, saveRunner } from "@/reducers/runnersSlice"
 import { filterApplied } from "@/reducers/wallSlice"
 import theme from "@/theme"
 import { freshColor } from "@/utils/race/runners"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
-import { inventBibImage } from "@testing/bibImages"
+import { addBib } from "@testing/addBib"
 import { raceDetails } from "@testing/races"
 import { restart, startWith } from "@testing/startedApp"
 
@@ -71,7 +71,7 @@ test("after the only runner is deleted, the next save makes Me again", async () 
   await dispatch(deleteBib(getState().bibs[0].id))
   await dispatch(deleteRunner(getState().runners[0].id, null))
   expect(getState()).toMatchObject({ runners: [], settings: { lastRunnerId: null } })
-  await dispatch(addBib({ details: raceDetails(), runnerId: null }, inventBibImage()))
+  await dispatch(addBib({ details: raceDetails(), runnerId: null }))
   expect(getState().runners).toMatchObject([{ name: "Me" }])
 })
 
@@ -102,7 +102,6 @@ const bestsFromScratch = (races) => {
 }
 
 test("after any run of adds, edits, deletes and reassignments the stored bests equal those worked out from scratch", async () => {
-  const newImage = inventBibImage()
   const distances = [{ distanceCategory: "10K" }, ...[9949, 9950, 10000, 10049].map((distanceMeters) => ({ distanceMeters }))]
   const step = fc.record({
     kind: fc.constantFrom("add", "add", "add", "edit", "delete", "reassign"),
@@ -130,7 +129,7 @@ test("after any run of adds, edits, deletes and reassignments the stored bests e
           if (kind === "reassign") {
             await dispatch(deleteRunner(runnerId, runners[(first + 1) % 3].id))
             await dispatch(newRunner(`Runner ${index}`))
-          } else if (kind === "add" || !bib) await dispatch(addBib(entry, newImage))
+          } else if (kind === "add" || !bib) await dispatch(addBib(entry))
           else await dispatch(kind === "edit" ? editBib(bib.id, entry) : deleteBib(bib.id))
           expect(getState().banner).toBeNull()
           expect(getState().bestIds).toEqual(bestsFromScratch(getState().bibs))

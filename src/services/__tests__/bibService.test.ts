@@ -127,7 +127,7 @@ describe("a full disk", () => {
     await settle(services)
     const save = () => services.bibs.add(entry({ notes: "東".repeat(2000) }), inventBibImage())
 
-    databaseOf(device).exec("PRAGMA max_page_count = 1")
+    databaseOf(device).exec("VACUUM; PRAGMA max_page_count = 1")
     await expect(save()).rejects.toThrow("Not enough space")
     databaseOf(device).exec("PRAGMA max_page_count = 10000")
     await save()
@@ -172,8 +172,39 @@ test.each([
   expect(filesOf(device).size).toBe(9)
 })
 
-test("a photo over 100 MB is refused before it is read, and one that can't be read says so", async () => {
-  const { photos } = createServices(createTestDevice())
-  await expect(photos.takeIn({ uri: "huge.jpg", fileSize: 100_000_001 })).rejects.toThrow("over 100 MB")
-  await expect(photos.takeIn({ uri: "notes.jpg", fileSize: 100_000_000 })).rejects.toThrow("isn't a photo")
+describe("a replaced photo", () => {
+  const replaceTwice = async () => {
+    const device = createTestDevice()
+    const services = await seedCollection(device, { count: 1 })
+    const before = await afterRestart(copyStorage(device.storage))
+    const [{ id }] = (await settle(services)).bibs
+    await services.bibs.replaceImage(id, inventBibImage({ name: "Second" }))
+    const { bib } = await services.bibs.replaceImage(id, inventBibImage({ name: "Third", isTraced: true }))
+    await settle(services)
+    return { device, services, before, bib }
+  }
+
+  test("is kept until the next start has found the new one sound", async () => {
+    const { device, bib } = await replaceTwice()
+    expect(filesOf(device).size).toBe(6)
+    await afterRestart(device.storage)
+    expect([filesOf(device).size, filesOf(device).has(bib.front.fileName)]).toEqual([3, true])
+  })
+
+  test.each([
+    ["fileName", "empty", () => new Uint8Array()],
+    ["fileName", "cut short", (bytes) => bytes.slice(0, -100)],
+    ["originalFileName", "all zeros", (bytes) => new Uint8Array(bytes.length)],
+  ])("comes back where a power cut left the new %s %s", async (column, _, spoil) => {
+    const { device, before, bib } = await replaceTwice()
+    filesOf(device).set(bib.front[column], spoil(filesOf(device).get(bib.front[column])))
+    expect(await afterRestart(device.storage)).toEqual(before)
+  })
+
+  test("goes at once when its bib is deleted", async () => {
+    const { device, services, bib } = await replaceTwice()
+    await services.bibs.remove(bib.id)
+    await settle(services)
+    expect(filesOf(device).size).toBe(0)
+  })
 })

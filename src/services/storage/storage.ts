@@ -1,6 +1,7 @@
 import type { Device } from "@/services/device"
 import { openCollectionFiles, sweepFiles, type CollectionFiles } from "@/services/storage/collectionFiles"
 import { currentCollectionNumber, makeCurrent, collectionName } from "@/services/storage/collectionMarkers"
+import { settleReplacedImages } from "@/services/storage/replacedImages"
 import { NOT_ENOUGH_SPACE, PlainError, saysDiskIsFull, StartupError } from "@/utils/failures"
 import { createJobQueue } from "@/utils/jobQueue"
 
@@ -34,6 +35,8 @@ export const createStorage = (device: Device): CollectionStorage => {
   const open = async (): Promise<CollectionFiles> => {
     await device.disk.claim()
     collection = await openCollectionFiles(device, collectionName(await currentCollectionNumber(device.disk)))
+    // Where this fails, as on a full disk, both photos stay for the next start.
+    await settleReplacedImages(collection).catch(() => undefined)
     void sweep()
     // Archives from an earlier run, which can be as large as the whole collection.
     void enqueue(() => Promise.allSettled([device.shareFolders.backups.clear(), device.backupPicker.clear()]))

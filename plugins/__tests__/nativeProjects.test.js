@@ -46,6 +46,17 @@ test("iOS keeps the documents out of iCloud, and asks only for the camera and ph
   expect(settings).not.toContain("UIFileSharingEnabled")
 })
 
+test("iOS starts the app from a scene, without which iOS 27 stops it at launch", () => {
+  expect(generated("ios/BibWall/Info.plist")).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/)
+  expect(generated("ios/BibWall/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider")
+  expect(generated("ios/BibWall/AppDelegate.swift")).not.toContain("UIWindow(frame:")
+})
+
+test("Reanimated is new enough to keep a sheet's place behind Android's picker", () => {
+  const { version } = require("react-native-reanimated/package.json")
+  expect(version.localeCompare("4.5.3", "en", { numeric: true })).toBeGreaterThanOrEqual(0)
+})
+
 test("neither has a barcode scanner", () => {
   expect(generated("android/gradle.properties")).toContain("expo.camera.barcode-scanner-enabled=false")
   expect(JSON.parse(generated("ios/Podfile.properties.json"))["expo.camera.barcode-scanner-enabled"]).toBe("false")

@@ -1,0 +1,61 @@
+import { useIsFocused } from "expo-router"
+import { useState, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import SourceChoices from "@/components/capture/SourceChoices"
+import { SOURCE_ICONS } from "@/components/capture/sourceIcons"
+import { useContinueDraft } from "@/components/capture/useContinueDraft"
+import { useLookAhead } from "@/components/capture/useLookAhead"
+import { usePhotoSources } from "@/components/capture/usePhotoSources"
+import AppText from "@/components/ui/AppText"
+import IconButton from "@/components/ui/IconButton"
+import TextButton from "@/components/ui/TextButton"
+import { useAppSelector } from "@/hooks/storeHooks"
+import theme from "@/theme"
+import { nextDraft } from "@/utils/drafts/draft"
+import { placeText, waitingText } from "@/utils/drafts/draftTexts"
+import { useKept } from "@/hooks/useKept"
+
+/** After a save: on to the next draft, or else straight to the source that was used last. */
+const AddNextBib = ({ look = "main" }: { look?: "main" | "outline" }): ReactElement => {
+  const isFocused = useIsFocused()
+  // As it stood when the next screen opened, so that the button doesn't change while this one slides away.
+  const drafts = useKept(useAppSelector((state) => (isFocused ? state.drafts : null)))
+  const [isChoosing, setChoosing] = useState(false)
+  const close = (): void => setChoosing(false)
+  const sources = usePhotoSources({}, close)
+  const continueDraft = useContinueDraft()
+  useLookAhead()
+
+  const { list = [], openId, lastSaved } = drafts ?? {}
+  const waiting = list.filter(({ id, batch }) => batch || id !== openId)
+  const next = nextDraft(waiting, lastSaved?.batchId)
+  if (next) {
+    return (
+      <View style={styles.row}>
+        <TextButton label="Next bib" onPress={() => continueDraft(next)} style={styles.button} />
+        <AppText variant="strong" color={theme.colors.onBackground} style={styles.place}>
+          {next.batch ? placeText(next.batch) : waitingText(waiting.length)}
+        </AppText>
+      </View>
+    )
+  }
+
+  const source = lastSaved?.source === "camera" || lastSaved?.source === "generated" ? lastSaved.source : "library"
+  return (
+    <View style={styles.row}>
+      <TextButton look={look} icon={SOURCE_ICONS[source]} label="Add another" onPress={sources[source]} style={styles.button} />
+      <IconButton icon="dots-horizontal" label="Other sources" onPress={() => setChoosing(true)} />
+      {(isChoosing || sources.refused || sources.isPreparing) && (
+        <SourceChoices title="Add a bib" sources={sources} onClose={close} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: 4 },
+  button: { flexGrow: 1 },
+  place: { paddingHorizontal: 12 },
+})
+
+export default AddNextBib

@@ -1,0 +1,19 @@
+import { getMediaLibraryPermissionsAsync, getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker"
+import type { NewPhotos } from "@/reducers/photoThunks"
+
+/** Empty where the person cancels. */
+export const pickPhotos = async (most: number): Promise<NewPhotos["files"]> => {
+  const options = { allowsMultipleSelection: most > 1, selectionLimit: most, orderedSelection: true }
+  return (await launchImageLibraryAsync({ mediaTypes: "images", quality: 1, ...options })).assets ?? []
+}
+
+/** Android may close the app behind the picker. These are the photos that were picked meanwhile. */
+export const interruptedPick = async (): Promise<NewPhotos["files"]> => {
+  const result = await getPendingResultAsync()
+  return result && "assets" in result ? (result.assets ?? []) : []
+}
+
+export const isLibraryRestricted = async (): Promise<boolean> => {
+  const { status, accessPrivileges } = await getMediaLibraryPermissionsAsync()
+  return status === "denied" || accessPrivileges === "limited"
+}

@@ -1,0 +1,38 @@
+import type { Batch, Draft } from "@/utils/drafts/draft"
+import { countText, wholeText } from "@/utils/numbers"
+import type { RaceFormValues } from "@/utils/race/raceForm"
+
+const MOST_NAMES = 3
+
+const TEXT_FIELDS = [
+  "name",
+  "date",
+  "distanceMeters",
+  "finishSeconds",
+  "placement",
+  "fieldSize",
+  "location",
+  "bibNumber",
+  "resultsUrl",
+  "notes",
+] satisfies (keyof RaceFormValues)[]
+
+export const hasTypedText = ({ typed }: Draft): boolean => TEXT_FIELDS.some((field) => typed[field]?.trim())
+
+export const placeText = ({ number, count }: Batch): string => `${wholeText(number)} of ${wholeText(count)}`
+
+export const waitingText = (count: number): string => `${countText(count, "bib")} waiting`
+
+export const namesText = (names: string[]): string =>
+  names.slice(0, MOST_NAMES).join(", ") + (names.length > MOST_NAMES ? ` and ${wholeText(names.length - MOST_NAMES)} more` : "")
+
+/** What discarding a draft costs, and what it doesn't. */
+export const lossText = (draft: Draft): string => {
+  if (draft.source === "stored") return "If you discard these changes, the bib keeps the shape that it had."
+  if (draft.replacesRaceId) return "If you discard this photo, the bib keeps the image that it had."
+  if (draft.source === "generated") return "If you discard it, what you entered is lost."
+  const typed = hasTypedText(draft)
+  return draft.source === "camera"
+    ? `If you discard it, the photo ${typed ? "and what you typed are" : "is"} lost.`
+    : `If you discard it, ${typed ? "what you typed is lost. The" : "the"} photo stays in your library.`
+}
