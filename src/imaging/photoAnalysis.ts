@@ -1,14 +1,12 @@
 import type { Corners, EncodedImage, Point } from "@/types"
-import { decodeImage, sizeOf, withSkia, type Hold } from "./canvas"
-import { findCorners, workingSize } from "./detect/findCorners"
+import { decodeImage, withSkia, type Hold } from "./canvas"
 import { runInTurns } from "./detect/stages"
-import { scaledPixels } from "./detectCorners"
-
-export interface SnapOptions {
-  /** A fingertip, as a fraction of the photo's long edge. */
-  reach: number
-  isClosed: boolean
-}
+import { cornersIn } from "./detectCorners"
+import { findCutOutOutline } from "./outline/cutOutOutline"
+import { findOutline } from "./outline/findOutline"
+import { surveyPhoto } from "./outline/overview"
+import { pyramidOf } from "./outline/pyramid"
+import { snapPath, type SnapOptions } from "./outline/snapPath"
 
 /**
  * Points run from 0 to 1 across the unturned photo, and null means unsure. Once the analysis is cancelled, every answer
@@ -38,29 +36,38 @@ export const analysePhoto = (photo: EncodedImage, signal: AbortSignal): PhotoAna
   }
   const image = once(() => decodeImage(photo.bytes, holdUntilCancelled))
 
-  function* untilCancelled<T>(stages: Generator<void, T>): Generator<void, T | null> {
-    while (!signal.aborted) {
-      const stage = stages.next()
+  function* untilCancelled<T>(start: () => Generator<void, T>): Generator<void, T | null> {
+    for (let stages; !signal.aborted; yield) {
+      const stage = (stages ??= start()).next()
       if (stage.done) return stage.value
-      yield
     }
     return null
   }
-  const run = <T>(stages: Generator<void, T>): Promise<T | null> => runInTurns(untilCancelled(stages))
-
-  function* searchCorners(): Generator<void, Corners | null> {
-    const size = workingSize(sizeOf(image()))
-    const pixels = size && scaledPixels(image(), size)
-    yield
-    return pixels && (yield* findCorners(pixels))
+  const run = <T>(start: () => Generator<void, T>): Promise<T | null> => runInTurns(untilCancelled(start))
+  const runOn = async <Input, T>(
+    input: Promise<Input | null>,
+    start: (input: Input) => Generator<void, T>,
+  ): Promise<T | null> => {
+    const ready = await input
+    return ready && run(() => start(ready))
   }
-  const corners = once(() => run(searchCorners()))
+
+  const corners = once(() => run(() => cornersIn(image())))
+  const pyramid = once(() => run(() => pyramidOf(image(), holdUntilCancelled)))
+  const overview = once(() => runOn(pyramid(), surveyPhoto))
+  const cutOutOutline = once(async () =>
+    photo.extension === "jpg" ? null : runOn(pyramid(), ([pixels]) => findCutOutOutline(pixels)),
+  )
+  const searchOutline = async (): Promise<Point[] | null> => {
+    const guess = await corners()
+    return runOn(overview(), (ready) => findOutline(ready, guess))
+  }
 
   return {
     corners,
-    cornersAround: corners,
-    cutOutOutline: async () => null,
-    outline: corners,
-    snap: async (path) => path,
+    cornersAround: (point) => run(() => cornersIn(image(), point)),
+    cutOutOutline,
+    outline: once(async () => (await cutOutOutline()) ?? searchOutline()),
+    snap: async (path, options) => (await runOn(overview(), (ready) => snapPath(ready, path, options))) ?? path,
   }
 }
