@@ -41,13 +41,17 @@ export const driverFor = (page, origin) => {
     fill: async (values) => {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value)
     },
-    /** From the shape editor to the new bib's detail. */
+    /** From the shape editor to the new bib's detail. Where neither the name nor a chip gives the distance, it is a 10K. */
     saveRace: async (values, ...chips) => {
       await app.tap("Save")
       await app.fill(values)
       for (const chip of chips) await app.tap(chip)
       await app.tap("Save")
-      await button("Add another").waitFor()
+      const question = page.getByRole("dialog", { name: "Which distance was it?" })
+      const saved = page.getByTestId("bib-front").filter({ visible: true })
+      await question.or(saved).first().waitFor()
+      if (await question.isVisible()) await app.tap("10K")
+      await saved.waitFor()
     },
     flip: async () => {
       await page.getByTestId("bib-front").tap()

@@ -1,24 +1,33 @@
 import { useState, type ReactElement } from "react"
 import { Keyboard } from "react-native"
-import DayPicker from "@/components/forms/DayPicker"
+import DatePicker from "@/components/forms/DatePicker"
 import RaceField, { type FieldName } from "@/components/forms/RaceField"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { useReadings } from "@/components/forms/useReadings"
 import IconButton from "@/components/ui/IconButton"
-import type { RaceFormState } from "@/components/forms/useRaceForm"
 import theme from "@/theme"
-import { longDayText } from "@/utils/race/days"
+import { dateLocaleOf } from "@/utils/parse/dateLocale"
+import { editableDate } from "@/utils/parse/typedDate"
+import { longDateText, type RaceDate } from "@/utils/race/raceDates"
+
+const noteFor = (date: RaceDate | undefined): string => {
+  if (!date) return "A year or a month is enough"
+  return date.datePrecision === "DAY" ? longDateText(date) : `Sometime in ${longDateText(date)}`
+}
 
 const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): ReactElement => {
   const [isPicking, setPicking] = useState(false)
-  const day = useReadings(race).date.value
+  const { date, datePrecision } = useReadings(race)
+  const understood = date.value && datePrecision.value ? { date: date.value, datePrecision: datePrecision.value } : undefined
 
   const openPicker = (): void => {
     Keyboard.dismiss()
+    race.setActiveField("date")
     setPicking(true)
   }
 
-  const take = (picked: string): void => {
-    race.form.setValue("date", picked, { shouldDirty: true, shouldValidate: true })
+  const take = (picked: RaceDate): void => {
+    race.change({ date: editableDate(picked) })
     setPicking(false)
   }
 
@@ -28,11 +37,11 @@ const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): R
         race={race}
         name="date"
         next={next}
-        placeholder={race.dayHabits.pattern}
-        note={day && longDayText(day)}
+        placeholder={dateLocaleOf().pattern}
+        note={noteFor(understood)}
         beside={<IconButton icon="calendar-month-outline" label="Open calendar" color={theme.colors.link} onPress={openPicker} />}
       />
-      {isPicking && <DayPicker day={day} onPick={take} onClose={() => setPicking(false)} />}
+      {isPicking && <DatePicker chosen={understood} onPick={take} onClose={() => setPicking(false)} />}
     </>
   )
 }

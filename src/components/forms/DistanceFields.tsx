@@ -1,34 +1,37 @@
 import type { ReactElement } from "react"
-import { useWatch } from "react-hook-form"
-import RaceField from "@/components/forms/RaceField"
+import RaceField, { type FieldName } from "@/components/forms/RaceField"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { useReadings } from "@/components/forms/useReadings"
 import ChipGroup from "@/components/ui/ChipGroup"
 import ChoiceChip from "@/components/ui/ChoiceChip"
-import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { DISTANCE_CATEGORIES, UNITS, type DistanceCategory, type Unit } from "@/types"
 import { CATEGORY_LABELS, distanceText, editableDistance, UNIT_LABELS } from "@/utils/race/distances"
 import { showsStoredDistance } from "@/utils/race/raceForm"
 
-const DistanceFields = ({ race }: { race: RaceFormState }): ReactElement => {
-  const { form, stored } = race
-  const [category, chosenUnit] = useWatch({ control: form.control, name: ["distanceCategory", "distanceUnit"] })
+interface Props {
+  race: RaceFormState
+  /** Where the custom distance's Next key goes. */
+  next?: FieldName
+  onPresetChosen?: () => void
+}
+
+const DistanceFields = ({ race, next, onPresetChosen }: Props): ReactElement => {
+  const { form, context, change } = race
+  const { stored } = context
   const meters = useReadings(race).distanceMeters.value
+  const values = form.getValues()
 
-  const readAgain = (): void => {
-    void form.trigger(form.getValues("distanceMeters") ? ["distanceMeters", "finishSeconds"] : "finishSeconds")
+  const chooseCategory = (distanceCategory: DistanceCategory): void => {
+    change({ distanceCategory, isDistancePicked: true })
+    if (distanceCategory !== "CUSTOM") onPresetChosen?.()
   }
 
-  const chooseCategory = (option: DistanceCategory): void => {
-    form.setValue("distanceCategory", option, { shouldDirty: true })
-    readAgain()
-  }
-
-  const chooseUnit = (unit: Unit): void => {
+  const chooseUnit = (distanceUnit: Unit): void => {
     // A stored distance is shown in the other unit. A typed number keeps its digits.
-    if (showsStoredDistance(form.getValues(), stored))
-      form.setValue("distanceMeters", editableDistance(stored.distanceMeters, unit))
-    form.setValue("distanceUnit", unit, { shouldDirty: true })
-    readAgain()
+    const distanceMeters = showsStoredDistance(values, stored)
+      ? editableDistance(stored.distanceMeters, distanceUnit)
+      : values.distanceMeters
+    change({ distanceUnit, distanceMeters, isDistancePicked: true })
   }
 
   return (
@@ -38,18 +41,26 @@ const DistanceFields = ({ race }: { race: RaceFormState }): ReactElement => {
           <ChoiceChip
             key={option}
             label={CATEGORY_LABELS[option]}
-            isChosen={option === category}
+            isChosen={option === values.distanceCategory}
             onPress={() => chooseCategory(option)}
           />
         ))}
       </ChipGroup>
-      {category === "CUSTOM" && (
+      {values.distanceCategory === "CUSTOM" && (
         <RaceField
           race={race}
           name="distanceMeters"
+          next={next}
+          autoFocus={!values.distanceMeters}
+          onChangeText={(distanceMeters) => change({ distanceMeters, isDistancePicked: true })}
           note={meters ? UNITS.map((unit) => distanceText(meters, unit)).join(" = ") : undefined}
           beside={UNITS.map((unit) => (
-            <ChoiceChip key={unit} label={UNIT_LABELS[unit]} isChosen={unit === chosenUnit} onPress={() => chooseUnit(unit)} />
+            <ChoiceChip
+              key={unit}
+              label={UNIT_LABELS[unit]}
+              isChosen={unit === values.distanceUnit}
+              onPress={() => chooseUnit(unit)}
+            />
           ))}
         />
       )}

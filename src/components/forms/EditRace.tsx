@@ -1,25 +1,49 @@
-import type { ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import BibPicture from "@/components/bibs/BibPicture"
 import PreviewFrame from "@/components/forms/PreviewFrame"
 import RaceForm from "@/components/forms/RaceForm"
 import { goBack } from "@/components/ui/goBack"
+import LeaveDialog from "@/components/ui/LeaveDialog"
 import { useAppDispatch } from "@/hooks/storeHooks"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { editBib } from "@/reducers/bibsSlice"
-import type { Bib } from "@/types"
+import { bibToShow } from "@/reducers/wallSlice"
+import type { Bib, RaceEntry } from "@/types"
 
 const EditRace = ({ bib }: { bib: Bib }): ReactElement => {
   const dispatch = useAppDispatch()
+  const [isChanged, setChanged] = useState(false)
+  const [isSaving, setSaving] = useState(false)
+  const guard = useLeaveGuard(isChanged || isSaving)
+
+  const save = async (entry: RaceEntry): Promise<Bib | undefined> => {
+    setSaving(true)
+    const saved = await dispatch(editBib(bib.id, entry))
+    if (!saved) setSaving(false)
+    return saved
+  }
+
+  const leave = (): void => {
+    dispatch(bibToShow({ raceId: bib.id, reason: "edited" }))
+    guard.finish(goBack)
+  }
+
   const picture = (
     <PreviewFrame of={bib.front}>{(size) => <BibPicture bib={bib} box={{ left: 0, top: 0, ...size }} />}</PreviewFrame>
   )
   return (
-    <RaceForm
-      title="Edit race"
-      preview={bib.front.style ?? picture}
-      stored={bib}
-      onSave={(entry) => dispatch(editBib(bib.id, entry))}
-      onSaved={goBack}
-    />
+    <>
+      <RaceForm
+        title="Edit race"
+        preview={bib.front.style ?? picture}
+        stored={bib}
+        onChange={(_, differs) => setChanged(differs)}
+        onSave={save}
+        onSaved={leave}
+      />
+      {/* A save that has begun can't be discarded, so Back waits for it. */}
+      {!isSaving && <LeaveDialog guard={guard} message="Your changes will be lost. The race stays as it was." />}
+    </>
   )
 }
 

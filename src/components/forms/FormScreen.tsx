@@ -9,8 +9,8 @@ import { useFrameSize } from "@/hooks/useFrameSize"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
-// Room for the line below the field being typed in, where its problem appears.
-const NOTE_ROOM = 44
+// Room below the field being typed in, where its problem or its suggestions appear.
+const NOTE_ROOM = 80
 
 interface Props {
   title: string

@@ -11,11 +11,12 @@ import type { BibStyle } from "@/types"
 /** A generated bib that follows the form as it is typed. */
 const LiveGeneratedBib = ({ race, style }: { race: RaceFormState; style: BibStyle }): ReactElement => {
   const unit = useAppSelector(selectUnit)
-  const { name, bibNumber, date, distanceCategory, distanceMeters } = useReadings(race)
+  const { name, bibNumber, date, datePrecision, distanceCategory, distanceMeters } = useReadings(race)
   const details = {
     name: name.value ?? "Your race",
     bibNumber: bibNumber.value ?? null,
     date: date.value,
+    datePrecision: datePrecision.value,
     distanceCategory: distanceCategory.value,
     distanceMeters: distanceMeters.value,
   }

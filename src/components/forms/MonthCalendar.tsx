@@ -33,7 +33,7 @@ const MonthCalendar = ({ year, month, chosen, latest, onPick }: Props): ReactEle
       {days.map((day, place) =>
         day ? (
           <Tappable
-            key={place}
+            key={day}
             disabled={day > latest}
             onPress={() => onPick(day)}
             style={[styles.cell, day === chosen && styles.chosen]}

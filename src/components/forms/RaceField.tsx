@@ -27,32 +27,34 @@ const FIELDS = {
 
 export type FieldName = keyof typeof FIELDS
 
-/** The fields whose reading depends on another. */
-const DEPENDANTS: Partial<Record<FieldName, FieldName[]>> = { distanceMeters: ["finishSeconds"], fieldSize: ["placement"] }
-
-interface Props extends Pick<TextFieldProps, "note" | "beside" | "placeholder"> {
+interface Props extends Omit<TextFieldProps, "label"> {
   race: RaceFormState
   name: FieldName
   /** Where the keyboard's Next key goes. */
   next?: FieldName
 }
 
-const RaceField = ({ race: { form }, name, next, ...rest }: Props): ReactElement => {
+const RaceField = ({ race: { form, change, inputs, setActiveField }, name, next, ...rest }: Props): ReactElement => {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onBlur },
     fieldState,
-  } = useController({ control: form.control, name, rules: { deps: DEPENDANTS[name] } })
+  } = useController({ control: form.control, name })
   return (
     <TextField
       {...FIELDS[name]}
-      {...rest}
-      {...(next && { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => form.setFocus(next) })}
-      ref={ref}
+      {...(next && { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => inputs.get(next)?.focus() })}
+      ref={(input) => {
+        ref(input)
+        inputs.set(name, input)
+      }}
       autoComplete="off"
       value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
+      onChangeText={(text) => change({ [name]: text })}
+      onFocus={() => setActiveField(name)}
+      // An empty field may be left for later: only Save calls it missing.
+      onBlur={value ? onBlur : undefined}
       problem={fieldState.error?.message}
+      {...rest}
     />
   )
 }

@@ -1,35 +1,73 @@
-import { useMemo } from "react"
+import { useState } from "react"
 import { useForm, type FieldErrors, type ResolverResult, type UseFormReturn } from "react-hook-form"
-import type { Race, RaceEntry } from "@/types"
+import type { TextInput } from "react-native"
+import { shallowEqual } from "react-redux"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { selectAllBibs, selectAllRunners } from "@/reducers/selectors"
+import type { Race } from "@/types"
 import { localDay } from "@/utils/race/days"
-import { detailsOf, readRaceFields, type RaceFormValues, type RaceReadings } from "@/utils/race/raceForm"
-import { dayHabitsOf, type DayHabits } from "@/utils/parse/typedDay"
+import { followName } from "@/utils/race/followName"
+import { raceFormValues, readRaceFields, type RaceFormContext, type RaceFormValues } from "@/utils/race/raceForm"
+
+type ValueName = keyof RaceFormValues
+
+export type RaceFormListener = (values: RaceFormValues, isChanged: boolean) => void
 
 export interface RaceFormState {
-  form: UseFormReturn<RaceFormValues, unknown, RaceEntry>
-  /** How the values, as they stand, are understood. */
-  read: (values: RaceFormValues) => RaceReadings
-  dayHabits: DayHabits
-  stored: Race | undefined
+  form: UseFormReturn<RaceFormValues>
+  context: RaceFormContext
+  /** The one way to change values, so that the rest follows the name and problems stay current. */
+  change: (changes: Partial<RaceFormValues>) => void
+  /** The text fields on screen. The form's own setFocus waits a moment, and keys typed in it would land in the old field. */
+  inputs: Map<ValueName, TextInput | null>
+  /** The text field that has the focus, or had it last. */
+  activeField: ValueName | undefined
+  setActiveField: (field: ValueName) => void
 }
 
-const errorsOf = (readings: RaceReadings): FieldErrors<RaceFormValues> =>
-  Object.fromEntries(
-    Object.entries(readings).flatMap(([field, { problem }]) => (problem ? [[field, { type: "rule", message: problem }]] : [])),
-  )
+const validate = (values: RaceFormValues, context: RaceFormContext): ResolverResult<RaceFormValues> => {
+  const problems = Object.entries(readRaceFields(values, context))
+    // A missing distance is no mistake: Save asks for it.
+    .filter(([field, { problem }]) => problem && (values.distanceCategory || !field.startsWith("distance")))
+    .map(([field, { problem }]) => [field, { type: "validate", message: problem }])
+  return problems.length ? { values: {}, errors: Object.fromEntries(problems) as FieldErrors } : { values, errors: {} }
+}
 
-export const useRaceForm = (defaultValues: RaceFormValues, stored?: Race): RaceFormState => {
-  const dayHabits = useMemo(() => dayHabitsOf(), [])
-  const read = (values: RaceFormValues): RaceReadings => readRaceFields(values, { today: localDay(), dayHabits, stored })
+/** The state of a race's fields, starting from what was typed before or from the race being edited. */
+export const useRaceForm = (typed?: Partial<RaceFormValues>, stored?: Race, onChange?: RaceFormListener): RaceFormState => {
+  const races = useAppSelector(selectAllBibs)
+  const runners = useAppSelector(selectAllRunners)
+  const { unit, lastDistanceUnit, lastRunnerId } = useAppSelector((state) => state.settings)
+  const usualUnit = stored?.distanceCategory === "CUSTOM" ? unit : (lastDistanceUnit ?? unit)
+  const context = { today: localDay(), stored }
+  const follow = (values: RaceFormValues): RaceFormValues => ({ ...values, ...followName(values, races, usualUnit) })
 
-  const form = useForm<RaceFormValues, unknown, RaceEntry>({
-    defaultValues,
-    mode: "onTouched",
-    resolver: (values): ResolverResult<RaceFormValues, RaceEntry> => {
-      const readings = read(values)
-      const details = detailsOf(readings)
-      return details ? { values: { details, runnerId: values.runnerId }, errors: {} } : { values: {}, errors: errorsOf(readings) }
-    },
+  const [defaultValues] = useState(() => {
+    const values = { ...raceFormValues(stored, usualUnit, lastRunnerId), ...typed }
+    // A draft may name a runner who has since been deleted.
+    const runnerIds = runners.map(({ id }) => id)
+    const runnerId = [values.runnerId, lastRunnerId, runnerIds[0]].find((id) => id && runnerIds.includes(id)) ?? null
+    return follow({ ...values, runnerId })
   })
-  return { form, read, dayHabits, stored }
+  const form = useForm<RaceFormValues>({ defaultValues, mode: "onBlur", resolver: (values) => validate(values, context) })
+  const [inputs] = useState<RaceFormState["inputs"]>(() => new Map())
+  const [activeField, setActiveField] = useState<ValueName>()
+
+  const change = (changes: Partial<RaceFormValues>): void => {
+    const before = { ...form.getValues() }
+    const values = follow({ ...before, ...changes })
+    const fields = Object.keys(values) as ValueName[]
+    for (const field of fields) {
+      if (values[field] !== before[field]) form.setValue(field, values[field], { shouldDirty: true })
+    }
+    // A field that is being typed in isn't judged until it is left.
+    const isJudged = (field: ValueName): boolean => {
+      const { invalid, isTouched } = form.getFieldState(field)
+      return invalid || (isTouched && Boolean(values[field]) && !(field in changes))
+    }
+    void form.trigger(fields.filter(isJudged))
+    onChange?.(values, !shallowEqual(values, defaultValues))
+  }
+
+  return { form, context, change, inputs, activeField, setActiveField }
 }

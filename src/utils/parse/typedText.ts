@@ -1,25 +1,46 @@
+import type { z } from "zod"
+import { hasVisibleText, repairText } from "@/utils/race/repairText"
+
 /** What a typed text means, or why it can't be understood. */
 export type Reading<T> = { value: T; problem?: undefined } | { value?: undefined; problem: string }
 
-// Arabic and Persian keypads type their own digits. In both blocks the low four bits are the digit.
-const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g
-const INVISIBLE_MARKS = /[\u200B-\u200F\uFEFF]/g
+/** The reading, unless the schema of the stored value refuses it. */
+export const checked = <T>(reading: Reading<T>, schema: z.ZodType<T>): Reading<T> => {
+  if (reading.problem) return reading
+  const { error } = schema.safeParse(reading.value)
+  return error ? { problem: error.issues[0].message } : reading
+}
 
-/** Gives numbers, times and dates one spelling of digits, spaces and letter case. */
+/** Free text, trimmed. Text with nothing visible counts as empty. */
+export const readText = (typed: string): Reading<string> =>
+  repairText(typed) === typed
+    ? { value: hasVisibleText(typed) ? typed.trim() : "" }
+    : { problem: "This has half of an emoji. Delete it and type it again" }
+
+const OTHER_DIGITS = /(?![0-9])\p{Nd}/gu
+
+// Every script's digits stand in a run from zero to nine.
+const latinDigit = (digit: string): string => {
+  const code = digit.codePointAt(0) ?? 0
+  let zero = code
+  while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero--
+  return String((code - zero) % 10)
+}
+
+/** Gives typed text one spelling of digits, signs, spaces and letter case, without accents or invisible marks. */
 export const tidyTyped = (typed: string): string =>
   typed
-    .normalize("NFKC")
-    .replace(INVISIBLE_MARKS, "")
-    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\p{Cf}\u0300-\u036F]/gu, "")
+    .replace(OTHER_DIGITS, latinDigit)
     .replace(/\u066B/g, ".")
+    .replace(/\u066C/g, ",")
+    .replace(/[\u2010-\u2014\u2212]/g, "-")
+    .replace(/[‘’′]/g, "'")
     .replace(/\s+/g, " ")
     .trim()
-    .toLowerCase()
 
-const WHOLE_NUMBER = /^#?(\d+|\d{1,3}(?:[ .,'’]\d{3})+)(?:st|nd|rd|th|\.)?$/
+export const wordsOf = (tidyText: string): string[] => tidyText.match(/[\p{L}\p{M}]+/gu) ?? []
 
-/** A placement or a field size, with or without thousands separators. */
-export const readCount = (typed: string): Reading<number> => {
-  const digits = WHOLE_NUMBER.exec(tidyTyped(typed))?.[1]
-  return digits ? { value: Number(digits.replace(/\D/g, "")) } : { problem: "Enter a whole number, 1 or more" }
-}
+export const numbersOf = (tidyText: string): string[] => tidyText.match(/\d+/g) ?? []

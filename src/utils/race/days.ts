@@ -1,12 +1,9 @@
+import { dateFormat, monthNameFormat, weekdayFormat } from "@/utils/race/dateFormats"
+
 // A day is text, YYYY-MM-DD. Where a Date is needed it is midnight UTC and is read in UTC, so no zone can move it.
 const MILLISECONDS_PER_DAY = 86_400_000
 
-const shortDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short", year: "numeric", timeZone: "UTC" })
-const longDay = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "long", year: "numeric", timeZone: "UTC" })
-const shortMonth = new Intl.DateTimeFormat(undefined, { month: "short", calendar: "gregory", timeZone: "UTC" })
-const weekdayLetter = new Intl.DateTimeFormat(undefined, { weekday: "narrow", timeZone: "UTC" })
-
-const midnightOf = (day: string): Date => new Date(`${day}T00:00:00Z`)
+export const midnightOf = (day: string): Date => new Date(`${day}T00:00:00Z`)
 
 export const dayOf = (year: number, month: number, day: number): string =>
   `${String(year).padStart(4, "0")}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`
@@ -34,13 +31,13 @@ export const weeksOf = (year: number, month: number, firstWeekday: number): (str
 }
 
 /** "M", in the device's locale. */
-export const weekdayText = (day: string): string => weekdayLetter.format(midnightOf(day))
+export const weekdayText = (day: string): string => weekdayFormat("narrow").format(midnightOf(day))
 
 /** "Apr", in the device's locale. */
-export const monthText = (month: number): string => shortMonth.format(Date.UTC(2001, month - 1, 15))
+export const monthText = (month: number): string => monthNameFormat().format(Date.UTC(2001, month - 1, 15))
 
 /** "Apr 2, 2023", in the device's locale. */
-export const shortDayText = (day: string): string => shortDay.format(midnightOf(day))
+export const shortDayText = (day: string): string => dateFormat("DAY", "short").format(midnightOf(day))
 
 /** "April 2, 2023", in the device's locale. */
-export const longDayText = (day: string): string => longDay.format(midnightOf(day))
+export const longDayText = (day: string): string => dateFormat("DAY", "long").format(midnightOf(day))

@@ -1,9 +1,9 @@
 import type { Distance, DistanceCategory, Unit } from "@/types"
 import { decimalText } from "@/utils/numbers"
-import { tidyTyped, type Reading } from "@/utils/parse/typedText"
 
 export const METERS_PER: Record<Unit, number> = { KM: 1000, MI: 1609.344 }
 export const UNIT_LABELS: Record<Unit, string> = { KM: "km", MI: "mi" }
+export const MOST_METERS = 500_000
 export const PRESET_METERS = { "5K": 5000, "10K": 10000, HALF: 21097.5, MARATHON: 42195 } as const
 
 export const CATEGORY_LABELS: Record<DistanceCategory, string> = {
@@ -30,17 +30,6 @@ export const distanceName = ({ distanceCategory, distanceMeters }: Distance, uni
 export const distanceGroup = ({ distanceCategory, distanceMeters }: Distance): string =>
   distanceCategory === "CUSTOM" ? `CUSTOM ${(Math.round(distanceMeters / 100) / 10).toFixed(1)} km` : distanceCategory
 
-/** The number that a form shows for a stored distance. */
-export const editableDistance = (meters: number, unit: Unit): string => String(Number((meters / METERS_PER[unit]).toFixed(3)))
-
-const TYPED_DISTANCE = /^(-?(?:\d+[.,]?\d*|[.,]\d+)) ?(km?|mi(?:les?)?)?$/
-
-/** Metres. A unit typed after the number outranks the chosen one. */
-export const readDistance = (typed: string, chosenUnit: Unit): Reading<number> => {
-  const match = TYPED_DISTANCE.exec(tidyTyped(typed))
-  if (!match) return { problem: "Enter the distance as a plain number, such as 21.1" }
-  const [, amount, typedUnit] = match
-  const unit = typedUnit ? (typedUnit.startsWith("k") ? "KM" : "MI") : chosenUnit
-  // Rounding to the micrometre drops floating-point noise and nothing else.
-  return { value: Number((Number(amount.replace(",", ".")) * METERS_PER[unit]).toFixed(6)) }
-}
+/** The number that a form shows for a distance, in the region's spelling. */
+export const editableDistance = (meters: number, unit: Unit, maximumFractionDigits = 3, locale?: string): string =>
+  (meters / METERS_PER[unit]).toLocaleString(locale, { maximumFractionDigits, useGrouping: false })

@@ -1,15 +1,20 @@
 import type { RaceDetails } from "@/types"
-import { longDayText, shortDayText, yearOf } from "@/utils/race/days"
+import { dateFormat, type MonthSpelling } from "@/utils/race/dateFormats"
+import { daysLater, midnightOf, yearOf } from "@/utils/race/days"
+
+export const EARLIEST_YEAR = 1900
+export const MOST_DAYS_AHEAD = 365
 
 export type RaceDate = Pick<RaceDetails, "date" | "datePrecision">
 
-const monthText = (date: string, month: "short" | "long"): string =>
-  new Date(date).toLocaleDateString(undefined, { month, year: "numeric", calendar: "gregory", timeZone: "UTC" })
+export const latestRaceDay = (today: string): string => daysLater(today, MOST_DAYS_AHEAD)
 
-/** "Apr 2, 2023", "Apr 2023" or "2023", as far as the date is known. */
-export const shortDateText = ({ date, datePrecision }: RaceDate): string =>
-  datePrecision === "YEAR" ? String(yearOf(date)) : datePrecision === "MONTH" ? monthText(date, "short") : shortDayText(date)
+/** The date as far as it is known. A lone year is written as the wall's headers write it. */
+export const dateText = ({ date, datePrecision }: RaceDate, month: MonthSpelling, locale?: string): string =>
+  datePrecision === "YEAR" ? String(yearOf(date)) : dateFormat(datePrecision, month, locale).format(midnightOf(date))
 
-/** "April 2, 2023", "April 2023" or "2023", as far as the date is known. */
-export const longDateText = ({ date, datePrecision }: RaceDate): string =>
-  datePrecision === "YEAR" ? String(yearOf(date)) : datePrecision === "MONTH" ? monthText(date, "long") : longDayText(date)
+/** "Apr 2, 2023", "Apr 2023" or "2023". */
+export const shortDateText = (date: RaceDate): string => dateText(date, "short")
+
+/** "April 2, 2023", "April 2023" or "2023". */
+export const longDateText = (date: RaceDate): string => dateText(date, "long")

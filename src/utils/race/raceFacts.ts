@@ -10,9 +10,13 @@ export interface Fact {
   value: string
 }
 
+/** "58 of 612". */
+export const placingText = (placement: number, fieldSize: number | null): string =>
+  fieldSize === null ? wholeText(placement) : `${wholeText(placement)} of ${wholeText(fieldSize)}`
+
 const placingOf = ({ placement, fieldSize }: Race): [string, string | null] => {
   if (placement === null) return ["Field size", fieldSize === null ? null : wholeText(fieldSize)]
-  return ["Placement", fieldSize === null ? wholeText(placement) : `${wholeText(placement)} of ${wholeText(fieldSize)}`]
+  return ["Placement", placingText(placement, fieldSize)]
 }
 
 /** The short facts on a bib's back, without those that were left empty. */

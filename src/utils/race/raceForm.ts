@@ -1,22 +1,32 @@
-import type { z } from "zod"
-import type { CourseType, DistanceCategory, Race, RaceDetails, Unit } from "@/types"
-import { editableDistance, PRESET_METERS, readDistance } from "@/utils/race/distances"
-import { durationText, readDuration } from "@/utils/race/durations"
-import { PLACEMENT_OUTSIDE_FIELD, placementFitsField, raceFieldSchemas } from "@/utils/race/recordSchemas"
-import { readDay, type DayHabits } from "@/utils/parse/typedDay"
-import { readCount, type Reading } from "@/utils/parse/typedText"
+import type { CourseType, DistanceCategory, Race, RaceDetails, RaceEntry, Unit } from "@/types"
+import { readCount, splitPlacement } from "@/utils/parse/typedCount"
+import { editableDate, readDate } from "@/utils/parse/typedDate"
+import { readDistance } from "@/utils/parse/typedDistance"
+import { readDuration, type DurationReading } from "@/utils/parse/typedDuration"
+import { checked, readText, type Reading } from "@/utils/parse/typedText"
+import { editableDistance, PRESET_METERS } from "@/utils/race/distances"
+import { durationText } from "@/utils/race/durations"
+import type { RaceDate } from "@/utils/race/raceDates"
+import { PLACEMENT_OUTSIDE_FIELD, placementFitsField, raceFieldSchemas as schemas } from "@/utils/race/recordSchemas"
+import { hasVisibleText } from "@/utils/race/repairText"
 
-/** The race form as it is typed. */
+/** The race form as it is typed. Plain JSON, since a draft stores it. */
 export interface RaceFormValues {
   /** Null until the first runner exists. */
   runnerId: string | null
   name: string
   date: string
   location: string
-  distanceCategory: DistanceCategory
+  /** The location that came with a suggested name, and goes with it. */
+  suggestedLocation: string | null
+  /** Null while nothing says how far the race was. */
+  distanceCategory: DistanceCategory | null
   distanceMeters: string
   distanceUnit: Unit
   courseType: CourseType
+  /** Until they are picked, the distance and the course follow the name. */
+  isDistancePicked: boolean
+  isCoursePicked: boolean
   finishSeconds: string
   placement: string
   fieldSize: string
@@ -25,11 +35,12 @@ export interface RaceFormValues {
   resultsUrl: string
 }
 
-export type RaceReadings = { [Field in keyof RaceDetails]: Reading<RaceDetails[Field]> }
+export type RaceReadings = { [Field in keyof RaceDetails]: Reading<RaceDetails[Field]> } & {
+  finishSeconds: Pick<DurationReading, "withHundredths">
+}
 
 export interface RaceFormContext {
   today: string
-  dayHabits: DayHabits
   /** The race being edited. What the form shows of it and nobody touched stays exactly as stored. */
   stored?: Race
 }
@@ -37,12 +48,15 @@ export interface RaceFormContext {
 export const raceFormValues = (race: Race | undefined, unit: Unit, lastRunnerId: string | null): RaceFormValues => ({
   runnerId: race?.runnerId ?? lastRunnerId,
   name: race?.name ?? "",
-  date: race?.date ?? "",
+  date: race ? editableDate(race) : "",
   location: race?.location ?? "",
-  distanceCategory: race?.distanceCategory ?? "10K",
+  suggestedLocation: null,
+  distanceCategory: race?.distanceCategory ?? null,
   distanceMeters: race?.distanceCategory === "CUSTOM" ? editableDistance(race.distanceMeters, unit) : "",
   distanceUnit: unit,
   courseType: race?.courseType ?? "ROAD",
+  isDistancePicked: Boolean(race),
+  isCoursePicked: Boolean(race),
   finishSeconds: race?.finishSeconds ? durationText(race.finishSeconds) : "",
   placement: String(race?.placement ?? ""),
   fieldSize: String(race?.fieldSize ?? ""),
@@ -54,59 +68,77 @@ export const raceFormValues = (race: Race | undefined, unit: Unit, lastRunnerId:
 export const showsStoredDistance = (values: RaceFormValues, stored: Race | undefined): stored is Race =>
   stored?.distanceCategory === "CUSTOM" && values.distanceMeters === editableDistance(stored.distanceMeters, values.distanceUnit)
 
-const held = <T>(reading: Reading<T>, rule: z.ZodType<T>): Reading<T> => {
-  if (reading.problem) return reading
-  const { error } = rule.safeParse(reading.value)
-  return error ? { problem: error.issues[0].message } : reading
-}
-
-const asText = (typed: string): Reading<string> => ({ value: typed.trim() })
+const NO_DISTANCE = { problem: "Choose a distance" }
 
 const optional = <T>(typed: string, read: (typed: string) => Reading<T>): Reading<T | null> =>
-  typed.trim() ? read(typed) : { value: null }
+  hasVisibleText(typed) ? read(typed) : { value: null }
 
 const readMeters = (values: RaceFormValues, stored: Race | undefined): Reading<number> => {
+  if (!values.distanceCategory) return NO_DISTANCE
   if (values.distanceCategory !== "CUSTOM") return { value: PRESET_METERS[values.distanceCategory] }
   return showsStoredDistance(values, stored)
     ? { value: stored.distanceMeters }
     : readDistance(values.distanceMeters, values.distanceUnit)
 }
 
-const readRaceDay = (typed: string, { today, dayHabits, stored }: RaceFormContext): Reading<string> => {
-  if (!typed.trim()) return { problem: "Date is required" }
-  return typed === stored?.date ? { value: typed } : readDay(typed, today, dayHabits)
+const readRaceDate = (typed: string, { today, stored }: RaceFormContext): Reading<RaceDate> => {
+  if (!hasVisibleText(typed)) return { problem: "Date is required" }
+  return stored && typed === editableDate(stored) ? { value: stored } : readDate(typed, today)
+}
+
+const readFinish = (typed: string, meters: number | undefined, stored: Race | undefined): RaceReadings["finishSeconds"] => {
+  const reading = checked(
+    optional<number>(typed, (text) => readDuration(text, meters)),
+    schemas.finishSeconds,
+  )
+  // A time that was saved for this distance isn't questioned again.
+  const isAsStored = stored && reading.value === stored.finishSeconds && meters === stored.distanceMeters
+  return isAsStored ? { value: stored.finishSeconds } : reading
+}
+
+const readPlacing = (values: RaceFormValues): Pick<RaceReadings, "placement" | "fieldSize"> => {
+  const [placeText, sizeText = ""] = splitPlacement(values.placement)
+  const placement = checked(optional(placeText, readCount), schemas.placement)
+  const [sizeAfterPlace, ownSize] = [sizeText, values.fieldSize].map((text) =>
+    checked(optional(text, readCount), schemas.fieldSize),
+  )
+  const fieldSize = ownSize.value === null && sizeAfterPlace.value ? sizeAfterPlace : ownSize
+  if (sizeAfterPlace.problem) return { placement: sizeAfterPlace, fieldSize }
+  if (sizeAfterPlace.value && ownSize.value && sizeAfterPlace.value !== ownSize.value) {
+    return { placement, fieldSize: { problem: `Placement gives another field size, ${sizeAfterPlace.value}` } }
+  }
+  const fitsField = placementFitsField({ placement: placement.value, fieldSize: fieldSize.value })
+  return { placement: fitsField ? placement : { problem: PLACEMENT_OUTSIDE_FIELD }, fieldSize }
 }
 
 /** How each field is understood. */
 export const readRaceFields = (values: RaceFormValues, context: RaceFormContext): RaceReadings => {
-  const rules = raceFieldSchemas
-  const distanceMeters = held(readMeters(values, context.stored), rules.distanceMeters)
-  const placement = held(optional(values.placement, readCount), rules.placement)
-  const fieldSize = held(optional(values.fieldSize, readCount), rules.fieldSize)
-  const fitsField = placementFitsField({ placement: placement.value, fieldSize: fieldSize.value })
+  const date = readRaceDate(values.date, context)
+  const distanceMeters = checked(readMeters(values, context.stored), schemas.distanceMeters)
   return {
-    name: held(asText(values.name), rules.name),
-    date: held(readRaceDay(values.date, context), rules.date),
-    datePrecision: { value: context.stored?.datePrecision ?? "DAY" },
-    distanceCategory: { value: values.distanceCategory },
+    name: checked(readText(values.name), schemas.name),
+    date: date.value ? { value: date.value.date } : date,
+    datePrecision: { value: date.value?.datePrecision ?? "DAY" },
+    distanceCategory: values.distanceCategory ? { value: values.distanceCategory } : NO_DISTANCE,
     distanceMeters,
     courseType: { value: values.courseType },
-    finishSeconds: held(
-      optional(values.finishSeconds, (typed) => readDuration(typed, distanceMeters.value)),
-      rules.finishSeconds,
-    ),
-    placement: fitsField ? placement : { problem: PLACEMENT_OUTSIDE_FIELD },
-    fieldSize,
-    location: held(optional(values.location, asText), rules.location),
-    bibNumber: held(optional(values.bibNumber, asText), rules.bibNumber),
-    notes: held(optional(values.notes, asText), rules.notes),
-    resultsUrl: held(optional(values.resultsUrl, asText), rules.resultsUrl),
+    finishSeconds: readFinish(values.finishSeconds, distanceMeters.value, context.stored),
+    ...readPlacing(values),
+    location: checked(optional(values.location, readText), schemas.location),
+    bibNumber: checked(optional(values.bibNumber, readText), schemas.bibNumber),
+    notes: checked(optional(values.notes, readText), schemas.notes),
+    resultsUrl: checked(optional(values.resultsUrl, readText), schemas.resultsUrl),
   }
 }
 
-/** The race, once every field is understood. */
-export const detailsOf = (readings: RaceReadings): RaceDetails | undefined => {
-  const fields = Object.entries(readings)
+/** What there is to save, once every field is understood. */
+export const entryOf = (values: RaceFormValues, context: RaceFormContext): RaceEntry | undefined => {
+  const fields = Object.entries(readRaceFields(values, context))
   if (fields.some(([, reading]) => reading.problem)) return undefined
-  return Object.fromEntries(fields.map(([field, reading]) => [field, reading.value])) as unknown as RaceDetails
+  const hasNewCustomDistance = values.distanceCategory === "CUSTOM" && !showsStoredDistance(values, context.stored)
+  return {
+    details: Object.fromEntries(fields.map(([field, reading]) => [field, reading.value])) as unknown as RaceDetails,
+    runnerId: values.runnerId,
+    ...(hasNewCustomDistance && { distanceUnit: values.distanceUnit }),
+  }
 }

@@ -1,11 +1,10 @@
 import { z } from "zod"
 import { COURSE_TYPES, DATE_PRECISIONS, DISTANCE_CATEGORIES, type Race, type RaceDetails, type Runner } from "@/types"
-import { PRESET_METERS } from "@/utils/race/distances"
+import { MOST_METERS, PRESET_METERS } from "@/utils/race/distances"
 import { wholeText } from "@/utils/numbers"
 
 // The schemas of stored values. Forms and backups both answer to them.
 export const LONGEST = { runnerName: 40, raceName: 80, location: 200, bibNumber: 40, notes: 2000, resultsUrl: 2000 } as const
-const MOST_METERS = 500_000
 const MOST_SECONDS = 99 * 3600 + 59 * 60 + 59
 const MOST_FINISHERS = 99_999_999
 

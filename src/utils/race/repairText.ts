@@ -1,11 +1,12 @@
 import type { Race, Runner } from "@/types"
 
-// With the u flag a whole pair is one character, so this range matches only halves.
-const HALF_CHARACTERS = /[\uD800-\uDFFF]/gu
+// Out of SQLite, a half comes as three replacement characters.
+// No u flag: Babel's rewrite of it would take the letter before a half too.
+const WHOLE_OR_HALF = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]|\uFFFD{3}/g
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u
 
 /** The text without any half of an emoji, which UTF-8 can't hold. */
-export const repairText = (text: string): string => text.replace(HALF_CHARACTERS, "")
+export const repairText = (text: string): string => text.replace(WHOLE_OR_HALF, "$1")
 
 export const hasVisibleText = (text: string): boolean => VISIBLE_CHARACTER.test(text)
 

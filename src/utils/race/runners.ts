@@ -1,7 +1,7 @@
 import type { Race, Runner } from "@/types"
 import { countText } from "@/utils/numbers"
 import { runnerNameSchema } from "@/utils/race/recordSchemas"
-import type { Reading } from "@/utils/parse/typedText"
+import { checked, readText, type Reading } from "@/utils/parse/typedText"
 
 export interface RunnerEntry {
   /** Null for a new runner. */
@@ -16,10 +16,10 @@ const tidyName = (name: string): string => name.replace(/\s+/g, " ").trim()
 export const runnerNameKey = (name: string): string => tidyName(name).normalize("NFKC").toLowerCase().toUpperCase()
 
 export const readRunnerName = ({ id, name }: Pick<RunnerEntry, "id" | "name">, runners: Runner[]): Reading<string> => {
-  const { data, error } = runnerNameSchema.safeParse(tidyName(name))
-  if (error) return { problem: error.issues[0].message }
-  const namesake = runners.find((runner) => runner.id !== id && runnerNameKey(runner.name) === runnerNameKey(data))
-  return namesake ? { problem: `There is already a runner called ${namesake.name}. Choose another name.` } : { value: data }
+  const { value, problem } = checked(readText(tidyName(name)), runnerNameSchema)
+  if (value === undefined) return { problem }
+  const namesake = runners.find((runner) => runner.id !== id && runnerNameKey(runner.name) === runnerNameKey(value))
+  return namesake ? { problem: `There is already a runner called ${namesake.name}. Choose another name.` } : { value }
 }
 
 /** The first of the colours that the fewest runners have. */

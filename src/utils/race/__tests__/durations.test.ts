@@ -1,6 +1,7 @@
 import * as fc from "fast-check"
 import { distanceGroup, distanceText, unitOfRegion } from "@/utils/race/distances"
-import { durationText, paceText, readDuration } from "@/utils/race/durations"
+import { readDuration } from "@/utils/parse/typedDuration"
+import { durationText, paceText } from "@/utils/race/durations"
 
 test("hours don't wrap", () => expect(durationText(102568)).toBe("28:29:28"))
 
@@ -14,7 +15,7 @@ test("a marathon in miles", () => {
 test("every time that is shown reads back as itself, with or without its colons", () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 359999 }), fc.constantFrom(":", ".", ""), (seconds, separator) => {
-      expect(readDuration(durationText(seconds).replaceAll(":", separator), 42195)).toEqual({ value: seconds })
+      expect(readDuration(durationText(seconds).replaceAll(":", separator), 42195).value).toBe(seconds)
     }),
   )
 })

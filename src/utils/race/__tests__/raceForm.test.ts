@@ -1,19 +1,37 @@
 import * as fc from "fast-check"
 import { editableDistance } from "@/utils/race/distances"
-import { detailsOf, raceFormValues, readRaceFields } from "@/utils/race/raceForm"
-import { dayHabitsOf } from "@/utils/parse/typedDay"
+import { entryOf, raceFormValues, readRaceFields } from "@/utils/race/raceForm"
 import { raceDetails } from "@testing/races"
 
-const context = { today: "2027-01-06", dayHabits: dayHabitsOf("en-US") }
-const read = (typed) =>
-  readRaceFields({ ...raceFormValues(undefined, "KM", null), name: "Run", date: "2023-04-02", ...typed }, context)
+const context = { today: "2027-01-06" }
+const valuesOf = (typed) => ({
+  ...raceFormValues(undefined, "KM", null),
+  name: "Run",
+  date: "2023-04-02",
+  distanceCategory: "10K",
+  ...typed,
+})
+const read = (typed) => readRaceFields(valuesOf(typed), context)
+const entry = (typed) => entryOf(valuesOf(typed), context)
 
-test("a name and a date are enough, and give a 10K on the road", () => {
-  expect(detailsOf(read({}))).toEqual(raceDetails({ name: "Run" }))
+test("a name, a date and a distance are enough", () => {
+  expect(entry({})).toEqual({ details: raceDetails({ name: "Run" }), runnerId: null })
+})
+
+test("no distance is assumed", () => {
+  expect(entry({ distanceCategory: raceFormValues(undefined, "KM", null).distanceCategory })).toBeUndefined()
+})
+
+test("a year is stored on its first day", () => {
+  expect(entry({ date: "2009" }).details).toMatchObject({ date: "2009-01-01", datePrecision: "YEAR" })
+})
+
+test("a custom distance brings its unit, to start the next one in", () => {
+  expect(entry({ distanceCategory: "CUSTOM", distanceMeters: "10", distanceUnit: "MI" }).distanceUnit).toBe("MI")
 })
 
 test("one problem withholds the whole race", () => {
-  expect(detailsOf(read({ placement: "x" }))).toBeUndefined()
+  expect(entry({ placement: "x" })).toBeUndefined()
 })
 
 describe("finish time", () => {
@@ -38,6 +56,19 @@ describe("finish time", () => {
     ["14507", 6307],
     ["1h 45m 7s", 6307],
     ["1h45", 6300],
+    ["1h45.07", 6307],
+    ["1h45,07", 6307],
+    ["1:45:07 h", 6307],
+    ["1'45'07", 6307],
+    ["1h 45’07”", 6307],
+    ["1 hour 45 minutes 7 seconds", 6307],
+    ["1:45 h", 6300],
+    ["3h 45s", 10845],
+    ["1h 30s", 3630],
+    ["48:10 min", 2890],
+    ["48'09\"50", 2890],
+    ["48.09,32", 2890],
+    ["४८:१०", 2890],
     ["1:5:7", 3907],
     ["75:30", 4530],
     ["45 min", 2700],
@@ -46,7 +77,7 @@ describe("finish time", () => {
     ["0:00:01", 1],
     ["0:03:45", 225],
     ["", null],
-  ])("%j is %j seconds", (finishSeconds, value) => expect(read({ finishSeconds }).finishSeconds).toEqual({ value }))
+  ])("%j is %j seconds", (finishSeconds, value) => expect(read({ finishSeconds }).finishSeconds.value).toBe(value))
 
   test.each([
     ["0:00:00", /at least 1 second/],
@@ -59,9 +90,54 @@ describe("finish time", () => {
     ["-48:10", /H:MM:SS/],
     ["48.5", /H:MM:SS/],
     ["48.10.5", /H:MM:SS/],
+    ["1h457", /H:MM:SS/],
+    ["1h45.5", /H:MM:SS/],
+    ["1.45 h", /H:MM:SS/],
     ["45", /too fast/],
     ["1:05", /too fast/],
   ])("%j is refused", (finishSeconds, cause) => expect(read({ finishSeconds }).finishSeconds.problem).toMatch(cause))
+
+  const over = (distanceMeters, finishSeconds) =>
+    read({ distanceCategory: "CUSTOM", distanceMeters, finishSeconds }).finishSeconds
+
+  test.each([
+    ["400 m", "59.32", { value: 3572, withHundredths: 60 }],
+    ["400 m", "5932", { value: 3572, withHundredths: 60 }],
+    ["800 m", "2.05.32", { value: 7532, withHundredths: 126 }],
+    ["100 m", "10.45", { value: 645, withHundredths: 11 }],
+    ["5", "17:45:00", { value: 63900, withHundredths: 1065 }],
+    ["5", "17.45,32", { value: 1066 }],
+    ["400 m", "59.72", { value: 60 }],
+    ["400 m", "59.3", { value: 60 }],
+    ["400 m", "75 s", { value: 75 }],
+    ["800 m", "2.05.72", { value: 126 }],
+    ["5", "2:45:00", { value: 9900 }],
+    ["100 mi", "28:29:28", { value: 102568 }],
+  ])("%s in %j is %j", (distance, typed, reading) => expect(over(distance, typed)).toEqual(reading))
+
+  test("a time with hundredths is never taken for sixty times as much without a question", () => {
+    const results = fc.tuple(fc.integer({ min: 100, max: 10000 }), fc.integer({ min: 125, max: 340 }), fc.nat(99))
+    fc.assert(
+      fc.property(
+        results,
+        fc.constantFrom("::", ":.", ":,", "..", ".,", ",,", ",.", "  ", "", "'\""),
+        ([meters, pace, hundredths], [first = "", second = ""]) => {
+          const seconds = Math.ceil((meters * pace) / 1000)
+          const two = (part) => String(part).padStart(2, "0")
+          const whole = seconds < 60 ? seconds : `${Math.floor(seconds / 60)}${first}${two(seconds % 60)}`
+          const { value, withHundredths, problem } = over(`${meters} metres`, `${whole}${second}${two(hundredths)}`)
+          expect(problem).toBeUndefined()
+          expect(withHundredths ?? value).toBe(seconds + Math.sign(hundredths))
+        },
+      ),
+      { seed: 1, numRuns: 500 },
+    )
+  })
+
+  test("a slow time that is already stored isn't questioned again", () => {
+    const stored = raceDetails({ distanceCategory: "5K", finishSeconds: 63900 })
+    expect(readRaceFields(raceFormValues(stored, "KM", null), { ...context, stored }).finishSeconds).toEqual({ value: 63900 })
+  })
 
   test("3:45 is no marathon, but is a fine 1500 m", () => {
     expect(read({ finishSeconds: "3:45", distanceCategory: "MARATHON" }).finishSeconds.problem).toMatch(/H:MM:SS/)
@@ -82,12 +158,21 @@ describe("custom distance", () => {
     ["500", "KM", 500000],
     ["10 mi", "KM", 16093.44],
     ["50K", "MI", 50000],
+    ["1500m", "MI", 1500],
+    ["800 m", "KM", 800],
+    ["800M", "KM", 800],
+    ["10,000 m", "KM", 10000],
+    ["10 metres", "KM", 10],
+    ["10 miles", "KM", 16093.44],
   ])("%j %s is %d m", (typed, unit, value) => expect(meters(typed, unit)).toEqual({ value }))
 
   test.each([
     ["0", /more than 0/],
     ["-5", /more than 0/],
     ["501", /at most 500 km/],
+    ["10M", /Metres or miles/],
+    ["100M", /Metres or miles/],
+    ["13.1 m", /Metres or miles/],
     ["1e3", /plain number/],
     ["", /plain number/],
     ["1.2.3", /plain number/],
@@ -99,7 +184,16 @@ describe("placement and field size", () => {
     expect(read({ placement: typed, fieldSize: typed })).toMatchObject({ placement: { value: 1204 }, fieldSize: { value: 1204 } })
   })
 
+  test.each(["58/612", "58 of 612", "58th out of 612", "58 / 612"])("%j gives the field size too", (placement) => {
+    expect(entry({ placement }).details).toMatchObject({ placement: 58, fieldSize: 612 })
+    expect(entry({ placement, fieldSize: "612" }).details).toMatchObject({ placement: 58, fieldSize: 612 })
+    expect(read({ placement, fieldSize: "700" }).fieldSize.problem).toMatch(/another field size, 612/)
+  })
+
   test.each([
+    ["51 of 50", /higher than the field size/],
+    ["5/x", /whole number/],
+    ["5/", /whole number/],
     ["51", /higher than the field size/],
     ["0", /1 or more/],
     ["3.5", /whole number/],
@@ -115,6 +209,8 @@ describe("text", () => {
 
   test.each([
     ["   ", /required/],
+    ["\u200B\u3164", /required/],
+    ["Run \uD83C", /half of an emoji/],
     ["x".repeat(81), /at most 80/],
   ])("the name %j is refused", (name, cause) => {
     expect(read({ name }).name.problem).toMatch(cause)
@@ -143,7 +239,8 @@ test("a race that is opened and saved untouched, in either unit, is exactly as s
     finishSeconds: fc.option(fc.integer({ min: 1, max: 359999 })),
     placement: fc.option(fc.integer({ min: 1, max: 99999 })),
     // A backup may hold a date that the form wouldn't take.
-    date: fc.constantFrom("2023-04-02", "2099-12-31"),
+    date: fc.constantFrom("2023-04-02", "2099-12-31", "1896-04-10"),
+    datePrecision: fc.constantFrom("DAY", "MONTH", "YEAR"),
   })
   fc.assert(
     fc.property(races, fc.constantFrom("KM", "MI"), fc.constantFrom("KM", "MI"), (given, unit, distanceUnit) => {
@@ -153,7 +250,7 @@ test("a race that is opened and saved untouched, in either unit, is exactly as s
         distanceUnit,
         distanceMeters: editableDistance(stored.distanceMeters, distanceUnit),
       }
-      expect(detailsOf(readRaceFields(values, { ...context, stored }))).toEqual(stored)
+      expect(entryOf(values, { ...context, stored }).details).toEqual(stored)
     }),
   )
 })

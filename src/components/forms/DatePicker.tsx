@@ -7,26 +7,30 @@ import Tappable from "@/components/ui/Tappable"
 import TextButton from "@/components/ui/TextButton"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
-import { dayOf, localDay, monthOf, monthText, yearOf } from "@/utils/race/days"
-import { latestRaceDay } from "@/utils/parse/typedDay"
+import { dayOf, localDay, monthText, yearOf } from "@/utils/race/days"
+import { latestRaceDay, type RaceDate } from "@/utils/race/raceDates"
 
 // Earlier years can be typed.
 const YEARS_OFFERED = 72
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1)
 
 interface Props {
-  day: string | undefined
-  onPick: (day: string) => void
+  chosen: RaceDate | undefined
+  onPick: (date: RaceDate) => void
   onClose: () => void
 }
 
-/** Year, month, day: three taps for any race, however long ago. */
-const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
+/** Year, month, day: three taps for any race, however long ago. It can stop at the year or the month. */
+const DatePicker = ({ chosen, onPick, onClose }: Props): ReactElement => {
   const [year, setYear] = useState<number>()
   const [month, setMonth] = useState<number>()
   const { hasLargeText } = useWindowClass()
   const latest = latestRaceDay(localDay())
   const years = Array.from({ length: YEARS_OFFERED }, (_, index) => yearOf(latest) - index)
+
+  const chosenDay = chosen?.datePrecision === "DAY" ? chosen.date : undefined
+  const isChosenMonth = (first: string): boolean =>
+    chosen?.datePrecision !== "YEAR" && chosen?.date.slice(0, 7) === first.slice(0, 7)
 
   const stepBack = (): void => (month ? setMonth(undefined) : setYear(undefined))
   const actions = (
@@ -44,7 +48,18 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
   if (year && month) {
     return (
       <Dialog title={`${monthText(month)} ${year}`} onDismiss={onClose} actions={actions}>
-        <MonthCalendar year={year} month={month} chosen={day} latest={latest} onPick={onPick} />
+        <MonthCalendar
+          year={year}
+          month={month}
+          chosen={chosenDay}
+          latest={latest}
+          onPick={(date) => onPick({ date, datePrecision: "DAY" })}
+        />
+        <TextButton
+          look="link"
+          label={`Just ${monthText(month)} ${year}`}
+          onPress={() => onPick({ date: dayOf(year, month, 1), datePrecision: "MONTH" })}
+        />
       </Dialog>
     )
   }
@@ -53,10 +68,17 @@ const DayPicker = ({ day, onPick, onClose }: Props): ReactElement => {
       <View style={styles.choices}>
         {year
           ? MONTHS.filter((option) => dayOf(year, option, 1) <= latest).map((option) =>
-              choice(monthText(option), !!day && yearOf(day) === year && monthOf(day) === option, () => setMonth(option)),
+              choice(monthText(option), isChosenMonth(dayOf(year, option, 1)), () => setMonth(option)),
             )
-          : years.map((option) => choice(String(option), !!day && yearOf(day) === option, () => setYear(option)))}
+          : years.map((option) => choice(String(option), !!chosen && yearOf(chosen.date) === option, () => setYear(option)))}
       </View>
+      {year ? (
+        <TextButton
+          look="link"
+          label={`Just ${year}`}
+          onPress={() => onPick({ date: dayOf(year, 1, 1), datePrecision: "YEAR" })}
+        />
+      ) : null}
     </Dialog>
   )
 }
@@ -74,4 +96,4 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: theme.colors.row },
 })
 
-export default DayPicker
+export default DatePicker

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native"
+import type { RaceFormState } from "@/components/forms/useRaceForm"
+import RunnerDialog from "@/components/runners/RunnerDialog"
+import AppText from "@/components/ui/AppText"
+import ChoiceChip from "@/components/ui/ChoiceChip"
+import IconButton from "@/components/ui/IconButton"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { selectAllRunners } from "@/reducers/selectors"
+import theme from "@/theme"
+import type { Runner } from "@/types"
+import { FIRST_RUNNER_NAME } from "@/utils/race/recordSchemas"
+
+// More go on one line that scrolls, or they would push the race's name out of sight.
+const MOST_WRAPPED = 4
+
+/** The runners, starting with the one whom the form opened on or who was just added. */
+const RunnerField = ({ race: { form, change } }: { race: RaceFormState }): ReactElement => {
+  const runners = useAppSelector(selectAllRunners)
+  const runnerId = useWatch({ control: form.control, name: "runnerId" })
+  const [firstId, setFirstId] = useState(runnerId)
+  const [isAdding, setAdding] = useState(false)
+  const isOneLine = runners.length > MOST_WRAPPED
+  const ordered = [...runners].sort((one, other) => Number(other.id === firstId) - Number(one.id === firstId))
+
+  const takeAdded = ({ id }: Runner): void => {
+    change({ runnerId: id })
+    setFirstId(id)
+  }
+
+  return (
+    <View role="group" aria-label="Runner" style={styles.field}>
+      <AppText variant="label">Runner</AppText>
+      <View style={styles.line}>
+        <ScrollView
+          key={firstId}
+          horizontal={isOneLine}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.chips, !isOneLine && styles.wrapped]}
+        >
+          {runners.length === 0 && <ChoiceChip label={FIRST_RUNNER_NAME} isChosen onPress={Keyboard.dismiss} />}
+          {ordered.map(({ id, name, color }) => (
+            <ChoiceChip
+              key={id}
+              label={name}
+              dotColor={color}
+              isChosen={id === runnerId}
+              onPress={() => change({ runnerId: id })}
+            />
+          ))}
+        </ScrollView>
+        <IconButton icon="account-plus-outline" label="Add runner" color={theme.colors.link} onPress={() => setAdding(true)} />
+      </View>
+      {isAdding && <RunnerDialog onSaved={takeAdded} onClose={() => setAdding(false)} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6, paddingBottom: 12 },
+  line: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
+  chips: { gap: 8 },
+  wrapped: { flexDirection: "row", flexWrap: "wrap" },
+})
+
+export default RunnerField

@@ -1,0 +1,56 @@
+import type { CourseType, Distance } from "@/types"
+import { DISTANCE_UNIT_WORDS, readDistance } from "@/utils/parse/typedDistance"
+import { tidyTyped } from "@/utils/parse/typedText"
+import { MOST_METERS, PRESET_METERS } from "@/utils/race/distances"
+
+// These match tidied text, which has no capitals or accents. A name that leaves any doubt gives no distance.
+const MARATHON = "marat(?:h?on[ae]?|o)"
+const HALF_WORDS = "half|halb|halve?|semi|demi|medi[ao]|meia|mezza|mitja|p[ou][lł]|puoli|fel|yar[iı]|1[/⁄]2"
+const HALF_MARATHON = new RegExp(`\\b(?:${HALF_WORDS})[ -]?${MARATHON}\\b|\\bmaratonina\\b|полумарафон`, "g")
+const ENDS_IN_HALF = /\bhalf(?: trail| run| race)*\W*(?:\d{4}\W*)?$/
+const WHOLE_MARATHON = new RegExp(`\\b${MARATHON}\\b|(?:^| )марафон`)
+const LENGTH = new RegExp(`\\b\\d+(?:[.,]\\d+)?[ -]?(?:${DISTANCE_UNIT_WORDS})(?![\\p{L}\\d])`, "giu")
+
+const NOT_ONE_RUN = /relay|relais|staffe|estafet|relevo|ekiden|athlon|ironman|swim|bike|\d ?(?:[x×&+/⁄]|and|or) ?\d|and a half/
+const NOT_THE_MARATHON =
+  /ultra|\b(?:mini|quarter|viertel|kwart|double|super|kids?|junior|half|semi|weekend|festival|county|training|fun run|vertical)\b/
+
+const COURSE_WORDS: [CourseType, RegExp][] = [
+  ["VIRTUAL", /\bvirtu[ae]l/],
+  ["CROSS_COUNTRY", /\b(?:cross[ -]?country|xc|crosslauf)\b/],
+  ["TRAIL", /\b(?:ultra)?trail(?:s|run|lauf)?\b/],
+  ["TRACK", /\btrack\b/],
+]
+
+// 13.1 miles is a half marathon, and 21 km is one only where the name says both.
+const ROUNDED_PRESET = 0.003
+const SAME_RACE = 0.01
+
+const PRESETS = Object.entries(PRESET_METERS) as [keyof typeof PRESET_METERS, number][]
+
+const isNear = (meters: number, other: number, tolerance: number): boolean => Math.abs(meters / other - 1) <= tolerance
+
+/** The one distance that a race's name gives away. */
+export const distanceInName = (name: string): Distance | undefined => {
+  const text = tidyTyped(name)
+  const rest = text.replace(HALF_MARATHON, "")
+  if (NOT_ONE_RUN.test(rest)) return undefined
+
+  const lengths = [
+    ...(rest !== text || ENDS_IN_HALF.test(rest) ? [PRESET_METERS.HALF] : []),
+    ...(WHOLE_MARATHON.test(rest) ? [NOT_THE_MARATHON.test(rest) ? NaN : PRESET_METERS.MARATHON] : []),
+    // As typed, since a capital M may mean miles.
+    ...(name.normalize("NFKC").match(LENGTH) ?? []).map((length) => readDistance(length.replace("-", " "), "KM").value ?? NaN),
+  ]
+  // "Ultra Marathon 50K" names one length, and "Marathon 10K" two.
+  const [meters, ...others] = text.includes("ultra") ? lengths.filter((length) => length > PRESET_METERS.MARATHON) : lengths
+  if (!(meters > 0 && meters <= MOST_METERS) || !others.every((other) => isNear(other, meters, SAME_RACE))) return undefined
+
+  const preset = PRESETS.find(([, presetMeters]) => isNear(meters, presetMeters, ROUNDED_PRESET))
+  return { distanceCategory: preset?.[0] ?? "CUSTOM", distanceMeters: preset?.[1] ?? meters }
+}
+
+export const courseInName = (name: string): CourseType | undefined => {
+  const text = tidyTyped(name)
+  return COURSE_WORDS.find(([, words]) => words.test(text))?.[0]
+}
