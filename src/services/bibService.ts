@@ -84,7 +84,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
         })
       }),
 
-    edit: (raceId, { details, runnerId }) =>
+    edit: (raceId, { details, runnerId, distanceUnit }) =>
       storage.change(async (collection) => {
         const stored = await readBib(collection.sql, raceId)
         const runner = await runnerFor(collection.sql, runnerId ?? stored.runnerId)
@@ -94,6 +94,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
           collection,
           { ...stored, ...details, runnerId: runner.id, updatedAt: device.now() },
           style && { kind: "GENERATED", style },
+          distanceUnit && (() => rememberDistanceUnit(collection.sql, distanceUnit)),
         )
       }),
 

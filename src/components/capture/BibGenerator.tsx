@@ -6,38 +6,30 @@ import DateField from "@/components/forms/DateField"
 import DistanceFields from "@/components/forms/DistanceFields"
 import FormScreen from "@/components/forms/FormScreen"
 import LiveGeneratedBib from "@/components/forms/LiveGeneratedBib"
+import NameField from "@/components/forms/NameField"
 import RaceField from "@/components/forms/RaceField"
 import Panel from "@/components/ui/Panel"
 import Segments from "@/components/ui/Segments"
-import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { useAppDispatch } from "@/hooks/storeHooks"
 import { useRaceForm } from "@/components/forms/useRaceForm"
 import { changeDraft, editDraft } from "@/reducers/draftThunks"
 import { BIB_STYLES } from "@/types"
 import type { Draft } from "@/utils/drafts/draft"
-import { raceFormValues } from "@/utils/race/raceForm"
 
 /** The first screen of a generated bib's draft. */
 const BibGenerator = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
-  const { unit, lastRunnerId } = useAppSelector((state) => state.settings)
-  const values = { ...raceFormValues(undefined, unit, lastRunnerId), ...draft.typed }
-  const race = useRaceForm(values)
-  const { form } = race
   const { id } = draft
+  const race = useRaceForm(draft.typed, undefined, (typed) => void dispatch(editDraft(id, { typed, step: "image" })))
   const style = draft.style ?? "CLASSIC"
   const exit = useDraftExit(draft)
 
   // The race form works on the same draft, so this takes up its changes on the way back.
   const isFocused = useIsFocused()
-  const catchUp = useEffectEvent(() => form.reset(values))
+  const catchUp = useEffectEvent(() => race.form.reset({ ...race.form.getValues(), ...draft.typed }))
   useEffect(() => {
-    if (!isFocused) return
-    catchUp()
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values: typed }) => void dispatch(editDraft(id, { typed: { ...typed }, step: "image" })),
-    })
-  }, [dispatch, form, id, isFocused])
+    if (isFocused) catchUp()
+  }, [isFocused])
 
   // Whatever is missing or wrong is asked for on the race form, which gets the text as typed.
   const goOn = (): void => {
@@ -55,7 +47,7 @@ const BibGenerator = ({ draft }: { draft: Draft }): ReactElement => {
         onChoose={(chosen) => void dispatch(editDraft(id, { style: chosen }))}
       />
       <Panel>
-        <RaceField race={race} name="name" next="bibNumber" />
+        <NameField race={race} next="bibNumber" />
         <RaceField race={race} name="bibNumber" next="date" />
         <DateField race={race} />
         <DistanceFields race={race} />

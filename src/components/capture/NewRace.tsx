@@ -10,10 +10,9 @@ import { useBrowserExits } from "@/hooks/useBrowserExits"
 import { useLoaded } from "@/hooks/useLoaded"
 import { useServices } from "@/hooks/useServices"
 import { editDraft, saveAsBib } from "@/reducers/draftThunks"
-import { selectAllRunners } from "@/reducers/selectors"
 import { bibToShow } from "@/reducers/wallSlice"
 import type { Bib, RaceEntry } from "@/types"
-import { typedFor, type Draft } from "@/utils/drafts/draft"
+import type { Draft } from "@/utils/drafts/draft"
 import { dataUriOf } from "@/utils/images/dataUri"
 
 /** The race form, on a draft. Back loses nothing: it leads to the draft's first screen. */
@@ -21,7 +20,6 @@ const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
   const { photos } = useServices()
   const { id, photo, shape, style } = draft
-  const runners = useAppSelector(selectAllRunners)
   const [isSaving, setSaving] = useState(false)
   const areStored = useAppSelector((state) => state.drafts.areStored)
   usePreventRemove(isSaving, () => undefined)
@@ -54,11 +52,11 @@ const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
     <RaceForm
       title="Race details"
       preview={style ?? picture}
-      typed={typedFor(draft, runners)}
+      typed={draft.typed}
       onChange={(typed) => void dispatch(editDraft(id, { typed, step: "form" }))}
       onSave={save}
       onSaved={showBib}
-      onReshape={photo ? router.back : undefined}
+      onReshape={router.back}
     />
   )
 }

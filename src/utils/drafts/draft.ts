@@ -1,4 +1,4 @@
-import type { BibStyle, Box, Runner, ShapeChoice, Size } from "@/types"
+import type { BibStyle, Box, ShapeChoice, Size } from "@/types"
 import type { RaceFormValues } from "@/utils/race/raceForm"
 
 /** "stored" is a saved bib's own photo, opened to adjust its shape. */
@@ -62,12 +62,6 @@ export const isUnprepared = ({ photo, style }: Draft): boolean => !photo && !sty
 
 /** An untouched generator, or a saved shape that was only looked at, holds nothing to lose. */
 export const isWorthKeeping = ({ source, isEdited }: Draft): boolean => isEdited || source === "camera" || source === "library"
-
-/** What was typed, without a runner who has been deleted since. */
-export const typedFor = ({ typed }: Draft, runners: Runner[]): Draft["typed"] => {
-  const { runnerId, ...rest } = typed
-  return runners.some(({ id }) => id === runnerId) ? typed : rest
-}
 
 /** The rest of a batch comes before whatever has waited longer. */
 export const nextDraft = (waiting: Draft[], batchId: string | undefined): Draft | undefined =>
