@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system"
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy"
 import type { Disk, Folder } from "@/files/contracts"
 import { removeIfPresent, startFile } from "@/files/fileWriter"
 
@@ -33,5 +34,6 @@ const openFolder = async (folderName: string): Promise<Folder> => {
 export const disk: Disk = {
   claim: async () => undefined,
   folder: openFolder,
-  freeBytes: async () => Paths.availableDiskSpace,
+  // Not Paths.availableDiskSpace, which on iOS leaves out what the system would free for the app.
+  freeBytes: getFreeDiskStorageAsync,
 }

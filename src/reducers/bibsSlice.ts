@@ -48,10 +48,8 @@ export const editBib = (raceId: string, entry: RaceEntry): Storing => storing(({
 export const replaceImage = (raceId: string, newImage: NewBibImage): Storing =>
   storing(({ bibs }) => bibs.replaceImage(raceId, newImage))
 
-export const setFavorite = (raceId: string, isFavorite: boolean): Thunk<Promise<unknown>> =>
-  reportingFailure(async (dispatch, _, services) => {
-    dispatch(bibUpdated(await services.bibs.setFavorite(raceId, isFavorite)))
-  })
+export const setFavorite = (raceId: string, isFavorite: boolean): Storing =>
+  storing(({ bibs }) => bibs.setFavorite(raceId, isFavorite))
 
 export const deleteBib = (raceId: string): Thunk<Promise<true | undefined>> =>
   reportingFailure(async (dispatch, _, services) => {

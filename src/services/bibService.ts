@@ -25,7 +25,7 @@ export interface BibService {
   add: (entry: RaceEntry, newImage: NewBibImage, draftId?: string) => Promise<StoredBib>
   edit: (raceId: string, entry: RaceEntry) => Promise<StoredBib>
   replaceImage: (raceId: string, newImage: NewBibImage, draftId?: string) => Promise<StoredBib>
-  setFavorite: (raceId: string, isFavorite: boolean) => Promise<Bib>
+  setFavorite: (raceId: string, isFavorite: boolean) => Promise<StoredBib>
   remove: (raceId: string) => Promise<Overview>
 }
 
@@ -109,7 +109,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
       storage.change(async ({ sql }) => {
         const bib = { ...(await readBib(sql, raceId)), isFavorite, updatedAt: device.now() }
         await putRaces(sql, [bib])
-        return bib
+        return { ...(await readOverview(sql)), bib }
       }),
 
     remove: (raceId) =>

@@ -14,6 +14,7 @@ import { CONTRACT, exerciseAdapters } from "@testing/adapterContract"
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn() }))
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }))
+jest.mock("expo-file-system/legacy", () => ({ getFreeDiskStorageAsync: async () => 7e9 }))
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
 jest.mock("react-native-share", () => ({ __esModule: true, default: { open: jest.fn() } }))
 
@@ -28,6 +29,11 @@ beforeEach(() => jest.clearAllMocks())
 
 test("the phones' adapters keep the contract", async () => {
   expect(await exerciseAdapters({ disk, createShareFolder, readAddress: async (uri) => new File(uri).bytes() })).toEqual(CONTRACT)
+})
+
+test("free space includes what iOS would purge", async () => {
+  expect(Paths.availableDiskSpace).not.toBe(7e9)
+  expect(await disk.freeBytes()).toBe(7e9)
 })
 
 test("a write that the system cuts short is a full disk", () => {
