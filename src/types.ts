@@ -107,7 +107,7 @@ export interface StoredShape {
   trueCorners: Corners | null
   outline: Point[] | null
   straightening: Straightening | null
-  /** Where the original lay in the whole photo, from 0 to 1. Null where it is the whole photo. */
+  /** Where the original lay in the picture that the camera took, from 0 to 1. Null where it is the whole photo. */
   placeInFrame: Box | null
 }
 

@@ -1,4 +1,14 @@
-import { FilterMode, ImageFormat, MipmapMode, Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia"
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+} from "@shopify/react-native-skia"
 import type { EncodedImage, ImageExtension, Size } from "@/types"
 import { PlainError } from "@/utils/failures"
 import { JPEG_QUALITY } from "@/utils/images/imageLimits"
@@ -39,6 +49,33 @@ export const drawOffscreen = (size: Size, hold: Hold, draw: (canvas: SkCanvas) =
   if (!surface) throw new PlainError("There isn't enough memory to draw this image.")
   draw(hold(surface).getCanvas())
   return hold(surface.makeImageSnapshot())
+}
+
+/**
+ * `drawOffscreen` for a photo that may have a colour profile, such as an iPhone's Display P3. A phone's surface has no
+ * colour space, so its pixels would be neither converted nor tagged, and look dull. Skia renders a picture's shader in
+ * sRGB there, which converts them. That keeps its full resolution up to 2048 px square.
+ */
+export const drawInSrgb = (size: Size, hold: Hold, draw: (canvas: SkCanvas) => void): SkImage =>
+  drawOffscreen(size, hold, (canvas) =>
+    withSkia((holdBriefly) => {
+      const bounds = Skia.XYWHRect(0, 0, size.width, size.height)
+      const recorder = holdBriefly(Skia.PictureRecorder())
+      draw(recorder.beginRecording(bounds))
+      const picture = holdBriefly(recorder.finishRecordingAsPicture())
+      const paint = holdBriefly(Skia.Paint())
+      paint.setShader(
+        holdBriefly(picture.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, holdBriefly(Skia.Matrix()), bounds)),
+      )
+      canvas.drawPaint(paint)
+    }),
+  )
+
+/** Four bytes for each pixel: red, green, blue and alpha. */
+export const readRgba = (image: SkImage): Uint8Array => {
+  const rgba = image.readPixels(0, 0, { ...sizeOf(image), colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })
+  if (!(rgba instanceof Uint8Array)) throw new PlainError("There isn't enough memory to read this image.")
+  return rgba
 }
 
 export const encodeImage = (image: SkImage, extension: ImageExtension): EncodedImage => {

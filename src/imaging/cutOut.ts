@@ -1,21 +1,76 @@
-import { ClipOp, Skia, type SkImage } from "@shopify/react-native-skia"
-import { drawOffscreen, sizeOf, type Hold } from "@/imaging/canvas"
-import type { Point } from "@/types"
-import { scalePoint } from "@/utils/shape/geometry"
+import {
+  BlendMode,
+  ClipOp,
+  PaintStyle,
+  Skia,
+  StrokeJoin,
+  TileMode,
+  type SkImage,
+  type SkPaint,
+  type SkPath,
+} from "@shopify/react-native-skia"
+import { drawInSrgb, drawOffscreen, drawScaled, type Hold } from "@/imaging/canvas"
+import { filledPatch } from "@/imaging/edgeFill"
+import { withoutSlivers } from "@/imaging/edgeTrim"
+import { rectifyingPaint } from "@/imaging/rectify"
+import theme from "@/theme"
+import type { Point, Size } from "@/types"
+import { IMAGE_EDGE } from "@/utils/images/imageLimits"
+import { partOf, type Cut, type Patch } from "@/utils/shape/cutPlan"
+import { longEdgeOf, scalePoint, shrinkToEdge } from "@/utils/shape/geometry"
 
-/** The part of the photo inside the outline, on a transparent background trimmed to the outline's bounds. */
-export const cutOut = (photo: SkImage, outline: Point[], hold: Hold): SkImage => {
-  const photoSize = sizeOf(photo)
-  const points = outline.map((point) => scalePoint(point, photoSize)).map(([x, y]) => ({ x, y }))
-  const path = hold(hold(Skia.PathBuilder.Make()).addPoly(points, true).build())
+/** Less of an overhang than this is a rounding error. */
+const SLACK = 1e-4
+/** Along an outline, bib and table blur into each other over this fraction of the bib, and at least this many pixels. */
+const RIM = 0.002
+const NARROWEST_RIM = 2
+/** Each is drawn over those before it. */
+const SPREAD: Point[] = [
+  [-1, -1],
+  [1, 1],
+  [1, -1],
+  [-1, 1],
+  [0, 0],
+]
 
-  const bounds = path.getBounds()
-  const left = Math.floor(bounds.x)
-  const top = Math.floor(bounds.y)
-  const size = { width: Math.ceil(bounds.x + bounds.width) - left, height: Math.ceil(bounds.y + bounds.height) - top }
-  return drawOffscreen(size, hold, (canvas) => {
-    canvas.translate(-left, -top)
-    canvas.clipPath(path, ClipOp.Intersect, true)
-    canvas.drawImage(photo, 0, 0)
+const cutRectangle = (photo: SkImage, handles: Patch, hold: Hold): SkImage => {
+  const patch = partOf(handles, withoutSlivers(photo, handles))
+  const size = shrinkToEdge(patch.size, IMAGE_EDGE)
+  const overhangs = patch.corners.flat().some((value) => value < -SLACK || value > 1 + SLACK)
+  const fill = overhangs ? filledPatch(photo, patch, hold) : null
+  return drawInSrgb(size, hold, (canvas) => {
+    // Transparent pixels would turn black in a JPEG.
+    canvas.drawColor(Skia.Color(theme.colors.paper))
+    if (fill) drawScaled(canvas, fill, size)
+    canvas.drawPaint(rectifyingPaint(photo, patch.corners, size, hold, fill ? TileMode.Decal : TileMode.Clamp))
   })
+}
+
+/** The colours just inside the rim are spread over it, which keeps the whole shape and none of the table. */
+const withCleanRim = (path: SkPath, paint: SkPaint, size: Size, hold: Hold): SkImage => {
+  const rim = Math.max(NARROWEST_RIM, RIM * longEdgeOf(size))
+  const eraser = hold(Skia.Paint())
+  eraser.setStyle(PaintStyle.Stroke)
+  eraser.setStrokeWidth(2 * rim)
+  eraser.setStrokeJoin(StrokeJoin.Round)
+  eraser.setBlendMode(BlendMode.Clear)
+  const inside = drawInSrgb(size, hold, (canvas) => {
+    canvas.drawPath(path, paint)
+    canvas.drawPath(path, eraser)
+  })
+  const shift = Math.ceil(rim) + 1
+  return drawOffscreen(size, hold, (canvas) => {
+    canvas.clipPath(path, ClipOp.Intersect, true)
+    for (const [across, down] of SPREAD) canvas.drawImage(inside, across * shift, down * shift)
+  })
+}
+
+/** The bib as it is saved: a rectangle, or what the mask keeps on a transparent background. */
+export const cutOut = (photo: SkImage, cut: Cut, isTransparent: boolean, hold: Hold): SkImage => {
+  if (!cut.mask) return cutRectangle(photo, cut, hold)
+  const size = shrinkToEdge(cut.size, IMAGE_EDGE)
+  const points = cut.mask.map((point) => scalePoint(point, size)).map(([x, y]) => ({ x, y }))
+  const path = hold(hold(Skia.PathBuilder.Make()).addPoly(points, true).build())
+  const paint = rectifyingPaint(photo, cut.corners, size, hold)
+  return isTransparent ? drawInSrgb(size, hold, (canvas) => canvas.drawPath(path, paint)) : withCleanRim(path, paint, size, hold)
 }

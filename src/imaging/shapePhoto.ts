@@ -1,41 +1,95 @@
-import { Skia, type SkImage } from "@shopify/react-native-skia"
-import { decodeImage, drawOffscreen, encodeImage, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
+import { TileMode, type SkImage } from "@shopify/react-native-skia"
+import { decodeImage, drawInSrgb, encodeImage, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
 import { cutOut } from "@/imaging/cutOut"
-import { rectify } from "@/imaging/rectify"
+import { findPictureArea } from "@/imaging/detect/pictureArea"
+import { rectifiedPixels, rectifyingPaint } from "@/imaging/rectify"
 import { thumbnailOf } from "@/imaging/thumbnail"
-import theme from "@/theme"
-import type { Box, EncodedImage, ShapeChoice, ShapedPhoto } from "@/types"
-import { turnSize } from "@/utils/shape/geometry"
+import type { Box, Corners, EncodedImage, ImageExtension, Shape, ShapeChoice, ShapedPhoto } from "@/types"
+import { IMAGE_EDGE, THUMBNAIL_EDGE } from "@/utils/images/imageLimits"
+import { WHOLE_PHOTO } from "@/utils/shape/corners"
+import { planCut, planOriginal, shapeOnPart, type Cut } from "@/utils/shape/cutPlan"
+import { boxWithin, cornersOf, mapCorners, shrinkToEdge, turnSize, WHOLE_FRAME } from "@/utils/shape/geometry"
+import type { Scene } from "@/utils/shape/straightening"
+import { turnBox, turnPoint } from "@/utils/shape/turns"
 
-/** On white, since transparent pixels would turn black in a JPEG. */
-const turnOnPaper = (photo: SkImage, quarterTurns: number, hold: Hold): SkImage => {
-  const size = turnSize(sizeOf(photo), quarterTurns)
-  return drawOffscreen(size, hold, (canvas) => {
-    canvas.clear(Skia.Color(theme.colors.paper))
-    canvas.translate(size.width / 2, size.height / 2)
-    canvas.rotate(90 * quarterTurns, 0, 0)
-    canvas.drawImage(photo, -photo.width() / 2, -photo.height() / 2)
-  })
+const SAMPLE_EDGE = 256
+
+const sceneOf = (photo: SkImage, placeInFrame: Box | null): Scene => {
+  const size = shrinkToEdge(sizeOf(photo), SAMPLE_EDGE)
+  const sample = { ...size, rgba: rectifiedPixels(photo, WHOLE_PHOTO, size, TileMode.Clamp) }
+  return { sample, picture: placeInFrame ? boxWithin(WHOLE_FRAME, placeInFrame) : findPictureArea(sample) }
 }
 
-/** Makes a bib's three images. `placeInFrame` is given where the photo is itself a part of a larger one. */
-export const shapePhoto = (
-  photo: EncodedImage,
-  { quarterTurns, shape }: ShapeChoice,
-  placeInFrame: Box | null = null,
-): ShapedPhoto =>
+const hasTransparency = ({ sample: { rgba } }: Scene): boolean => {
+  let alpha = 3
+  while (rgba[alpha] === 255) alpha += 4
+  return alpha < rgba.length
+}
+
+/** The photo's pixels are never turned on their own: corners on the turned photo are taken back to where they lie on it. */
+const unturned = (corners: Corners, quarterTurns: number): Corners =>
+  mapCorners(corners, (corner) => turnPoint(corner, -quarterTurns))
+
+const cutBib = (photo: SkImage, { quarterTurns, shape }: ShapeChoice, scene: Scene, hold: Hold): { bib: SkImage; cut: Cut } => {
+  const cut = planCut(shape, turnSize(sizeOf(photo), quarterTurns), turnBox(scene.picture, quarterTurns))
+  return { cut, bib: cutOut(photo, { ...cut, corners: unturned(cut.corners, quarterTurns) }, hasTransparency(scene), hold) }
+}
+
+const extensionFor = (shape: Shape): ImageExtension => (shape.mode === "CORNERS" ? "jpg" : "png")
+
+/** A small copy of a photo, from which shapes are cut quickly to show their result. */
+export interface PreviewPhoto {
+  copy: EncodedImage
+  scene: Scene
+}
+
+export const makePreviewPhoto = (photo: EncodedImage, placeInFrame: Box | null): PreviewPhoto =>
   withSkia((hold) => {
     const decoded = decodeImage(photo.bytes, hold)
-    const isReadyToKeep = quarterTurns % 4 === 0 && photo.extension === "jpg"
-    const original = isReadyToKeep ? decoded : turnOnPaper(decoded, quarterTurns, hold)
+    const size = shrinkToEdge(sizeOf(decoded), THUMBNAIL_EDGE)
+    const copy = drawInSrgb(size, hold, (canvas) => canvas.drawPaint(rectifyingPaint(decoded, WHOLE_PHOTO, size, hold)))
+    return { copy: encodeImage(copy, photo.extension), scene: sceneOf(copy, placeInFrame) }
+  })
 
-    const extension = shape.mode === "CORNERS" ? "jpg" : "png"
-    const shaped = shape.mode === "CORNERS" ? rectify(original, shape.corners, hold) : cutOut(original, shape.outline, hold)
+export const previewShape = ({ copy, scene }: PreviewPhoto, choice: ShapeChoice): EncodedImage =>
+  withSkia((hold) => encodeImage(cutBib(decodeImage(copy.bytes, hold), choice, scene, hold).bib, extensionFor(choice.shape)))
+
+/**
+ * Makes a bib's three images. The bib is cut from the photo at its full size, and the original may be only the part around
+ * it. `placeInFrame` is given where the photo is itself such a part.
+ */
+export const shapePhoto = (photo: EncodedImage, choice: ShapeChoice, placeInFrame: Box | null = null): ShapedPhoto =>
+  withSkia((hold) => {
+    const { quarterTurns, shape } = choice
+    const decoded = decodeImage(photo.bytes, hold)
+    const scene = sceneOf(decoded, placeInFrame)
+
+    // Freed before the original is drawn, so that only one of them is in memory beside the photo.
+    const { cut, ...images } = withSkia((holdBib) => {
+      const { bib, cut: made } = cutBib(decoded, choice, scene, holdBib)
+      return {
+        cut: made,
+        image: encodeImage(bib, extensionFor(shape)),
+        thumbnail: thumbnailOf(bib, extensionFor(shape), holdBib),
+      }
+    })
+
+    const size = turnSize(sizeOf(decoded), quarterTurns)
+    const part = planOriginal(shape, cut.size, size)
+    const isWhole = part.width === 1 && part.height === 1
+    const partSize = shrinkToEdge({ width: part.width * size.width, height: part.height * size.height }, IMAGE_EDGE)
+    const extension = hasTransparency(scene) ? "png" : "jpg"
+    // The photo's own bytes are kept where they can be, so that adjusting a shape again and again softens nothing.
+    const isReadyToKeep = isWhole && quarterTurns === 0 && partSize.width === size.width && photo.extension === extension
+    const drawOriginal = (): SkImage =>
+      drawInSrgb(partSize, hold, (canvas) =>
+        canvas.drawPaint(rectifyingPaint(decoded, unturned(cornersOf(part), quarterTurns), partSize, hold)),
+      )
+
     return {
-      shape,
-      placeInFrame,
-      image: encodeImage(shaped, extension),
-      thumbnail: thumbnailOf(shaped, extension, hold),
-      original: isReadyToKeep ? photo : encodeImage(original, "jpg"),
+      ...images,
+      original: isReadyToKeep ? photo : encodeImage(drawOriginal(), extension),
+      shape: isWhole ? shape : shapeOnPart(shape, part),
+      placeInFrame: isWhole && !placeInFrame ? null : boxWithin(part, turnBox(scene.picture, quarterTurns)),
     }
   })

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react"
 import { StyleSheet, type AccessibilityActionEvent } from "react-native"
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
+import type { Drag } from "@/components/shape/useCornerDrag"
 import theme from "@/theme"
-import type { Corners, Point, Size } from "@/types"
+import type { Box, Corners, Point } from "@/types"
 import { moveCorner } from "@/utils/shape/corners"
+import { fromBox } from "@/utils/shape/geometry"
 
 const DIAMETER = 32
 const NAMES = ["Top left", "Top right", "Bottom right", "Bottom left"]
@@ -13,17 +15,16 @@ const NUDGE_ACTIONS = Object.keys(NUDGES).map((name) => ({ name, label: `Move ${
 interface Props {
   index: number
   corners: SharedValue<Corners>
-  grabbed: SharedValue<number>
-  size: Size
+  drag: SharedValue<Drag | null>
+  frame: Readonly<SharedValue<Box>>
   onMove: (corners: Corners) => void
 }
 
-const CornerHandle = ({ index, corners, grabbed, size, onMove }: Props): ReactElement => {
+const CornerHandle = ({ index, corners, drag, frame, onMove }: Props): ReactElement => {
   const placement = useAnimatedStyle(() => {
-    const [x, y] = corners.get()[index]
-    return {
-      transform: [{ translateX: x * size.width }, { translateY: y * size.height }, { scale: grabbed.get() === index ? 1.4 : 1 }],
-    }
+    const [x, y] = fromBox(corners.get()[index], frame.get())
+    const isHeld = drag.get()?.part === "corner" && drag.get()?.index === index
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: isHeld ? 1.4 : 1 }] }
   })
 
   const nudge = ({ nativeEvent }: AccessibilityActionEvent): void => {

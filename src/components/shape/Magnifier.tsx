@@ -1,9 +1,11 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
+import { zoomedFrame, type Zoom } from "@/components/shape/stageFrame"
 import TurnedPhoto from "@/components/shape/TurnedPhoto"
 import theme from "@/theme"
 import type { Box, Point } from "@/types"
+import { fromBox } from "@/utils/shape/geometry"
 
 const DIAMETER = 116
 const RIM = 3
@@ -20,23 +22,34 @@ export interface Aim {
 interface Props {
   uri: string
   quarterTurns: number
+  /** The photo on the stage, before any zoom. */
   frame: Box
+  zoom: SharedValue<Zoom>
   aim: SharedValue<Aim | null>
 }
 
 /** A loupe in the top corner of the stage that is further from the finger. */
-const Magnifier = ({ uri, quarterTurns, frame, aim }: Props): ReactElement => {
+const Magnifier = ({ uri, quarterTurns, frame, zoom, aim }: Props): ReactElement => {
   const zoomed = { width: frame.width * ZOOM, height: frame.height * ZOOM }
-  const farSide = frame.width + 2 * frame.left - DIAMETER - MARGIN
+  const stageWidth = frame.width + 2 * frame.left
 
   const placement = useAnimatedStyle(() => {
     const current = aim.get()
-    return { opacity: current ? 1 : 0, transform: [{ translateX: current && current.finger[0] < 0.5 ? farSide : MARGIN }] }
+    const isFingerLeft = current && fromBox(current.finger, zoomedFrame(frame, zoom.get()))[0] < stageWidth / 2
+    return { opacity: current ? 1 : 0, transform: [{ translateX: isFingerLeft ? stageWidth - DIAMETER - MARGIN : MARGIN }] }
   })
   const panning = useAnimatedStyle(() => {
     const [x, y] = aim.get()?.at ?? [0, 0]
     const centre = DIAMETER / 2 - RIM
-    return { transform: [{ translateX: centre - x * zoomed.width }, { translateY: centre - y * zoomed.height }] }
+    // It never shows less than the stage does.
+    const scale = Math.max(1, zoom.get().scale / 2)
+    return {
+      transform: [
+        { translateX: centre - x * scale * zoomed.width },
+        { translateY: centre - y * scale * zoomed.height },
+        { scale },
+      ],
+    }
   })
 
   return (
@@ -54,7 +67,7 @@ const styles = StyleSheet.create({
   loupe: {
     position: "absolute",
     left: 0,
-    top: 0,
+    top: MARGIN,
     width: DIAMETER,
     height: DIAMETER,
     borderRadius: DIAMETER / 2,
@@ -66,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     pointerEvents: "none",
   },
-  picture: { position: "absolute", left: 0, top: 0 },
+  picture: { position: "absolute", left: 0, top: 0, transformOrigin: "top left" },
   hair: { position: "absolute", backgroundColor: theme.colors.gold },
 })
 

@@ -1,21 +1,25 @@
-import { useEffect, useEffectEvent, useReducer, useState, type ReactElement, type ReactNode } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { editorHint, TOO_SMALL } from "@/components/shape/editorHint"
+import EditorLayout from "@/components/shape/EditorLayout"
+import OptionButton from "@/components/shape/OptionButton"
+import ResultPreview from "@/components/shape/ResultPreview"
 import ShapeStage from "@/components/shape/ShapeStage"
-import ButtonRow from "@/components/ui/ButtonRow"
+import { usePreviewPhoto } from "@/components/shape/usePreviewPhoto"
+import { useShapeEditing } from "@/components/shape/useShapeEditing"
 import AppText from "@/components/ui/AppText"
+import ButtonRow from "@/components/ui/ButtonRow"
 import Segments from "@/components/ui/Segments"
 import TextButton from "@/components/ui/TextButton"
-import { useFrameSize } from "@/hooks/useFrameSize"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
-import { useWindowClass } from "@/hooks/useWindowClass"
-import { detectCorners } from "@/imaging/detectCorners"
 import theme from "@/theme"
 import { SHAPE_MODES, type Box, type Corners, type Photo, type ShapeChoice } from "@/types"
-import { applyEdit, finishedShape, startEditing, type Editing } from "@/utils/shape/shapeEditing"
+import { WHOLE_PHOTO } from "@/utils/shape/corners"
+import { canUndo, choiceOf, isAtStart, isSearching, type Edit, type Editing } from "@/utils/shape/shapeEditing"
 
 const MODE_LABELS = { CORNERS: "Corners", TRACE: "Trace" }
-const HINTS = { CORNERS: "Drag each handle to a corner of the bib", TRACE: "Draw around the bib with a finger" }
 
+/** `photo`, `start` and `foundCorners` are read once, so each photo needs an editor with a key of its own. */
 interface Props {
   photo: Photo
   /** The shape to open on, for a photo that has been shaped before. */
@@ -31,92 +35,107 @@ interface Props {
   onSave: (choice: ShapeChoice) => Promise<void>
 }
 
-const ShapeEditor = ({ photo, start, actions, onChange, onSave }: Props): ReactElement => {
-  const [editing, edit] = useReducer(applyEdit, start?.shape ?? null, startEditing)
+const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions, onChange, onSave }: Props): ReactElement => {
+  const { editing, tapSearch, edit, lookAround, draw, settle } = useShapeEditing(photo, start, foundCorners)
+  const [isSnapped, setSnapped] = useState(true)
   const [refused, setRefused] = useState<Editing>()
-  const [stage, measureStage] = useFrameSize()
+  const [zoomResets, setZoomResets] = useState(0)
   const [isSaving, runSave] = useOneAtATime()
-  const { isShort } = useWindowClass()
 
-  const report = useEffectEvent(() => {
-    const shape = editing.earlier.length > 0 && finishedShape(editing)
-    if (shape) onChange({ quarterTurns: editing.sketch.quarterTurns, shape })
-  })
-  useEffect(() => report(), [editing])
+  const isWaiting = isSearching(editing) && isAtStart(editing)
+  const { previewPhoto, sceneNow } = usePreviewPhoto(photo, placeInFrame, !isWaiting)
+  const scene = previewPhoto?.scene
+  // By value, so that a finding which changes nothing on screen is neither drawn again nor reported.
+  const choiceJson = useMemo(() => JSON.stringify(choiceOf(editing, scene)), [editing, scene])
+  const choice = useMemo(() => JSON.parse(choiceJson) as ShapeChoice | null, [choiceJson])
 
-  // Once the stage is drawn. If detection fails, the handles stay where they are.
-  const shouldDetect = editing.awaitsDetection && stage !== undefined
-  useEffect(() => {
-    if (shouldDetect) void detectCorners(photo).then((corners) => corners && edit({ type: "detect", corners }), console.warn)
-  }, [photo, shouldDetect])
+  const report = useEffectEvent(() => void (choice && editing.isTouched && onChange(choice)))
+  useEffect(() => report(), [choice])
 
   const save = (): Promise<void> =>
     runSave(async () => {
-      const shape = finishedShape(editing)
-      if (!shape) return setRefused(editing)
-      // What was on screen is what is saved, and what Back returns to.
-      edit({ type: "touchHandle" })
-      await onSave({ quarterTurns: editing.sketch.quarterTurns, shape })
+      const settled = await settle()
+      const finished = choiceOf(settled, settled.mode === "TRACE" ? sceneNow() : undefined)
+      if (finished) return onSave(finished)
+      setRefused(settled)
+      edit({ type: "refuse" })
     })
+  const editAndZoomOut = (change: Edit): void => {
+    edit(change)
+    setZoomResets(zoomResets + 1)
+  }
 
-  const isTooSmall = refused?.sketch.outline === editing.sketch.outline && editing.mode === "TRACE"
-  const modes = (
-    <Segments
-      options={SHAPE_MODES}
-      labels={MODE_LABELS}
-      chosen={editing.mode}
-      onChoose={(mode) => edit({ type: "chooseMode", mode })}
-    />
-  )
+  const hint = editorHint(editing, tapSearch, refused?.steps === editing.steps)
+  const straightening = choice?.shape.mode === "TRACE" ? choice.shape.straightening : undefined
 
   return (
-    <View style={[styles.body, isShort && styles.sideBySide]}>
-      {!isShort && <View style={styles.controls}>{modes}</View>}
-      <View style={styles.body} onLayout={measureStage}>
-        {stage && <ShapeStage photo={photo} editing={editing} stage={stage} onEdit={edit} />}
+    <EditorLayout
+      modes={
+        <Segments
+          options={SHAPE_MODES}
+          labels={MODE_LABELS}
+          chosen={editing.mode}
+          onChoose={(mode) => edit({ type: "chooseMode", mode })}
+        />
+      }
+      stage={(size) => (
+        <ShapeStage
+          photo={photo}
+          editing={editing}
+          stage={size}
+          zoomResets={zoomResets}
+          onPlaceCorners={(corners) => edit({ type: "placeCorners", corners })}
+          onTap={lookAround}
+          onStroke={(path, reach) => draw({ path, reach, isSnapped })}
+        />
+      )}
+      actions={actions}
+      mainAction={<TextButton label="Save" isBusy={isSaving} onPress={save} />}
+    >
+      <View style={styles.result}>
+        <ResultPreview photo={previewPhoto} choice={choice} isBusy={isWaiting || tapSearch === "searching"} />
+        <View style={styles.guidance}>
+          <AppText
+            aria-live="polite"
+            variant={hint === TOO_SMALL ? "label" : "small"}
+            color={hint === TOO_SMALL ? theme.colors.gold : theme.colors.onBackground}
+          >
+            {hint}
+          </AppText>
+          <View style={styles.options}>
+            {editing.mode === "CORNERS" ? (
+              <OptionButton
+                icon="fullscreen"
+                label="Whole photo"
+                onPress={() => editAndZoomOut({ type: "placeCorners", corners: WHOLE_PHOTO })}
+              />
+            ) : (
+              <>
+                <OptionButton label="Snap" isChecked={isSnapped} onPress={() => setSnapped(!isSnapped)} />
+                <OptionButton
+                  label="Straighten"
+                  isChecked={Boolean(straightening?.isOn)}
+                  isDisabled={!straightening}
+                  onPress={() => edit({ type: "straighten", isOn: !editing.isStraightened })}
+                />
+              </>
+            )}
+          </View>
+        </View>
       </View>
-      <ScrollView style={isShort ? styles.sidePanel : styles.bottomPanel} contentContainerStyle={styles.controls}>
-        {isShort && modes}
-        <AppText
-          aria-live="polite"
-          variant={isTooSmall ? "label" : "small"}
-          color={isTooSmall ? theme.colors.gold : theme.colors.onBackground}
-          style={styles.hint}
-        >
-          {isTooSmall ? "Outline too small" : HINTS[editing.mode]}
-        </AppText>
-        <ButtonRow>
-          <TextButton look="outline" label="Rotate" onPress={() => edit({ type: "rotate" })} />
-          <TextButton
-            look="outline"
-            label="Undo"
-            isDisabled={editing.earlier.length === 0}
-            onPress={() => edit({ type: "undo" })}
-          />
-          <TextButton look="outline" label="Reset" onPress={() => edit({ type: "reset" })} />
-        </ButtonRow>
-        <TextButton label="Save" isBusy={isSaving} onPress={save} />
-        {actions}
-      </ScrollView>
-    </View>
+      <ButtonRow>
+        <TextButton look="outline" label="Rotate" onPress={() => edit({ type: "rotate" })} />
+        <TextButton look="outline" label="Undo" isDisabled={!canUndo(editing)} onPress={() => edit({ type: "undo" })} />
+        <TextButton look="outline" label="Reset" onPress={() => editAndZoomOut({ type: "reset" })} />
+      </ButtonRow>
+    </EditorLayout>
   )
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  sideBySide: { flexDirection: "row" },
-  controls: {
-    width: "100%",
-    maxWidth: theme.contentWidth,
-    alignSelf: "center",
-    gap: 12,
-    paddingHorizontal: theme.gap,
-    paddingTop: 2,
-    paddingBottom: 12,
-  },
-  bottomPanel: { flexGrow: 0, flexShrink: 0, maxHeight: "55%" },
-  sidePanel: { flexGrow: 0, width: "40%" },
-  hint: { textAlign: "center" },
+  result: { flexDirection: "row", gap: 12 },
+  guidance: { flex: 1, justifyContent: "flex-end" },
+  options: { flexDirection: "row", flexWrap: "wrap", columnGap: 14 },
 })
 
 export default ShapeEditor

@@ -19,13 +19,15 @@ const TurnedPhoto = ({ uri, quarterTurns, size }: Props): ReactElement => {
       accessibilityLabel=""
       contentFit="fill"
       cachePolicy="none"
+      // Otherwise a zoom would enlarge a copy that was shrunk to the view.
+      allowDownscaling={false}
       draggable={false}
       style={{
         position: "absolute",
         left: (size.width - unturned.width) / 2,
         top: (size.height - unturned.height) / 2,
         ...unturned,
-        backgroundColor: theme.colors.paper,
+        backgroundColor: theme.colors.backgroundRaised,
         transform: [{ rotate: `${90 * quarterTurns}deg` }],
       }}
     />

@@ -1,31 +1,70 @@
-import type { Box, Point, Size } from "@/types"
-import { fitInside } from "@/utils/shape/geometry"
+import type { Box, Corners, Point, Size } from "@/types"
+import { clamp } from "@/utils/numbers"
+import { fitInside, fromBox } from "@/utils/shape/geometry"
+
+/** On screen: how near a finger has to be to a handle, a side or the bib's edge. */
+export const FINGERTIP = 22
 
 // Keeps the handles out of the strips at the screen's sides, where a drag is the system's Back gesture.
 const SIDE_MARGIN = 32
 const END_MARGIN = 18
+/** A handle whose middle is nearer to the stage's edge is hard to see. */
+const HANDLE_MARGIN = 14
+/** Room for handles is made in steps, so that the photo doesn't move after every drag. */
+const ROOM_STEP = 0.05
+const MOST_ZOOM = 6
 
-/** Where the photo lies on the stage. */
-export const frameOnStage = (photo: Size, stage: Size): Box => {
-  const size = fitInside(photo, { width: stage.width - 2 * SIDE_MARGIN, height: Math.max(1, stage.height - 2 * END_MARGIN) })
-  return { ...size, left: (stage.width - size.width) / 2, top: (stage.height - size.height) / 2 }
+/** The stage's content is scaled from its top left corner, and then shifted. */
+export interface Zoom {
+  scale: number
+  shift: Point
 }
 
-/** A touch on the stage, from 0 to 1 across the photo. */
-export const pointOnPhoto = ({ x, y }: { x: number; y: number }, frame: Box): Point => {
-  "worklet"
-  return [(x - frame.left) / frame.width, (y - frame.top) / frame.height]
+export const NO_ZOOM: Zoom = { scale: 1, shift: [0, 0] }
+
+/** The middle of two fingers, and the distance between them. */
+export interface Pinch {
+  centre: Point
+  span: number
 }
 
-export const svgLine = (points: Point[], size: Size): string => {
-  "worklet"
-  return points
-    .map(([x, y], index) => `${index === 0 ? "M" : "L"}${(x * size.width).toFixed(1)} ${(y * size.height).toFixed(1)}`)
-    .join("")
+/** Where the photo lies on the stage before any zoom. It shrinks to show handles that lie outside it. */
+export const frameOnStage = (photo: Size, stage: Size, handles: Corners | null): Box => {
+  const withRoom = (room: number): Box => {
+    const size = fitInside(photo, {
+      width: Math.max(1, stage.width - 2 * SIDE_MARGIN) / (1 + 2 * room),
+      height: Math.max(1, stage.height - 2 * END_MARGIN) / (1 + 2 * room),
+    })
+    return { ...size, left: (stage.width - size.width) / 2, top: (stage.height - size.height) / 2 }
+  }
+  const showsHandles = (frame: Box): boolean =>
+    (handles ?? [])
+      .map((handle) => fromBox(handle, frame))
+      .every(([x, y]) => Math.min(x, y, stage.width - x, stage.height - y) >= HANDLE_MARGIN)
+  const frames = [0, 1, 2, 3].map((steps) => withRoom(steps * ROOM_STEP))
+  return frames.find(showsHandles) ?? frames[3]
 }
 
-/** With the even-odd rule, this fills the photo outside the shape. */
-export const svgSurround = (points: Point[], size: Size): string => {
+export const zoomedFrame = ({ left, top, width, height }: Box, { scale, shift }: Zoom): Box => {
   "worklet"
-  return points.length < 3 ? "M0 0" : `M0 0H${size.width}V${size.height}H0Z${svgLine(points, size)}Z`
+  return { left: shift[0] + scale * left, top: shift[1] + scale * top, width: scale * width, height: scale * height }
+}
+
+/** What was between the fingers stays between them, as far as the stage stays covered. */
+export const zoomAfter = (zoom: Zoom, from: Pinch, to: Pinch, stage: Size): Zoom => {
+  "worklet"
+  const scale = clamp((zoom.scale * to.span) / from.span, 1, MOST_ZOOM)
+  const shifted = (axis: number, length: number): number =>
+    clamp(to.centre[axis] - ((from.centre[axis] - zoom.shift[axis]) * scale) / zoom.scale, length * (1 - scale), 0)
+  return { scale, shift: [shifted(0, stage.width), shifted(1, stage.height)] }
+}
+
+export const svgLine = (points: Point[], frame: Box): string => {
+  "worklet"
+  let line = "M0 0"
+  for (let index = 0; index < points.length; index++) {
+    const [x, y] = fromBox(points[index], frame)
+    line += `${index === 0 ? "M" : "L"}${x.toFixed(1)} ${y.toFixed(1)}`
+  }
+  return line
 }

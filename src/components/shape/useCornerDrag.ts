@@ -1,71 +1,74 @@
 import { useEffect, useMemo } from "react"
-import { Gesture, type PanGesture } from "react-native-gesture-handler"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import type { Aim } from "@/components/shape/Magnifier"
-import { pointOnPhoto } from "@/components/shape/stageFrame"
+import { FINGERTIP } from "@/components/shape/stageFrame"
+import type { FingerTool } from "@/components/shape/useStageGesture"
 import type { Box, Corners, Point } from "@/types"
-import { moveCorner, nearestCorner } from "@/utils/shape/corners"
-import type { Edit } from "@/utils/shape/shapeEditing"
+import { gripAt, moveCorner, moveSide, type Grip } from "@/utils/shape/corners"
+import { fractionAlong, pointBetween } from "@/utils/shape/geometry"
 
-const NONE = -1
+/** `start` is where the finger came down. The grip keeps its distance from the finger, so that it never jumps. */
+export type Drag = Grip & { start: Point; hasMoved: boolean }
 
 interface CornerDrag {
-  gesture: PanGesture
+  tool: FingerTool
   corners: SharedValue<Corners>
-  grabbed: SharedValue<number>
+  drag: SharedValue<Drag | null>
 }
 
-/** Drags the nearest corner on the UI thread. The editor hears of it when the finger lifts. */
+/** Drags a side or the nearest corner on the UI thread. The editor hears of it when the finger lifts. */
 export const useCornerDrag = (
   placed: Corners,
-  frame: Box,
+  frame: Readonly<SharedValue<Box>>,
   aim: SharedValue<Aim | null>,
-  onEdit: (edit: Edit) => void,
+  onPlace: (corners: Corners) => void,
+  onTap: (point: Point) => void,
 ): CornerDrag => {
   const corners = useSharedValue(placed)
-  const grabbed = useSharedValue(NONE)
-  // From the finger to the corner, kept for the whole drag so that the corner never jumps.
-  const reach = useSharedValue<Point>([0, 0])
-  const hasMoved = useSharedValue(false)
+  const resting = useSharedValue(placed)
+  const drag = useSharedValue<Drag | null>(null)
 
   useEffect(() => {
-    if (grabbed.get() === NONE) corners.set(placed)
-  }, [placed, corners, grabbed])
+    resting.set(placed)
+    if (!drag.get()) corners.set(placed)
+  }, [placed, corners, resting, drag])
 
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .minDistance(0)
-        .maxPointers(1)
-        .onBegin((touch) => {
-          "worklet"
-          const finger = pointOnPhoto(touch, frame)
-          const index = nearestCorner(corners.get(), finger, frame)
-          const at = corners.get()[index]
-          grabbed.set(index)
-          reach.set([at[0] - finger[0], at[1] - finger[1]])
-          hasMoved.set(false)
-          aim.set({ at, finger })
-          scheduleOnRN(onEdit, { type: "touchHandle" })
-        })
-        .onUpdate((touch) => {
-          "worklet"
-          const finger = pointOnPhoto(touch, frame)
-          const moved = moveCorner(corners.get(), grabbed.get(), [finger[0] + reach.get()[0], finger[1] + reach.get()[1]])
-          corners.set(moved)
-          hasMoved.set(true)
-          aim.set({ at: moved[grabbed.get()], finger })
-        })
-        .onFinalize(() => {
-          "worklet"
-          grabbed.set(NONE)
-          aim.set(null)
-          if (hasMoved.get()) scheduleOnRN(onEdit, { type: "moveCorners", corners: corners.get() })
-          hasMoved.set(false)
-        }),
-    [aim, corners, frame, grabbed, hasMoved, onEdit, reach],
+  const tool = useMemo(
+    (): FingerTool => ({
+      begin: (finger) => {
+        "worklet"
+        const grip = gripAt(corners.get(), finger, frame.get(), FINGERTIP)
+        drag.set({ ...grip, start: finger, hasMoved: false })
+        aim.set({ at: grip.at, finger })
+      },
+      move: (finger) => {
+        "worklet"
+        const held = drag.get()
+        if (!held) return
+        const { part, index, at, start } = held
+        if (!held.hasMoved && finger[0] === start[0] && finger[1] === start[1]) return
+        const target: Point = [at[0] + finger[0] - start[0], at[1] + finger[1] - start[1]]
+        const moved = (part === "side" ? moveSide : moveCorner)(corners.get(), index, target)
+        corners.set(moved)
+        drag.set({ ...held, hasMoved: true })
+        const [from, to] = [moved[index], moved[(index + 1) % 4]]
+        aim.set({ at: part === "side" ? pointBetween(from, to, fractionAlong(target, from, to)) : from, finger })
+      },
+      end: (as) => {
+        "worklet"
+        const held = drag.get()
+        drag.set(null)
+        aim.set(null)
+        if (!held) return
+        // On a handle, even the smallest move is meant.
+        if (held.hasMoved && (as === "drag" || (as === "tap" && held.isDirect))) return scheduleOnRN(onPlace, corners.get())
+        corners.set(resting.get())
+        if (as === "tap" && !held.isDirect) scheduleOnRN(onTap, held.start)
+      },
+    }),
+    [aim, corners, drag, frame, onPlace, onTap, resting],
   )
 
-  return { gesture, corners, grabbed }
+  return { tool, corners, drag }
 }

@@ -4,7 +4,6 @@ import { generatedContentOf, renderGeneratedBib } from "@/imaging/generatedBib"
 import { shapePhoto } from "@/imaging/shapePhoto"
 import { INSET_CORNERS } from "@/utils/shape/corners"
 import { rectangleToCorners } from "@/utils/shape/homography"
-import { outlineOf } from "@/utils/shape/outline"
 import { testFonts } from "@testing/fonts"
 import { pixelsOf } from "@testing/pixels"
 import { raceDetails } from "@testing/races"
@@ -98,9 +97,7 @@ test("a photo's transparent parts turn white, not black", () => {
 })
 
 test("a trace gives a trimmed, smooth-edged PNG, and its thumbnail is transparent too", () => {
-  const outline = outlineOf(
-    Array.from({ length: 60 }, (_, step) => [0.5 + 0.3 * Math.cos(step / 9.55), 0.5 + 0.4 * Math.sin(step / 9.55)]),
-  )
+  const outline = Array.from({ length: 60 }, (_, step) => [0.5 + 0.3 * Math.cos(step / 9.55), 0.5 + 0.4 * Math.sin(step / 9.55)])
   const { image, thumbnail } = shapePhoto(photoOfCard(WHOLE, { width: 1000, height: 800 }), {
     quarterTurns: 0,
     shape: { mode: "TRACE", outline },

@@ -1,4 +1,4 @@
-import type { Corners, Size } from "@/types"
+import type { Corners, Point, Size } from "@/types"
 
 /** The 3×3 matrix, row by row, that takes the corners of a rectangle at the origin to the four corners given. */
 export const rectangleToCorners = ({ width, height }: Size, [[x0, y0], [x1, y1], [x2, y2], [x3, y3]]: Corners): number[] => {
@@ -33,4 +33,9 @@ export const invertMatrix = ([a, b, c, d, e, f, g, h, i]: number[]): number[] =>
     b * g - a * h,
     a * e - b * d,
   ].map((value) => value / determinant)
+}
+
+export const transformPoint = ([a, b, c, d, e, f, g, h, i]: number[], [x, y]: Point): Point => {
+  const depth = g * x + h * y + i
+  return [(a * x + b * y + c) / depth, (d * x + e * y + f) / depth]
 }

@@ -1,42 +1,56 @@
 import type { Point } from "@/types"
-import { areaOf, distanceBetween, pointBetween } from "@/utils/shape/geometry"
-import { clamp } from "@/utils/numbers"
+import { areaOf, clampToPhoto, distanceBetween, pointBetween } from "@/utils/shape/geometry"
 import { outerEdge } from "@/utils/shape/outerEdge"
 
 const FEWEST_POINTS = 8
 const SMALLEST_AREA = 0.05
 const EVEN_POINTS = 360
 const SMOOTHING_PASSES = 8
+/** Finding where a path crosses itself takes the square of its points. */
+const MOST_POINTS = 1200
 
-/** Points at even steps round the closed path, so that a slow finger and a quick one are smoothed alike. */
-const spreadEvenly = (path: Point[]): Point[] => {
-  const lengths = path.map((point, index) => distanceBetween(point, path[(index + 1) % path.length]))
-  const step = lengths.reduce((sum, length) => sum + length, 0) / EVEN_POINTS
+export const lengthOf = (path: Point[]): number =>
+  path.reduce((sum, point, index) => sum + (index && distanceBetween(path[index - 1], point)), 0)
+
+/** `count` points at even steps from the path's start, and then its end. */
+export const spreadEvenly = (path: Point[], count: number): Point[] => {
+  const step = lengthOf(path) / count
   const even: Point[] = []
   let travelled = 0
-  lengths.forEach((length, index) => {
-    while (even.length < EVEN_POINTS && even.length * step < travelled + length) {
-      even.push(pointBetween(path[index], path[(index + 1) % path.length], (even.length * step - travelled) / length))
-    }
+  for (let index = 1; index < path.length; index++) {
+    const length = distanceBetween(path[index - 1], path[index])
+    while (even.length < count && even.length * step < travelled + length)
+      even.push(pointBetween(path[index - 1], path[index], (even.length * step - travelled) / length))
     travelled += length
-  })
-  return even
+  }
+  return [...even, path[path.length - 1]]
 }
 
-const relax = (ring: Point[]): Point[] =>
-  ring.map((point, index) =>
-    pointBetween(point, pointBetween(ring[(index + ring.length - 1) % ring.length], ring[(index + 1) % ring.length], 0.5), 0.5),
-  )
+export const spreadAround = (ring: Point[], count: number): Point[] => spreadEvenly([...ring, ring[0]], count).slice(0, -1)
 
-const stored = (value: number): number => clamp(Math.round(value * 10_000) / 10_000, 0, 1)
-
-/** A finger's path, smoothed and closed, keeping everything inside its outer edge. */
-export const outlineOf = (trace: Point[]): Point[] => {
-  let ring = spreadEvenly(trace)
-  if (ring.length < 3) return []
-  for (let pass = 0; pass < SMOOTHING_PASSES; pass++) ring = relax(ring)
-  return outerEdge(ring).map(([x, y]) => [stored(x), stored(y)])
+/** Even steps come first, so that a slow finger and a quick one are smoothed alike. An open path keeps its ends. */
+export const smoothPath = (path: Point[], isClosed: boolean): Point[] => {
+  // An open path is at most half of an outline.
+  let points = isClosed ? spreadAround(path, EVEN_POINTS) : spreadEvenly(path, EVEN_POINTS / 4)
+  const count = points.length
+  const relax = (point: Point, index: number, all: Point[]): Point =>
+    !isClosed && (index === 0 || index === count - 1)
+      ? point
+      : pointBetween(point, pointBetween(all[(index + count - 1) % count], all[(index + 1) % count], 0.5), 0.5)
+  for (let pass = 0; pass < SMOOTHING_PASSES; pass++) points = points.map(relax)
+  return points
 }
 
-export const isOutlineTooSmall = (trace: Point[], outline: Point[]): boolean =>
-  trace.length < FEWEST_POINTS || areaOf(outline) < SMALLEST_AREA
+const rounded = (value: number): number => Math.round(value * 10_000) / 10_000
+
+/** A point to the precision that is stored. */
+export const roundPoint = ([x, y]: Point): Point => [rounded(x), rounded(y)]
+
+/** A path closed into an outline that keeps everything inside its outer edge. */
+export const closePath = (path: Point[]): Point[] => {
+  const ring = path.length > MOST_POINTS ? spreadAround(path, MOST_POINTS) : path
+  return ring.length < 3 ? [] : outerEdge(ring).map((point) => roundPoint(clampToPhoto(point)))
+}
+
+export const isOutlineTooSmall = (pointCount: number, outline: Point[]): boolean =>
+  pointCount < FEWEST_POINTS || areaOf(outline) < SMALLEST_AREA

@@ -5,9 +5,10 @@ import { clampToPhoto, isOnPhoto } from "@/utils/shape/geometry"
 
 const MOST_OUTLINE_POINTS = 10_000
 /** Corners that straighten a small outline can lie well outside an original that was cropped around it. */
-export const FURTHEST_OUTSIDE = 2
+const FURTHEST_OUTSIDE = 2
 const SMALLEST_PART = 0.01
-const ROUNDING_ERROR = 1e-6
+/** A part of a screenshot can be larger than the picture in it. */
+const LARGEST_PART = 6
 
 // One plain check for a whole list: a schema for each of an outline's points would be slow without a JIT.
 const pointsSchema = <Points extends Point[]>(fewest: number, most: number, margin: number, error: string): z.ZodType<Points> => {
@@ -24,17 +25,9 @@ const pointsSchema = <Points extends Point[]>(fewest: number, most: number, marg
 
 const nearbyCornersSchema = pointsSchema<Corners>(4, 4, FURTHEST_OUTSIDE, "The corners must be four points in or near the photo")
 
-const placeSchema = z
-  .object({
-    left: z.number().min(0),
-    top: z.number().min(0),
-    width: z.number().min(SMALLEST_PART),
-    height: z.number().min(SMALLEST_PART),
-  })
-  .refine(
-    ({ left, top, width, height }) => Math.max(left + width, top + height) <= 1 + ROUNDING_ERROR,
-    "The original must lie inside the frame",
-  )
+const offsetSchema = z.number().min(-LARGEST_PART).max(LARGEST_PART)
+const extentSchema = z.number().min(SMALLEST_PART).max(LARGEST_PART)
+const placeSchema = z.object({ left: offsetSchema, top: offsetSchema, width: extentSchema, height: extentSchema })
 
 export const storedShapeSchemas = {
   shapeMode: orNull(z.enum(SHAPE_MODES)),
@@ -54,13 +47,14 @@ export const NO_SHAPE: StoredShape = {
   placeInFrame: null,
 }
 
+/** A straightening that a backup would refuse is left out, and the editor works one out again. */
 export const toStoredShape = (shape: Shape, placeInFrame: Box | null): StoredShape => ({
   ...NO_SHAPE,
   shapeMode: shape.mode,
   placeInFrame,
   ...(shape.mode === "CORNERS"
     ? { corners: shape.corners.map(clampToPhoto) as Corners, trueCorners: shape.corners.every(isOnPhoto) ? null : shape.corners }
-    : { outline: shape.outline, straightening: shape.straightening ?? null }),
+    : { outline: shape.outline, straightening: storedShapeSchemas.straightening.safeParse(shape.straightening).data ?? null }),
 })
 
 export const fromStoredShape = ({ shapeMode, corners, trueCorners, outline, straightening }: StoredShape): Shape | null => {

@@ -1,15 +1,18 @@
 import * as fc from "fast-check"
-import { areSoundCorners, fromTopLeft, INSET_CORNERS, moveCorner, nearestCorner, turnCorners } from "@/utils/shape/corners"
+import { fromTopLeft, gripAt, INSET_CORNERS, moveCorner, moveSide, OVERHANG } from "@/utils/shape/corners"
 import { areaOf, turnOf } from "@/utils/shape/geometry"
-import { invertMatrix, rectangleToCorners } from "@/utils/shape/homography"
+import { invertMatrix, rectangleToCorners, transformPoint } from "@/utils/shape/homography"
 import { outerEdge } from "@/utils/shape/outerEdge"
-import { isOutlineTooSmall, outlineOf } from "@/utils/shape/outline"
-import { applyEdit, finishedShape, startEditing } from "@/utils/shape/shapeEditing"
+import { closePath, isOutlineTooSmall, smoothPath } from "@/utils/shape/outline"
+import { turnCorners } from "@/utils/shape/turns"
 
-const share = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((thousandths) => thousandths / 1000)
-const drags = fc.array(fc.tuple(fc.nat(3), fc.tuple(share(-1, 2), share(-1, 2))), { maxLength: 12 })
+const fraction = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((thousandths) => thousandths / 1000)
+const outlineOf = (path) => closePath(smoothPath(path, true))
+const drags = fc.array(fc.tuple(fc.constantFrom(moveCorner, moveSide), fc.nat(3), fc.tuple(fraction(-1, 2), fraction(-1, 2))), {
+  maxLength: 12,
+})
 const dragged = drags.map((moves) =>
-  moves.reduce((corners, [index, target]) => moveCorner(corners, index, target), INSET_CORNERS),
+  moves.reduce((corners, [move, index, target]) => move(corners, index, target), INSET_CORNERS),
 )
 const circle = (radius, count = 40) =>
   Array.from({ length: count }, (_, index) =>
@@ -34,13 +37,13 @@ describe("corners", () => {
     ])
   })
 
-  test("a corner dragged off the photo slides along its edge", () =>
-    expect(moveCorner(INSET_CORNERS, 0, [-0.4, 0.2])[0]).toEqual([0, 0.2]))
+  test("a corner dragged far off the photo stays a little outside it", () =>
+    expect(moveCorner(INSET_CORNERS, 0, [-0.4, 0.2])[0]).toEqual([-0.15, 0.2]))
 
-  test("no run of drags takes a corner outside, crosses two sides or collapses the shape", () => {
+  test("no run of drags takes a corner further outside, crosses two sides or collapses the shape", () => {
     fc.assert(
       fc.property(dragged, (corners) => {
-        expect(corners.flat().every((value) => value >= 0 && value <= 1)).toBe(true)
+        expect(corners.flat().every((value) => value >= -OVERHANG && value <= 1 + OVERHANG)).toBe(true)
         corners.forEach((corner, index) =>
           expect(turnOf(corner, corners[(index + 1) % 4], corners[(index + 2) % 4])).toBeGreaterThan(0.0008),
         )
@@ -48,16 +51,37 @@ describe("corners", () => {
     )
   })
 
-  test("the nearest corner is the nearest on screen", () =>
-    expect(nearestCorner(INSET_CORNERS, [0.6, 0.3], { width: 300, height: 400 })).toBe(1))
+  test("a side moves without turning, and its ends stay on the sides next to it", () => {
+    const trapezium = [
+      [0.3, 0.4],
+      [0.7, 0.4],
+      [0.9, 0.8],
+      [0.1, 0.8],
+    ]
+    expect(moveSide(trapezium, 0, [0.9, 0.2]).flat()).toEqual(
+      [0.4, 0.2, 0.6, 0.2, 0.9, 0.8, 0.1, 0.8].map((value) => expect.closeTo(value)),
+    )
+  })
+
+  test.each([
+    ["on a corner", [0.88, 0.12], { part: "corner", index: 1, isDirect: true }],
+    ["on the middle of a side", [0.92, 0.5], { part: "side", index: 1, isDirect: true }],
+    ["on a side near its end", [0.22, 0.1], { part: "corner", index: 0, isDirect: false }],
+    ["away from both", [0.6, 0.3], { part: "corner", index: 1, isDirect: false }],
+  ])("what a finger %s takes hold of", (_, finger, grip) =>
+    expect(gripAt(INSET_CORNERS, finger, { width: 300, height: 400 }, 22)).toMatchObject(grip),
+  )
 
   test("four quarter turns change nothing", () => {
-    const turned = [1, 2, 3, 4].reduce(turnCorners, [
-      [0.25, 0],
-      [1, 0.25],
-      [0.75, 1],
-      [0, 0.5],
-    ])
+    const turned = [1, 2, 3, 4].reduce(
+      (corners) => turnCorners(corners, 1),
+      [
+        [0.25, 0],
+        [1, 0.25],
+        [0.75, 1],
+        [0, 0.5],
+      ],
+    )
     expect(turned).toEqual([
       [0.25, 0],
       [1, 0.25],
@@ -74,10 +98,8 @@ describe("corners", () => {
   test("the perspective matrix takes each corner to the rectangle's", () => {
     fc.assert(
       fc.property(dragged, (corners) => {
-        const [a, b, c, d, e, f, g, h, i] = invertMatrix(rectangleToCorners({ width: 400, height: 300 }, corners))
-        const mapped = corners.flatMap(([x, y]) =>
-          [a * x + b * y + c, d * x + e * y + f].map((value) => value / (g * x + h * y + i)),
-        )
+        const matrix = invertMatrix(rectangleToCorners({ width: 400, height: 300 }, corners))
+        const mapped = corners.flatMap((corner) => transformPoint(matrix, corner))
         expect(mapped).toEqual([0, 0, 400, 0, 400, 300, 0, 300].map((value) => expect.closeTo(value, 3)))
       }),
     )
@@ -99,7 +121,9 @@ describe("outlines", () => {
     ["a line drawn to and fro", [...Array(20).keys()].map((index) => [index % 2, index % 2]), true],
     ["a finger that never moved", Array(20).fill([0.5, 0.5]), true],
     ["nothing", [], true],
-  ])("too small, or not: %s", (_, trace, isTooSmall) => expect(isOutlineTooSmall(trace, outlineOf(trace))).toBe(isTooSmall))
+  ])("too small, or not: %s", (_, trace, isTooSmall) =>
+    expect(isOutlineTooSmall(trace.length, closePath(trace))).toBe(isTooSmall),
+  )
 
   test("a figure of eight keeps both halves", () =>
     expect(
@@ -131,7 +155,7 @@ describe("outlines", () => {
   })
 
   test("the outer edge holds, once, every point that any scribble goes round", () => {
-    const scribbles = fc.array(fc.tuple(share(0, 1), share(0, 1)), { minLength: 3, maxLength: 25 })
+    const scribbles = fc.array(fc.tuple(fraction(0, 1), fraction(0, 1)), { minLength: 3, maxLength: 25 })
     const probes = Array.from({ length: 100 }, (_, index) => [(index * 0.618034 + 0.0137) % 1, (index * 0.414214 + 0.0071) % 1])
     fc.assert(
       fc.property(scribbles, (path) => {
@@ -141,46 +165,5 @@ describe("outlines", () => {
       }),
       { numRuns: 300 },
     )
-  })
-})
-
-describe("the editor", () => {
-  const found = [
-    [0.25, 0.25],
-    [0.75, 0.25],
-    [0.75, 0.5],
-    [0.25, 0.5],
-  ]
-  const after = (edits, shape = null) => edits.reduce(applyEdit, startEditing(shape))
-  const detect = { type: "detect", corners: found }
-
-  test("detected corners replace the inset, and Reset returns to them", () => {
-    const moved = { type: "moveCorners", corners: INSET_CORNERS }
-    expect(after([detect, moved, { type: "rotate" }, { type: "reset" }]).sketch).toMatchObject({
-      corners: found,
-      quarterTurns: 0,
-    })
-  })
-
-  test("corners that are detected after a handle was touched are dropped", () => {
-    expect(after([{ type: "touchHandle" }, detect]).sketch.corners).toEqual(INSET_CORNERS)
-  })
-
-  test("corners that are detected after a turn are turned too, and survive its Undo", () => {
-    expect(after([{ type: "rotate" }, detect]).sketch.corners).toEqual(turnCorners(found))
-    expect(after([{ type: "rotate" }, detect, { type: "undo" }]).sketch.corners).toEqual(found)
-  })
-
-  test("a collapsed shape, detected or stored, gives four handles at the inset", () => {
-    const corners = Array(4).fill([0.5, 0.5])
-    expect(areSoundCorners(corners)).toBe(false)
-    expect(after([{ type: "detect", corners }], { mode: "CORNERS", corners }).sketch.corners).toEqual(INSET_CORNERS)
-  })
-
-  test.each([
-    { mode: "CORNERS", corners: found },
-    { mode: "TRACE", outline: circle(0.3) },
-  ])("a $mode shape reopens as it was left", (shape) => {
-    expect(finishedShape(after([{ type: "detect", corners: INSET_CORNERS }], shape))).toEqual(shape)
   })
 })

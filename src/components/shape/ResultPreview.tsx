@@ -1,0 +1,49 @@
+import { Image } from "expo-image"
+import { useDeferredValue, useMemo, type ReactElement } from "react"
+import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { previewShape, type PreviewPhoto } from "@/imaging/shapePhoto"
+import theme from "@/theme"
+import type { ShapeChoice } from "@/types"
+import { dataUriOf } from "@/utils/images/dataUri"
+
+interface Props {
+  photo: PreviewPhoto | undefined
+  choice: ShapeChoice | null
+  isBusy: boolean
+}
+
+/** The bib as Save would cut it. */
+const ResultPreview = ({ photo, choice, isBusy }: Props): ReactElement => {
+  const shown = useDeferredValue(choice)
+  const uri = useMemo(() => photo && shown && dataUriOf(previewShape(photo, shown)), [photo, shown])
+  return (
+    <View testID="shape-result" style={styles.box}>
+      {isBusy && <ActivityIndicator aria-hidden color={theme.colors.gold} />}
+      {!isBusy && uri && (
+        <Image
+          source={{ uri }}
+          accessibilityLabel="The shaped bib"
+          contentFit="contain"
+          cachePolicy="none"
+          style={styles.image}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: {
+    width: "30%",
+    minWidth: 72,
+    maxWidth: 140,
+    height: 84,
+    padding: 5,
+    justifyContent: "center",
+    borderRadius: theme.radii.control,
+    backgroundColor: theme.colors.backgroundRaised,
+  },
+  image: { flex: 1 },
+})
+
+export default ResultPreview

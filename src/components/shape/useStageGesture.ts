@@ -1,0 +1,71 @@
+import { useMemo } from "react"
+import { Gesture, type PanGesture } from "react-native-gesture-handler"
+import { useSharedValue, type SharedValue } from "react-native-reanimated"
+import { zoomAfter, type Pinch, type Zoom } from "@/components/shape/stageFrame"
+import type { Box, Point, Size } from "@/types"
+import { distanceBetween, pointBetween, withinBox } from "@/utils/shape/geometry"
+
+/** A finger that stays this close to where it came down has tapped. */
+const TAP_SLOP = 8
+
+/** What one finger does, as worklets. Points run from 0 to 1 across the photo. */
+export interface FingerTool {
+  begin: (finger: Point) => void
+  move: (finger: Point) => void
+  /** `pinch` means that a second finger has come down, and what the first one did is dropped. */
+  end: (as: "drag" | "tap" | "pinch") => void
+}
+
+/** One finger works the tool and two zoom, all on the UI thread. It is one gesture, since phones differ in how two hand over. */
+export const useStageGesture = (
+  tool: FingerTool,
+  frame: Readonly<SharedValue<Box>>,
+  zoom: SharedValue<Zoom>,
+  stage: Size,
+): PanGesture => {
+  // Null once the touch has become a pinch.
+  const touch = useSharedValue<{ start: Point; hasLeftStart: boolean } | null>(null)
+  const pinch = useSharedValue<Pinch | null>(null)
+
+  return useMemo(() => {
+    const { begin, move, end } = tool
+    return Gesture.Pan()
+      .minDistance(0)
+      .onBegin(({ x, y, numberOfPointers }) => {
+        "worklet"
+        if (numberOfPointers > 1) return
+        touch.set({ start: [x, y], hasLeftStart: false })
+        begin(withinBox([x, y], frame.get()))
+      })
+      .onUpdate(({ x, y, numberOfPointers }) => {
+        "worklet"
+        const current = touch.get()
+        if (!current || numberOfPointers > 1) return
+        if (!current.hasLeftStart && distanceBetween(current.start, [x, y]) > TAP_SLOP)
+          touch.set({ ...current, hasLeftStart: true })
+        move(withinBox([x, y], frame.get()))
+      })
+      .onTouchesDown(({ numberOfTouches }) => {
+        "worklet"
+        pinch.set(null)
+        if (numberOfTouches < 2 || !touch.get()) return
+        touch.set(null)
+        end("pinch")
+      })
+      .onTouchesMove(({ allTouches }) => {
+        "worklet"
+        if (allTouches.length !== 2) return pinch.set(null)
+        const [one, other] = allTouches.map(({ x, y }): Point => [x, y])
+        const before = pinch.get()
+        const now = { centre: pointBetween(one, other, 0.5), span: Math.max(1, distanceBetween(one, other)) }
+        if (before) zoom.set(zoomAfter(zoom.get(), before, now, stage))
+        pinch.set(now)
+      })
+      .onFinalize(() => {
+        "worklet"
+        const current = touch.get()
+        touch.set(null)
+        if (current) end(current.hasLeftStart ? "drag" : "tap")
+      })
+  }, [frame, pinch, stage, tool, touch, zoom])
+}
