@@ -15,7 +15,7 @@ import { reportingFailure } from "@/reducers/bannerSlice"
 import { editDraft, saveAsReplacement } from "@/reducers/draftThunks"
 import theme from "@/theme"
 import type { ShapeChoice } from "@/types"
-import type { Draft } from "@/utils/drafts/draft"
+import { isWorthKeeping, type Draft } from "@/utils/drafts/draft"
 import { placeText } from "@/utils/drafts/draftTexts"
 
 /** The shape editor, on a draft. */
@@ -34,6 +34,8 @@ const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
   useEffect(() => void (isLeftEmpty && leave()), [isLeftEmpty])
 
   const save = async (shape: ShapeChoice): Promise<void> => {
+    // Nothing has changed, and the saved bib may have been cut from a larger photo than its original.
+    if (!isWorthKeeping(draft)) return goBack()
     void dispatch(editDraft(id, { shape }))
     setSaving(true)
     if (replacesRaceId) {
