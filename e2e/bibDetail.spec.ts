@@ -103,3 +103,22 @@ test("a second tab says that the first has the bibs, and takes over when it has 
   await second.getByRole("button", { name: "Try again" }).tap()
   await expect(second.getByTestId("bib-tile")).toBeVisible()
 })
+
+test("the browser draws the scripts that the bundled typeface lacks, in whole words", async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const { prototype } = OffscreenCanvasRenderingContext2D
+    globalThis.drawnLines = new Set()
+    // Ink in place of the letters, since a machine may have no font for the script.
+    prototype.fillText = function (text) {
+      globalThis.drawnLines.add(text)
+      this.fillRect(0, 0, this.canvas.width, this.canvas.height)
+    }
+  })
+  const name = "Philadelphia 🏃 מרתון"
+  await app.startWith({ races: [{ name, style: "NIGHT", bibNumber: null }] })
+  await app.tiles.tap()
+  const picture = page.getByTestId("bib-front").locator("img")
+  const png = Buffer.from((await picture.getAttribute("src")).split(",")[1], "base64")
+  expect((await lookAt(page, png, [[0.1, 0.4]])).colors).toEqual(["yellow"])
+  expect(await page.evaluate(() => [...globalThis.drawnLines].join(" "))).toBe(name)
+})

@@ -3,8 +3,8 @@ import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
 import { drawLettering, type Fonts } from "@/imaging/lettering"
 import theme from "@/theme"
 import type { BibStyle, Distance, EncodedImage, Size, Unit } from "@/types"
-import { shortDayText } from "@/utils/race/days"
 import { distanceName } from "@/utils/race/distances"
+import { shortDateText, type RaceDate } from "@/utils/race/raceDates"
 import { shrinkToEdge } from "@/utils/shape/geometry"
 
 /** The bib is laid out at this size and scaled to wherever it is drawn. */
@@ -23,16 +23,17 @@ export interface GeneratedBibContent {
   footer: string
 }
 
-export type PrintedDetails = Partial<Distance> & { name: string; bibNumber: string | null; date?: string }
+export type PrintedDetails = Partial<Distance & RaceDate> & { name: string; bibNumber: string | null }
 
 /** The date and the distance may be missing while a form is being filled in. */
 export const generatedContentOf = (
-  { name, bibNumber, date, distanceCategory, distanceMeters }: PrintedDetails,
+  { name, bibNumber, date, datePrecision = "DAY", distanceCategory, distanceMeters }: PrintedDetails,
   style: BibStyle,
   unit: Unit,
 ): GeneratedBibContent => {
   const distance = distanceCategory && distanceMeters && distanceName({ distanceCategory, distanceMeters }, unit)
-  return { style, name, number: bibNumber, footer: [date && shortDayText(date), distance].filter(Boolean).join("  ·  ") }
+  const when = date && shortDateText({ date, datePrecision })
+  return { style, name, number: bibNumber, footer: [when, distance].filter(Boolean).join("  ·  ") }
 }
 
 /** Draws the bib from the origin, that many pixels wide. */
