@@ -60,7 +60,8 @@ test("with reduced motion the bib changes sides at once", async ({ app, page }) 
   await page.emulateMedia({ reducedMotion: "reduce" })
   await app.startWith({ races: [{}] })
   await app.tiles.tap()
-  await page.getByTestId("bib-front").evaluate(({ parentElement: side }) => {
+  await page.getByTestId("bib-front").evaluate((front) => {
+    const side = front.closest("[style*=rotateY]")
     globalThis.angles = new Set()
     const note = () => globalThis.angles.add(/rotateY\((.*?)\)/.exec(side.style.transform)[1])
     new MutationObserver(note).observe(side, { attributeFilter: ["style"] })

@@ -23,6 +23,9 @@ const bannerSlice = createSlice({
 
 export const { bannerShown, bannerDismissed } = bannerSlice.actions
 
+export const failureShown = (error: unknown): PayloadAction<BannerMessage> =>
+  bannerShown({ tone: "failure", text: explainFailure(error) })
+
 /** Runs what the user asked for, and shows its failure on the banner in place of an earlier one. Resolves to undefined if it failed. */
 export const reportingFailure =
   <Result, State>(thunk: Thunk<Promise<Result>, State>): Thunk<Promise<Result | undefined>, State> =>
@@ -31,7 +34,7 @@ export const reportingFailure =
     try {
       return await dispatch(thunk)
     } catch (error) {
-      dispatch(bannerShown({ tone: "failure", text: explainFailure(error) }))
+      dispatch(failureShown(error))
       return undefined
     }
   }

@@ -15,7 +15,13 @@ import { factsOf } from "@/utils/race/raceFacts"
 
 const FACT_WIDTH = 110
 
-const BibBack = ({ bib, onPress }: { bib: Bib; onPress: () => void }): ReactElement => {
+interface Props {
+  bib: Bib
+  testID?: string
+  onPress: () => void
+}
+
+const BibBack = ({ bib, testID, onPress }: Props): ReactElement => {
   const dispatch = useAppDispatch()
   const unit = useAppSelector(selectUnit)
   const isBest = useAppSelector(selectBestIdSet).has(bib.id)
@@ -24,7 +30,7 @@ const BibBack = ({ bib, onPress }: { bib: Bib; onPress: () => void }): ReactElem
   const { notes, resultsUrl } = bib
 
   return (
-    <Pressable testID="bib-back" accessible={false} tabIndex={-1} onPress={onPress} style={styles.card}>
+    <Pressable testID={testID} accessible={false} tabIndex={-1} onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="heading" style={[styles.name, { flexBasis: FACT_WIDTH * textScale }]}>
           {bib.name}

@@ -1,92 +1,82 @@
-import { router } from "expo-router"
 import { useState, type ReactElement } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
-import FlipCard from "@/components/bibs/FlipCard"
-import RestyleSheet from "@/components/bibs/RestyleSheet"
+import BibPager from "@/components/bibs/BibPager"
+import BibToolbar from "@/components/bibs/BibToolbar"
+import FavoriteButton from "@/components/bibs/FavoriteButton"
+import PagerControls from "@/components/bibs/PagerControls"
+import { useArrowKeys } from "@/components/bibs/useArrowKeys"
+import { useFlip } from "@/components/bibs/useFlip"
+import { useLeafing } from "@/components/bibs/useLeafing"
+import { usePager } from "@/components/bibs/usePager"
 import AddNextBib from "@/components/capture/AddNextBib"
-import SourceSheet from "@/components/capture/SourceSheet"
-import ButtonRow from "@/components/ui/ButtonRow"
-import ConfirmDialog from "@/components/ui/ConfirmDialog"
-import IconButton from "@/components/ui/IconButton"
 import { goBack } from "@/components/ui/goBack"
+import { outOfReach } from "@/components/ui/overlays"
 import TitledScreen from "@/components/ui/TitledScreen"
-import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch } from "@/hooks/storeHooks"
+import { useFrameSize } from "@/hooks/useFrameSize"
 import { useWindowClass } from "@/hooks/useWindowClass"
-import { deleteBib, setFavorite } from "@/reducers/bibsSlice"
+import { deleteBib } from "@/reducers/bibsSlice"
+import { bibToShow } from "@/reducers/wallSlice"
 import theme from "@/theme"
 import type { Bib } from "@/types"
 
-type Overlay = "replace" | "restyle" | "delete"
+const SIDEBAR_WIDTH = 260
 
-const BibDetail = ({ bib, isJustAdded }: { bib: Bib; isJustAdded: boolean }): ReactElement => {
+/** Only the first values of its props count: from there on it leafs by itself. */
+const BibDetail = ({ opened, isJustAdded }: { opened: Bib; isJustAdded: boolean }): ReactElement => {
   const dispatch = useAppDispatch()
-  const [overlay, setOverlay] = useState<Overlay>()
-  const { isShort } = useWindowClass()
-  const isGenerated = bib.front.kind === "GENERATED"
-  const close = (): void => setOverlay(undefined)
+  const { isShort, hasLargeText } = useWindowClass()
+  const [frame, measureFrame] = useFrameSize()
+  const [addedId] = useState(isJustAdded ? opened.id : null)
+  const leafing = useLeafing(opened)
+  const pager = usePager(leafing)
+  const flip = useFlip()
+  useArrowKeys(pager.turn)
+  const { bib, page, bibOn } = leafing
+  const showsAdded = bib.id === addedId
 
   const remove = async (): Promise<void> => {
-    close()
-    if (await dispatch(deleteBib(bib.id))) goBack()
+    const neighbour = bibOn(page + 1) ?? bibOn(page - 1)
+    if (!(await dispatch(deleteBib(bib.id)))) return
+    if (page !== 0 && neighbour) dispatch(bibToShow({ raceId: neighbour.id, reason: "viewed" }))
+    goBack()
   }
 
-  const favorite = (
-    <IconButton
-      icon={bib.isFavorite ? "star" : "star-outline"}
-      label={bib.isFavorite ? "Remove from favorites" : "Add to favorites"}
-      color={bib.isFavorite ? theme.colors.gold : theme.colors.onBackground}
-      onPress={() => dispatch(setFavorite(bib.id, !bib.isFavorite))}
-    />
-  )
-  const replaceButton = (
-    <TextButton look={isGenerated ? "main" : "outline"} label="Replace photo" onPress={() => setOverlay("replace")} />
-  )
-
   return (
-    <TitledScreen title={bib.name} right={favorite}>
-      <ScrollView contentContainerStyle={[styles.content, isShort && styles.sideBySide]}>
-        <View style={isShort ? styles.cardBeside : styles.cardAbove}>
-          {/* A new front turns the card to show it. */}
-          <FlipCard key={bib.front.style ?? bib.front.fileName} bib={bib} />
+    <TitledScreen title={bib.name} right={<FavoriteButton bib={bib} />}>
+      <View style={[styles.content, isShort && styles.sideBySide]}>
+        <View onLayout={measureFrame} style={styles.frame}>
+          {frame && <BibPager leafing={leafing} pager={pager} flip={flip} frame={frame} />}
         </View>
-        <View style={isShort ? styles.actionsBeside : styles.actionsBelow}>
-          {isGenerated && replaceButton}
-          <ButtonRow>
-            <TextButton look="outline" label="Edit" onPress={() => router.navigate(`/edit/${bib.id}`)} />
-            {isGenerated ? (
-              <TextButton look="outline" label="Change style" onPress={() => setOverlay("restyle")} />
-            ) : (
-              replaceButton
-            )}
-            <TextButton look="outline" label="Delete" onPress={() => setOverlay("delete")} />
-          </ButtonRow>
-          {isJustAdded && <AddNextBib look={isGenerated ? "outline" : "main"} />}
-        </View>
-      </ScrollView>
-
-      {overlay === "replace" && <SourceSheet bib={bib} onClose={close} />}
-      {overlay === "restyle" && <RestyleSheet bib={bib} onClose={close} />}
-      {overlay === "delete" && (
-        <ConfirmDialog
-          title="Delete this bib?"
-          message={`“${bib.name}” and its images will be removed from this device. This can't be undone.`}
-          confirmLabel="Delete"
-          onConfirm={remove}
-          onCancel={close}
-        />
-      )}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isShort ? [styles.beside, hasLargeText && styles.wide] : styles.below}
+          contentContainerStyle={styles.controls}
+        >
+          <PagerControls leafing={leafing} flip={flip} onTurn={pager.turn} />
+          {/* It keeps its room on the other pages, so that they don't change size as they slide. */}
+          {addedId && (
+            <View {...outOfReach(!showsAdded)} style={[styles.addNext, !showsAdded && styles.hidden]}>
+              <AddNextBib look="main" />
+            </View>
+          )}
+          <BibToolbar bib={bib} suggestsPhoto={!showsAdded} onChangePicture={() => flip.showSide("front")} onDelete={remove} />
+        </ScrollView>
+      </View>
     </TitledScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: theme.gap, paddingTop: 4, paddingBottom: theme.gap },
-  sideBySide: { flexDirection: "row", gap: theme.gap, paddingBottom: 0 },
-  actionsBelow: { width: "100%", maxWidth: theme.contentWidth, alignSelf: "center", gap: 8 },
-  cardAbove: { flexGrow: 1 },
-  cardBeside: { flex: 1 },
-  actionsBeside: { width: "36%", gap: 8, paddingBottom: theme.gap },
+  content: { flex: 1 },
+  sideBySide: { flexDirection: "row" },
+  frame: { flex: 1 },
+  below: { flexGrow: 0, width: "100%", maxWidth: theme.contentWidth, maxHeight: "50%", alignSelf: "center" },
+  beside: { flexGrow: 0, width: SIDEBAR_WIDTH },
+  wide: { width: "36%" },
+  controls: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 4 },
+  addNext: { paddingHorizontal: 12, paddingBottom: 12 },
+  hidden: { opacity: 0, pointerEvents: "none" },
 })
 
 export default BibDetail

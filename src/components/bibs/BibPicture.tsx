@@ -7,10 +7,16 @@ import { generatedContentOf } from "@/imaging/generatedBib"
 import { selectUnit } from "@/reducers/selectors"
 import type { Bib, Box } from "@/types"
 
-const LARGE_GENERATED_EDGE = 1200
+interface Props {
+  bib: Bib
+  box: Box
+  /** Keeps every stored pixel, where otherwise it is drawn no larger than it shows. */
+  isZoomable?: boolean
+  onLoad?: () => void
+}
 
 /** A stored bib at full size. Where its image is missing the thumbnail stands in, and then the race's name. */
-const BibPicture = ({ bib, box }: { bib: Bib; box: Box }): ReactElement => {
+const BibPicture = ({ bib, box, isZoomable, onLoad }: Props): ReactElement => {
   const unit = useAppSelector(selectUnit)
   const [failed, setFailed] = useState<string[]>([])
   const { style, fileName, thumbnailFileName } = bib.front
@@ -18,14 +24,21 @@ const BibPicture = ({ bib, box }: { bib: Bib; box: Box }): ReactElement => {
     return (
       <GeneratedBibPicture
         content={generatedContentOf(bib, style, unit)}
-        longEdge={LARGE_GENERATED_EDGE}
+        longEdge={isZoomable ? bib.front.width : undefined}
+        onLoad={onLoad}
         style={{ position: "absolute", ...box }}
       />
     )
 
   const shown = [fileName, thumbnailFileName].find((name) => name && !failed.includes(name))
   return shown ? (
-    <StoredImage fileName={shown} box={box} onFail={() => setFailed([...failed, shown])} />
+    <StoredImage
+      fileName={shown}
+      box={box}
+      isZoomable={isZoomable}
+      onLoad={onLoad}
+      onFail={() => setFailed([...failed, shown])}
+    />
   ) : (
     <NamePlate name={bib.name} box={box} />
   )

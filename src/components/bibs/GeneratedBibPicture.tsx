@@ -9,12 +9,23 @@ interface Props {
   /** In pixels. */
   longEdge?: number
   style: StyleProp<ImageStyle>
+  onLoad?: () => void
 }
 
 /** A generated bib, drawn afresh from its details. */
-const GeneratedBibPicture = ({ content, longEdge = 800, style }: Props): ReactElement => {
+const GeneratedBibPicture = ({ content, longEdge = 800, style, onLoad }: Props): ReactElement => {
   const uri = useGeneratedBibImage(content, longEdge)
-  return <Image source={uri ? { uri } : undefined} accessibilityLabel="" contentFit="contain" cachePolicy="none" style={style} />
+  return (
+    <Image
+      source={uri ? { uri } : undefined}
+      accessibilityLabel=""
+      contentFit="contain"
+      cachePolicy="none"
+      allowDownscaling={false}
+      onLoad={onLoad}
+      style={style}
+    />
+  )
 }
 
 export default GeneratedBibPicture

@@ -20,6 +20,7 @@ const TitleBar = ({ title, left, right }: Props): ReactElement => {
       <View style={styles.side}>{left}</View>
       <AppText
         role="heading"
+        aria-live="polite"
         variant={isTight ? (hasLargeText ? "strong" : "heading") : "title"}
         color={theme.colors.gold}
         numberOfLines={isShort ? 1 : 2}

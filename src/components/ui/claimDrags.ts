@@ -1,4 +1,5 @@
 import type { View } from "react-native"
 
-/** On phones the gesture has its drags to itself already. See the browser's twin. */
+// On phones a gesture and a scroll view settle between them whose drag it is. See the browser's twin.
 export const claimDrags = (_view: View | null): void => undefined
+export const keepVerticalDrags = (_view: View | null): void => undefined

@@ -1,0 +1,69 @@
+import { useDeferredValue, useEffect, useEffectEvent, type ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import BibPage from "@/components/bibs/BibPage"
+import { pageLayout } from "@/components/bibs/pageLayout"
+import { useCaptionHeight } from "@/components/bibs/RaceCaption"
+import type { Flip } from "@/components/bibs/useFlip"
+import type { Leafing } from "@/components/bibs/useLeafing"
+import type { Pager } from "@/components/bibs/usePager"
+import { usePagerGesture } from "@/components/bibs/usePagerGesture"
+import { useZoom } from "@/components/bibs/useZoom"
+import DragSurface from "@/components/ui/DragSurface"
+import type { Size } from "@/types"
+
+const NEARBY = [-2, -1, 0, 1, 2]
+
+interface Props {
+  leafing: Leafing
+  pager: Pager
+  flip: Flip
+  frame: Size
+}
+
+/** The bib in view between its neighbours. Pages are added while it stands still, so a swipe finds them drawn. */
+const BibPager = ({ leafing, pager, flip, frame }: Props): ReactElement => {
+  const { bib, page, restingPage, bibOn } = leafing
+  const { showsBack } = flip
+  const zoom = useZoom()
+  const gesture = usePagerGesture(pager, zoom, pageLayout(bib.front, frame, useCaptionHeight()), showsBack)
+  // The bib that was opened is drawn first, by itself.
+  const hasNeighbours = useDeferredValue(true, false)
+
+  const resetZoom = useEffectEvent(zoom.reset)
+  useEffect(() => resetZoom(), [page, showsBack, frame, bib.front.thumbnailFileName])
+
+  const pageAt = (step: number): ReactElement | null => {
+    const number = page + step
+    const shown = bibOn(number)
+    const fromRest = Math.abs(number - restingPage)
+    if (!shown || !(step === 0 || (hasNeighbours && (Math.abs(step) === 1 || fromRest <= 2)))) return null
+    return (
+      <BibPage
+        key={shown.id}
+        bib={shown}
+        page={number}
+        frame={frame}
+        zoom={zoom.values}
+        position={pager.position}
+        degrees={flip.degrees}
+        showsBack={showsBack}
+        hasBack={flip.hasFlipped}
+        isInView={step === 0}
+        isSharp={step === 0 || fromRest <= 1}
+        onPress={() => flip.showSide(showsBack ? "front" : "back")}
+      />
+    )
+  }
+
+  return (
+    <DragSurface testID="bib-pager" gesture={gesture} style={styles.pager}>
+      {NEARBY.map(pageAt)}
+    </DragSurface>
+  )
+}
+
+const styles = StyleSheet.create({
+  pager: { position: "absolute", inset: 0, overflow: "hidden" },
+})
+
+export default BibPager
