@@ -11,13 +11,13 @@ const LastBackupPanel = (): ReactElement => {
   const { madeAt, changedCount } = useAppSelector((state) => state.lastBackup)
   const isDue = useAppSelector(selectIsBackupDue)
   const bibs = changedCount === 0 ? "No bibs" : countText(changedCount, "bib")
-  const bibsHave = `${bibs} ${changedCount === 1 ? "has" : "have"}`
+  const [have, are] = changedCount === 1 ? ["has", "is"] : ["have", "are"]
   return (
     <Panel testID="last-backup">
       <AppText variant="strong">{madeAt ? `Last backup: ${longDayText(localDay(new Date(madeAt)))}` : "No backup yet"}</AppText>
       {(madeAt !== null || changedCount > 0) && (
         <AppText variant="small" color={isDue ? theme.colors.danger : theme.colors.textMuted}>
-          {madeAt ? `${bibsHave} changed since.` : `${bibsHave} no copy outside this device.`}
+          {madeAt ? `${bibs} ${have} changed since.` : `${bibs} ${are} waiting for one.`}
         </AppText>
       )}
     </Panel>

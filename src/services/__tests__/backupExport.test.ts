@@ -39,7 +39,10 @@ test("exporting no bibs says so, and makes no file", async () => {
   const app = await launch()
   expect(await app.exportFiles()).toBeUndefined()
   expect(app.device.shareFolders.backups.files.size).toBe(0)
-  expect(app.store.getState()).toMatchObject({ banner: { text: "There are no bibs to back up yet." }, lastBackup: { madeAt: null } })
+  expect(app.store.getState()).toMatchObject({
+    banner: { text: "There are no bibs to back up yet." },
+    lastBackup: { madeAt: null },
+  })
 })
 
 describe.each([
@@ -79,16 +82,19 @@ describe.each([
   })
 })
 
-test.each(["東京マラソン", "A third of the way"])("the photo of %s, cut short, is cut again in the archive only", async (name) => {
-  const source = await launchWith(VARIED_RACES)
-  const { fileName } = bibNamed(source, name).front
-  storedFiles(source).set(fileName, cutShort(storedFiles(source).get(fileName)))
-  const before = contentsOf(source.device)
-  const target = await importedElsewhere(await source.exportFiles())
-  expect(wholeImage(storedFiles(target).get(bibNamed(target, name).front.fileName)).extension).toBe(fileName.slice(-3))
-  expect(source.store.getState().banner.text).toContain("damaged for 1 bib, so the backup has a new cut of its original")
-  expect(contentsOf(source.device)).toEqual(before)
-})
+test.each(["東京マラソン", "A third of the way"])(
+  "the photo of %s, cut short, is cut again in the archive only",
+  async (name) => {
+    const source = await launchWith(VARIED_RACES)
+    const { fileName } = bibNamed(source, name).front
+    storedFiles(source).set(fileName, cutShort(storedFiles(source).get(fileName)))
+    const before = contentsOf(source.device)
+    const target = await importedElsewhere(await source.exportFiles())
+    expect(wholeImage(storedFiles(target).get(bibNamed(target, name).front.fileName)).extension).toBe(fileName.slice(-3))
+    expect(source.store.getState().banner.text).toContain("damaged for 1 bib, so the backup has a new cut of its original")
+    expect(contentsOf(source.device)).toEqual(before)
+  },
+)
 
 test("a photo that is missing makes its bib Classic, even beside a sound original", async () => {
   const source = await launchWith(VARIED_RACES)

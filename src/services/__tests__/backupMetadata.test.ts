@@ -77,18 +77,21 @@ describe("what release 1.0.0 stored", () => {
     expect(read).not.toHaveBeenCalled()
   })
 
-  test.each([{ kill: false }, { kill: true }])("is cleaned by the next start after a failure at each write (%j)", async (options) => {
-    const wanted = contentsOf((await cleaned(await storedByVersion1())).device)
-    let write = 1
-    for (; ; write++) {
-      const app = await storedByVersion1()
-      app.device.failAt(write, options)
-      const next = await cleaned(app)
-      if (!app.device.fault.hasStruck) break
-      expect(contentsOf((await cleaned(next)).device)).toEqual(wanted)
-    }
-    expect(write).toBeGreaterThan(20)
-  })
+  test.each([{ kill: false }, { kill: true }])(
+    "is cleaned by the next start after a failure at each write (%j)",
+    async (options) => {
+      const wanted = contentsOf((await cleaned(await storedByVersion1())).device)
+      let write = 1
+      for (; ; write++) {
+        const app = await storedByVersion1()
+        app.device.failAt(write, options)
+        const next = await cleaned(app)
+        if (!app.device.fault.hasStruck) break
+        expect(contentsOf((await cleaned(next)).device)).toEqual(wanted)
+      }
+      expect(write).toBeGreaterThan(20)
+    },
+  )
 
   test("exports without metadata or broken text, even before it is cleaned", async () => {
     const [{ bytes }] = await (await storedByVersion1()).exportFiles()

@@ -122,44 +122,47 @@ test("refuses a manifest that isn't JSON, and an archive of several backups", as
   await expectRefusal(await zipOf("a/manifest.json", "b/manifest.json"), "several backups")
 })
 
-test.each(["STORE", "DEFLATE"])("a cut or corrupted archive (%s) ends in a refusal, the right data or a rescue that says what it lost", async (compression) => {
-  const source = await launchWith({ races: VARIED_RACES.races.slice(0, 2) })
-  const [{ bytes: exported }] = await source.exportFiles()
-  const whole = compression === "STORE" ? exported : await editedBackup(exported, () => undefined, compression)
-  const rightData = contentsOf(source.device)
-  const random = seededRandom(42195)
-  const below = (end) => Math.floor(random() * end)
-  // Half of the damage lands in the headers and the directory, which are a sliver of the file.
-  const headers = [...whole.toString("latin1").matchAll(/PK[\x01\x03\x05]/g)].map(({ index }) => index)
-  const place = () =>
-    random() < 0.5 ? below(whole.length) : Math.min(headers[below(headers.length)] + below(90), whole.length - 1)
-  const damages = [
-    (bytes, at) => bytes.subarray(0, at),
-    (bytes, at) => bytes.subarray(at),
-    (bytes, at) => Buffer.concat([bytes.subarray(0, at), bytes.subarray(at + 1 + below(200))]),
-    (bytes, at) => bytes.fill(bytes[at] ^ (1 << below(8)), at, at + 1),
-    (bytes, at) => bytes.fill(below(2) * 0xff, at, Math.min(at + 1 + below(8), bytes.length)),
-  ]
+test.each(["STORE", "DEFLATE"])(
+  "a cut or corrupted archive (%s) ends in a refusal, the right data or a rescue that says what it lost",
+  async (compression) => {
+    const source = await launchWith({ races: VARIED_RACES.races.slice(0, 2) })
+    const [{ bytes: exported }] = await source.exportFiles()
+    const whole = compression === "STORE" ? exported : await editedBackup(exported, () => undefined, compression)
+    const rightData = contentsOf(source.device)
+    const random = seededRandom(42195)
+    const below = (end) => Math.floor(random() * end)
+    // Half of the damage lands in the headers and the directory, which are a sliver of the file.
+    const headers = [...whole.toString("latin1").matchAll(/PK[\x01\x03\x05]/g)].map(({ index }) => index)
+    const place = () =>
+      random() < 0.5 ? below(whole.length) : Math.min(headers[below(headers.length)] + below(90), whole.length - 1)
+    const damages = [
+      (bytes, at) => bytes.subarray(0, at),
+      (bytes, at) => bytes.subarray(at),
+      (bytes, at) => Buffer.concat([bytes.subarray(0, at), bytes.subarray(at + 1 + below(200))]),
+      (bytes, at) => bytes.fill(bytes[at] ^ (1 << below(8)), at, at + 1),
+      (bytes, at) => bytes.fill(below(2) * 0xff, at, Math.min(at + 1 + below(8), bytes.length)),
+    ]
 
-  // A thumbnail may have been made again.
-  const imagesOf = ({ images }, lostIds) =>
-    images.filter(({ raceId }) => !lostIds.includes(raceId)).map(({ thumbnailFileName, ...image }) => image)
+    // A thumbnail may have been made again.
+    const imagesOf = ({ images }, lostIds) =>
+      images.filter(({ raceId }) => !lostIds.includes(raceId)).map(({ thumbnailFileName, ...image }) => image)
 
-  const outcomes = { whole: 0, rescued: 0, refused: 0 }
-  for (let round = 0; round < 400; round++) {
-    const target = await launch()
-    const damaged = damages[round % damages.length](Buffer.from(whole), place())
-    const { stage, title, report, damagedPhotoCount = 0 } = await target.importFile(damaged)
-    const stored = contentsOf(target.device)
-    outcomes[stage === "failed" ? "refused" : damagedPhotoCount > 0 ? "rescued" : "whole"] += 1
-    if (stage === "failed") {
-      expect([title, stored.races, stored.strayFiles]).toEqual([UNSUPPORTED, [], []])
-      continue
+    const outcomes = { whole: 0, rescued: 0, refused: 0 }
+    for (let round = 0; round < 400; round++) {
+      const target = await launch()
+      const damaged = damages[round % damages.length](Buffer.from(whole), place())
+      const { stage, title, report, damagedPhotoCount = 0 } = await target.importFile(damaged)
+      const stored = contentsOf(target.device)
+      outcomes[stage === "failed" ? "refused" : damagedPhotoCount > 0 ? "rescued" : "whole"] += 1
+      if (stage === "failed") {
+        expect([title, stored.races, stored.strayFiles]).toEqual([UNSUPPORTED, [], []])
+        continue
+      }
+      const lostIds = report.rescued.map(({ race }) => race.id)
+      expect(lostIds).toHaveLength(damagedPhotoCount)
+      expect({ ...stored, images: imagesOf(stored, lostIds) }).toEqual({ ...rightData, images: imagesOf(rightData, lostIds) })
+      expect([...storedFiles(target).values()].every(wholeImage)).toBe(true)
     }
-    const lostIds = report.rescued.map(({ race }) => race.id)
-    expect(lostIds).toHaveLength(damagedPhotoCount)
-    expect({ ...stored, images: imagesOf(stored, lostIds) }).toEqual({ ...rightData, images: imagesOf(rightData, lostIds) })
-    expect([...storedFiles(target).values()].every(wholeImage)).toBe(true)
-  }
-  expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(10)
-})
+    expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(10)
+  },
+)

@@ -1,7 +1,8 @@
-import { addBib, deleteBib, editBib, replaceImage, setFavorite } from "@/reducers/bibsSlice"
+import { deleteBib, editBib, replaceImage, setFavorite } from "@/reducers/bibsSlice"
 import { saveBackupToFolder } from "@/reducers/exportThunks"
 import { selectIsBackupDue } from "@/reducers/lastBackupSlice"
 import { switchUnit } from "@/reducers/settingsSlice"
+import { addBib } from "@testing/addBib"
 import { editedBackup, launch, launchWith, manifestIn, sampleBackup } from "@testing/backupRig"
 import { inventBibImage } from "@testing/bibImages"
 import { createTestDevice } from "@testing/device"
@@ -15,7 +16,7 @@ const lastBackupOf = ({ store }) => store.getState().lastBackup
 test("a backup is due from the tenth bib, and no longer after an export", async () => {
   const app = await launchWith({ count: 9 })
   expect([lastBackupOf(app), selectIsBackupDue(app.store.getState())]).toEqual([{ madeAt: null, changedCount: 9 }, false])
-  await app.store.dispatch(addBib(ENTRY, inventBibImage()))
+  await app.store.dispatch(addBib(ENTRY))
   expect(selectIsBackupDue(app.store.getState())).toBe(true)
 
   const { exportedAt } = await manifestIn((await app.exportFiles())[0].bytes)

@@ -32,7 +32,10 @@ test("a read that fails on the device is a failure, and no reason to drop a phot
   const { pick } = app.device.backupPicker
   app.device.backupPicker.pick = async () => {
     const file = await pick()
-    return { ...file, read: (offset, length) => (length === 14541 ? Promise.reject(new Error("I/O error")) : file.read(offset, length)) }
+    return {
+      ...file,
+      read: (offset, length) => (length === 14541 ? Promise.reject(new Error("I/O error")) : file.read(offset, length)),
+    }
   }
   const result = await (await launch(app.device)).importFile(sampleBackup("same/plain.zip"))
   expect(result).toEqual({ stage: "failed", title: "Couldn't import the backup", reason: expect.stringContaining("I/O error") })
