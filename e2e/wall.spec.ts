@@ -74,7 +74,7 @@ test("the header stays pinned, and the strip marks its year, while the wall scro
 
 test("a drag scrubs through the years, with a bubble, and the wall follows before the finger lifts", async ({ app, page }) => {
   await app.startWith(FAMILY)
-  // After a visit to another screen, which puts the wall to sleep.
+  // After a visit to another screen, which freezes the wall.
   await app.tiles.first().tap()
   await app.tap("Back")
   await page.waitForFunction(isWallDrawn)
@@ -170,6 +170,9 @@ test("a new bib is brought into view, and the wall says so if a filter hides it"
   await applyFilter(app, "Favorites")
   await add("Not a favorite")
   await expect(app.text("“Not a favorite” is saved, but your filters hide it.")).toBeVisible()
+  await app.button("Remove filter Favorites").tap({ trial: true })
+  await app.tap("Show it")
+  await expect(page.getByRole("button", { name: /^Not a favorite/ })).toBeInViewport({ ratio: 1 })
 })
 
 test("filters count their matches, combine, and come off one at a time", async ({ app, page }) => {
@@ -219,7 +222,7 @@ test("the empty state never flashes while a collection loads", async ({ app, pag
 })
 
 test("a recycled tile never holds the previous bib's image", async ({ app, page }) => {
-  await app.startWith({ count: 600, years: 3 })
+  await app.startWith({ count: 700, years: 3 })
   await page.evaluate(() => {
     const owners = new Map()
     globalThis.mixUps = new Set()

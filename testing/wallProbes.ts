@@ -21,7 +21,9 @@ export const isWallDrawn = (year) => {
   // Below the oldest year the wall is rightly empty, once all of that year's races show.
   const oldest = document.querySelector("[data-testid=year-strip]").getAttribute("aria-valuemin")
   const oldestCount = parseInt(wall.querySelector(`[data-testid=year-header-${oldest}]`)?.lastChild.textContent)
-  return reached >= frame.bottom - 2 || tiles.filter(({ element }) => element.ariaLabel.includes(oldest)).length === oldestCount
+  if (reached >= frame.bottom - 2) return true
+  const ofOldest = [...wall.querySelectorAll(`[data-testid=bib-tile][aria-label*="${oldest}"]`)]
+  return ofOldest.filter((tile) => tile.getBoundingClientRect().top < frame.bottom).length === oldestCount
 }
 
 /** How far, in px, the year's first row is from where it belongs: right under its header, at the wall's top. */

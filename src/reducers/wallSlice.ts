@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { WallFilter } from "@/types"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
 
-export interface BibToShow {
+interface BibToShow {
   raceId: string
   /** Where a filter hides a bib that was added or edited, the wall says so. */
   reason: "added" | "edited" | "viewed"
@@ -41,7 +41,5 @@ const wallSlice = createSlice({
 })
 
 export const { filterApplied, searchChanged, filterCleared, bibToShow, bibShown } = wallSlice.actions
-
-export const newcomerArrived = (raceId: string): PayloadAction<BibToShow> => bibToShow({ raceId, reason: "added" })
 
 export default wallSlice.reducer

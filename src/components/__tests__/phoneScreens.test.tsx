@@ -23,7 +23,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 332, height: 660 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 332, height: 0 }),
-  measureItemLayout: (_, known) => ({ x: 0, y: 0, width: 332, height: known?.isHeightMeasured ? known.height : 50 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 332, height: 200 }),
 }))
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"))
 jest.mock("expo-camera", () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }))

@@ -7,7 +7,7 @@ import theme from "@/theme"
 const SIZE = 56
 const INSET = 20
 
-/** The height that content leaves free at its end, to scroll clear of the button. */
+/** How far the button and its margin reach into their corner. Content leaves this free at its end. */
 export const PLUS_BUTTON_ROOM = SIZE + INSET + 12
 
 interface Props {

@@ -8,7 +8,7 @@ import { useAppDispatch } from "@/hooks/storeHooks"
 import { repairThumbnail } from "@/reducers/imagesSlice"
 import theme from "@/theme"
 import type { Bib, Runner } from "@/types"
-import { longDayText } from "@/utils/race/days"
+import { longDateText } from "@/utils/race/raceDates"
 import { fitInside } from "@/utils/shape/geometry"
 import { clamp } from "@/utils/numbers"
 
@@ -35,7 +35,7 @@ const BibTile = ({ bib, isBest, runner, width, height }: Props): ReactElement =>
   const gap = clamp(Math.round(width / 11), 5, 14)
   const size = fitInside(bib.front, { width: width - gap, height: height - gap })
   const box = { ...size, left: (width - size.width) / 2, top: (height - size.height) / 2 }
-  const label = [bib.name, longDayText(bib.date), runner?.name, isBest && "PR, personal record", bib.isFavorite && "favorite"]
+  const label = [bib.name, longDateText(bib), runner?.name, isBest && "PR, personal record", bib.isFavorite && "favorite"]
     .filter(Boolean)
     .join(", ")
 

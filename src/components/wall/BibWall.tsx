@@ -1,7 +1,7 @@
 import { useIsFocused, useScrollToTop } from "expo-router"
 import { useCallback, useEffect, useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
+import PlusButton, { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
 import { stripMetrics } from "@/components/wall/stripMetrics"
 import { useLandingThumbnails } from "@/components/wall/useLandingThumbnails"
 import { useWallPosition } from "@/components/wall/useWallPosition"
@@ -9,52 +9,66 @@ import WallList from "@/components/wall/WallList"
 import YearStrip from "@/components/wall/YearStrip"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
-import { selectFilter, selectShownBibs } from "@/reducers/selectors"
+import { selectFilter, selectHiddenBib, selectSearch } from "@/reducers/selectors"
 import { bibShown } from "@/reducers/wallSlice"
-import type { Size } from "@/types"
+import type { Bib, Size } from "@/types"
 import { layOutWall } from "@/utils/wall/wallLayout"
 
 const LEFT_MARGIN = 10
 
-/** The year sections and the strip beside them, in a frame of known size. */
-const BibWall = ({ frame }: { frame: Size }): ReactElement => {
+interface Props {
+  /** At least one. */
+  bibs: Bib[]
+  frame: Size
+  onAdd: () => void
+}
+
+/** The year sections, the "+" over them and the strip beside them, in a frame of known size. */
+const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
   const dispatch = useAppDispatch()
-  const bibs = useAppSelector(selectShownBibs)
-  const collectionSize = useAppSelector((state) => state.bibs.length)
-  const filter = useAppSelector(selectFilter)
-  const newcomerId = useAppSelector((state) => state.wall.toShow?.raceId)
+  const raceIdToShow = useAppSelector((state) => (selectHiddenBib(state) ? undefined : state.wall.toShow?.raceId))
   const { isTablet, isShort, textScale } = useWindowClass()
   const isFocused = useIsFocused()
 
   const strip = stripMetrics(textScale, isTablet)
   const { height } = frame
   const width = frame.width - LEFT_MARGIN - strip.width
+  // On a phone on its side the strip needs the whole height, so the "+" stands beside it and not below.
+  const plusClearance = isShort ? strip.width : 0
+  const coveredWidth = PLUS_BUTTON_ROOM + plusClearance - strip.width
   const layout = useMemo(
-    () => layOutWall(bibs, collectionSize, { width, height, isTablet, textScale, bottomRoom: PLUS_BUTTON_ROOM }),
-    [bibs, collectionSize, width, height, isTablet, textScale],
+    () =>
+      layOutWall(bibs, { width, height, isTablet, textScale, coveredCorner: { width: coveredWidth, height: PLUS_BUTTON_ROOM } }),
+    [bibs, width, height, isTablet, textScale, coveredWidth],
   )
-  const { list, section, onOffset, goTo, reveal } = useWallPosition(layout, height, filter)
+  const { list, section, onScrolled, goTo, reveal } = useWallPosition(
+    layout,
+    useAppSelector(selectFilter),
+    useAppSelector(selectSearch),
+  )
   const goToYear = useCallback((index: number) => goTo(layout.sections[index].top), [goTo, layout])
 
-  useLandingThumbnails(layout, height)
+  useLandingThumbnails(layout)
   useScrollToTop(useMemo(() => ({ current: { scrollToTop: () => goTo(0) } }), [goTo]))
 
   useEffect(() => {
-    if (!isFocused || !newcomerId) return
-    reveal(newcomerId)
+    if (!isFocused || !raceIdToShow) return
+    reveal(raceIdToShow)
     dispatch(bibShown())
-  }, [dispatch, isFocused, newcomerId, reveal])
+  }, [dispatch, isFocused, raceIdToShow, reveal])
 
   return (
     <View style={styles.wall}>
       <View testID="wall" style={styles.list}>
-        <WallList ref={list} layout={layout} onOffset={onOffset} />
+        <WallList ref={list} layout={layout} section={section} onScrolled={onScrolled} />
       </View>
+      <PlusButton label="Add Bib" onPress={onAdd} clearance={plusClearance} />
       <YearStrip
         sections={layout.sections}
         current={section}
         metrics={strip}
         height={height - (isShort ? 4 : PLUS_BUTTON_ROOM)}
+        bubbleLimit={height - PLUS_BUTTON_ROOM}
         onPick={goToYear}
       />
     </View>

@@ -1,57 +1,45 @@
 import type { ReactElement } from "react"
-import { ScrollView, StyleSheet } from "react-native"
-import AppText from "@/components/ui/AppText"
-import Icon from "@/components/ui/Icon"
-import Tappable from "@/components/ui/Tappable"
+import { StyleSheet, View } from "react-native"
+import ActiveFilters from "@/components/wall/ActiveFilters"
+import BarChip from "@/components/wall/BarChip"
+import SearchBox from "@/components/wall/SearchBox"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectAllRunners, selectFilter } from "@/reducers/selectors"
-import { filterApplied } from "@/reducers/wallSlice"
-import theme from "@/theme"
+import { searchChanged } from "@/reducers/wallSlice"
 import { chipsOf } from "@/utils/wall/filterChips"
 
-/** The way into the filter sheet, and a chip for each filter in force. A tap anywhere on a chip removes it. */
+/** Filters and Search, which stay in place, and the filters in force. Words make way for icons as the line fills. */
 const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
   const dispatch = useAppDispatch()
   const chips = chipsOf(useAppSelector(selectFilter), useAppSelector(selectAllRunners))
+  const isSearching = useAppSelector((state) => state.wall.search !== null)
+  const { isShort, isTablet, hasLargeText } = useWindowClass()
+  const hasChips = chips.length > 0
+  const isTight = !isTablet && (hasLargeText || chips.length > 1)
+  const count = hasChips ? String(chips.length) : ""
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar} contentContainerStyle={styles.chips}>
-      <Tappable aria-label="Filters" onPress={onOpen} style={[styles.chip, styles.opener]}>
-        <Icon name="tune-variant" size={18} color={theme.colors.onBackground} />
-        <AppText variant="label" color={theme.colors.onBackground}>
-          Filters
-        </AppText>
-      </Tappable>
-      {chips.map(({ key, label, without }) => (
-        <Tappable
-          key={key}
-          aria-label={`Remove filter ${label}`}
-          onPress={() => dispatch(filterApplied(without))}
-          style={[styles.chip, styles.active]}
-        >
-          <AppText variant="label" numberOfLines={1} style={styles.label}>
-            {label}
-          </AppText>
-          <Icon name="close" size={18} />
-        </Tappable>
-      ))}
-    </ScrollView>
+    <View style={styles.bar}>
+      <BarChip icon="tune-variant" text={isTight ? count : "Filters"} label="Filters" onPress={onOpen} />
+      {isSearching ? (
+        <SearchBox />
+      ) : (
+        <BarChip
+          icon="magnify"
+          text={isTight || (hasChips && !isTablet) ? "" : "Search"}
+          label="Search"
+          onPress={() => dispatch(searchChanged(""))}
+        />
+      )}
+      {hasChips && <ActiveFilters chips={chips} style={isSearching && !isShort && !isTablet && styles.ownLine} />}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8, paddingHorizontal: 14, alignItems: "center" },
-  chip: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    minHeight: 44,
-    paddingHorizontal: 12,
-    borderRadius: theme.radii.control,
-  },
-  opener: { borderWidth: 1, borderColor: theme.colors.onBackgroundMuted },
-  label: { maxWidth: 150 },
-  active: { backgroundColor: theme.colors.row },
+  bar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, minHeight: 48, paddingHorizontal: 14 },
+  ownLine: { flexBasis: "100%" },
 })
 
 export default FilterBar

@@ -7,7 +7,14 @@ import AppText from "@/components/ui/AppText"
 import Sheet from "@/components/ui/Sheet"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
-import { selectAllBibs, selectAllRunners, selectBestIdSet, selectFilter, selectYears } from "@/reducers/selectors"
+import {
+  selectAllBibs,
+  selectAllRunners,
+  selectBestIdSet,
+  selectFilter,
+  selectFoundBibs,
+  selectYears,
+} from "@/reducers/selectors"
 import { filterApplied } from "@/reducers/wallSlice"
 import { DISTANCE_CATEGORIES, type WallFilter } from "@/types"
 import { CATEGORY_LABELS } from "@/utils/race/distances"
@@ -26,7 +33,7 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
     () => DISTANCE_CATEGORIES.filter((category) => bibs.some((bib) => bib.distanceCategory === category)),
     [bibs],
   )
-  const matches = filterBibs(bibs, filter, bestIds).length
+  const matches = filterBibs(useAppSelector(selectFoundBibs), filter, bestIds).length
 
   const apply = (): void => {
     dispatch(filterApplied(filter))

@@ -13,7 +13,10 @@ interface Props {
   runnerColor: string | undefined
 }
 
-/** Small marks on the bib's own corners. They scale with the tile, not with text: the tile's label says the same. */
+/**
+ * Small marks on the bib's own corners, in the wall's colour so that the bib stays the brightest thing.
+ * They scale with the tile, not with text: the tile's label says the same.
+ */
 const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): ReactElement => {
   const size = clamp(Math.round(tileWidth / 7), 12, 20)
   // Out into the gap between bibs, where they cover the least, and never out of the tile.
@@ -22,20 +25,26 @@ const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): 
   const top = Math.max(0, box.top - overhang)
   const right = Math.min(tileWidth, box.left + box.width + overhang)
   const bottom = box.top + box.height + Math.min(box.top, overhang)
-  const lettering = { top, height: size, lineHeight: size, fontSize: size * 0.66 }
-  const badgeWidth = size * 1.45
+  const badge = { width: size * 1.3, height: size * 0.9 }
   const dot = size * 0.9
   return (
     <>
       {isFavorite && (
-        <Text allowFontScaling={false} style={[styles.mark, styles.star, lettering, { left, width: size, fontSize: size * 0.8 }]}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.mark, styles.star, { left, top, width: size, height: size, lineHeight: size, fontSize: size * 0.8 }]}
+        >
           ★
         </Text>
       )}
       {isBest && (
         <Text
           allowFontScaling={false}
-          style={[styles.mark, styles.badge, lettering, { left: right - badgeWidth, width: badgeWidth }]}
+          style={[
+            styles.mark,
+            badge,
+            { left: right - badge.width, top: bottom - badge.height, lineHeight: badge.height, fontSize: size * 0.62 },
+          ]}
         >
           PR
         </Text>
@@ -48,9 +57,16 @@ const TileMarks = ({ box, tileWidth, isBest, isFavorite, runnerColor }: Props): 
 }
 
 const styles = StyleSheet.create({
-  mark: { position: "absolute", overflow: "hidden", textAlign: "center", fontFamily: theme.fonts.bold },
-  star: { borderRadius: 11, color: theme.colors.gold, backgroundColor: theme.colors.background },
-  badge: { borderRadius: theme.radii.badge, color: theme.colors.text, backgroundColor: theme.colors.gold },
+  mark: {
+    position: "absolute",
+    overflow: "hidden",
+    textAlign: "center",
+    fontFamily: theme.fonts.medium,
+    borderRadius: theme.radii.badge,
+    color: theme.colors.gold,
+    backgroundColor: theme.colors.background,
+  },
+  star: { borderRadius: 11 },
   dot: { position: "absolute", borderRadius: 11, borderWidth: 1.5, borderColor: theme.colors.background },
 })
 

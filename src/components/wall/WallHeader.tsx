@@ -5,15 +5,26 @@ import AppText from "@/components/ui/AppText"
 import IconButton from "@/components/ui/IconButton"
 import TitleBar from "@/components/ui/TitleBar"
 import FilterBar from "@/components/wall/FilterBar"
+import { useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
+import { selectIsBackupDue } from "@/reducers/lastBackupSlice"
 import theme from "@/theme"
 
 const TITLE = "Bib Wall"
 
 const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean; onFilter: () => void }): ReactElement => {
   const { isShort } = useWindowClass()
+  const isBackupDue = useAppSelector(selectIsBackupDue)
   const share = hasBibs && <IconButton icon="share-variant-outline" label="Share" onPress={() => router.navigate("/share")} />
-  const settings = <IconButton icon="cog-outline" label="Settings" onPress={() => router.navigate("/settings")} />
+  const settings = (
+    <IconButton
+      icon="cog-outline"
+      label="Settings"
+      hasDot={isBackupDue}
+      hint={isBackupDue ? "A backup is due" : undefined}
+      onPress={() => router.navigate("/settings")}
+    />
+  )
   const filters = hasBibs && <FilterBar onOpen={onFilter} />
 
   // A phone on its side has no height to spare for a second line.

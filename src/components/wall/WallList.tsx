@@ -1,97 +1,78 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from "react"
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native"
-import { correctGuesses, JumpingScrollView, type AnnounceJump } from "@/components/wall/flashListControl"
-import { useWallItem } from "@/components/wall/useWallItem"
-import type { WallListProps } from "@/components/wall/wallListContract"
-import type { WallItem } from "@/utils/wall/wallLayout"
+import { memo, useCallback, useImperativeHandle, useMemo, useState, type ReactElement } from "react"
+import { Keyboard, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native"
+import { useAnimatedRef, useScrollOffset } from "react-native-reanimated"
+import PinnedHeader from "@/components/wall/PinnedHeader"
+import SliceCell from "@/components/wall/SliceCell"
+import SliceContent from "@/components/wall/SliceContent"
+import { DrawnSlices, useFillIn } from "@/components/wall/useFillIn"
+import { useJumps } from "@/components/wall/useJumps"
+import type { WallListProps } from "@/components/wall/wallListProps"
+import { isDrawnWhole, overhangOf, sliceAt, sliceWall, type WallSlice } from "@/utils/wall/wallSlices"
 
 const DRAW_DISTANCE = 250
-// The first draw and a jump draw only what shows. The rows around it follow once the wall has stood still this long.
-const SETTLE_MS = 400
-// A wall of up to this many tiles is simply kept drawn, and then never waits for one.
-const KEPT_TILES = 160
+const SPARE_SLICES = 2
+// useWallPosition keeps the place.
 const NO_POSITION_KEEPING = { disabled: true }
 
-const keyOf = (item: WallItem): string => item.key
-const typeOf = (item: WallItem): string => item.type
+const keyOf = ({ index }: WallSlice): string => String(index)
+const renderSlice = ({ item }: { item: WallSlice }): ReactElement => <SliceContent slice={item} />
 
-const WallList = ({ ref, layout, onOffset }: WallListProps): ReactElement => {
-  const list = useRef<FlashListRef<WallItem>>(null)
-  const hasDrawn = useRef(false)
-  const [jump, setJump] = useState<{ offset: number }>()
-  const [isSettled, setSettled] = useState(false)
-  const announcer = useRef<AnnounceJump>(null)
-  const { items, sections, contentHeight } = layout
-  const isSmall = sections.reduce((tiles, { count }) => tiles + count, 0) <= KEPT_TILES
-  // Deferred, so that what shows is drawn first.
-  const isKeptWhole = useDeferredValue(isSmall, false) && isSmall
-  const drawDistance = isKeptWhole ? contentHeight : isSettled ? DRAW_DISTANCE : 0
+const WallList = ({ ref, layout, section, onScrolled }: WallListProps): ReactElement => {
+  const list = useAnimatedRef<FlashListRef<WallSlice>>()
+  const scrollOffset = useScrollOffset(list)
+  const [topSlice, setTopSlice] = useState(0)
+  const { isJumping, jumpTo, followsJump, repeatJump, cancelJump } = useJumps(list)
+  const { sections, window, contentHeight } = layout
+  const isWhole = isDrawnWhole(layout)
+  // A jump draws only what shows. The list spends less than its draw distance on the side that it comes from.
+  const drawDistance = isWhole ? Number.MAX_SAFE_INTEGER : Math.max(2 * overhangOf(layout), isJumping ? 0 : DRAW_DISTANCE)
 
   useImperativeHandle(
     ref,
     () => ({
       jumpTo: (offset) => {
-        setSettled(false)
-        setJump({ offset })
+        setTopSlice(sliceAt(offset))
+        jumpTo(offset, isWhole)
       },
     }),
-    [],
+    [isWhole, jumpTo],
   )
 
-  useLayoutEffect(() => {
-    if (hasDrawn.current) correctGuesses(list.current, items)
-  }, [items])
-
-  useLayoutEffect(() => {
-    if (jump) {
-      announcer.current?.(jump.offset)
-      list.current?.scrollToOffset({ offset: jump.offset, animated: false })
-    }
-    const timer = setTimeout(() => {
-      setJump(undefined)
-      setSettled(true)
-    }, SETTLE_MS)
-    return () => clearTimeout(timer)
-  }, [jump])
-
-  // Any earlier, and the list would take its first screen for drawn.
-  const finishFirstDraw = useCallback(() => {
-    if (!hasDrawn.current) correctGuesses(list.current, items)
-    hasDrawn.current = true
-  }, [items])
+  const onScroll = useCallback(
+    ({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      // A frame that changes its size may push the wall before the new layout is there.
+      if (followsJump(contentOffset.y) || Math.abs(layoutMeasurement.height - window.height) > 1) return
+      setTopSlice(sliceAt(contentOffset.y))
+      onScrolled(contentOffset.y)
+    },
+    [followsJump, onScrolled, window.height],
+  )
+  const inBrowser = { onWheel: cancelJump }
 
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      renderItem={useWallItem(layout.cell.width)}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      stickyHeaderIndices={useMemo(() => sections.map(({ index }) => index), [sections])}
-      contentContainerStyle={useMemo(() => ({ height: contentHeight, overflow: "hidden" as const }), [contentHeight])}
-      maintainVisibleContentPosition={NO_POSITION_KEEPING}
-      drawDistance={drawDistance}
-      renderScrollComponent={JumpingScrollView}
-      overrideProps={useMemo(() => ({ announcer }), [])}
-      showsVerticalScrollIndicator={false}
-      scrollEventThrottle={1}
-      onScroll={useCallback(
-        ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => onOffset(nativeEvent.contentOffset.y),
-        [onOffset],
-      )}
-      onCommitLayoutEffect={finishFirstDraw}
-    />
+    <DrawnSlices value={useFillIn(layout, topSlice)}>
+      <FlashList
+        ref={list}
+        data={useMemo(() => sliceWall(layout), [layout])}
+        renderItem={renderSlice}
+        keyExtractor={keyOf}
+        CellRendererComponent={SliceCell}
+        contentContainerStyle={useMemo(() => ({ height: contentHeight, overflow: "hidden" as const }), [contentHeight])}
+        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+        drawDistance={drawDistance}
+        maxItemsInRecyclePool={SPARE_SLICES}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={1}
+        onScroll={onScroll}
+        onScrollBeginDrag={Keyboard.dismiss}
+        onContentSizeChange={repeatJump}
+        onTouchStart={cancelJump}
+        {...inBrowser}
+      />
+      <PinnedHeader section={sections[section]} next={sections.at(section + 1)} scrollOffset={scrollOffset} />
+    </DrawnSlices>
   )
 }
 

@@ -1,39 +1,38 @@
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import AppText from "@/components/ui/AppText"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { selectUnit } from "@/reducers/selectors"
 import theme from "@/theme"
+import { countText } from "@/utils/numbers"
+import { distanceText } from "@/utils/race/distances"
+import { summarySize, type YearSection } from "@/utils/wall/wallLayout"
 
-interface Props {
-  year: number
-  summary: string
-  height: number
-  isStacked: boolean
-  /** The pinned copy repeats a header that a screen reader has already met. */
-  isPinned: boolean
-}
-
-const YearHeader = ({ year, summary, height, isStacked, isPinned }: Props): ReactElement => (
-  <View
-    testID={`year-header-${year}`}
-    accessible
-    role="heading"
-    aria-hidden={isPinned}
-    style={[styles.header, !isStacked && styles.oneLine, { height }]}
-  >
-    <AppText variant="title" color={theme.colors.gold}>
-      {year}
-    </AppText>
-    <AppText
-      variant="small"
-      color={theme.colors.onBackgroundMuted}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={!isStacked && styles.summary}
+const YearHeader = ({ section }: { section: YearSection }): ReactElement => {
+  const { year, count, meters, height, isStacked } = section
+  const summary = `${countText(count, "race")} · ${distanceText(meters, useAppSelector(selectUnit))}`
+  return (
+    <View
+      testID={`year-header-${year}`}
+      accessible
+      role="heading"
+      style={[styles.header, !isStacked && styles.oneLine, { height }]}
     >
-      {summary}
-    </AppText>
-  </View>
-)
+      <AppText variant="title" color={theme.colors.gold}>
+        {year}
+      </AppText>
+      <AppText
+        variant="small"
+        color={theme.colors.onBackgroundMuted}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[!isStacked && styles.summary, { fontSize: summarySize(section, summary) }]}
+      >
+        {summary}
+      </AppText>
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   header: { paddingLeft: 4, paddingTop: 6, overflow: "hidden", backgroundColor: theme.colors.background },

@@ -31,14 +31,24 @@ interface Props {
   current: number
   metrics: StripMetrics
   height: number
+  /** How far down the bubble may go. */
+  bubbleLimit: number
   onPick: (index: number) => void
 }
 
-const YearStrip = ({ sections, current, metrics: { width, fontSize, labelHeight }, height, onPick }: Props): ReactElement => {
+const YearStrip = ({
+  sections,
+  current,
+  metrics: { width, fontSize, labelHeight },
+  height,
+  bubbleLimit,
+  onPick,
+}: Props): ReactElement => {
   const last = sections.length - 1
   const length = height - TOP_MARGIN
   const scale = useMemo(() => stripScale(last + 1, length, labelHeight), [last, length, labelHeight])
-  const { gesture, fingerY } = useScrub(scale, onPick)
+  const labels = useMemo(() => stripLabels(scale, current), [scale, current])
+  const { gesture, fingerY } = useScrub(scale, labels, onPick)
   const section = sections[current]
 
   const step = (command: string): void => {
@@ -65,7 +75,7 @@ const YearStrip = ({ sections, current, metrics: { width, fontSize, labelHeight 
         {...keyboard}
         style={styles.strip}
       >
-        {stripLabels(scale, current).map(({ index, top }) => (
+        {labels.map(({ index, top }) => (
           <StripLabel
             key={index}
             year={sections[index].year}
@@ -76,7 +86,7 @@ const YearStrip = ({ sections, current, metrics: { width, fontSize, labelHeight 
           />
         ))}
       </DragSurface>
-      <YearBubble section={section} fingerY={fingerY} stripWidth={width} stripHeight={length} />
+      <YearBubble section={section} fingerY={fingerY} stripWidth={width} limit={bubbleLimit - TOP_MARGIN} />
     </View>
   )
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react"
 import { useServices } from "@/hooks/useServices"
 import type { WallLayout } from "@/utils/wall/wallLayout"
 import { landingBibs } from "@/utils/wall/wallPlace"
+import { isDrawnWhole } from "@/utils/wall/wallSlices"
 
 const MOST_HELD = 2000
 const BATCH = 8
@@ -9,11 +10,12 @@ const BATCH = 8
 const HEAD_START_MS = 1500
 
 /** In the browser, loading its thumbnails is most of a jump's time. So those that a jump lands on are loaded ahead, and held. */
-export const useLandingThumbnails = (layout: WallLayout, viewHeight: number): void => {
+export const useLandingThumbnails = (layout: WallLayout): void => {
   const { images } = useServices()
   const [held] = useState(() => new Map<string, HTMLImageElement>())
 
   useEffect(() => {
+    if (isDrawnWhole(layout)) return
     let isWanted = true
     const hold = async (name: string): Promise<void> => {
       const image = Object.assign(new Image(), { src: await images.locate(name) })
@@ -21,7 +23,7 @@ export const useLandingThumbnails = (layout: WallLayout, viewHeight: number): vo
       await new Promise((settle) => Object.assign(image, { onload: settle, onerror: settle }))
     }
     const timer = setTimeout(async () => {
-      const bibs = landingBibs(layout, viewHeight).slice(0, MOST_HELD)
+      const bibs = landingBibs(layout).slice(0, MOST_HELD)
       const names = new Set(bibs.flatMap(({ front }) => front.thumbnailFileName ?? []))
       for (const name of held.keys()) if (!names.has(name)) held.delete(name)
       const missing = [...names].filter((name) => !held.has(name))
@@ -31,5 +33,5 @@ export const useLandingThumbnails = (layout: WallLayout, viewHeight: number): vo
       isWanted = false
       clearTimeout(timer)
     }
-  }, [images, held, layout, viewHeight])
+  }, [images, held, layout])
 }

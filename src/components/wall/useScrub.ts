@@ -3,7 +3,7 @@ import { Gesture, type PanGesture } from "react-native-gesture-handler"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import { tickHaptic } from "@/components/wall/tickHaptic"
-import { yearIndexAt, type StripScale } from "@/utils/wall/yearStrip"
+import { touchedYearIndex, yearIndexAt, type StripLabel, type StripScale } from "@/utils/wall/yearStrip"
 
 interface Scrub {
   gesture: PanGesture
@@ -11,10 +11,13 @@ interface Scrub {
   fingerY: SharedValue<number | null>
 }
 
-/** A touch picks the nearest year, and a drag goes on picking. */
-export const useScrub = (scale: StripScale, onPick: (index: number) => void): Scrub => {
+/** A touch picks a year, and a drag goes on picking. */
+export const useScrub = (scale: StripScale, labels: StripLabel[], onPick: (index: number) => void): Scrub => {
   const fingerY = useSharedValue<number | null>(null)
   const touched = useSharedValue(-1)
+  // Shared, so that the gesture isn't made anew in the middle of a drag.
+  const printed = useSharedValue(labels)
+  useEffect(() => printed.set(labels), [labels, printed])
   const pace = useRef<{ frame?: number; waiting?: number }>({})
 
   // At most one jump a frame, and the latest wins, so a fast drag leaves no backlog.
@@ -46,18 +49,25 @@ export const useScrub = (scale: StripScale, onPick: (index: number) => void): Sc
   )
 
   const gesture = useMemo(() => {
-    const follow = ({ y }: { y: number }): void => {
+    const touch = (y: number, index: number): void => {
       "worklet"
       fingerY.set(y)
-      const index = yearIndexAt(scale, y)
       if (index === touched.get()) return
       touched.set(index)
       scheduleOnRN(pick, index)
     }
+    const begin = ({ y }: { y: number }): void => {
+      "worklet"
+      touch(y, touchedYearIndex(scale, printed.get(), y))
+    }
+    const follow = ({ y }: { y: number }): void => {
+      "worklet"
+      touch(y, yearIndexAt(scale, y))
+    }
     // A finger rolls a little as it taps. That must not pick the next year.
     return Gesture.Pan()
       .minDistance(6)
-      .onBegin(follow)
+      .onBegin(begin)
       .onStart(follow)
       .onUpdate(follow)
       .onFinalize(() => {
@@ -65,7 +75,7 @@ export const useScrub = (scale: StripScale, onPick: (index: number) => void): Sc
         fingerY.set(null)
         touched.set(-1)
       })
-  }, [fingerY, pick, scale, touched])
+  }, [fingerY, pick, printed, scale, touched])
 
   return { gesture, fingerY }
 }

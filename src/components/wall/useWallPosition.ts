@@ -1,6 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from "react"
-import type { WallListHandle } from "@/components/wall/wallListContract"
+import type { WallListHandle } from "@/components/wall/wallListProps"
 import type { WallFilter } from "@/types"
+import { isAsWide } from "@/utils/wall/wallFilter"
 import type { WallLayout } from "@/utils/wall/wallLayout"
 import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt, type WallPlace } from "@/utils/wall/wallPlace"
 
@@ -8,68 +9,77 @@ interface WallPosition {
   list: RefObject<WallListHandle | null>
   /** The index of the section at the top. */
   section: number
-  onOffset: (offset: number) => void
+  onScrolled: (offset: number) => void
   goTo: (offset: number) => void
   reveal: (raceId: string) => void
 }
 
-/** Knows where the wall stands, and puts it back there when its layout changes. A new filter starts at the top. */
-export const useWallPosition = (layout: WallLayout, viewHeight: number, filter: WallFilter): WallPosition => {
+interface Position {
+  offset: number
+  /** None at the very top, which stays the top when newer bibs arrive. */
+  place?: WallPlace
+  /** A bib that stays in view until the user moves the wall. */
+  raceId?: string
+}
+
+/** Knows where the wall stands, and puts it back there when its layout changes. A search or a narrower filter starts at the top. */
+export const useWallPosition = (layout: WallLayout, filter: WallFilter, search: string): WallPosition => {
   const list = useRef<WallListHandle>(null)
   const [section, setSection] = useState(0)
-  const now = useRef({ layout, filter, viewHeight, offset: 0, place: undefined as WallPlace | undefined, isResizing: false })
+  const shown = useRef({ layout, filter, search })
+  const position = useRef<Position>({ offset: 0 })
 
-  const note = useCallback((offset: number) => {
-    now.current.offset = offset
-    setSection(indexAtOffset(now.current.layout.sections, offset))
+  const standAt = useCallback((next: Position) => {
+    position.current = next
+    setSection(indexAtOffset(shown.current.layout.sections, next.offset))
   }, [])
 
-  const onOffset = useCallback(
+  const moveTo = useCallback(
+    (offset: number) => standAt({ offset, place: offset > 0 ? placeAt(shown.current.layout, offset) : undefined }),
+    [standAt],
+  )
+
+  // Only a real move changes the place, so turning the phone back and forth doesn't creep.
+  const onScrolled = useCallback(
     (offset: number) => {
-      // Only a real move changes the place, so turning the phone back and forth doesn't creep.
-      if (now.current.isResizing || Math.abs(offset - now.current.offset) < 1) return
-      now.current.place = placeAt(now.current.layout, offset)
-      note(offset)
+      if (Math.abs(offset - position.current.offset) >= 1) moveTo(offset)
     },
-    [note],
+    [moveTo],
   )
 
   const goTo = useCallback(
     (offset: number) => {
-      now.current.place = placeAt(now.current.layout, offset)
-      note(offset)
+      moveTo(offset)
       list.current?.jumpTo(offset)
     },
-    [note],
+    [moveTo],
   )
-
-  useLayoutEffect(() => {
-    const before = now.current
-    const place = filter === before.filter ? before.place : undefined
-    const offset = offsetOfPlace(layout, place, viewHeight)
-    const isResizing = before.isResizing || layout.contentHeight !== before.layout.contentHeight
-    now.current = { ...before, layout, filter, viewHeight, place, isResizing }
-    note(offset)
-    if (offset !== before.offset) list.current?.jumpTo(offset)
-    if (!isResizing) return
-
-    // Android runs a jump before it mounts the new content, and clamps it to the old. So it is repeated once that is there.
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => {
-        now.current.isResizing = false
-        list.current?.jumpTo(now.current.offset)
-      })
-    })
-    return () => cancelAnimationFrame(frame)
-  }, [layout, filter, viewHeight, note])
 
   const reveal = useCallback(
     (raceId: string) => {
-      const offset = offsetShowing(now.current.layout, raceId, now.current.offset, now.current.viewHeight)
-      if (offset !== undefined) goTo(offset)
+      const offset = offsetShowing(shown.current.layout, raceId, position.current.offset)
+      if (offset !== position.current.offset) goTo(offset)
+      position.current.raceId = raceId
     },
     [goTo],
   )
 
-  return { list, section: Math.min(section, layout.sections.length - 1), onOffset, goTo, reveal }
+  useLayoutEffect(() => {
+    const before = shown.current
+    const offsetBefore = position.current.offset
+    shown.current = { layout, filter, search }
+
+    let { place, raceId } = position.current
+    if (search !== before.search || !isAsWide(filter, before.filter)) place = raceId = undefined
+    else if (filter !== before.filter) place ??= placeAt(before.layout, 0)
+
+    const offsetKept = place ? offsetOfPlace(layout, place) : 0
+    const offset = raceId ? offsetShowing(layout, raceId, offsetKept) : offsetKept
+    standAt({ offset, place, raceId })
+    const hasResized =
+      layout.contentHeight !== before.layout.contentHeight || layout.window.height !== before.layout.window.height
+    if (hasResized || offset !== offsetBefore) list.current?.jumpTo(offset)
+  }, [layout, filter, search, standAt])
+
+  return { list, section: Math.min(section, layout.sections.length - 1), onScrolled, goTo, reveal }
 }

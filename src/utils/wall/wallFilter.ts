@@ -12,7 +12,7 @@ export const NO_FILTER: WallFilter = {
 export const isFiltering = ({ runnerIds, year, distanceCategory, favoritesOnly, recordsOnly }: WallFilter): boolean =>
   runnerIds.length > 0 || year !== null || distanceCategory !== null || favoritesOnly || recordsOnly
 
-export const passesFilter = (bib: Bib, filter: WallFilter, bestIds: ReadonlySet<string>): boolean =>
+const passesFilter = (bib: Bib, filter: WallFilter, bestIds: ReadonlySet<string>): boolean =>
   (!filter.favoritesOnly || bib.isFavorite) &&
   (!filter.recordsOnly || bestIds.has(bib.id)) &&
   (filter.distanceCategory === null || bib.distanceCategory === filter.distanceCategory) &&
@@ -24,7 +24,6 @@ export const filterBibs = (bibs: Bib[], filter: WallFilter, bestIds: ReadonlySet
 
 /** Drops the parts that name a runner, year or distance which the collection no longer has. The same object if none does. */
 export const pruneFilter = (filter: WallFilter, bibs: Bib[], runners: Runner[]): WallFilter => {
-  if (bibs.length === 0) return NO_FILTER
   const runnerIds = filter.runnerIds.filter((id) => runners.some((runner) => runner.id === id))
   const year = filter.year !== null && bibs.some((bib) => yearOf(bib.date) === filter.year) ? filter.year : null
   const wanted = filter.distanceCategory
@@ -32,3 +31,11 @@ export const pruneFilter = (filter: WallFilter, bibs: Bib[], runners: Runner[]):
   const isUnchanged = runnerIds.length === filter.runnerIds.length && year === filter.year && distanceCategory === wanted
   return isUnchanged ? filter : { ...filter, runnerIds, year, distanceCategory }
 }
+
+/** Whether `after` lets through every bib that `before` does. */
+export const isAsWide = (after: WallFilter, before: WallFilter): boolean =>
+  (after.runnerIds.length === 0 ||
+    (before.runnerIds.length > 0 && before.runnerIds.every((id) => after.runnerIds.includes(id)))) &&
+  (["year", "distanceCategory", "favoritesOnly", "recordsOnly"] as const).every(
+    (part) => after[part] === NO_FILTER[part] || after[part] === before[part],
+  )

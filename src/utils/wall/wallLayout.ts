@@ -10,19 +10,23 @@ const MOST_PHONE_COLUMNS = 5
 const TABLET_EXTRA_COLUMNS = 2
 
 // Most bibs are a little wider than tall, so this cell wastes least. A cell is never too small for a thumb.
-const CELL_HEIGHT_SHARE = 0.82
+const CELL_HEIGHT_RATIO = 0.82
 const SMALLEST_CELL_HEIGHT = 44
 const YEAR_LINE_HEIGHT = 30
 const SUMMARY_LINE_HEIGHT = 17
 const HEADER_PADDING = 16
 // What a year and its summary need to share one line.
 const HEADER_LINE_WIDTH = 240
+const YEAR_WIDTH = 80
+const SUMMARY_SIZE = 14
+// As a fraction of the font size, with a little to spare.
+const LETTER_WIDTH = 0.54
 
 export interface WallWindow extends Size {
   isTablet: boolean
   textScale: number
-  /** What floats over the wall's lower edge. */
-  bottomRoom: number
+  /** What the "+" covers of the lower right corner. */
+  coveredCorner: Size
 }
 
 interface Placed {
@@ -38,18 +42,21 @@ export interface YearSection extends Placed {
   meters: number
   /** Large text puts the summary below the year. */
   isStacked: boolean
-  /** Its place among the items. */
-  index: number
+  summaryWidth: number
+  textScale: number
 }
 
 export interface BibRow extends Placed {
   type: "row"
+  cellWidth: number
   bibs: Bib[]
 }
 
 export type WallItem = YearSection | BibRow
 
 export interface WallLayout {
+  window: WallWindow
+  bibCount: number
   columns: number
   cell: Size
   items: WallItem[]
@@ -58,20 +65,19 @@ export interface WallLayout {
   contentHeight: number
 }
 
-/** Follows the whole collection, so that a filter doesn't resize the wall. */
-export const columnsFor = (collectionSize: number, isTablet: boolean): number =>
-  (COLUMN_STEPS.find(({ upTo }) => collectionSize <= upTo)?.columns ?? MOST_PHONE_COLUMNS) + (isTablet ? TABLET_EXTRA_COLUMNS : 0)
+export const columnsFor = (bibCount: number, isTablet: boolean): number =>
+  (COLUMN_STEPS.find(({ upTo }) => bibCount <= upTo)?.columns ?? MOST_PHONE_COLUMNS) + (isTablet ? TABLET_EXTRA_COLUMNS : 0)
 
 /** The exact place of every header and row. `bibs` run newest first. Heights are whole, so that no rounding adds up. */
-export const layOutWall = (bibs: Bib[], collectionSize: number, window: WallWindow): WallLayout => {
-  const columns = columnsFor(collectionSize, window.isTablet)
+export const layOutWall = (bibs: Bib[], window: WallWindow): WallLayout => {
+  const columns = columnsFor(bibs.length, window.isTablet)
   const isHeaderStacked = window.width < HEADER_LINE_WIDTH * window.textScale
   const headerText = YEAR_LINE_HEIGHT + (isHeaderStacked ? SUMMARY_LINE_HEIGHT : 0)
   const headerHeight = Math.round(headerText * window.textScale + HEADER_PADDING)
   const width = Math.floor(window.width / columns)
   // On a phone on its side, a whole row still fits below the pinned header.
   const tallest = Math.floor(window.height - headerHeight)
-  const cell = { width, height: Math.max(SMALLEST_CELL_HEIGHT, Math.min(Math.round(width * CELL_HEIGHT_SHARE), tallest)) }
+  const cell = { width, height: Math.max(SMALLEST_CELL_HEIGHT, Math.min(Math.round(width * CELL_HEIGHT_RATIO), tallest)) }
 
   const items: WallItem[] = []
   const sections: YearSection[] = []
@@ -90,14 +96,15 @@ export const layOutWall = (bibs: Bib[], collectionSize: number, window: WallWind
         count: 0,
         meters: 0,
         isStacked: isHeaderStacked,
-        index: items.length,
+        summaryWidth: window.width - (isHeaderStacked ? 0 : YEAR_WIDTH * window.textScale),
+        textScale: window.textScale,
       }
       items.push(section)
       sections.push(section)
       top += headerHeight
     }
     if (!row || section.count % columns === 0) {
-      row = { type: "row", key: `${year}-${section.count / columns}`, top, height: cell.height, bibs: [] }
+      row = { type: "row", key: `${year}-${section.count / columns}`, top, height: cell.height, cellWidth: width, bibs: [] }
       items.push(row)
       top += cell.height
     }
@@ -107,10 +114,16 @@ export const layOutWall = (bibs: Bib[], collectionSize: number, window: WallWind
   }
 
   return {
+    window,
+    bibCount: bibs.length,
     columns,
     cell,
     items,
     sections,
-    contentHeight: Math.max(top + window.bottomRoom, (section?.top ?? 0) + Math.ceil(window.height)),
+    contentHeight: Math.max(top + window.coveredCorner.height, (section?.top ?? 0) + Math.ceil(window.height)),
   }
 }
+
+/** The font size of a year's summary: as large as the user wants text, as far as it then fits its line. */
+export const summarySize = ({ summaryWidth, textScale }: YearSection, summary: string): number =>
+  Math.min(SUMMARY_SIZE * textScale, summaryWidth / (summary.length * LETTER_WIDTH))

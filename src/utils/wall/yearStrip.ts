@@ -42,3 +42,9 @@ export const stripLabels = ({ count, labelHeight, step }: StripScale, current: n
       (index % stride === 0 && last - index >= stride && Math.abs(top - currentTop) >= labelHeight),
   )
 }
+
+/** A touch on a printed year picks that year, even where its label lies over the places of others. */
+export const touchedYearIndex = (scale: StripScale, labels: StripLabel[], y: number): number => {
+  "worklet"
+  return labels.find(({ top }) => y >= top && y < top + scale.labelHeight)?.index ?? yearIndexAt(scale, y)
+}

@@ -1,10 +1,11 @@
 import * as fc from "fast-check"
 import { newestFirst } from "@/utils/race/bibOrder"
 import { chipsOf } from "@/utils/wall/filterChips"
-import { filterBibs, NO_FILTER } from "@/utils/wall/wallFilter"
+import { filterBibs, isAsWide, NO_FILTER } from "@/utils/wall/wallFilter"
 import { columnsFor, layOutWall } from "@/utils/wall/wallLayout"
 import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt } from "@/utils/wall/wallPlace"
-import { stripLabels, stripScale, yearIndexAt } from "@/utils/wall/yearStrip"
+import { sliceAt, slicesInView, sliceWall } from "@/utils/wall/wallSlices"
+import { stripLabels, stripScale, touchedYearIndex, yearIndexAt } from "@/utils/wall/yearStrip"
 import { inventRaces } from "@testing/races"
 
 const bibsOf = (plan) =>
@@ -14,14 +15,14 @@ const bibsOf = (plan) =>
 const collections = fc
   .record({ count: fc.integer({ min: 1, max: 300 }), years: fc.integer({ min: 1, max: 45 }), seed: fc.nat() })
   .map(bibsOf)
+const CORNER = { width: 40, height: 88 }
 const windows = fc.record({
   width: fc.integer({ min: 220, max: 1300 }),
   height: fc.integer({ min: 200, max: 1200 }),
   isTablet: fc.boolean(),
   textScale: fc.constantFrom(0.85, 1, 1.3, 2),
-  bottomRoom: fc.constant(88),
+  coveredCorner: fc.constant(CORNER),
 })
-const layOut = (bibs, window) => layOutWall(bibs, bibs.length, window)
 
 test.each([
   [1, 2],
@@ -39,7 +40,7 @@ test.each([
 test("every bib hangs once, in order, under its own year, in rows that fit and leave no gaps", () => {
   fc.assert(
     fc.property(collections, windows, (bibs, window) => {
-      const { items, sections, columns, cell, contentHeight } = layOut(bibs, window)
+      const { items, sections, columns, cell, contentHeight } = layOutWall(bibs, window)
       expect(items.flatMap((item) => item.bibs ?? [])).toEqual(bibs)
       expect(new Set(items.map(({ key }) => key)).size).toBe(items.length)
       expect(items.map(({ top }) => top)).toEqual([0, ...items.slice(0, -1).map(({ top, height }) => top + height)])
@@ -47,7 +48,7 @@ test("every bib hangs once, in order, under its own year, in rows that fit and l
       expect(contentHeight - window.height).toBeGreaterThanOrEqual(sections.at(-1).top)
 
       sections.forEach((section, place) => {
-        const rows = items.slice(section.index + 1, sections[place + 1]?.index)
+        const rows = items.slice(items.indexOf(section) + 1, sections[place + 1] && items.indexOf(sections[place + 1]))
         const ofYear = bibs.filter(({ date }) => date.startsWith(section.key))
         expect(rows.flatMap((row) => row.bibs)).toEqual(ofYear)
         expect(rows.map((row) => row.bibs.length)).toEqual(rows.map((_, row) => Math.min(columns, ofYear.length - row * columns)))
@@ -62,38 +63,61 @@ test("every bib hangs once, in order, under its own year, in rows that fit and l
 test("a change of window keeps the same bib or year at the top, as far as the wall can scroll", () => {
   fc.assert(
     fc.property(collections, windows, windows, fc.nat(), (bibs, before, after, pick) => {
-      const [first, second] = [layOut(bibs, before), layOut(bibs, after)]
+      const [first, second] = [layOutWall(bibs, before), layOutWall(bibs, after)]
       const item = first.items[pick % first.items.length]
       const same = second.items.find((other) => (item.bibs ? other.bibs?.includes(item.bibs[0]) : other.year === item.year))
-      expect(offsetOfPlace(second, placeAt(first, item.top), after.height)).toBe(
-        Math.min(same.top, second.contentHeight - after.height),
-      )
+      expect(offsetOfPlace(second, placeAt(first, item.top))).toBe(Math.min(same.top, second.contentHeight - after.height))
     }),
   )
 })
 
 test("when the year at the top is deleted, the next older one takes its place", () => {
-  const window = { width: 330, height: 600, isTablet: false, textScale: 1, bottomRoom: 88 }
+  const window = { width: 330, height: 600, isTablet: false, textScale: 1, coveredCorner: CORNER }
   const bibs = bibsOf({ count: 100 })
-  const before = layOut(bibs, window)
-  const after = layOut(
+  const before = layOutWall(bibs, window)
+  const after = layOutWall(
     bibs.filter(({ date }) => !date.startsWith("2020")),
     window,
   )
   const topOf = (layout, wanted) => layout.sections.find(({ year }) => year === wanted).top
-  expect(offsetOfPlace(after, placeAt(before, topOf(before, 2020)), 600)).toBe(topOf(after, 2019))
+  expect(offsetOfPlace(after, placeAt(before, topOf(before, 2020)))).toBe(topOf(after, 2019))
 })
 
-test("any bib can be brought into full view, clear of the pinned header", () => {
+test("any bib can be brought into full view, clear of the pinned header, by no longer a scroll than it takes", () => {
   fc.assert(
     fc.property(collections, windows, fc.nat(), fc.nat(3000), (bibs, window, pick, from) => {
-      const layout = layOut(bibs, window)
+      const layout = layOutWall(bibs, window)
       const bib = bibs[pick % bibs.length]
       const row = layout.items.find((item) => item.bibs?.includes(bib))
-      const offset = offsetShowing(layout, bib.id, from, window.height)
+      const offset = offsetShowing(layout, bib.id, from)
       expect(row.top - offset).toBeGreaterThanOrEqual(layout.sections[0].height)
       expect(row.top + row.height - offset).toBeLessThanOrEqual(window.height)
+      expect(offsetShowing(layout, bib.id, offset)).toBe(offset)
+      if (offset > from) expect(offsetShowing(layout, bib.id, offset - 1)).toBe(offset)
+      if (offset < from) expect(offsetShowing(layout, bib.id, offset + 1)).toBe(offset)
     }),
+  )
+})
+
+test("only a bib in the column of the plus button is lifted above it", () => {
+  const bibs = bibsOf({ count: 100, years: 1 })
+  const layout = layOutWall(bibs, { width: 330, height: 600, isTablet: false, textScale: 1, coveredCorner: CORNER })
+  const bottom = layout.contentHeight - CORNER.height
+  expect(bibs.slice(-2).map(({ id }) => bottom - offsetShowing(layout, id, 0))).toEqual([600, 600 - CORNER.height])
+})
+
+test("the slices hold every header and row once, and those in view hold all that shows", () => {
+  fc.assert(
+    fc.property(collections, windows, fc.nat(), (bibs, window, pick) => {
+      const layout = layOutWall(bibs, window)
+      const slices = sliceWall(layout)
+      expect(slices.flatMap(({ items }) => items)).toEqual(layout.items)
+      const offset = pick % layout.contentHeight
+      const inView = slicesInView(layout, sliceAt(offset)).flatMap((index) => slices[index]?.items ?? [])
+      const showing = layout.items.filter(({ top, height }) => top + height > offset && top < offset + window.height)
+      expect(showing.filter((item) => !inView.includes(item))).toEqual([])
+    }),
+    { numRuns: 40 },
   )
 })
 
@@ -115,9 +139,9 @@ test("the strip's labels never touch, keep both ends and the current year, and e
 
         const reached = new Set(Array.from({ length: height }, (_, y) => yearIndexAt(scale, y)))
         expect(reached.size).toBe(count)
-        labels
-          .filter(({ index }) => index !== current)
-          .forEach(({ index, top }) => expect(yearIndexAt(scale, top + size / 2)).toBe(index))
+        for (const { index, top } of labels) {
+          expect([1, size / 2, size - 1].map((y) => touchedYearIndex(scale, labels, top + y))).toEqual([index, index, index])
+        }
       },
     ),
     { numRuns: 300 },
@@ -138,6 +162,24 @@ describe("filters", () => {
   test("records with a year are the all-time bests that were run in that year", () => {
     const bestIds = new Set([bibs[0].id, bibs.at(-1).id])
     expect(filterBibs(bibs, { ...NO_FILTER, recordsOnly: true, year: 2024 }, bestIds)).toEqual([bibs.at(-1)])
+  })
+
+  test("a filter is as wide as another only if it hides none of that one's bibs", () => {
+    const filters = fc.record({
+      runnerIds: fc.subarray(["a", "b"]),
+      year: fc.constantFrom(null, 2024, 2025),
+      distanceCategory: fc.constantFrom(null, "10K"),
+      favoritesOnly: fc.constant(false),
+      recordsOnly: fc.boolean(),
+    })
+    const bestIds = new Set(bibs.filter((_, index) => index % 2).map(({ id }) => id))
+    fc.assert(
+      fc.property(filters, filters, (before, after) => {
+        const shown = new Set(filterBibs(bibs, after, bestIds))
+        expect(isAsWide(after, before)).toBe(filterBibs(bibs, before, bestIds).every((bib) => shown.has(bib)))
+      }),
+      { seed: 1, numRuns: 300 },
+    )
   })
 
   test("each chip removes its own part and no other", () => {

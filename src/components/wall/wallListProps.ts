@@ -9,5 +9,8 @@ export interface WallListHandle {
 export interface WallListProps {
   ref: Ref<WallListHandle>
   layout: WallLayout
-  onOffset: (offset: number) => void
+  /** The index of the year at the top. */
+  section: number
+  /** Called when the user has moved the wall. */
+  onScrolled: (offset: number) => void
 }

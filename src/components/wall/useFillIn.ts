@@ -1,0 +1,41 @@
+import { createContext, startTransition, useEffect, useMemo, useState } from "react"
+import type { WallLayout } from "@/utils/wall/wallLayout"
+import { isDrawnWhole, sliceAt, slicesInView } from "@/utils/wall/wallSlices"
+
+// Filling in starts once the wall has stood still, and leaves room for touches between its steps.
+const PAUSE_MS = 300
+const STEP_MS = 20
+
+/** The slices that draw their tiles. Null for all. */
+export const DrawnSlices = createContext<ReadonlySet<number> | null>(null)
+
+/** A wall that is drawn whole starts with what is in view, and gains one slice at a time, the nearest first. */
+export const useFillIn = (layout: WallLayout, topSlice: number): ReadonlySet<number> | null => {
+  const { cell, bibCount, items } = layout
+  // A change in any of these moves most tiles, so the wall starts again from what is in view.
+  const arrangement = [cell.width, cell.height, bibCount, items.length].join()
+  const [filled, setFilled] = useState({ arrangement, slices: [] as number[], from: -1 })
+  if (filled.arrangement !== arrangement) setFilled({ arrangement, slices: [], from: -1 })
+
+  const sliceCount = sliceAt(items[items.length - 1].top + cell.height) + 1
+  const isComplete = !isDrawnWhole(layout) || filled.slices.length >= sliceCount
+  const drawn = useMemo(
+    () => (isComplete ? null : new Set([...filled.slices, ...slicesInView(layout, topSlice)])),
+    [isComplete, filled, layout, topSlice],
+  )
+
+  useEffect(() => {
+    if (!drawn) return
+    const addNearest = (): void => {
+      const all = Array.from({ length: sliceCount }, (_, index) => index)
+      const distance = (index: number): number => Math.abs(index - topSlice)
+      const [nearest] = all.filter((index) => !drawn.has(index)).sort((one, other) => distance(one) - distance(other))
+      const slices = all.filter((index) => drawn.has(index) || index === nearest)
+      startTransition(() => setFilled({ arrangement, slices, from: topSlice }))
+    }
+    const timer = setTimeout(addNearest, filled.from === topSlice ? STEP_MS : PAUSE_MS)
+    return () => clearTimeout(timer)
+  }, [arrangement, drawn, filled.from, sliceCount, topSlice])
+
+  return drawn
+}
