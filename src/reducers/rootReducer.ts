@@ -10,7 +10,7 @@ import runners from "@/reducers/runnersSlice"
 import settings from "@/reducers/settingsSlice"
 import sharing from "@/reducers/sharingSlice"
 import startup from "@/reducers/startupSlice"
-import wall, { filterApplied } from "@/reducers/wallSlice"
+import wall, { filterApplied, filterCleared } from "@/reducers/wallSlice"
 import { pruneFilter } from "@/utils/wall/wallFilter"
 
 const slices = combineReducers({
@@ -34,6 +34,7 @@ export type RootState = ReturnType<typeof slices>
 const rootReducer: Reducer<RootState> = (before, action) => {
   const state = slices(before, action)
   if (state.bibs === before?.bibs && state.runners === before.runners) return state
+  if (state.bibs.length === 0) return slices(state, filterCleared())
   const filter = pruneFilter(state.wall.filter, state.bibs, state.runners)
   return filter === state.wall.filter ? state : slices(state, filterApplied(filter))
 }
