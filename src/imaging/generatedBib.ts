@@ -3,6 +3,7 @@ import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
 import { drawLettering, type Fonts } from "@/imaging/lettering"
 import theme from "@/theme"
 import type { BibStyle, Distance, EncodedImage, Size, Unit } from "@/types"
+import { THUMBNAIL_EDGE } from "@/utils/images/imageLimits"
 import { distanceName } from "@/utils/race/distances"
 import { shortDateText, type RaceDate } from "@/utils/race/raceDates"
 import { shrinkToEdge } from "@/utils/shape/geometry"
@@ -74,6 +75,7 @@ export const renderGeneratedBib = (content: GeneratedBibContent, longEdge: numbe
     const size = shrinkToEdge(GENERATED_SIZE, longEdge)
     return encodeImage(
       drawOffscreen(size, hold, (canvas) => drawGeneratedBib(canvas, content, size.width, fonts)),
-      "png",
+      // A large one is only for the screen, which waits four times as long for a PNG.
+      longEdge > THUMBNAIL_EDGE ? "jpg" : "png",
     )
   })

@@ -57,10 +57,15 @@ const BibDetail = ({ opened, isJustAdded }: { opened: Bib; isJustAdded: boolean 
           {/* It keeps its room on the other pages, so that they don't change size as they slide. */}
           {addedId && (
             <View {...outOfReach(!showsAdded)} style={[styles.addNext, !showsAdded && styles.hidden]}>
-              <AddNextBib look="main" />
+              <AddNextBib />
             </View>
           )}
-          <BibToolbar bib={bib} suggestsPhoto={!showsAdded} onChangePicture={() => flip.showSide("front")} onDelete={remove} />
+          <BibToolbar
+            bib={bib}
+            suggestsPhoto={!showsAdded}
+            onChangePicture={() => flip.showsBack && flip.toggle()}
+            onDelete={remove}
+          />
         </ScrollView>
       </View>
     </TitledScreen>

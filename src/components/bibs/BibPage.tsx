@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement } from "react"
+import { memo, type ComponentProps, type ReactElement } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
 import BibBack from "@/components/bibs/BibBack"
@@ -57,4 +57,4 @@ const styles = StyleSheet.create({
   back: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: theme.gap, paddingVertical: 4 },
 })
 
-export default BibPage
+export default memo(BibPage)

@@ -11,7 +11,8 @@ import { useZoom } from "@/components/bibs/useZoom"
 import DragSurface from "@/components/ui/DragSurface"
 import type { Size } from "@/types"
 
-const NEARBY = [-2, -1, 0, 1, 2]
+const REACH = 2
+const NEARBY = Array.from({ length: 2 * REACH + 1 }, (_, index) => index - REACH)
 
 interface Props {
   leafing: Leafing
@@ -36,7 +37,8 @@ const BibPager = ({ leafing, pager, flip, frame }: Props): ReactElement => {
     const number = page + step
     const shown = bibOn(number)
     const fromRest = Math.abs(number - restingPage)
-    if (!shown || !(step === 0 || (hasNeighbours && (Math.abs(step) === 1 || fromRest <= 2)))) return null
+    const isWanted = hasNeighbours ? Math.abs(step) <= 1 || fromRest <= REACH : step === 0
+    if (!shown || !isWanted) return null
     return (
       <BibPage
         key={shown.id}
@@ -50,7 +52,7 @@ const BibPager = ({ leafing, pager, flip, frame }: Props): ReactElement => {
         hasBack={flip.hasFlipped}
         isInView={step === 0}
         isSharp={step === 0 || fromRest <= 1}
-        onPress={() => flip.showSide(showsBack ? "front" : "back")}
+        onPress={flip.toggle}
       />
     )
   }

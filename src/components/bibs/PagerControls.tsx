@@ -33,7 +33,7 @@ const PagerControls = ({ leafing: { page, firstPage, lastPage }, flip, onTurn }:
           onPress={() => onTurn(-1)}
         />
       )}
-      <Tappable aria-label={label} onPress={() => flip.showSide(flip.showsBack ? "front" : "back")} style={styles.flip}>
+      <Tappable aria-label={label} onPress={flip.toggle} style={styles.flip}>
         <Icon name="rotate-3d-variant" size={20} color={color} />
         <AppText variant="small" color={color} style={styles.label}>
           {hasLargeText ? (flip.showsBack ? "Bib" : "Details") : label}

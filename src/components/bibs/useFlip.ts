@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useCallback, useState } from "react"
 import { useSharedValue, withTiming, type SharedValue } from "react-native-reanimated"
 
 const FLIP = { duration: 450 }
@@ -8,18 +8,18 @@ export interface Flip {
   showsBack: boolean
   /** No back is drawn before the first flip. */
   hasFlipped: boolean
-  showSide: (side: "front" | "back") => void
+  toggle: () => void
 }
 
 /** The side that all the pages show. With reduced motion they change sides at once. */
 export const useFlip = (): Flip => {
   const [state, setState] = useState({ showsBack: false, hasFlipped: false })
   const degrees = useSharedValue(0)
+  const { showsBack } = state
 
-  const showSide: Flip["showSide"] = (side) => {
-    const showsBack = side === "back"
-    degrees.set(withTiming(showsBack ? 180 : 0, FLIP))
-    setState({ showsBack, hasFlipped: state.hasFlipped || showsBack })
-  }
-  return { ...state, degrees, showSide }
+  const toggle = useCallback(() => {
+    degrees.set(withTiming(showsBack ? 0 : 180, FLIP))
+    setState({ showsBack: !showsBack, hasFlipped: true })
+  }, [degrees, showsBack])
+  return { ...state, degrees, toggle }
 }

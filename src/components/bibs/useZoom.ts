@@ -1,3 +1,4 @@
+import { useMemo } from "react"
 import { Easing, useSharedValue, withDecay, withTiming, type SharedValue } from "react-native-reanimated"
 import type { Point } from "@/types"
 import { panRanges, rescaled, withinLimits, type Pinch, type Zoom, type ZoomLayout } from "@/utils/images/zoom"
@@ -32,6 +33,7 @@ export const useZoom = (): ZoomControl => {
   const scale = useSharedValue(1)
   const x = useSharedValue(0)
   const y = useSharedValue(0)
+  const values = useMemo(() => ({ page, scale, x, y }), [page, scale, x, y])
 
   const current = (): Zoom => {
     "worklet"
@@ -45,7 +47,7 @@ export const useZoom = (): ZoomControl => {
   }
 
   return {
-    values: { page, scale, x, y },
+    values,
 
     pinch: (layout, from, to) => {
       "worklet"
