@@ -5,6 +5,8 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from "expo-i
 import { openSettings, openURL } from "expo-linking"
 import { renderRouter } from "expo-router/testing-library"
 import { openBrowserAsync } from "expo-web-browser"
+import { AccessibilityInfo } from "react-native"
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { loadCollection } from "@/reducers/startupSlice"
 import { createAppStore } from "@/store/createAppStore"
 import { createTestDevice } from "@testing/device"
@@ -101,7 +103,29 @@ test("the results link opens in the system's browser where there is no in-app on
   await start({ races: [{ resultsUrl: "HTTPS://Example.org/R?id=7" }] })
   openBrowserAsync.mockRejectedValue(new Error("No matching browser activity found"))
   await press(/^City 10K/)
+  layOut()
   await press("Show race details")
   await act(async () => fireEvent.press(screen.getByRole("link")))
   expect([openBrowserAsync, openURL].map(({ mock }) => mock.calls)).toEqual(Array(2).fill([["https://Example.org/R?id=7"]]))
+})
+
+test("a swipe leafs to the next bib, which VoiceOver announces and which keeps all its pixels", async () => {
+  await start({
+    races: [
+      { name: "Spring Run", date: "2024-04-02" },
+      { name: "Winter Run", date: "2024-01-02" },
+    ],
+  })
+  await press(/^Spring Run/)
+  layOut()
+  const swipe = [300, 280, 100, 100].map((absoluteX) => ({ absoluteX, absoluteY: 300, velocityX: 0 }))
+  await act(async () => fireGestureHandler(getByGestureTestId("bib-pager"), swipe))
+
+  expect(await screen.findByRole("heading", { name: "Winter Run" })).toBeOnTheScreen()
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Winter Run")
+  const { fileName } = mockStore.getState().bibs[1].front
+  expect(screen.UNSAFE_getAllByProps({ recyclingKey: fileName })[0].props.allowDownscaling).toBe(false)
+
+  await press("Delete")
+  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull()
 })
