@@ -1,8 +1,8 @@
-import { readFileSync } from "node:fs"
 import {
   AlphaType,
   BlendMode,
   BlurStyle,
+  ClipOp,
   ColorType,
   FilterMode,
   MipmapMode,
@@ -12,15 +12,20 @@ import {
   TileMode,
   type SkCanvas,
   type SkColor,
+  type SkFont,
   type SkPaint,
-  type SkTypeface,
+  type SkPath,
 } from "@shopify/react-native-skia"
 import type { Hold } from "@/imaging/canvas"
-import type { Point } from "@/types"
+import type { Box, Point } from "@/types"
 import type { Rgb } from "./colors"
+import { boldTypeface, iconTypeface, randomIcon, randomTypeface } from "./typefaces"
 import type { Random } from "./random"
 
 const NOISE_SIZE = 96
+const NOISE_REACH = 1000
+/** Of a font's size. */
+const CAPITAL_HEIGHT = 0.73
 
 interface Finish {
   alpha?: number
@@ -36,18 +41,17 @@ export interface Brush {
   polygon: (points: Point[], color: Rgb, finish?: Finish) => void
   /** Centred on `x`, with its baseline at `y`. */
   text: (words: string, x: number, y: number, size: number, color: Rgb) => void
+  /** Stretched to fill the box, in a random weight and slant. */
+  lettering: (words: string, box: Box, color: Rgb, finish?: Finish) => void
+  /** A random pictogram, which stands in for a logo or a small thing. */
+  icon: (centre: Point, size: number, color: Rgb, finish?: Finish) => void
+  /** Draws only inside the polygon. */
+  within: (points: Point[], draw: () => void) => void
   /** Darkens what is there with noise whose blobs have the given size. */
   mottle: (blobWidth: number, blobHeight: number, depth: number) => void
   /** Multiplies the photo by a colour that changes from one point to another. */
   tint: (from: Point, fromColor: Rgb, to: Point, toColor: Rgb) => void
   turned: (origin: Point, degrees: number, draw: () => void) => void
-}
-
-let typeface: SkTypeface | null = null
-const boldTypeface = (): SkTypeface | undefined => {
-  const file = require.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf")
-  typeface ??= Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(new Uint8Array(readFileSync(file))))
-  return typeface ?? undefined
 }
 
 export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold): Brush => {
@@ -57,10 +61,16 @@ export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold): Brush =>
     if (blur > 0) paint.setMaskFilter(hold(Skia.MaskFilter.MakeBlur(BlurStyle.Normal, blur, true)))
     return paint
   }
-  const drawThrough = (points: Point[], paint: SkPaint): void => {
+  const pathThrough = (points: Point[]): SkPath | null => {
     const path = Skia.Path.MakeFromSVGString(`M${points.map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`).join("L")}`)
-    if (path) canvas.drawPath(hold(path), paint)
+    return path && hold(path)
   }
+  const drawThrough = (points: Point[], paint: SkPaint): void => {
+    const path = pathThrough(points)
+    if (path) canvas.drawPath(path, paint)
+  }
+  const widthOf = (words: string, font: SkFont): number =>
+    font.getGlyphWidths(font.getGlyphIDs(words)).reduce((sum, glyph) => sum + glyph, 0)
 
   return {
     canvas,
@@ -77,21 +87,49 @@ export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold): Brush =>
     },
     text: (words, x, y, size, color) => {
       const font = hold(Skia.Font(boldTypeface(), size))
-      const width = font.getGlyphWidths(font.getGlyphIDs(words)).reduce((sum, glyph) => sum + glyph, 0)
-      canvas.drawText(words, x - width / 2, y, paintOf(color), font)
+      canvas.drawText(words, x - widthOf(words, font) / 2, y, paintOf(color), font)
+    },
+    lettering: (words, { left, top, width, height }, color, finish) => {
+      const font = hold(Skia.Font(randomTypeface(random), height / CAPITAL_HEIGHT))
+      canvas.save()
+      canvas.translate(left, top + height)
+      canvas.scale(width / widthOf(words, font), 1)
+      canvas.drawText(words, 0, 0, paintOf(color, finish), font)
+      canvas.restore()
+    },
+    icon: ([x, y], size, color, finish) =>
+      canvas.drawText(
+        randomIcon(random),
+        x - size / 2,
+        y + size * 0.38,
+        paintOf(color, finish),
+        hold(Skia.Font(iconTypeface(), size)),
+      ),
+    within: (points, draw) => {
+      const path = pathThrough(points)
+      canvas.save()
+      if (path) canvas.clipPath(path, ClipOp.Intersect, true)
+      draw()
+      canvas.restore()
     },
     mottle: (blobWidth, blobHeight, depth) => {
-      const bytes = new Uint8Array(NOISE_SIZE * NOISE_SIZE * 4)
-      for (let alpha = 3; alpha < bytes.length; alpha += 4) bytes[alpha] = random.between(0, 255 * depth)
-      const info = { width: NOISE_SIZE, height: NOISE_SIZE, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul }
-      const noise = Skia.Image.MakeImage(info, hold(Skia.Data.fromBytes(bytes)), NOISE_SIZE * 4)
+      const tile = new Uint8Array(NOISE_SIZE * NOISE_SIZE * 4)
+      for (let alpha = 3; alpha < tile.length; alpha += 4) tile[alpha] = random.between(0, 255 * depth)
+      // CanvasKit draws a clamped image three times as fast as a repeated one, so the tiles are laid out here.
+      const [width, height] = [blobWidth, blobHeight].map((blob) => 2 * NOISE_SIZE * Math.ceil(NOISE_REACH / (blob * NOISE_SIZE)))
+      const bytes = new Uint8Array(width * height * 4)
+      for (let row = 0; row < height; row++) {
+        const line = tile.subarray((row % NOISE_SIZE) * NOISE_SIZE * 4, ((row % NOISE_SIZE) + 1) * NOISE_SIZE * 4)
+        for (let column = 0; column < width; column += NOISE_SIZE) bytes.set(line, (row * width + column) * 4)
+      }
+      const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul }
+      const noise = Skia.Image.MakeImage(info, hold(Skia.Data.fromBytes(bytes)), width * 4)
       if (!noise) throw new Error("Skia made no noise image.")
-      const stretch = Skia.Matrix([blobWidth, 0, 0, 0, blobHeight, 0, 0, 0, 1])
+      const stretch = Skia.Matrix([blobWidth, 0, (-width * blobWidth) / 2, 0, blobHeight, (-height * blobHeight) / 2, 0, 0, 1])
       const paint = hold(Skia.Paint())
       paint.setShader(
-        hold(hold(noise).makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.None, stretch)),
+        hold(hold(noise).makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, stretch)),
       )
-      paint.setBlendMode(BlendMode.SrcATop)
       canvas.drawPaint(paint)
     },
     tint: (from, fromColor, to, toColor) => {

@@ -40,7 +40,7 @@ export const normalised = (corners: Corners, { width, height }: Size): Corners =
   corners.map(([x, y]) => [x / width, y / height]) as Corners
 
 /** A curl, a fold and a ripple, each up to `depth` high. */
-const randomLift = (random: Random, depth: number): Lift => {
+export const randomLift = (random: Random, depth: number): Lift => {
   const [curlAcross, curlDown, fold, ripple] = [
     random.around(depth),
     random.around(depth),

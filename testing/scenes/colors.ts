@@ -34,3 +34,12 @@ export const woodColor = (random: Random): Rgb => vary(random, blend([65, 35, 20
 export const skinColor = (random: Random): Rgb => blend([95, 60, 42], [235, 190, 165], random.between(0, 1))
 export const anyColor = (random: Random): Rgb => blend(inkColor(random), greyColor(random), random.between(0, 1))
 export const roomColor = (random: Random): Rgb => random.pick([greyColor, greyColor, greyColor, woodColor, anyColor])(random)
+export const vividColor = (random: Random): Rgb => {
+  const hue = random.between(0, 6)
+  const pure = [0, 4, 2].map((turn) => 255 * Math.min(1, Math.max(0, Math.abs(((hue + turn) % 6) - 3) - 1))) as Rgb
+  return random.chance(0.5)
+    ? inkColor(random)
+    : blend(pure, random.pick([WHITE, BLACK, greyColor(random)]), random.between(0, 0.6))
+}
+export const clothColor = (random: Random): Rgb =>
+  random.pick([vividColor, vividColor, vividColor, greyColor, paperColor, () => blend(anyColor(random), BLACK, 0.8)])(random)
