@@ -1,20 +1,21 @@
 import {
   BlendMode,
   ClipOp,
-  PaintStyle,
   Skia,
   StrokeJoin,
   TileMode,
+  type SkCanvas,
   type SkImage,
   type SkPaint,
   type SkPath,
 } from "@shopify/react-native-skia"
-import { drawInSrgb, drawOffscreen, drawScaled, type Hold } from "@/imaging/canvas"
+import { drawScaled, type Hold } from "@/imaging/canvas"
+import { drawInSrgb } from "@/imaging/drawInSrgb"
 import { filledPatch } from "@/imaging/edgeFill"
 import { withoutSlivers } from "@/imaging/edgeTrim"
 import { rectifyingPaint } from "@/imaging/rectify"
 import theme from "@/theme"
-import type { Point, Size } from "@/types"
+import type { Point } from "@/types"
 import { IMAGE_EDGE } from "@/utils/images/imageLimits"
 import { partOf, type Cut, type Patch } from "@/utils/shape/cutPlan"
 import { longEdgeOf, scalePoint, shrinkToEdge } from "@/utils/shape/geometry"
@@ -24,13 +25,11 @@ const SLACK = 1e-4
 /** Along an outline, bib and table blur into each other over this fraction of the bib, and at least this many pixels. */
 const RIM = 0.002
 const NARROWEST_RIM = 2
-/** Each is drawn over those before it. */
-const SPREAD: Point[] = [
+const DIAGONALS: Point[] = [
   [-1, -1],
   [1, 1],
   [1, -1],
   [-1, 1],
-  [0, 0],
 ]
 
 const cutRectangle = (photo: SkImage, handles: Patch, hold: Hold): SkImage => {
@@ -47,22 +46,19 @@ const cutRectangle = (photo: SkImage, handles: Patch, hold: Hold): SkImage => {
 }
 
 /** The colours just inside the rim are spread over it, which keeps the whole shape and none of the table. */
-const withCleanRim = (path: SkPath, paint: SkPaint, size: Size, hold: Hold): SkImage => {
-  const rim = Math.max(NARROWEST_RIM, RIM * longEdgeOf(size))
-  const eraser = hold(Skia.Paint())
-  eraser.setStyle(PaintStyle.Stroke)
-  eraser.setStrokeWidth(2 * rim)
-  eraser.setStrokeJoin(StrokeJoin.Round)
-  eraser.setBlendMode(BlendMode.Clear)
-  const inside = drawInSrgb(size, hold, (canvas) => {
+const repaintRim = (canvas: SkCanvas, path: SkPath, paint: SkPaint, width: number, hold: Hold): void => {
+  const rim = Skia.Path.Stroke(path, { width: 2 * width, join: StrokeJoin.Round })
+  if (!rim) return
+  hold(rim)
+  const shift = Math.ceil(width) + 1
+  for (const [across, down] of DIAGONALS) {
+    canvas.save()
+    canvas.clipPath(rim, ClipOp.Intersect, false)
+    canvas.translate(across * shift, down * shift)
+    canvas.clipPath(rim, ClipOp.Difference, false)
     canvas.drawPath(path, paint)
-    canvas.drawPath(path, eraser)
-  })
-  const shift = Math.ceil(rim) + 1
-  return drawOffscreen(size, hold, (canvas) => {
-    canvas.clipPath(path, ClipOp.Intersect, true)
-    for (const [across, down] of SPREAD) canvas.drawImage(inside, across * shift, down * shift)
-  })
+    canvas.restore()
+  }
 }
 
 /** The bib as it is saved: a rectangle, or what the mask keeps on a transparent background. */
@@ -72,5 +68,13 @@ export const cutOut = (photo: SkImage, cut: Cut, isTransparent: boolean, hold: H
   const points = cut.mask.map((point) => scalePoint(point, size)).map(([x, y]) => ({ x, y }))
   const path = hold(hold(Skia.PathBuilder.Make()).addPoly(points, true).build())
   const paint = rectifyingPaint(photo, cut.corners, size, hold)
-  return isTransparent ? drawInSrgb(size, hold, (canvas) => canvas.drawPath(path, paint)) : withCleanRim(path, paint, size, hold)
+  return drawInSrgb(size, hold, (canvas) => {
+    canvas.drawPath(path, paint)
+    // A cut-out has no table to hide.
+    if (isTransparent) return
+    repaintRim(canvas, path, paint, Math.max(NARROWEST_RIM, RIM * longEdgeOf(size)), hold)
+    // Last, the outside is erased with a smooth edge.
+    canvas.clipPath(path, ClipOp.Difference, true)
+    canvas.drawColor(Skia.Color(theme.colors.paper), BlendMode.DstOut)
+  })
 }

@@ -34,9 +34,11 @@ const tableRows = (strip: Uint8Array, station: number): number | null => {
     }
     return sum.map((total) => total / (rows * COLUMNS_PER_STATION))
   }
-  // Not right beside the side, which may itself lie a little inside the bib.
-  const table = meanColor(0, ROWS_OUTSIDE / 2)
-  if (table[3] < 255) return null
+  // As far out as the photo goes, since the side may itself lie a little inside the bib.
+  const table = [0, 0.25, 0.5, 0.75]
+    .map((part) => meanColor(part * ROWS_OUTSIDE, ROWS_OUTSIDE / 4))
+    .find((color) => color[3] === 255)
+  if (!table) return null
 
   const differences = Array.from({ length: ROWS_INSIDE }, (_, row) => difference(meanColor(ROWS_OUTSIDE + row, 1), table))
   const contrast = Math.max(...differences)

@@ -1,5 +1,6 @@
 import { FilterMode, MipmapMode, Skia, TileMode, type SkImage, type SkPaint } from "@shopify/react-native-skia"
-import { drawOffscreen, readRgba, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
+import { readRgba, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
+import { drawInSrgb } from "@/imaging/drawInSrgb"
 import type { Corners, Size } from "@/types"
 import { mapCorners, scalePoint } from "@/utils/shape/geometry"
 import { invertMatrix, rectangleToCorners } from "@/utils/shape/homography"
@@ -19,5 +20,5 @@ export const rectifyingPaint = (photo: SkImage, corners: Corners, size: Size, ho
 /** The pixels of that rectangle. Unless told otherwise, those outside the photo are transparent. */
 export const rectifiedPixels = (photo: SkImage, corners: Corners, size: Size, outside = TileMode.Decal): Uint8Array =>
   withSkia((hold) =>
-    readRgba(drawOffscreen(size, hold, (canvas) => canvas.drawPaint(rectifyingPaint(photo, corners, size, hold, outside)))),
+    readRgba(drawInSrgb(size, hold, (canvas) => canvas.drawPaint(rectifyingPaint(photo, corners, size, hold, outside)))),
   )

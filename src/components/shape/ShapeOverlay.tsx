@@ -33,7 +33,7 @@ const ShapeOverlay = ({ shape, isOpen, lines, lineWidth, frame, stage }: Props):
   return (
     <Svg width={stage.width} height={stage.height} style={StyleSheet.absoluteFill}>
       <AnimatedPath animatedProps={shade} fill={theme.colors.scrim} fillRule="evenodd" />
-      <AnimatedPath animatedProps={edge} {...LINE} strokeWidth={2} strokeDasharray={isOpen ? [2, 7] : []} />
+      <AnimatedPath animatedProps={edge} {...LINE} strokeWidth={2} strokeDasharray={isOpen ? [2, 7] : undefined} />
       <AnimatedPath animatedProps={thick} {...LINE} strokeWidth={lineWidth} />
     </Svg>
   )

@@ -100,8 +100,8 @@ export const cornersOf = ({ left, top, width, height }: Box): Corners => [
 ]
 
 export const meanOf = (points: Point[]): Point => [
-  points.reduce((sum, [x]) => sum + x, 0) / points.length,
-  points.reduce((sum, [, y]) => sum + y, 0) / points.length,
+  points.reduce((sum, point) => sum + point[0], 0) / points.length,
+  points.reduce((sum, point) => sum + point[1], 0) / points.length,
 ]
 
 /** For a polygon that doesn't cross itself. */

@@ -36,12 +36,9 @@ const convexHull = (points: Point[]): Point[] => {
 /** The line along which points spread the most. `along` is their variance in that direction. */
 const mainAxis = (points: Point[]): { through: Point; angle: number; along: number } => {
   const through = meanOf(points)
-  let [xx, xy, yy] = [0, 0, 0]
-  for (const [x, y] of points) {
-    xx += (x - through[0]) ** 2 / points.length
-    xy += ((x - through[0]) * (y - through[1])) / points.length
-    yy += (y - through[1]) ** 2 / points.length
-  }
+  const meanProduct = (one: number, other: number): number =>
+    points.reduce((sum, point) => sum + (point[one] - through[one]) * (point[other] - through[other]), 0) / points.length
+  const [xx, xy, yy] = [meanProduct(0, 0), meanProduct(0, 1), meanProduct(1, 1)]
   return { through, angle: Math.atan2(2 * xy, xx - yy) / 2, along: (xx + yy + Math.hypot(xx - yy, 2 * xy)) / 2 }
 }
 
@@ -57,8 +54,14 @@ export const straightSides = (outline: Point[]): Side[] => {
   const edge = spreadAround(outline, SAMPLES)
   const bibSize = Math.sqrt(areaOf(hull))
   const near = (points: Point[], line: { through: Point; angle: number }, depth: number): Point[] => {
-    const see = seenFrom(line)
-    return points.filter((point) => Math.abs(see(point)[1]) < depth * bibSize)
+    // Without `seenFrom`, whose arrays would cost more than the arithmetic on a phone.
+    const [cos, sin] = [Math.cos(line.angle), Math.sin(line.angle)]
+    const offset = line.through[1] * cos - line.through[0] * sin
+    const [least, most] = [offset - depth * bibSize, offset + depth * bibSize]
+    return points.filter((point) => {
+      const across = point[1] * cos - point[0] * sin
+      return across > least && across < most
+    })
   }
 
   const candidates = hull.flatMap((through, index) => {

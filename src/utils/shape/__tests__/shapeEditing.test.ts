@@ -1,0 +1,96 @@
+import { INSET_CORNERS, WHOLE_PHOTO } from "@/utils/shape/corners"
+import { WHOLE_FRAME } from "@/utils/shape/geometry"
+import {
+  applyEdit,
+  applyFinding,
+  canUndo,
+  choiceOf,
+  isSearching,
+  shownCorners,
+  shownTrace,
+  startEditing,
+} from "@/utils/shape/shapeEditing"
+import { closedTrace } from "@/utils/shape/tracing"
+import { turnCorners } from "@/utils/shape/turns"
+
+const FOUND = [
+  [0.25, 0.25],
+  [0.75, 0.25],
+  [0.75, 0.5],
+  [0.25, 0.5],
+]
+const ELSEWHERE = FOUND.map(([x, y]) => [x, y + 0.375])
+const SCENE = { picture: WHOLE_FRAME, sample: { width: 3, height: 4, rgba: new Uint8Array(48) } }
+
+const found = { type: "foundCorners", corners: FOUND }
+const place = { type: "placeCorners", corners: WHOLE_PHOTO }
+const draw = { type: "trace", trace: closedTrace(ELSEWHERE) }
+const [toTrace, toCorners] = ["TRACE", "CORNERS"].map((mode) => ({ type: "chooseMode", mode }))
+const [rotate, undo, reset] = ["rotate", "undo", "reset"].map((type) => ({ type }))
+const after = (events, start = null) =>
+  events.reduce(
+    (editing, event) => (["foundCorners", "foundOutline"].includes(event.type) ? applyFinding : applyEdit)(editing, event),
+    startEditing(start),
+  )
+
+test("corners that were found ahead of time show at once", () => {
+  expect([undefined, null, FOUND].map((corners) => isSearching(startEditing(null, corners)))).toEqual([true, false, false])
+  expect(shownCorners(startEditing(null, FOUND))).toEqual(FOUND)
+})
+
+test("corners that are found after a handle was moved leave it alone, and Reset or Undo brings them", () => {
+  expect(shownCorners(after([place, found]))).toEqual(WHOLE_PHOTO)
+  for (const back of [reset, undo]) expect(shownCorners(after([place, found, back]))).toEqual(FOUND)
+})
+
+test("corners that are found after a turn are turned too", () =>
+  expect(choiceOf(after([rotate, found]))).toEqual({
+    quarterTurns: 1,
+    shape: { mode: "CORNERS", corners: turnCorners(FOUND, 1) },
+  }))
+
+test("Reset in Trace brings back a saved outline, and keeps the turn and the corners", () => {
+  const editing = after([toCorners, place, toTrace, rotate, draw, reset], {
+    quarterTurns: 0,
+    shape: { mode: "TRACE", outline: FOUND },
+  })
+  expect([shownTrace(editing).outline, editing.quarterTurns, shownCorners(editing)]).toEqual([FOUND, 1, WHOLE_PHOTO])
+})
+
+test("Undo takes back only what shows", () => {
+  const editing = after([place, toTrace, draw, toCorners, undo])
+  expect([shownCorners(editing), shownTrace(editing).outline, canUndo(editing)]).toEqual([INSET_CORNERS, ELSEWHERE, false])
+})
+
+test("what changes nothing adds no step", () =>
+  expect(
+    canUndo(
+      after([found, reset, { type: "placeCorners", corners: FOUND }, { type: "foundAtTap", corners: FOUND, tap: [0.5, 0.4] }]),
+    ),
+  ).toBe(false))
+
+test("a tap takes another bib's corners, but doesn't undo the handles' moves on the same one", () => {
+  const tapFinding = (corners) => shownCorners(after([found, place, { type: "foundAtTap", corners, tap: [0.5, 0.4] }]))
+  expect([tapFinding(ELSEWHERE), tapFinding(FOUND)]).toEqual([ELSEWHERE, WHOLE_PHOTO])
+})
+
+test("a collapsed shape, found or stored, gives four handles at the inset", () => {
+  const corners = Array(4).fill([0.5, 0.5])
+  const start = { quarterTurns: 0, shape: { mode: "CORNERS", corners } }
+  expect(shownCorners(after([{ type: "foundCorners", corners }], start))).toEqual(INSET_CORNERS)
+})
+
+test("a cut-out opens in Trace, as it is", () =>
+  expect(choiceOf(after([{ type: "foundOutline", outline: FOUND, isCutOut: true }]), SCENE).shape).toMatchObject({
+    outline: FOUND,
+    straightening: { isOn: false },
+  }))
+
+test.each([
+  { quarterTurns: 0, shape: { mode: "CORNERS", corners: [[-0.125, 0.25], ...FOUND.slice(1)] } },
+  { quarterTurns: 3, shape: { mode: "CORNERS", corners: FOUND } },
+  { quarterTurns: 1, shape: { mode: "TRACE", outline: FOUND, straightening: { isOn: true, corners: WHOLE_PHOTO } } },
+  { quarterTurns: 0, shape: { mode: "TRACE", outline: FOUND, straightening: { isOn: false, corners: WHOLE_PHOTO } } },
+])("a $shape.mode shape with $quarterTurns turns reopens as it was left", (choice) =>
+  expect(choiceOf(after([], choice), SCENE)).toEqual(choice),
+)
