@@ -1,5 +1,5 @@
 import type { Corners, Point, Shape, ShapeChoice, ShapeMode, Straightening } from "@/types"
-import { areSoundCorners, INSET_CORNERS, isWithinCorners, limitOverhang } from "@/utils/shape/corners"
+import { areSoundCorners, INSET_CORNERS, isWithinCorners, limitOverhang, WHOLE_PHOTO } from "@/utils/shape/corners"
 import { distanceBetween, mapCorners } from "@/utils/shape/geometry"
 import { straighteningCorners, type Scene } from "@/utils/shape/straightening"
 import { BLANK_TRACE, closedTrace, type Trace } from "@/utils/shape/tracing"
@@ -43,6 +43,7 @@ export type Edit =
 const SKETCH_PART = { CORNERS: "corners", TRACE: "trace" } as const
 /** Two searches whose corners are this close have found the same thing. */
 const SAME_FIND = 0.02
+const UNMOVED = 1e-9
 
 const usable = (corners: Corners | null): Corners | null => {
   const limited = corners && mapCorners(corners, limitOverhang)
@@ -103,7 +104,7 @@ export const applyEdit = (editing: Editing, edit: Edit): Editing => {
     case "chooseMode":
       return edit.mode === editing.mode ? editing : changed({ mode: edit.mode })
     case "placeCorners":
-      return areClose(edit.corners, shownCorners(editing), 1e-9) ? editing : step("corners", edit.corners)
+      return areClose(edit.corners, shownCorners(editing), UNMOVED) ? editing : step("corners", edit.corners)
     case "foundAtTap": {
       const corners = usable(edit.corners)
       const shown = shownCorners(editing)
@@ -129,11 +130,17 @@ export const applyEdit = (editing: Editing, edit: Edit): Editing => {
   }
 }
 
+/** Handles say where the bib's corners are only once each has left the inset, and unless they frame the whole photo. */
+const bibCorners = (handles: Corners): Corners | null => {
+  const isUnplaced = (corner: Point, index: number): boolean => distanceBetween(corner, INSET_CORNERS[index]) <= UNMOVED
+  return handles.some(isUnplaced) || areClose(handles, WHOLE_PHOTO, SAME_FIND) ? null : handles
+}
+
 const tracedShape = (editing: Editing, scene: Scene | undefined): Shape | null => {
-  const { trace, corners, startCorners, startStraightening, isStraightened } = editing
+  const { trace, startStraightening, isStraightened } = editing
   const { outline, isTooSmall } = shownTrace(editing)
   if (isTooSmall) return null
-  const known = startStraightening?.corners ?? corners ?? startCorners ?? null
+  const known = startStraightening?.corners ?? bibCorners(shownCorners(editing))
   const upright = startStraightening && !trace ? known : scene && straighteningCorners(outline, known, scene)
   return { mode: "TRACE", outline, ...(upright && { straightening: { isOn: isStraightened, corners: upright } }) }
 }

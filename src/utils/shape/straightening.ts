@@ -9,7 +9,7 @@ import { USUAL_FOCAL_LENGTH } from "@/utils/shape/trueAspect"
 
 // Points here are measured from the middle of the camera's frame, in its long edges.
 
-/** A point or a line in homogeneous coordinates. The cross product of two of one kind is the other kind that they share. */
+/** A point or a line in homogeneous coordinates. The cross product joins two points, or finds where two lines meet. */
 type Triple = [number, number, number]
 
 const DEGREE = Math.PI / 180
@@ -125,8 +125,8 @@ export const straighteningCorners = (
     ({ length, isSolid, angle }) => isSolid && length > LEVEL_SIDE && Math.abs(tiltOf(angle)) < MOST_LEVELLING,
   )
   const ways = [
-    () => (known && areaOf(outline) < DRAWN_ON_BIB * areaOf(known) ? known : null),
     () => onPhoto(fromFourSides(sides.slice(0, 4), centred)),
+    () => (known && areaOf(outline) < DRAWN_ON_BIB * areaOf(known) ? known : null),
     () => onPhoto(fromThreeSides(sides.slice(0, 3), centred)),
     () => known,
     () => onPhoto(levelled(centred, printAngle(sample, outline) ?? longSide?.angle)),

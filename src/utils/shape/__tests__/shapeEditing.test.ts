@@ -80,6 +80,22 @@ test("a collapsed shape, found or stored, gives four handles at the inset", () =
   expect(shownCorners(after([{ type: "foundCorners", corners }], start))).toEqual(INSET_CORNERS)
 })
 
+test("a trace is straightened by handles that were all placed, not by ones that were given up on", () => {
+  const triangle = {
+    type: "trace",
+    trace: closedTrace([
+      [0.3, 0.45],
+      [0.5, 0.3],
+      [0.7, 0.4],
+    ]),
+  }
+  const straighteningAfter = (corners) =>
+    choiceOf(after([{ type: "placeCorners", corners }, toTrace, triangle]), SCENE).shape.straightening?.corners
+  expect(straighteningAfter(FOUND)).toEqual(FOUND)
+  for (const corners of [WHOLE_PHOTO, [FOUND[0], ...INSET_CORNERS.slice(1)]])
+    expect(straighteningAfter(corners)).not.toEqual(corners)
+})
+
 test("a cut-out opens in Trace, as it is", () =>
   expect(choiceOf(after([{ type: "foundOutline", outline: FOUND, isCutOut: true }]), SCENE).shape).toMatchObject({
     outline: FOUND,
