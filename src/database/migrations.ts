@@ -160,8 +160,23 @@ const REPLACED_IMAGES = `
   END;
 `
 
+// Earlier lettering broke words and lacked many scripts. The wall draws a missing thumbnail again.
+const NEW_LETTERING = `
+  UPDATE images SET thumbnailFileName = NULL WHERE kind = 'GENERATED';
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
-const STEPS = [VERSION_1, VAGUE_DATES, LAST_DISTANCE_UNIT, SHAPE_DETAILS, LAST_BACKUP, UNCHECKED_RECORDS, DRAFTS, REPLACED_IMAGES]
+const STEPS = [
+  VERSION_1,
+  VAGUE_DATES,
+  LAST_DISTANCE_UNIT,
+  SHAPE_DETAILS,
+  LAST_BACKUP,
+  UNCHECKED_RECORDS,
+  DRAFTS,
+  REPLACED_IMAGES,
+  NEW_LETTERING,
+]
 
 const SCHEMA_VERSION = STEPS.length
 

@@ -65,10 +65,11 @@ describe("what release 1.0.0 stored", () => {
 
   test("is cleaned behind the start, and the next start reads no file", async () => {
     const app = await storedByVersion1()
+    await app.store.services.images.remakeThumbnail(app.store.getState().bibs[0].id)
     const next = await cleaned(app)
     expect([...storedFiles(next).values()].map(hasSecret)).toEqual(Array(9).fill(false))
     expect(bibNamed(app, ZURICH).front).toMatchObject({ width: 270, height: 400 })
-    expect(bibNamed(app, LONG_NAME)).toBeDefined()
+    expect(bibNamed(app, LONG_NAME).front.thumbnailFileName).toBeNull()
     expect(app.store.getState().runners.map(({ name }) => name)).toEqual(["Unnamed runner", "Unnamed runner (2)"])
     expect(app.store.getState().bibs).toEqual(next.store.getState().bibs)
 

@@ -30,3 +30,9 @@ test.each([
   ])
   expect(bestIds).toHaveLength(3)
 })
+
+test("a version 1 database has every bib waiting for a backup, and its generated thumbnails are drawn again", async () => {
+  const { bibs, lastBackup } = await openDatabase()
+  expect(lastBackup).toEqual({ madeAt: null, changedCount: 4 })
+  expect(bibs.map(({ front }) => front.thumbnailFileName !== null)).toEqual([false, true, true, true])
+})

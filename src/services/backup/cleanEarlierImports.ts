@@ -37,6 +37,11 @@ const repairStoredText = async ({ sql }: CollectionFiles): Promise<Collection | 
   return inTransaction(sql, async () => {
     await putRunners(sql, withDistinctNames(runners, others))
     await putRaces(sql, races)
+    // A generated bib shows the text, so the wall draws it again.
+    for (const { id } of races) {
+      const image = await selectImage(sql, id)
+      if (image?.kind === "GENERATED") await putImages(sql, [{ ...image, thumbnailFileName: null }])
+    }
     return readCollection(sql)
   })
 }
