@@ -44,14 +44,16 @@ const faultOf = (issue: z.core.$ZodRawIssue): string => {
   return issue.format === "datetime" ? "isn't written like 2026-12-01T10:00:00Z" : "isn't a UUID"
 }
 
-// For the rules that have no words of their own, since a form can't break them.
+// For the checks that have no words of their own, since a form can't break them.
 const plainWords: z.core.$ZodErrorMap = (issue) =>
   issue.path?.length ? `Its ${issue.path.join(".")} field ${faultOf(issue)}` : "It isn't a record"
 
 const checked = <Value>(schema: z.ZodType<Value>, value: unknown, subject: () => string): Value => {
   const result = schema.safeParse(value, { error: plainWords })
-  if (!result.success) throw new Refusal(`${subject()}: ${result.error.issues[0].message}.`)
-  return result.data
+  if (result.success) return result.data
+  const [{ path, message }] = result.error.issues
+  // A form reads a day in any spelling, so the schema's own words don't name the one that a backup needs.
+  throw new Refusal(`${subject()}: ${message}${path[0] === "date" ? ", written like 2023-04-02" : ""}.`)
 }
 
 const checkedList = <Row extends { id: string }>(

@@ -68,6 +68,7 @@ test.each([
   ["Its race isn't in the backup", ({ races }) => races.pop()],
   ["Race 1: Its name field is missing.", ({ races }) => delete races[0].name],
   ["Its createdAt field isn't written like 2026-12-01T10:00:00Z.", ({ races }) => (races[0].createdAt = "2026-12-01 10:00")],
+  ["isn't a real day, written like 2023-04-02.", ({ races }) => (races[0].date = "02/04/2023")],
   ["Its runnerId field isn't a UUID.", ({ races }) => (races[0].runnerId = "7")],
   ["Its distanceMeters field isn't of type number.", ({ races }) => (races[0].distanceMeters = "42195")],
   ["Its courseType field isn't one of ROAD, TRAIL,", ({ races }) => (races[0].courseType = "BEACH")],
