@@ -6,15 +6,18 @@ import { driverFor, expect, test } from "./support/app"
 const PLAIN = "testing/backups/same/plain.zip"
 const FILE_COLUMNS = ["fileName", "originalFileName", "thumbnailFileName"]
 
-/** Every stored row, with a hash of each image in place of its name. The page is left outside the app. */
+// The browser letters a generated bib with its own fonts, so its bytes differ from the seeder's.
+const DRAWN_AGAIN = "drawn again"
+
+const hashOf = (bytes) => createHash("sha1").update(bytes).digest("hex")
+
+/** Every stored row, with a hash of each photo in place of its name. The page is left outside the app. */
 const storedContents = async (page) => {
   await leaveApp(page)
   const images = await readRows(page, "SELECT * FROM images ORDER BY id")
   for (const image of images) {
     for (const column of FILE_COLUMNS.filter((name) => image[name]))
-      image[column] = createHash("sha1")
-        .update(await readImage(page, image[column]))
-        .digest("hex")
+      image[column] = image.kind === "PHOTO" ? hashOf(await readImage(page, image[column])) : DRAWN_AGAIN
   }
   return {
     images,

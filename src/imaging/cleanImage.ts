@@ -1,4 +1,5 @@
-import { decodeImage, drawOffscreen, drawScaled, encodeImage, withSkia } from "@/imaging/canvas"
+import { decodeImage, drawScaled, encodeImage, withSkia } from "@/imaging/canvas"
+import { drawInSrgb } from "@/imaging/drawInSrgb"
 import type { EncodedImage } from "@/types"
 import { orientationOf, UPRIGHT, withoutMetadata } from "@/utils/images/imageMetadata"
 import { shrinkToEdge, turnSize } from "@/utils/shape/geometry"
@@ -26,7 +27,7 @@ export const cleanImage = (image: EncodedImage, longEdge: number): EncodedImage 
   const { width, height } = shrinkToEdge(image, longEdge)
   const size = turnSize({ width, height }, quarterTurns)
   return withSkia((hold) => {
-    const upright = drawOffscreen(size, hold, (canvas) => {
+    const upright = drawInSrgb(size, hold, (canvas) => {
       canvas.translate(size.width / 2, size.height / 2)
       canvas.rotate(90 * quarterTurns, 0, 0)
       canvas.scale(isMirrored ? -1 : 1, 1)
