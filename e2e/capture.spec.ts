@@ -44,7 +44,7 @@ test("2. First photo bib", async ({ app, page }) => {
   await app.tap("Take photo")
   const at = await onPhoto(page)
   const finger = await fingerOn(page)
-  await finger.drag([at([0, 0])])
+  await page.getByRole("img", { name: "The shaped bib" }).waitFor()
   for (const [index, corner] of card.entries()) {
     await finger.drag([await centreOf(page.getByTestId(`corner-handle-${index}`)), at(nearCorners(0.05)[index]), at(corner)])
   }
@@ -161,6 +161,7 @@ for (const [what, photo, kept] of [
     await app.start()
     await app.tap("Add Bib")
     await app.pickPhoto(await drawnPhoto(page, photo, fourQuarters))
+    await app.tap("Whole photo")
     await app.saveRace(CITY_10K)
     expect(await lookAt(page, await readImage(page, (await storedImage(page)).originalFileName))).toMatchObject(kept)
   })
