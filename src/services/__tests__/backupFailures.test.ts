@@ -83,6 +83,8 @@ describe("a full disk", () => {
   test("that SQLite meets inside the transaction changes nothing", async () => {
     const app = await launchCopy(start)
     const database = app.device.storage.databases.get("bibwall-1")
+    // Without the free pages that reserving the journal leaves, which would hold the whole import.
+    database.exec("VACUUM")
     database.exec(`PRAGMA max_page_count = ${database.exec("PRAGMA page_count")[0].values[0][0] + 16}`)
     expect((await app.importFile(sampleBackup("family.zip"), "replace")).reason).toBe("Not enough space")
     expect(contentsOf(app.device)).toEqual(contentsOf(start))
