@@ -63,9 +63,11 @@ export const driverFor = (page, origin) => {
 
 /** Every test also fails on a console error or warning, and on any request that leaves the app's own origin. */
 export const test = base.extend({
+  build: [undefined, { option: true, scope: "worker" }],
+
   origin: [
-    async ({ browserName: _ }, provide) => {
-      const server = await serveBuild()
+    async ({ build }, provide) => {
+      const server = await serveBuild(build)
       await provide(server.origin)
       server.close()
     },

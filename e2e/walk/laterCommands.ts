@@ -1,0 +1,136 @@
+// What came after release 1.0.0: search, leafing, zoom, suggestions, vague dates and drafts.
+import { expect } from "@playwright/test"
+import * as fc from "fast-check"
+import { detailOn } from "../support/detail"
+import { checkWall, rowsInView } from "./checks"
+import { pickFrom, raceIdeas, yearOf } from "./model"
+import { backToWall, command, hasBibs, heading, openBib, picks, saveForm, smallPhoto, startBib, tapAll } from "./steps"
+
+const expectInView = (model, page, race) => expect.poll(async () => (await rowsInView(page)).flat()).toContain(model.tileLabel(race))
+
+/** Back on the wall after a save, the bib is in view, or the wall offers to show it. */
+const findSavedBib = async (model, real, race) => {
+  await backToWall(real)
+  if (!model.shown.includes(race)) {
+    await real.app.tap("Show it")
+    model.clearFilters()
+  }
+  await expectInView(model, real.page, race)
+}
+
+const search = command(
+  "search",
+  { pick: picks },
+  async (model, { app }, { pick }) => {
+    const race = pickFrom(model.races, pick)
+    if (!(await app.field("Search bibs").isVisible())) await app.tap("Search")
+    model.search = pickFrom([race.name.slice(0, 4), "ZURICH", `${yearOf(race)} run`, race.runner, "nowhere"], pick)
+    await app.field("Search bibs").fill(model.search)
+  },
+  hasBibs,
+)
+
+const closeSearch = command(
+  "close the search",
+  {},
+  async (model, { app }) => {
+    await app.tap("Close search")
+    model.search = ""
+  },
+  (model) => model.search !== "",
+)
+
+const leaf = command(
+  "leaf and zoom",
+  { pick: picks, turns: fc.array(fc.constantFrom(1, 1, 1, -1), { minLength: 1, maxLength: 3 }) },
+  async (model, real, { pick, turns }) => {
+    let race = await openBib(model, real, pick, false)
+    const detail = await detailOn(real.page)
+    for (const turn of turns) {
+      await detail.swipe(turn)
+      race = model.shown[model.shown.indexOf(race) + turn] ?? race
+      await expect(heading(real.page, race.name)).toBeVisible()
+    }
+    await detail.pinch(3)
+    await expect.poll(detail.scale).toBeGreaterThan(1.2)
+    await backToWall(real, pick)
+    await expectInView(model, real.page, race)
+  },
+  hasBibs,
+)
+
+const addAgain = command(
+  "add an earlier race again, known by its year or month",
+  { idea: raceIdeas, pick: picks, precision: fc.constantFrom("YEAR", "MONTH") },
+  async (model, real, { idea, pick, precision }) => {
+    const { name } = pickFrom(model.races, pick)
+    const [{ distance, course, runner }] = model.races.filter((race) => race.name === name).sort((one, other) => other.date.localeCompare(one.date))
+    const race = model.add({ ...idea, distance, course }, { name, runner, precision, isFavorite: false })
+    await startBib(real, true)
+    await real.app.tap(runner)
+    await real.app.fill({ "Race name": name.toLowerCase() })
+    await real.app.tap(name)
+    await saveForm(real, race, ["date", "seconds"])
+    await findSavedBib(model, real, race)
+  },
+  hasBibs,
+)
+
+const pickSeveral = command(
+  "pick three photos, save one and leave the next half typed",
+  { idea: raceIdeas },
+  async (model, real, { idea }) => {
+    const { app, page } = real
+    const photo = await smallPhoto(page)
+    await app.tap("Add Bib")
+    await app.pickPhoto([photo, photo, photo])
+    await app.tap("Save")
+    const race = model.add(idea, { isFavorite: false })
+    await saveForm(real, race)
+    await app.tap("Next bib")
+    await heading(page, "Shape bib 2 of 3").waitFor()
+    await app.tap("Save")
+    const typedName = `Half typed ${model.namesGiven}`
+    await app.fill({ "Race name": typedName })
+    await app.tap("Back")
+    await heading(page, "Shape bib 2 of 3").waitFor()
+    await tapAll(app, ["Back", "Finish later"])
+    model.waiting.push(typedName, "")
+    await heading(page, race.name).waitFor()
+    await findSavedBib(model, real, race)
+  },
+)
+
+const isWaiting = (model) => model.waiting.length > 0
+
+const continueDraft = command(
+  "continue a draft",
+  { idea: raceIdeas, afterRestart: fc.boolean() },
+  async (model, real, { idea, afterRestart }) => {
+    if (afterRestart) {
+      await real.app.start()
+      model.clearFilters()
+      await checkWall(model, real)
+    }
+    await real.app.tap("Continue")
+    await real.page.getByTestId("shape-photo").waitFor()
+    await real.app.tap("Save")
+    await expect(real.app.field("Race name")).toHaveValue(model.waiting.shift())
+    const race = model.add(idea, { isFavorite: false })
+    await saveForm(real, race)
+    await findSavedBib(model, real, race)
+  },
+  isWaiting,
+)
+
+const discardDrafts = command(
+  "discard the drafts",
+  {},
+  async (model, { app }) => {
+    await tapAll(app, ["Discard waiting bibs", "Discard"])
+    model.waiting = []
+  },
+  isWaiting,
+)
+
+export const LATER_COMMANDS = [search, closeSearch, leaf, addAgain, pickSeveral, continueDraft, discardDrafts]
