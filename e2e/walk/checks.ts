@@ -18,12 +18,17 @@ const eventually = (check) => expect(check).toPass({ timeout: 20_000, intervals:
 /** A long list mounts only its first rows. */
 const expectStartOf = (expected, seen) => expect(seen).toEqual(expected.slice(0, Math.max(seen.length, 3)))
 
-const kmText = (races) => `${(races.reduce((sum, race) => sum + metersOf(race), 0) / 1000).toLocaleString("en-US", { minimumFractionDigits: 1, maximumFractionDigits: 1 })} km`
+const kmText = (races) =>
+  `${(races.reduce((sum, race) => sum + metersOf(race), 0) / 1000).toLocaleString("en-US", { minimumFractionDigits: 1, maximumFractionDigits: 1 })} km`
 
 const groupName = (distance) => (distance === "Custom" ? "16.1 km" : distance)
 
 export const checkWall = async (model, { app, page }) => {
-  await app.text(/^Bib Wall$|ran into a problem/).or(app.field("Search bibs")).first().waitFor()
+  await app
+    .text(/^Bib Wall$|ran into a problem/)
+    .or(app.field("Search bibs"))
+    .first()
+    .waitFor()
   const { rows, races, waiting } = model
   await eventually(async () => {
     expect(await app.text("ran into a problem", false).allTextContents(), "the crash screen").toEqual([])
@@ -33,7 +38,10 @@ export const checkWall = async (model, { app, page }) => {
     expect(await app.text(/^No bibs (yet|match)$/).allTextContents()).toEqual(emptyText)
 
     const seen = await rowsInView(page)
-    const first = Math.max(0, rows.findIndex((row) => row.includes(seen[0]?.[0])))
+    const first = Math.max(
+      0,
+      rows.findIndex((row) => row.includes(seen[0]?.[0])),
+    )
     expect(seen).toEqual(rows.slice(first, first + Math.max(seen.length, 1)))
     if (rows.length) expect(await page.evaluate(isWallDrawn), "the wall is drawn without gaps").toBe(true)
   })
@@ -49,7 +57,10 @@ const checkBests = async (model, { app, page }) => {
   if (expected.length === 0) await expect(app.text("No bests yet")).toBeVisible()
   await eventually(async () => {
     const labels = await bestRows(page).evaluateAll((rows) => rows.map(({ ariaLabel }) => ariaLabel))
-    expectStartOf(expected, labels.map((label) => label.replace(/\p{Cf}|, [^,]+\/km$/gu, "")))
+    expectStartOf(
+      expected,
+      labels.map((label) => label.replace(/\p{Cf}|, [^,]+\/km$/gu, "")),
+    )
   })
 }
 
@@ -75,7 +86,10 @@ const checkStats = async (model, { app, page }) => {
   await expect(page.getByTestId("distance-chart")).toHaveAccessibleName(bars.join("; "))
   await eventually(async () => {
     const panels = await page.getByTestId("finish-times").allInnerTexts()
-    expectStartOf(finishTimesOf(races), panels.map((text) => [text.split("\n")[0], ...text.match(/\d:\d\d:\d\d/g)]))
+    expectStartOf(
+      finishTimesOf(races),
+      panels.map((text) => [text.split("\n")[0], ...text.match(/\d:\d\d:\d\d/g)]),
+    )
   })
 }
 

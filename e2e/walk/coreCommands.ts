@@ -7,11 +7,15 @@ import { landingError } from "@testing/wallProbes"
 import { clockText, pickFrom, raceIdeas, recordOf, WINDOWS, yearOf } from "./model"
 import { backToWall, command, hasBibs, openBib, picks, saveForm, showSomeBibs, startBib, tapAll, toWallTab } from "./steps"
 
-const add = command("add", { idea: raceIdeas, isPhoto: fc.boolean(), pick: picks }, async (model, real, { idea, isPhoto, pick }) => {
-  await startBib(real, isPhoto)
-  await saveForm(real, model.add(idea, { isFavorite: false }))
-  await backToWall(real, pick)
-})
+const add = command(
+  "add",
+  { idea: raceIdeas, isPhoto: fc.boolean(), pick: picks },
+  async (model, real, { idea, isPhoto, pick }) => {
+    await startBib(real, isPhoto)
+    await saveForm(real, model.add(idea, { isFavorite: false }))
+    await backToWall(real, pick)
+  },
+)
 
 const edit = (parts) =>
   command(
@@ -125,7 +129,10 @@ const jump = command(
 )
 
 const rotate = command("rotate", { pick: picks, isCovered: fc.boolean() }, async (model, real, { pick, isCovered }) => {
-  model.window = pickFrom(Object.keys(WINDOWS).filter((name) => name !== model.window), pick)
+  model.window = pickFrom(
+    Object.keys(WINDOWS).filter((name) => name !== model.window),
+    pick,
+  )
   if (isCovered) await real.app.tap("Settings")
   await real.page.setViewportSize(WINDOWS[model.window])
   if (isCovered) await backToWall(real, pick)
@@ -181,7 +188,9 @@ const importBackup = (choice) =>
     model.runners.push(...guests)
     // A replacement is a little smaller than the first collection, which keeps the walk around its row step.
     const count = isMerge ? 1 + (seed % 2) : Math.max(1, model.startSize - (seed % 3))
-    const races = fc.sample(fc.noBias(raceIdeas), { seed, numRuns: count }).map((idea) => model.add(idea, { runner: pickFrom(guests, idea.runnerPick) }))
+    const races = fc
+      .sample(fc.noBias(raceIdeas), { seed, numRuns: count })
+      .map((idea) => model.add(idea, { runner: pickFrom(guests, idea.runnerPick) }))
 
     await app.tap("Settings")
     await app.chooseFile("Import backup", await backupOf(guests, races))
@@ -192,7 +201,11 @@ const importBackup = (choice) =>
     }
     await expect(page.getByTestId("import-result")).toContainText(`Added ${count} bib`, { timeout: 60_000 })
     await app.tap("OK")
-    await app.button("Runners").or(page.getByRole("tab", { name: "Wall" })).first().waitFor()
+    await app
+      .button("Runners")
+      .or(page.getByRole("tab", { name: "Wall" }))
+      .first()
+      .waitFor()
     await (page.url().endsWith("/settings") ? backToWall(real) : toWallTab(real))
   })
 

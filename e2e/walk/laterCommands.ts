@@ -6,7 +6,8 @@ import { checkWall, rowsInView } from "./checks"
 import { pickFrom, raceIdeas, yearOf } from "./model"
 import { backToWall, command, hasBibs, heading, openBib, picks, saveForm, smallPhoto, startBib, tapAll } from "./steps"
 
-const expectInView = (model, page, race) => expect.poll(async () => (await rowsInView(page)).flat()).toContain(model.tileLabel(race))
+const expectInView = (model, page, race) =>
+  expect.poll(async () => (await rowsInView(page)).flat()).toContain(model.tileLabel(race))
 
 /** Back on the wall after a save, the bib is in view, or the wall offers to show it. */
 const findSavedBib = async (model, real, race) => {
@@ -64,7 +65,9 @@ const addAgain = command(
   { idea: raceIdeas, pick: picks, precision: fc.constantFrom("YEAR", "MONTH") },
   async (model, real, { idea, pick, precision }) => {
     const { name } = pickFrom(model.races, pick)
-    const [{ distance, course, runner }] = model.races.filter((race) => race.name === name).sort((one, other) => other.date.localeCompare(one.date))
+    const [{ distance, course, runner }] = model.races
+      .filter((race) => race.name === name)
+      .sort((one, other) => other.date.localeCompare(one.date))
     const race = model.add({ ...idea, distance, course }, { name, runner, precision, isFavorite: false })
     await startBib(real, true)
     await real.app.tap(runner)

@@ -119,8 +119,14 @@ export class Model {
     const hasWord = (race, word) => plain(`${race.name} ${yearOf(race)} ${race.runner}`).includes(word)
     return this.races
       .filter((race) => this.scope.includes(race.runner) && (!year || yearOf(race) === year))
-      .filter((race) => (!distance || race.distance === distance) && (!favorites || race.isFavorite) && (!records || this.isBest(race)))
-      .filter((race) => plain(this.search).split(" ").every((word) => hasWord(race, word)))
+      .filter(
+        (race) => (!distance || race.distance === distance) && (!favorites || race.isFavorite) && (!records || this.isBest(race)),
+      )
+      .filter((race) =>
+        plain(this.search)
+          .split(" ")
+          .every((word) => hasWord(race, word)),
+      )
       .sort((one, other) => other.date.localeCompare(one.date))
   }
 
@@ -128,14 +134,20 @@ export class Model {
     return this.scope.flatMap((runner) =>
       Object.keys(DISTANCES).flatMap((distance) =>
         COURSES.flatMap((course) =>
-          this.races.filter((race) => race.runner === runner && race.distance === distance && race.course === course && this.isBest(race)),
+          this.races.filter(
+            (race) => race.runner === runner && race.distance === distance && race.course === course && this.isBest(race),
+          ),
         ),
       ),
     )
   }
 
   tileLabel(race) {
-    const marks = [this.runners.length > 1 && race.runner, this.isBest(race) && "PR, personal record", race.isFavorite && "favorite"]
+    const marks = [
+      this.runners.length > 1 && race.runner,
+      this.isBest(race) && "PR, personal record",
+      race.isFavorite && "favorite",
+    ]
     return [race.name, dateText(race, "long"), ...marks.filter(Boolean)].join(", ")
   }
 
