@@ -32,6 +32,6 @@ for (const size of START_SIZES) {
     const real = { app, page }
     await app.startWith({ races: model.races.map((race) => ({ ...recordOf(race), runner: race.runner })) }, OLD_PROJECT)
     await checkScreens(model, real)
-    await fc.asyncModelRun(() => ({ model, real }), sample(round, ROUNDS).flat())
+    await fc.asyncModelRun(() => ({ model, real }), sample(round, ROUNDS).flat(2))
   })
 }

@@ -136,4 +136,6 @@ const discardDrafts = command(
   isWaiting,
 )
 
-export const LATER_COMMANDS = [search, closeSearch, leaf, addAgain, pickSeveral, continueDraft, discardDrafts]
+const draftThenContinue = fc.tuple(pickSeveral, continueDraft)
+
+export const LATER_COMMANDS = [search, closeSearch, leaf, addAgain, draftThenContinue, continueDraft, discardDrafts]

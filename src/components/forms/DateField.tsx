@@ -6,8 +6,7 @@ import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { useReadings } from "@/components/forms/useReadings"
 import IconButton from "@/components/ui/IconButton"
 import theme from "@/theme"
-import { dateLocaleOf } from "@/utils/parse/dateLocale"
-import { editableDate } from "@/utils/parse/typedDate"
+import { datePattern, editableDate } from "@/utils/parse/typedDate"
 import { longDateText, type RaceDate } from "@/utils/race/raceDates"
 
 const noteFor = (date: RaceDate | undefined): string => {
@@ -17,7 +16,7 @@ const noteFor = (date: RaceDate | undefined): string => {
 
 const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): ReactElement => {
   const [isPicking, setPicking] = useState(false)
-  const { date, datePrecision } = useReadings(race)
+  const { date, datePrecision } = useReadings(race, ["date"])
   const understood = date.value && datePrecision.value ? { date: date.value, datePrecision: datePrecision.value } : undefined
 
   const openPicker = (): void => {
@@ -37,7 +36,7 @@ const DateField = ({ race, next }: { race: RaceFormState; next?: FieldName }): R
         race={race}
         name="date"
         next={next}
-        placeholder={dateLocaleOf().pattern}
+        placeholder={datePattern()}
         note={noteFor(understood)}
         beside={<IconButton icon="calendar-month-outline" label="Open calendar" color={theme.colors.link} onPress={openPicker} />}
       />

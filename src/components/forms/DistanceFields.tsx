@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import RaceField, { type FieldName } from "@/components/forms/RaceField"
 import type { RaceFormState } from "@/components/forms/useRaceForm"
-import { useReadings } from "@/components/forms/useReadings"
+import { DISTANCE_VALUES, useReadings } from "@/components/forms/useReadings"
 import ChipGroup from "@/components/ui/ChipGroup"
 import ChoiceChip from "@/components/ui/ChoiceChip"
 import { DISTANCE_CATEGORIES, UNITS, type DistanceCategory, type Unit } from "@/types"
@@ -18,7 +18,7 @@ interface Props {
 const DistanceFields = ({ race, next, onPresetChosen }: Props): ReactElement => {
   const { form, context, change } = race
   const { stored } = context
-  const meters = useReadings(race).distanceMeters.value
+  const meters = useReadings(race, DISTANCE_VALUES).distanceMeters.value
   const values = form.getValues()
 
   const chooseCategory = (distanceCategory: DistanceCategory): void => {

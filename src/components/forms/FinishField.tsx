@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import RaceField from "@/components/forms/RaceField"
-import { useReadings } from "@/components/forms/useReadings"
+import { DISTANCE_VALUES, useReadings } from "@/components/forms/useReadings"
 import { useAppSelector } from "@/hooks/storeHooks"
 import type { RaceFormState } from "@/components/forms/useRaceForm"
 import { selectUnit } from "@/reducers/selectors"
@@ -11,7 +11,7 @@ const FinishField = ({ race }: { race: RaceFormState }): ReactElement => {
   const {
     finishSeconds: { value: seconds },
     distanceMeters: { value: meters },
-  } = useReadings(race)
+  } = useReadings(race, ["finishSeconds", ...DISTANCE_VALUES])
   const understood = seconds && [durationText(seconds), meters && paceText(seconds, meters, unit)].filter(Boolean).join(" · ")
   return (
     <RaceField race={race} name="finishSeconds" next="placement" note={understood || "Digits are enough: 14507 is 1:45:07"} />

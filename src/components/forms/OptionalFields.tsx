@@ -10,7 +10,7 @@ import { placingText } from "@/utils/race/raceFacts"
 /** The fields below the finish time. The last one's key saves. */
 const OptionalFields = ({ race, onSubmit }: { race: RaceFormState; onSubmit: () => void }): ReactElement => {
   const isRoomy = !useWindowClass().hasLargeText
-  const { placement, fieldSize } = useReadings(race)
+  const { placement, fieldSize } = useReadings(race, ["placement", "fieldSize"])
   const understood = placement.value ? placingText(placement.value, fieldSize.value ?? null) : undefined
   return (
     <Panel>

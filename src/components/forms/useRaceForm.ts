@@ -58,14 +58,16 @@ export const useRaceForm = (typed?: Partial<RaceFormValues>, stored?: Race, onCh
     const values = follow({ ...before, ...changes })
     const fields = Object.keys(values) as ValueName[]
     for (const field of fields) {
-      if (values[field] !== before[field]) form.setValue(field, values[field], { shouldDirty: true })
+      if (values[field] !== before[field]) form.setValue(field, values[field])
     }
-    // A field that is being typed in isn't judged until it is left.
-    const isJudged = (field: ValueName): boolean => {
-      const { invalid, isTouched } = form.getFieldState(field)
-      return invalid || (isTouched && Boolean(values[field]) && !(field in changes))
-    }
-    void form.trigger(fields.filter(isJudged))
+    // A field that is being typed in isn't judged until it is left. Validation draws every field, so it runs only for news.
+    const { errors } = validate(values, context)
+    const outdated = fields.filter((field) => {
+      const { error, isTouched } = form.getFieldState(field)
+      const isJudged = error || (isTouched && values[field] && !(field in changes))
+      return isJudged && error?.message !== (errors as FieldErrors<RaceFormValues>)[field]?.message
+    })
+    if (outdated.length > 0) void form.trigger(outdated)
     onChange?.(values, !shallowEqual(values, defaultValues))
   }
 

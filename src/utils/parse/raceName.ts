@@ -11,9 +11,10 @@ const ENDS_IN_HALF = /\bhalf(?: trail| run| race)*\W*(?:\d{4}\W*)?$/
 const WHOLE_MARATHON = new RegExp(`\\b${MARATHON}\\b|(?:^| )марафон`)
 const LENGTH = new RegExp(`\\b\\d+(?:[.,]\\d+)?[ -]?(?:${DISTANCE_UNIT_WORDS})(?![\\p{L}\\d])`, "giu")
 
-const NOT_ONE_RUN = /relay|relais|staffe|estafet|relevo|ekiden|athlon|ironman|swim|bike|\d ?(?:[x×&+/⁄]|and|or) ?\d|and a half/
+const NOT_ONE_RUN =
+  /relay|relais|staffe|estafet|relevo|ekiden|athlon|ironman|swim|bike|vertical|\d ?(?:[x×&+/⁄-]|and|or) ?\d|and a half/
 const NOT_THE_MARATHON =
-  /ultra|\b(?:mini|quarter|viertel|kwart|double|super|kids?|junior|half|semi|weekend|festival|county|training|fun run|vertical)\b/
+  /ultra|\b(?:mini|quarter|viertel|kwart|double|super|kids?|junior|semi|weekend|festival|county|training|fun run)\b/
 
 const COURSE_WORDS: [CourseType, RegExp][] = [
   ["VIRTUAL", /\bvirtu[ae]l/],
@@ -36,8 +37,10 @@ export const distanceInName = (name: string): Distance | undefined => {
   const rest = text.replace(HALF_MARATHON, "")
   if (NOT_ONE_RUN.test(rest)) return undefined
 
+  // NaN stands for a word that may or may not be a length.
   const lengths = [
-    ...(rest !== text || ENDS_IN_HALF.test(rest) ? [PRESET_METERS.HALF] : []),
+    ...(rest !== text ? [PRESET_METERS.HALF] : []),
+    ...(/\bhalf\b/.test(rest) ? [ENDS_IN_HALF.test(rest) ? PRESET_METERS.HALF : NaN] : []),
     ...(WHOLE_MARATHON.test(rest) ? [NOT_THE_MARATHON.test(rest) ? NaN : PRESET_METERS.MARATHON] : []),
     // As typed, since a capital M may mean miles.
     ...(name.normalize("NFKC").match(LENGTH) ?? []).map((length) => readDistance(length.replace("-", " "), "KM").value ?? NaN),

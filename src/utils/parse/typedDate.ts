@@ -76,6 +76,9 @@ export const readDate = (typed: string, today: string, locale?: string): Reading
     : reading
 }
 
+/** Such as "DD.MM.YYYY". */
+export const datePattern = (locale?: string): string => dateLocaleOf(locale).pattern
+
 /** The text that a form shows for a date: the region's spelling, unless that would be read as another date. */
 export const editableDate = (raceDate: RaceDate, locale?: string): string => {
   const { date, datePrecision } = raceDate

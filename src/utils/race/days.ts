@@ -36,8 +36,5 @@ export const weekdayText = (day: string): string => weekdayFormat("narrow").form
 /** "Apr", in the device's locale. */
 export const monthText = (month: number): string => monthNameFormat().format(Date.UTC(2001, month - 1, 15))
 
-/** "Apr 2, 2023", in the device's locale. */
-export const shortDayText = (day: string): string => dateFormat("DAY", "short").format(midnightOf(day))
-
 /** "April 2, 2023", in the device's locale. */
 export const longDayText = (day: string): string => dateFormat("DAY", "long").format(midnightOf(day))

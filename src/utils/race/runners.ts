@@ -13,7 +13,11 @@ export interface RunnerEntry {
 const tidyName = (name: string): string => name.replace(/\s+/g, " ").trim()
 
 /** Names with the same key look alike to a person. Upper case, so that ß meets SS. */
-export const runnerNameKey = (name: string): string => tidyName(name).normalize("NFKC").toLowerCase().toUpperCase()
+export const runnerNameKey = (name: string): string =>
+  tidyName(name.replace(/\p{Cf}/gu, ""))
+    .normalize("NFKC")
+    .toLowerCase()
+    .toUpperCase()
 
 export const readRunnerName = ({ id, name }: Pick<RunnerEntry, "id" | "name">, runners: Runner[]): Reading<string> => {
   const { value, problem } = checked(readText(tidyName(name)), runnerNameSchema)

@@ -11,3 +11,7 @@ test.each(["\u200B", "\u3164 \uFE0F", "\uD83C"])("the runner %j is repaired when
   expect(repairRunner({ name }).name).toBe("Unnamed runner")
   expect(readRunnerName({ id: null, name }, []).problem).toMatch(/required|half of an emoji/)
 })
+
+test("an invisible character doesn't make a runner's name another", () => {
+  expect(readRunnerName({ id: null, name: "Me\u200B" }, [{ id: "1", name: "Me" }]).problem).toMatch(/already/)
+})
