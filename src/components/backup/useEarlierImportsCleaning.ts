@@ -2,7 +2,7 @@ import { useEffect } from "react"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { cleanEarlierImports } from "@/reducers/importThunks"
 
-const FIRST_SCREEN_MS = 1000
+const FIRST_SCREEN_MS = 3000
 
 /** Starts once at each launch, after the first screen has had the device to itself. */
 export const useEarlierImportsCleaning = (): void => {
