@@ -17,10 +17,11 @@ const StoredImage = ({ fileName, box, onLoad, onFail }: StoredImageProps): React
       image.src = address
       image.dataset.shows = fileName
     }
+    const isRecycled = image.hasAttribute("src")
     const address = images.locate(fileName)
     if (typeof address === "string") show(address)
     // Unless the new image was at hand, the browser would go on showing the previous bib until it has loaded.
-    if (typeof address !== "string" || !image.complete) {
+    if (typeof address !== "string" || (isRecycled && !image.complete)) {
       image.removeAttribute("src")
       delete image.dataset.shows
       Promise.resolve(address).then(show, () => isWanted && fail())

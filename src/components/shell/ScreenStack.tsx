@@ -6,9 +6,10 @@ import SkiaGate from "@/components/shell/SkiaGate"
 import { loadSkia } from "@/imaging/loadSkia"
 import theme from "@/theme"
 
-const TABS = "(tabs)"
+// These draw only through the services, which wait for Skia themselves.
+const UNGATED_ROUTES = ["(tabs)", "bib/[raceId]"]
 // The wall's first tiles come first.
-const SKIA_DELAY_MS = 1000
+const SKIA_DELAY_MS = 2500
 
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.colors.background } }
 
@@ -24,9 +25,9 @@ const ScreenStack = (): ReactElement => {
       <StatusBar style="light" />
       <Stack
         screenOptions={{ headerShown: false, title: "Bib Wall", animation: useReducedMotion() ? "none" : "default" }}
-        screenLayout={({ route, children }) => (route.name === TABS ? children : <SkiaGate>{children}</SkiaGate>)}
+        screenLayout={({ route, children }) => (UNGATED_ROUTES.includes(route.name) ? children : <SkiaGate>{children}</SkiaGate>)}
       >
-        <Stack.Screen name={TABS} />
+        <Stack.Screen name="(tabs)" />
         {/* A handle dragged from the edge must not swipe the editor away. */}
         <Stack.Screen name="shape" options={{ gestureEnabled: false }} />
       </Stack>

@@ -3,7 +3,7 @@ import type { WallLayout } from "@/utils/wall/wallLayout"
 import { isDrawnWhole, sliceAt, slicesInView } from "@/utils/wall/wallSlices"
 
 // Filling in starts once the wall has stood still, and leaves room for touches between its steps.
-const PAUSE_MS = 300
+const PAUSE_MS = 600
 const STEP_MS = 20
 
 /** The slices that draw their tiles. Null for all. */
