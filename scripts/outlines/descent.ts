@@ -1,82 +1,114 @@
-import { activate, probabilitiesOf, weigh, type Network } from "@/imaging/outline/network"
+import { ONE } from "@/imaging/outline/colors"
+import { probabilitiesOf, WEIGHT_BITS, type Network } from "@/imaging/outline/network"
 import { randomFrom } from "@testing/scenes/random"
 
-const HIDDEN_UNITS = [20, 12]
-const STEPS = 24_000
 const BATCH = 64
 const FIRST_RATE = 0.008
 /** Small weights and noisy features keep the network from learning the renderer's habits. */
-const DECAY = 0.00008
+const DECAY = 0.00005
 const FEATURE_NOISE = 0.08
+const MOST_CANDIDATES = 8
 
 /** One ray: the features of its candidates one after another, and which is on the bib's edge, or -1. */
 export interface Example {
-  features: Float32Array
+  features: Int8Array
   candidates: number
   answer: number
 }
 
-const alike = (network: Network, value: number): Network => network.map((layer) => layer.map((unit) => unit.map(() => value)))
+/** Each unit's weights lie in a row, and end with its bias. */
+interface Layer {
+  inputs: number
+  units: number
+  weights: Float64Array
+  slopes: Float64Array
+  momentum: Float64Array
+  variance: Float64Array
+}
 
-const addGradient = (gradient: Network, network: Network, inputs: number[][], error: number): void => {
-  let errors = [error]
-  for (let layer = network.length - 1; layer >= 0; layer--) {
-    const values = inputs[layer]
-    const earlier = values.map(() => 0)
-    errors.forEach((blame, unit) => {
-      if (blame === 0) return
-      const [weights, slopes] = [network[layer][unit], gradient[layer][unit]]
-      for (let index = 0; index < values.length; index++) {
-        slopes[index] += blame * values[index]
-        if (layer > 0 && values[index] > 0) earlier[index] += blame * weights[index]
-      }
-      slopes[values.length] += blame
-    })
-    errors = earlier
+const forward = ({ inputs, units, weights }: Layer, from: Float64Array, to: Float64Array, isLast: boolean): void => {
+  for (let unit = 0, at = 0; unit < units; unit++) {
+    let sum = 0
+    for (let index = 0; index <= inputs; index++) sum += weights[at++] * from[index]
+    to[unit] = isLast || sum > 0 ? sum : 0
   }
 }
 
+/** Adds to the layer's slopes, and leaves in `earlier` the errors of the layer before. */
+const backward = (
+  { inputs, units, weights, slopes }: Layer,
+  from: Float64Array,
+  errors: Float64Array,
+  earlier: Float64Array,
+): void => {
+  earlier.fill(0)
+  for (let unit = 0; unit < units; unit++) {
+    const error = errors[unit]
+    if (error === 0) continue
+    for (let index = 0, at = unit * (inputs + 1); index <= inputs; index++, at++) {
+      slopes[at] += error * from[index]
+      if (from[index] > 0) earlier[index] += error * weights[at]
+    }
+  }
+}
+
+const descend = ({ weights, slopes, momentum, variance }: Layer, rate: number): void => {
+  for (let at = 0; at < weights.length; at++) {
+    const pull = slopes[at] + DECAY * weights[at]
+    momentum[at] += 0.1 * (pull - momentum[at])
+    variance[at] += 0.005 * (pull * pull - variance[at])
+    weights[at] -= (rate * momentum[at]) / (Math.sqrt(variance[at]) + 1e-7)
+  }
+  slopes.fill(0)
+}
+
 /** Minimises the cross-entropy of each ray's choice, with Adam's step sizes. The same examples always give the same network. */
-export const fitNetwork = (examples: Example[]): Network => {
+export const fitNetwork = (examples: Example[], hiddenUnits: number[], steps: number): Network => {
   const random = randomFrom(1)
   const width = examples[0].features.length / examples[0].candidates
-  const sizes = [width, ...HIDDEN_UNITS, 1]
-  const network = sizes
-    .slice(1)
-    .map((units, layer) =>
-      Array.from({ length: units }, () =>
-        Array.from({ length: sizes[layer] + 1 }, () => random.around(2.5 / Math.sqrt(sizes[layer]))),
-      ),
-    )
-  const [momentum, variance] = [alike(network, 0), alike(network, 0.01)]
-  for (let step = 0; step < STEPS; step++) {
-    const gradient = alike(network, 1e-12)
+  const sizes = [width, ...hiddenUnits, 1]
+  const layers = sizes.slice(1).map((units, layer): Layer => {
+    const filled = (value: () => number) => new Float64Array(units * (sizes[layer] + 1)).map(value)
+    const weights = filled(() => random.around(2.5 / Math.sqrt(sizes[layer])))
+    return {
+      inputs: sizes[layer],
+      units,
+      weights,
+      slopes: filled(() => 0),
+      momentum: filled(() => 0),
+      variance: filled(() => 0.01),
+    }
+  })
+  const newValues = () => sizes.map((size) => new Float64Array(size + 1).fill(1))
+  const [errors, ...values] = Array.from({ length: MOST_CANDIDATES + 1 }, newValues)
+  const noise = new Float64Array(10_000).map(() => random.around(FEATURE_NOISE))
+
+  for (let step = 0; step < steps; step++) {
     for (let count = 0; count < BATCH; count++) {
       const { features, candidates, answer } = random.pick(examples)
-      const shifts = Array.from({ length: width }, () => random.around(FEATURE_NOISE))
-      const passes = Array.from({ length: candidates }, (_, candidate) => {
-        const inputs = [shifts.map((shift, index) => shift + features[candidate * width + index])]
-        HIDDEN_UNITS.forEach((__, layer) => inputs.push(activate(network[layer], inputs[layer])))
-        return inputs
+      const shift = Math.floor(random.between(0, noise.length - width))
+      const scores = values.slice(0, candidates).map((own, candidate) => {
+        for (let index = 0; index < width; index++)
+          own[0][index] = features[candidate * width + index] / ONE + noise[shift + index]
+        layers.forEach((layer, depth) => forward(layer, own[depth], own[depth + 1], depth === hiddenUnits.length))
+        return own[layers.length][0]
       })
-      const scores = passes.map((inputs) => weigh(network[HIDDEN_UNITS.length][0], inputs[HIDDEN_UNITS.length]))
       probabilitiesOf(scores).forEach((probability, candidate) => {
         const error = probability - (candidate === answer ? 1 : 0)
-        if (Math.abs(error) > 0.003) addGradient(gradient, network, passes[candidate], error / BATCH)
+        if (Math.abs(error) < 0.003) return
+        errors[layers.length][0] = error / BATCH
+        for (let depth = hiddenUnits.length; depth >= 0; depth--)
+          backward(layers[depth], values[candidate][depth], errors[depth + 1], errors[depth])
       })
     }
-    const rate = FIRST_RATE * (1 - step / STEPS)
-    network.forEach((units, layer) =>
-      units.forEach((weights, unit) => {
-        const [slopes, means, squares] = [gradient[layer][unit], momentum[layer][unit], variance[layer][unit]]
-        for (let index = 0; index < weights.length; index++) {
-          const pull = slopes[index] + DECAY * weights[index]
-          means[index] += 0.1 * (pull - means[index])
-          squares[index] += 0.005 * (pull * pull - squares[index])
-          weights[index] -= (rate * means[index]) / (Math.sqrt(squares[index]) + 1e-7)
-        }
-      }),
-    )
+    for (const layer of layers) descend(layer, FIRST_RATE * (1 - step / steps))
   }
-  return network.map((layer) => layer.map((unit) => unit.map((weight) => Number(weight.toFixed(3)))))
+  return layers.map(({ inputs, units, weights }) =>
+    Array.from({ length: units }, (_, unit) =>
+      Array.from(
+        weights.subarray(unit * (inputs + 1), (unit + 1) * (inputs + 1)),
+        (weight) => Math.round(weight * 2 ** WEIGHT_BITS) || 1,
+      ),
+    ),
+  )
 }

@@ -5,31 +5,36 @@ import { decodeImage, withSkia } from "@/imaging/canvas"
 import { runAtOnce } from "@/imaging/detect/stages"
 import type { Candidate } from "@/imaging/outline/candidates"
 import { directionBetween, distanceToSegment, reversed, simplify, type Curve } from "@/imaging/outline/curves"
-import { NETWORKS, probe, searchEdge, type Probe, type SearchKind } from "@/imaging/outline/edgeSearch"
+import { NETWORKS, probe, searchEdge, shortlist, type Probe, type SearchKind } from "@/imaging/outline/edgeSearch"
 import { REACHES, sizeOfBib } from "@/imaging/outline/findOutline"
 import { FINE_REACH } from "@/imaging/outline/finishEdge"
 import { standoutOval, surveyPhoto, type Overview } from "@/imaging/outline/overview"
 import { pyramidOf } from "@/imaging/outline/pyramid"
 import { joined } from "@/imaging/outline/stretches"
 import type { Point } from "@/types"
-import { pointBetween, scalePoint } from "@/utils/shape/geometry"
-import { heartAt, middleOf, unsteadyFinger } from "@testing/outlines/fingers"
+import { areaOf, boundsOf, distanceBetween, fromBox, meanOf, pointBetween, scalePoint } from "@/utils/shape/geometry"
+import { heartAt, unsteadyFinger } from "@testing/outlines/fingers"
 import { randomFrom, type Random } from "@testing/scenes/random"
-import { cornersIn } from "@/imaging/detectCorners"
 import { fitNetwork, type Example } from "./descent"
 import { cachedScene, retouched } from "./scenes"
 
-const SCENES = Number(process.argv[2] ?? 750)
-const RAYS_PER_GUIDE = 70
+const SCENES = Number(process.argv[2] ?? 720)
+const RAYS_PER_GUIDE = 90
 /** A candidate this many cells from the true outline is on it. */
 const TOLERANCE = 1.4
+
+const UNIT_SQUARE: Point[] = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+]
 
 interface Lesson {
   overview: Overview
   random: Random
   /** From 0 to 1. */
   outline: Point[]
-  corners: () => Point[] | null
 }
 
 type Guide = [curve: Curve, reach: number]
@@ -39,7 +44,7 @@ const loop = ({ overview }: Lesson, points: Point[]): Curve => ({
   isClosed: true,
 })
 const scaled = (points: Point[], factor: number): Point[] => {
-  const middle = middleOf(points)
+  const middle = meanOf(points)
   return points.map((point) => pointBetween(middle, point, factor))
 }
 const partOf = ({ points }: Curve, random: Random): Curve => {
@@ -56,21 +61,44 @@ const fingerGuide = (lesson: Lesson, outline = lesson.outline): Guide => {
   return [curve, sizeOfBib(loop(lesson, lesson.outline).points) * random.between(0.08, 0.19)]
 }
 
-const guessGuides = (lesson: Lesson, reach: number, guesses: (Point[] | null)[]): Guide[] =>
+/** What a corner detector might give: the smallest rectangle round the bib with its corners a little off, or the bib itself. */
+const quadAround = (lesson: Lesson): Point[] => {
+  const { overview, outline, random } = lesson
+  const { points } = loop(lesson, outline)
+  const turned = (shape: Point[], angle: number): Point[] =>
+    shape.map(([x, y]) => [x * Math.cos(angle) - y * Math.sin(angle), x * Math.sin(angle) + y * Math.cos(angle)])
+  const [box] = Array.from({ length: 45 }, (_, step) => {
+    const bounds = boundsOf(turned(points, (step * Math.PI) / 90))
+    return turned(
+      UNIT_SQUARE.map((corner) => fromBox(corner, bounds)),
+      (-step * Math.PI) / 90,
+    )
+  }).sort((a, b) => areaOf(a) - areaOf(b))
+  const nearest = box.map((corner) =>
+    points.reduce((best, point) => (distanceBetween(point, corner) < distanceBetween(best, corner) ? point : best)),
+  )
+  const error = overview.width * random.pick([0.002, 0.006, 0.02])
+  return (areaOf(nearest) > 0.93 * areaOf(points) ? nearest : box).map(([x, y]) => [
+    x + random.around(error),
+    y + random.around(error),
+  ])
+}
+
+const guessGuides = (reach: number, guesses: (Point[] | null)[]): Guide[] =>
   guesses.flatMap((points): Guide[] => (points ? [[{ points, isClosed: true }, reach * sizeOfBib(points)]] : []))
 
 const GUIDES: Record<SearchKind, (lesson: Lesson) => Guide[]> = {
   wide: (lesson) => {
-    const { overview, outline, random, corners } = lesson
+    const { overview, outline, random } = lesson
     const rough = () => loop(lesson, scaled(unsteadyFinger(outline, overview, random, 0.015), random.between(0.7, 1.25))).points
-    return guessGuides(lesson, REACHES.wide, [corners(), standoutOval(overview), rough(), rough()])
+    return guessGuides(REACHES.wide, [quadAround(lesson), standoutOval(overview), rough(), rough()])
   },
   near: (lesson) => {
-    const { overview, outline, random, corners } = lesson
+    const { overview, outline, random } = lesson
     const [finger, reach] = fingerGuide(lesson)
     const size = sizeOfBib(finger.points) / Math.max(overview.width, overview.height)
     const astray = random.pick([
-      () => heartAt(middleOf(outline), size * random.between(0.2, 0.5), overview),
+      () => scaled(outline, random.between(0.6, 0.9)),
       () => scaled(outline, random.between(0.45, 0.85)),
       () => scaled(outline, random.between(1.15, 1.6)),
     ])()
@@ -79,8 +107,9 @@ const GUIDES: Record<SearchKind, (lesson: Lesson) => Guide[]> = {
       fingerGuide(lesson),
       fingerGuide(lesson),
       fingerGuide(lesson, astray),
+      fingerGuide(lesson, heartAt(meanOf(outline), size * random.between(0.2, 0.45), overview)),
       [random.chance(0.3) ? reversed(stroke) : stroke, reach],
-      ...guessGuides(lesson, REACHES.near, [corners()]),
+      ...guessGuides(REACHES.near, [quadAround(lesson)]),
     ]
   },
   fine: (lesson) =>
@@ -106,31 +135,46 @@ const answerOf = (onRay: Candidate[], { band }: Probe, truth: Point[]): number =
   return least < TOLERANCE * band.step ? distances.indexOf(least) : -1
 }
 
-const examplesOf = (seed: number, kind: SearchKind): Example[] =>
+type Stage = "shortlist" | "choice"
+
+const examplesOf = (lesson: Lesson, kind: SearchKind, stage: Stage): Example[] => {
+  const truth = simplify(loop(lesson, lesson.outline), 0.1)
+  return GUIDES[kind](lesson).flatMap(([guide, reach]) => {
+    const probed = runAtOnce(probe(lesson.overview, guide, kind, reach))
+    const rays = stage === "choice" ? runAtOnce(shortlist(probed, kind)) : probed.candidates
+    return rays
+      .filter((onRay) => onRay.length > 0 && lesson.random.chance(RAYS_PER_GUIDE / rays.length))
+      .map((onRay) => ({
+        features: Int8Array.from(onRay.flatMap(({ features }) => features)),
+        candidates: onRay.length,
+        answer: answerOf(onRay, probed, truth),
+      }))
+  })
+}
+
+const lessonOf = (seed: number): Lesson =>
   withSkia((hold) => {
     const { photo, outline } = cachedScene(seed)
-    const random = randomFrom(seed + kind.charCodeAt(0) * 1e5)
-    const image = decodeImage(photo.bytes, hold)
-    const overview = runAtOnce(surveyPhoto(retouched(runAtOnce(pyramidOf(image, hold)), random)))
-    const corners = () => runAtOnce(cornersIn(image))?.map((corner) => scalePoint(corner, overview)) ?? null
-    const lesson = { overview, random, outline, corners }
-    const truth = simplify(loop(lesson, outline), 0.1)
-    return GUIDES[kind](lesson).flatMap(([guide, reach]) => {
-      const found = runAtOnce(probe(overview, guide, kind, reach))
-      return found.candidates
-        .filter((onRay) => onRay.length > 0 && random.chance(RAYS_PER_GUIDE / found.candidates.length))
-        .map((onRay) => ({
-          features: Float32Array.from(onRay.flatMap(found.describe)),
-          candidates: onRay.length,
-          answer: answerOf(onRay, found, truth),
-        }))
-    })
+    const random = randomFrom(-seed)
+    const pyramid = retouched(runAtOnce(pyramidOf(decodeImage(photo.bytes, hold), hold)), random)
+    return { overview: runAtOnce(surveyPhoto(pyramid)), random, outline }
   })
 
-// The fine search learns from what the near one gives it.
-for (const kind of (process.argv[3]?.split(",") ?? ["near", "wide", "fine"]) as SearchKind[]) {
-  const examples = Array.from({ length: SCENES }, (_, seed) => examplesOf(seed, kind)).flat()
-  console.log(`${kind}: ${examples.length} rays`, examples.filter((e) => e.answer < 0).length, process.uptime())
-  NETWORKS[kind] = fitNetwork(examples)
-  writeFileSync("src/imaging/outline/networks.json", `${JSON.stringify(NETWORKS)}\n`)
+const fit = (kinds: SearchKind[], stage: Stage, scenes: number, hiddenUnits: number[], steps: number): void => {
+  const examples = kinds.map((): Example[] => [])
+  for (let seed = 0; seed < scenes; seed++) {
+    const lesson = lessonOf(seed)
+    kinds.forEach((kind, index) => examples[index].push(...examplesOf(lesson, kind, stage)))
+  }
+  kinds.forEach((kind, index) => {
+    console.log(`Fitting the ${kind} ${stage} to ${examples[index].length} rays`)
+    NETWORKS[kind][stage] = fitNetwork(examples[index], hiddenUnits, steps)
+  })
 }
+
+// Each network learns from what the ones before it give.
+fit(["wide", "near"], "shortlist", SCENES / 4, [4], 6000)
+fit(["wide", "near"], "choice", SCENES, [20, 12], 30_000)
+fit(["fine"], "shortlist", SCENES / 8, [4], 4000)
+fit(["fine"], "choice", SCENES / 3, [8], 12_000)
+writeFileSync("src/imaging/outline/networks.json", `${JSON.stringify(NETWORKS)}\n`)

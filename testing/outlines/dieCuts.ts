@@ -74,7 +74,7 @@ export const DIE_CUTS = {
 
 export type DieCutName = keyof typeof DIE_CUTS
 
-/** Paper never lies quite flat, so its straight sides bow a little. */
+/** Paper never lies quite flat, so its straight sides bow a little. The outline shrinks to stay on its sheet. */
 export const bowed = (outline: Point[], random: Random, { width, height }: Size): Point[] => {
   const depth = random.pick([0, 2, 6])
   const [across, down, phase] = [random.between(2, 8) / height, random.between(2, 8) / width, random.between(0, 7)]
@@ -84,5 +84,8 @@ export const bowed = (outline: Point[], random: Random, { width, height }: Size)
       const steps = Math.ceil(Math.hypot(next[0] - point[0], next[1] - point[1]) / 12)
       return Array.from({ length: steps }, (_, step) => pointBetween(point, next, step / steps))
     })
-    .map(([x, y]) => [x + depth * Math.sin(across * y + phase), y + depth * Math.sin(down * x - phase)])
+    .map(([x, y]) => [
+      x + depth * (1 - (2 * x) / width + Math.sin(across * y + phase)),
+      y + depth * (1 - (2 * y) / height + Math.sin(down * x - phase)),
+    ])
 }

@@ -1,6 +1,6 @@
 import { blur, resample } from "@/imaging/outline/curves"
 import type { Point, Size } from "@/types"
-import { scalePoint } from "@/utils/shape/geometry"
+import { meanOf, scalePoint } from "@/utils/shape/geometry"
 import type { Random } from "@testing/scenes/random"
 
 /** Half of a 44-point touch target, on a photo shown about 440 points long. */
@@ -24,17 +24,12 @@ export const unsteadyFinger = (outline: Point[], photo: Size, random: Random, wo
       )
   }
   const [across, down, swell] = [wander(), wander(), 1 + random.around(8 * wobble)]
-  const [middleX, middleY] = middleOf(points)
+  const [middleX, middleY] = meanOf(points)
   return points.map(([x, y], index) => [
     (middleX + (x - middleX) * swell + across(index)) / photo.width,
     (middleY + (y - middleY) * swell + down(index)) / photo.height,
   ])
 }
-
-export const middleOf = (points: Point[]): Point =>
-  [0, 1].map(
-    (axis) => (Math.min(...points.map((point) => point[axis])) + Math.max(...points.map((point) => point[axis]))) / 2,
-  ) as Point
 
 /** A clockwise heart, `radius` of the photo's long edge to either side of its middle. */
 export const heartAt = ([x, y]: Point, radius: number, { width, height }: Size): Point[] =>

@@ -1,138 +1,128 @@
-import { ClipOp, FilterMode, MipmapMode, Skia } from "@shopify/react-native-skia"
-import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
-import type { EncodedImage, Point, Size } from "@/types"
-import { clamp } from "@/utils/numbers"
-import { rectangleToCorners } from "@/utils/shape/homography"
-import { brushFor, type Brush } from "@testing/scenes/brush"
-import { cornersOf, randomView, type Placement } from "@testing/scenes/camera"
-import { anyColor, BLACK, blend, inkColor, paperColor, WHITE, type Rgb } from "@testing/scenes/colors"
-import { randomFrom, type Random } from "@testing/scenes/random"
-import { addGlare, addHand, addMedal, addShadow } from "@testing/scenes/props"
+import { ClipOp, FilterMode, MipmapMode, Skia, type SkImage } from "@shopify/react-native-skia"
+import { drawOffscreen, encodeImage, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
+import type { EncodedImage, Point } from "@/types"
+import { clampToPhoto } from "@/utils/shape/geometry"
+import { BACKDROPS, type BackdropName } from "@testing/scenes/backdrops"
+import { brushFor } from "@testing/scenes/brush"
+import { paintShirt } from "@testing/scenes/cloth"
+import { anyColor, BLACK, blend, clothColor, paperColor } from "@testing/scenes/colors"
+import { paintFasteners, paintMedal, paintShoe } from "@testing/scenes/kit"
+import { addGlare, addHand, addShadow } from "@testing/scenes/props"
+import { paintRaceBib } from "@testing/scenes/raceBib"
+import { randomFrom } from "@testing/scenes/random"
 import { paintBib } from "@testing/scenes/sheets"
-import { SURFACES, type SurfaceName } from "@testing/scenes/surfaces"
+import { drawBackdrop, drawLighting, inPlaneOf } from "@testing/scenes/staging"
+import { framedView } from "@testing/scenes/views"
 import { bowed, DIE_CUTS, type DieCutName } from "./dieCuts"
 
-/** The edge finder's weights are fitted only to seeds below this. */
+/** The edge finder's networks are fitted only to seeds below this. */
 export const UNSEEN_SEED = 20000
 
-export type Backdrop = SurfaceName | "shirt" | "ownColor"
+/** On "ownColor", the bib lies on a shirt that has nearly the colour of one of its bands. */
+export type Setting = BackdropName | "shirt" | "ownColor"
 
-const BACKDROPS: Backdrop[] = [...(Object.keys(SURFACES) as SurfaceName[]), "pale", "shirt", "shirt", "ownColor"]
-const DIE_CUT_NAMES: DieCutName[] = [...(Object.keys(DIE_CUTS) as DieCutName[]), "square", "square", "rounded"]
+const SETTINGS: Setting[] = [
+  ...(Object.keys(BACKDROPS) as BackdropName[]),
+  "pale",
+  "pale",
+  "speckled",
+  "shirt",
+  "shirt",
+  "shirt",
+  "ownColor",
+  "ownColor",
+]
+const DIE_CUT_NAMES: DieCutName[] = [...(Object.keys(DIE_CUTS) as DieCutName[]), "square", "square", "square", "rounded"]
 
 export interface ShapedScene {
   photo: EncodedImage
   /** From 0 to 1. It runs on under whatever lies on the bib. */
   outline: Point[]
   dieCut: DieCutName
-  backdrop: Backdrop
+  setting: Setting
 }
 
 interface Options {
   dieCut?: DieCutName
-  backdrop?: Backdrop
-  /** Without medals, pins or hands. */
-  isBare?: boolean
+  setting?: Setting
+  /** Wholly in the frame, with nothing lying on it. */
+  isClear?: boolean
 }
 
-const drawShirt = (brush: Brush, random: Random, place: Placement, color: Rgb): void => {
-  const [side, top] = [random.between(0.1, 0.6), random.between(0.3, 1)]
-  const panel = (reach: number): Point[] => [
-    place(-reach, -top),
-    place(1 + reach, -top),
-    place(1 + reach, 1.8),
-    place(-reach, 1.8),
-  ]
-  brush.polygon(panel(side + random.between(0, 0.2)), random.pick([paperColor, inkColor])(random))
-  brush.polygon(panel(side), color)
-  const [[leftX, leftY], [rightX, rightY]] = [place(0, 0), place(1, 0)]
-  brush.turned(place(0.5, -random.between(0.01, 0.15)), (Math.atan2(rightY - leftY, rightX - leftX) * 180) / Math.PI, () =>
-    brush.text("HARRIERS", 0, 0, random.between(50, 110), random.pick([WHITE, WHITE, BLACK])),
+/** Half a pixel there and back blurs as a slightly missed focus does. */
+const softened = (image: SkImage, hold: Hold): SkImage =>
+  [0.5, -0.5].reduce(
+    (sharp, shift) =>
+      drawOffscreen(sizeOf(image), hold, (canvas) => {
+        canvas.drawImage(sharp, 0, 0)
+        canvas.drawImageOptions(sharp, shift, shift, FilterMode.Linear, MipmapMode.None)
+      }),
+    image,
   )
-  brush.mottle(random.between(15, 80), random.between(40, 200), random.between(0.05, 0.4))
-  brush.mottle(2.5, 2.5, random.between(0, 0.25))
-}
-
-const drawFasteners = (brush: Brush, random: Random, place: Placement): void => {
-  const isPinned = random.chance(0.6)
-  for (const across of [0.05, 0.95]) {
-    for (const down of [0.07, 0.93]) {
-      if (!isPinned) brush.disc(place(across, down), random.between(15, 26), anyColor(random))
-      else brush.turned(place(across, down), random.between(0, 360), () => brush.box(-20, -2, 60, 4, [190, 190, 195]))
-    }
-  }
-}
 
 /** An invented photo of a die-cut or torn bib. The same seed always gives the same scene. */
 export const renderShapedScene = (seed: number, options: Options = {}): ShapedScene =>
   withSkia((hold) => {
     const random = randomFrom(seed)
-    const { dieCut = random.pick(DIE_CUT_NAMES), backdrop = BACKDROPS[seed % BACKDROPS.length], isBare = false } = options
-    const frame: Size = random.chance(0.5) ? { width: 1000, height: 750 } : { width: 750, height: 1000 }
-    const sheet = { width: 560, height: Math.round(560 / random.between(1, 1.6)) }
-    const view = randomView(random, sheet, frame, 0)
-    const shift = random.chance(0.15) ? [random.around(200), random.around(200)] : [0, 0]
-    const place: Placement = (across, down) => view(across, down).map((value, axis) => value + shift[axis]) as Point
-    const cut = bowed(DIE_CUTS[dieCut](random, sheet), random, sheet).map(([x, y]): Point => [6 + x * 0.975, 6 + y * 0.965])
-    const outline = cut.map(([x, y]) => place(x / sheet.width, y / sheet.height))
+    const { dieCut = random.pick(DIE_CUT_NAMES), setting = SETTINGS[seed % SETTINGS.length], isClear = false } = options
+    const has = (probability: number): boolean => !isClear && random.chance(probability)
+    const isOnShirt = setting === "shirt" || setting === "ownColor"
+    const frame = random.chance(0.5) ? { width: 1000, height: 750 } : { width: 750, height: 1000 }
+    const size = { width: 560, height: Math.round(560 / random.between(1, 1.6)) }
+    const overhang: [number, number] = has(0.15) ? [0.002, 0.1] : [-1, -0.005]
+    const place = framedView(random, size, frame, { coverage: [0.1, isOnShirt ? 0.4 : 0.7], overhang, liftDepth: 0, bend: 0 })
+    const cut = bowed(DIE_CUTS[dieCut](random, size), random, size)
+    const cloth = clothColor(random)
 
-    const print = drawOffscreen(sheet, hold, (canvas) => {
+    const print = drawOffscreen(size, hold, (canvas) => {
       const brush = brushFor(canvas, random, hold)
       const paper = paperColor(random)
-      brush.fill(paper)
+      brush.fill(setting === "ownColor" ? cloth : paper)
       canvas.save()
-      paintBib(brush, random, sheet)
+      if (setting === "ownColor") paintRaceBib(brush, random, size, blend(cloth, anyColor(random), random.between(0.05, 0.25)))
+      else random.pick([paintRaceBib, paintBib])(brush, random, size)
       canvas.restore()
-      if (random.chance(0.2)) brush.stroke([...cut, cut[0]], random.between(8, 36), paper)
+      if (setting !== "ownColor" && random.chance(0.15)) brush.stroke([...cut, cut[0]], random.between(8, 36), paper)
       brush.mottle(random.between(5, 14), random.between(5, 14), random.between(0, 0.1))
     })
-    const [red, green, blue] =
-      print.readPixels(40, random.pick([40, sheet.height >> 1]), { ...print.getImageInfo(), width: 1, height: 1 }) ?? []
 
     const image = drawOffscreen(frame, hold, (canvas) => {
       const brush = brushFor(canvas, random, hold)
-      const ownColor = blend([red, green, blue], anyColor(random), random.between(0.05, 0.25))
-      brush.turned([frame.width / 2, frame.height / 2], random.pick([random.around(8), random.between(0, 180)]), () =>
-        SURFACES[backdrop === "shirt" || backdrop === "ownColor" ? random.pick(["wood", "plain"] as const) : backdrop](
-          brush,
-          random,
-        ),
-      )
-      if (backdrop === "shirt" || backdrop === "ownColor")
-        drawShirt(brush, random, place, backdrop === "shirt" ? inkColor(random) : ownColor)
+      drawBackdrop(brush, random, frame, isOnShirt ? random.pick(["wood", "plain"] as const) : setting, place)
+      inPlaneOf(brush, { ...size, place, paint: () => {}, resolution: 1 }, () => {
+        if (isOnShirt) paintShirt(brush, random, size, cloth, false)
+        canvas.save()
+        canvas.translate(-size.width / 2, -size.height / 2)
+        const gap = random.pick([1.5, 3, 3, 6, 14])
+        const shadow = { alpha: random.between(0.08, 0.5), blur: gap * random.between(0.2, 0.8) }
+        if (random.chance(0.75))
+          brush.turned([random.around(gap), random.around(gap)], 0, () => brush.polygon(cut, BLACK, shadow))
+        const edge = hold(Skia.PathBuilder.Make()).addPoly(
+          cut.map(([x, y]) => ({ x, y })),
+          true,
+        )
+        canvas.clipPath(hold(edge.build()), ClipOp.Intersect, true)
+        canvas.drawImageOptions(print, 0, 0, FilterMode.Linear, MipmapMode.None)
+        canvas.restore()
 
-      const gap = random.pick([1.5, 3, 3, 6, 14])
-      const [dx, dy] = [random.around(gap), random.around(gap)]
-      const shadow = outline.map(([x, y]): Point => [x + dx, y + dy])
-      if (random.chance(0.75))
-        brush.polygon(shadow, BLACK, { alpha: random.between(0.08, 0.5), blur: gap * random.between(0.2, 0.8) })
-      canvas.save()
-      const edge = hold(Skia.PathBuilder.Make()).addPoly(
-        outline.map(([x, y]) => ({ x, y })),
-        true,
-      )
-      canvas.clipPath(hold(edge.build()), ClipOp.Intersect, true)
-      canvas.concat(Skia.Matrix(rectangleToCorners(sheet, cornersOf(place))))
-      canvas.drawImageOptions(print, 0, 0, FilterMode.Linear, MipmapMode.None)
-      canvas.restore()
-
-      if (!isBare && random.chance(0.25)) drawFasteners(brush, random, place)
-      if (!isBare && random.chance(0.2)) random.pick([addMedal, addMedal, addHand])(brush, random, place)
+        const angle = random.between(0, 2 * Math.PI)
+        const rim: Point = [0.62 * size.width * Math.cos(angle), 0.62 * size.height * Math.sin(angle)]
+        if (has(isOnShirt ? 0.7 : 0.12)) paintFasteners(brush, random, size)
+        if (has(0.14)) brush.turned(rim, (angle * 180) / Math.PI + 90 + random.around(60), () => paintMedal(brush, random))
+        else if (isOnShirt && has(0.2))
+          brush.turned([1.3 * rim[0], 1.3 * rim[1]], (angle * 180) / Math.PI, () => paintShoe(brush, random))
+      })
+      if (has(0.05)) addHand(brush, random, place)
       if (random.chance(0.4)) addShadow(brush, random, place)
       if (random.chance(0.1)) addGlare(brush, random, place)
-      const dim = blend(WHITE, blend(anyColor(random), BLACK, 0.6), random.between(0.05, 0.45))
-      brush.tint(
-        [random.between(0, 1000), -100],
-        blend(WHITE, anyColor(random), random.between(0, 0.15)),
-        [random.between(0, 1000), 1000],
-        dim,
-      )
+      drawLighting(brush, random)
       brush.mottle(1.3, 1.3, random.between(0.01, 0.06))
     })
+    const outline = cut.map(([x, y]) => place(x / size.width, y / size.height))
     return {
-      photo: encodeImage(image, "jpg"),
-      outline: outline.map(([x, y]) => [clamp(x / frame.width, 0, 1), clamp(y / frame.height, 0, 1)]),
+      photo: encodeImage(random.chance(0.35) ? softened(image, hold) : image, "jpg"),
+      outline: outline.map(([x, y]) => clampToPhoto([x / frame.width, y / frame.height])),
       dieCut,
-      backdrop,
+      setting,
     }
   })

@@ -17,9 +17,9 @@ export interface Band {
   cells: number
   /** Pixels between cells. */
   step: number
-  light: Float32Array
-  redness: Float32Array
-  blueness: Float32Array
+  light: Int16Array
+  redness: Int16Array
+  blueness: Int16Array
   bins: Int16Array
 }
 
@@ -33,50 +33,53 @@ const RAYS_PER_PAUSE = 32
 
 /** Each cell averages four pixels, spread over `width` across its ray. Past the photo's border, the border repeats. */
 export function* sampleBand(pyramid: Pyramid, rays: Ray[], cells: number, step: number, width: number): Generator<void, Band> {
-  const [light, redness, blueness] = [0, 1, 2].map(() => new Float32Array(rays.length * cells))
-  const bins = new Int16Array(rays.length * cells)
+  const [light, redness, blueness, bins] = [0, 1, 2, 3].map(() => new Int16Array(rays.length * cells))
   const band = { rays, cells, step, light, redness, blueness, bins }
   const level = clamp(Math.floor(Math.log2(step)), 0, pyramid.length - 1)
   const { width: columns, height: rows, rgba } = pyramid[level]
   const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, columns * rows)
-  const scale = 2 ** -level
+  // Places are in 4096ths of a pixel.
+  const fixed = (length: number): number => (length * 2 ** (12 - level)) | 0
 
-  // Without a JIT, locals cost much less than a module's constants.
   const sampleRay = (ray: number): void => {
-    const [lights, tintScales, lightBins, redBins, blueBins, limit] = [
-      LIGHT,
-      TINT_SCALE,
-      LIGHT_BINS,
-      RED_BINS,
-      BLUE_BINS,
-      TINT_LIMIT,
-    ]
-    const [outX, outY] = rays[ray].outward
-    const [along, across] = [step * scale, width * scale]
-    const [farX, farY] = [(outX * along - 3 * outY * across) / 8, (outY * along + 3 * outX * across) / 8]
-    const [nearX, nearY] = [(-3 * outX * along - outY * across) / 8, (-3 * outY * along + outX * across) / 8]
+    // Without a JIT, locals cost much less than a module's constants.
+    const lights = LIGHT
+    const tintScales = TINT_SCALE
+    const lightBins = LIGHT_BINS
+    const redBins = RED_BINS
+    const blueBins = BLUE_BINS
+    const limit = TINT_LIMIT
+    const outX = rays[ray].outward[0]
+    const outY = rays[ray].outward[1]
+    const farX = fixed((outX * step - 3 * outY * width) / 8)
+    const farY = fixed((outY * step + 3 * outX * width) / 8)
+    const nearX = fixed((-3 * outX * step - outY * width) / 8)
+    const nearY = fixed((-3 * outY * step + outX * width) / 8)
+    const stepX = fixed(outX * step)
+    const stepY = fixed(outY * step)
     const margin = Math.max(Math.abs(farX), Math.abs(farY), Math.abs(nearX), Math.abs(nearY))
-    const [right, bottom] = [columns - margin - 0.01, rows - margin - 0.01]
-    const [startX, startY] = pointOnRay(band, ray, 0)
-    for (let cell = 0, index = ray * cells; cell < cells; cell++, index++) {
-      let x = startX * scale + outX * along * cell
-      let y = startY * scale + outY * along * cell
-      x = x < margin ? margin : x > right ? right : x
-      y = y < margin ? margin : y > bottom ? bottom : y
-      const a = pixels[((y + farY) | 0) * columns + ((x + farX) | 0)]
-      const b = pixels[((y - farY) | 0) * columns + ((x - farX) | 0)]
-      const c = pixels[((y + nearY) | 0) * columns + ((x + nearX) | 0)]
-      const d = pixels[((y - nearY) | 0) * columns + ((x - nearX) | 0)]
+    const right = (columns << 12) - margin - 1
+    const bottom = (rows << 12) - margin - 1
+    const start = pointOnRay(band, ray, 0)
+    let rayX = fixed(start[0])
+    let rayY = fixed(start[1])
+    for (let index = ray * cells, end = index + cells; index < end; index++, rayX += stepX, rayY += stepY) {
+      const x = rayX < margin ? margin : rayX > right ? right : rayX
+      const y = rayY < margin ? margin : rayY > bottom ? bottom : rayY
+      const a = pixels[((y + farY) >> 12) * columns + ((x + farX) >> 12)]
+      const b = pixels[((y - farY) >> 12) * columns + ((x - farX) >> 12)]
+      const c = pixels[((y + nearY) >> 12) * columns + ((x + nearX) >> 12)]
+      const d = pixels[((y - nearY) >> 12) * columns + ((x - nearX) >> 12)]
       const redAndBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff)
       const red = redAndBlue & 0xffff
       const green = ((a & 0xff00) + (b & 0xff00) + (c & 0xff00) + (d & 0xff00)) >> 8
       const blue = redAndBlue >> 16
       const brightness = (red + green + green + blue) >> 2
-      const tintScale = tintScales[brightness] / 4
-      const redTint = (redness[index] = (red - green) * tintScale)
-      const blueTint = (blueness[index] = (blue - ((red + green) >> 1)) * tintScale)
+      const tintScale = tintScales[brightness]
+      const redTint = (redness[index] = ((red - green) * tintScale) >> 12)
+      const blueTint = (blueness[index] = ((blue - ((red + green) >> 1)) * tintScale) >> 12)
       light[index] = lights[brightness]
-      bins[index] = lightBins[brightness] + redBins[(redTint + limit) | 0] + blueBins[(blueTint + limit) | 0]
+      bins[index] = lightBins[brightness] + redBins[redTint + limit] + blueBins[blueTint + limit]
     }
   }
   for (let ray = 0; ray < rays.length; ray++) {

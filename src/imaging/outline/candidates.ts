@@ -3,7 +3,7 @@ import { pointOnRay, type Band } from "./band"
 
 /** Cells at either end of a ray that only give context. */
 export const CONTEXT_CELLS = 7
-const FAINTEST_SLOPE = 1.2
+const FAINTEST_SLOPE = 3
 
 /** A place on a ray where the colour changes, and so where the bib may end. */
 export interface Candidate {
@@ -12,21 +12,20 @@ export interface Candidate {
   point: Point
   /** The bib may also run out of the photo. */
   isPhotoBorder: boolean
-  /** How many like candidates lead up to it on the rays before, and on from it. */
-  before: number
-  after: number
+  /** What the networks are told about it. */
+  features: number[]
   /** That the bib's outer edge is here. */
   probability: number
 }
 
 /** For each cell, the change of colour from the cell before it to the one after. */
-export const slopesOf = ({ light, redness, blueness }: Band): Float32Array => {
-  const slopes = new Float32Array(light.length)
+export const slopesOf = ({ light, redness, blueness }: Band): Int16Array => {
+  const slopes = new Int16Array(light.length)
   for (let index = 1, end = light.length - 1; index < end; index++) {
     const l = light[index + 1] - light[index - 1]
     const r = redness[index + 1] - redness[index - 1]
     const b = blueness[index + 1] - blueness[index - 1]
-    slopes[index] = (l < 0 ? -l : l) + 0.7 * ((r < 0 ? -r : r) + (b < 0 ? -b : b))
+    slopes[index] = (l < 0 ? -l : l) + ((((r < 0 ? -r : r) + (b < 0 ? -b : b)) * 3) >> 2)
   }
   return slopes
 }
@@ -40,7 +39,7 @@ const exitCell = (band: Band, ray: number, { width, height }: Size): number => {
 }
 
 /** The `most` peaks of a ray's slope that stand out best from what lies just outside them. */
-export const candidatesOn = (band: Band, slopes: Float32Array, ray: number, photo: Size, most: number): Candidate[] => {
+export const candidatesOn = (band: Band, slopes: Int16Array, ray: number, photo: Size, most: number): Candidate[] => {
   const start = ray * band.cells
   const exit = exitCell(band, ray, photo)
   const end = band.cells - CONTEXT_CELLS
@@ -52,7 +51,7 @@ export const candidatesOn = (band: Band, slopes: Float32Array, ray: number, phot
     if (slope <= inner || slope < outer || slope < FAINTEST_SLOPE) continue
     const shift = (outer - inner) / (2 * (slope - (inner < outer ? inner : outer)))
     const roughness = slopes[index + 3] + slopes[index + 4] + slopes[index + 5] + slopes[index + 6]
-    peaks.push({ at: index - start + shift, prominence: slope / (roughness + 24) })
+    peaks.push({ at: index - start + shift, prominence: slope / (roughness + 48) })
   }
   const places = peaks
     .sort((a, b) => b.prominence - a.prominence)
@@ -64,40 +63,7 @@ export const candidatesOn = (band: Band, slopes: Float32Array, ray: number, phot
     cell: Math.round(at),
     point: pointOnRay(band, ray, at),
     isPhotoBorder: at === exit,
-    before: 0,
-    after: 0,
+    features: [],
     probability: 0,
   }))
-}
-
-/** From 0 to 1: whether two candidates on neighbouring rays look like one edge. */
-const likeness = ({ cells, light, redness, blueness }: Band, one: Candidate, other: Candidate): number => {
-  const a = one.ray * cells + one.cell
-  const b = other.ray * cells + other.cell
-  const l = light[a + 1] - light[a - 1]
-  const r = redness[a + 1] - redness[a - 1]
-  const u = blueness[a + 1] - blueness[a - 1]
-  const otherL = light[b + 1] - light[b - 1]
-  const otherR = redness[b + 1] - redness[b - 1]
-  const otherU = blueness[b + 1] - blueness[b - 1]
-  const sizes = l * l + r * r + u * u + otherL * otherL + otherR * otherR + otherU * otherU + 1
-  const jump = one.cell - other.cell
-  return (2 * (l * otherL + r * otherR + u * otherU)) / sizes / (1 + (jump * jump * jump * jump) / 150)
-}
-
-/** Fills in `before` or `after`. A sheet's edge runs on for long, unlike grain and lettering. */
-export const measureRuns = (band: Band, candidates: Candidate[][], side: "before" | "after"): void => {
-  const rays = side === "before" ? candidates : [...candidates].reverse()
-  for (let ray = 1; ray < rays.length; ray++) {
-    for (const candidate of rays[ray]) {
-      let longest = 0
-      for (const earlier of rays[ray - 1]) {
-        const jump = earlier.cell - candidate.cell
-        if (jump > 4 || jump < -4) continue
-        const run = likeness(band, candidate, earlier) * (1 + 0.95 * earlier[side])
-        if (run > longest) longest = run
-      }
-      candidate[side] = longest
-    }
-  }
 }

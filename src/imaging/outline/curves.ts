@@ -1,6 +1,7 @@
 import type { Point } from "@/types"
 import { clamp } from "@/utils/numbers"
-import { distanceBetween, pointBetween, turnOf } from "@/utils/shape/geometry"
+import { distanceBetween, fractionAlong, pointBetween, turnOf } from "@/utils/shape/geometry"
+import { lengthOf, spreadAround, spreadEvenly } from "@/utils/shape/outline"
 
 /** In the photo's pixels. The bib lies on the right of the way that it runs, so a closed one is clockwise. */
 export interface Curve {
@@ -16,8 +17,7 @@ export const pointAt = ({ points, isClosed }: Curve, index: number): Point => {
 
 const endToEnd = ({ points, isClosed }: Curve): Point[] => (isClosed ? [...points, points[0]] : points)
 
-export const lengthOf = (curve: Curve): number =>
-  endToEnd(curve).reduce((sum, point, index, all) => sum + (index > 0 ? distanceBetween(all[index - 1], point) : 0), 0)
+export const curveLength = (curve: Curve): number => lengthOf(endToEnd(curve))
 
 export const isClockwise = (points: Point[]): boolean =>
   points.reduce((sum, point, index) => sum + turnOf(points[0], point, points[(index + 1) % points.length]), 0) > 0
@@ -30,27 +30,13 @@ export const directionBetween = (from: Point, to: Point): Point => {
   return [(to[0] - from[0]) / length, (to[1] - from[1]) / length]
 }
 
-export const distanceToSegment = (point: Point, from: Point, to: Point): number => {
-  const x = to[0] - from[0]
-  const y = to[1] - from[1]
-  const fraction = ((point[0] - from[0]) * x + (point[1] - from[1]) * y) / (x * x + y * y || 1)
-  return distanceBetween(point, pointBetween(from, to, clamp(fraction, 0, 1)))
-}
+export const distanceToSegment = (point: Point, from: Point, to: Point): number =>
+  distanceBetween(point, pointBetween(from, to, fractionAlong(point, from, to)))
 
 /** Points at even steps of about `spacing`. An open curve keeps its ends. */
 export const resample = (curve: Curve, spacing: number): Curve => {
-  const path = endToEnd(curve)
-  const length = lengthOf(curve)
-  const steps = Math.max(3, Math.round(length / spacing))
-  const points: Point[] = [path[0]]
-  for (let index = 1, travelled = 0; index < path.length; index++) {
-    const segment = distanceBetween(path[index - 1], path[index])
-    while (points.length < steps && (points.length * length) / steps < travelled + segment) {
-      points.push(pointBetween(path[index - 1], path[index], ((points.length * length) / steps - travelled) / segment))
-    }
-    travelled += segment
-  }
-  return { ...curve, points: curve.isClosed ? points : [...points, path[path.length - 1]] }
+  const steps = Math.max(3, Math.round(curveLength(curve) / spacing))
+  return { ...curve, points: (curve.isClosed ? spreadAround : spreadEvenly)(curve.points, steps) }
 }
 
 /** Averages each point with `radius` neighbours on either side. An open curve is mirrored through its ends, which then stay. */

@@ -9,10 +9,13 @@ import { joined } from "./stretches"
 /** As fractions of the bib's size, which is the root of its area. */
 export const REACHES = { wide: 0.3, near: 0.11 }
 /** With this much support, no other guess is tried. */
-const AMPLE_SUPPORT = 0.85
-const LEAST_SUPPORT = 0.6
-/** The corner detector's answer is evidence too, so another outline must have this much more support. */
-const CORNERS_BONUS = 0.06
+const AMPLE_SUPPORT = 0.93
+const LEAST_SCORE = 0.55
+/** The corner detector's answer is evidence too. Without it, an outline needs this much more support. */
+const UNAIDED_COST = 0.25
+/** So does one that has twice or half the area of the corners. */
+const AREA_COST = 0.3
+const WIDE_COST = 0.02
 /** Of the photo's area. Anything smaller is more often a digit or a logo. */
 const SMALLEST_AREA = 0.03
 
@@ -30,19 +33,21 @@ function* searchFrom(overview: Overview, points: Point[], kinds: Exclude<SearchK
 export function* findOutline(overview: Overview, corners: Corners | null): Generator<void, Point[] | null> {
   const quad = corners?.map((corner) => scalePoint(corner, overview))
   const attempts = [
-    { guess: () => quad, kinds: ["near"] as const, bonus: CORNERS_BONUS },
-    { guess: () => quad, kinds: ["wide", "near"] as const, bonus: 0 },
-    { guess: () => standoutOval(overview), kinds: ["wide", "wide", "near"] as const, bonus: -CORNERS_BONUS },
+    { guess: () => quad, kinds: ["near"] as const, cost: 0 },
+    { guess: () => quad, kinds: ["wide", "near"] as const, cost: WIDE_COST },
+    { guess: () => standoutOval(overview), kinds: ["wide", "wide", "near"] as const, cost: quad ? 2 * WIDE_COST : UNAIDED_COST },
   ]
   let best: { curve: Curve; score: number } | null = null
-  for (const { guess, kinds, bonus } of attempts) {
+  for (const { guess, kinds, cost } of attempts) {
     const points = guess()
     if (!points) continue
     const edge = yield* searchFrom(overview, points, [...kinds])
-    const [curve, score] = [joined(edge), edge.support + bonus]
-    if (areaOf(curve.points) < SMALLEST_AREA * overview.width * overview.height) continue
-    if (score > (best?.score ?? LEAST_SUPPORT)) best = { curve, score }
-    if (edge.support >= (bonus > 0 ? 0.93 : AMPLE_SUPPORT)) break
+    const curve = joined(edge)
+    const area = areaOf(curve.points)
+    if (area < SMALLEST_AREA * overview.width * overview.height) continue
+    const score = edge.support - cost - (quad ? AREA_COST * Math.abs(Math.log2(area / areaOf(quad))) : 0)
+    if (score > (best?.score ?? LEAST_SCORE)) best = { curve, score }
+    if (edge.support >= AMPLE_SUPPORT) break
   }
   return best && normalised(yield* finishEdge(overview, best.curve, REACHES.near * sizeOfBib(best.curve.points)), true, overview)
 }

@@ -1,6 +1,6 @@
 import type { Point, Size } from "@/types"
-import { clampToPhoto } from "@/utils/shape/geometry"
-import { outerEdge } from "@/utils/shape/outerEdge"
+import { clampToPhoto, normalisePoint } from "@/utils/shape/geometry"
+import { closePath } from "@/utils/shape/outline"
 import type { Curve } from "./curves"
 import { searchEdge, SEARCHES } from "./edgeSearch"
 import type { Overview } from "./overview"
@@ -8,7 +8,7 @@ import { scissorLine } from "./scissors"
 import { joined } from "./stretches"
 
 /** As a fraction of the reach of the search before. */
-export const FINE_REACH = 0.28
+export const FINE_REACH = 0.24
 
 /** Moves an edge that a search with this reach has found onto the very pixels, and smooths it. */
 export function* finishEdge(overview: Overview, rough: Curve, reach: number): Generator<void, Point[]> {
@@ -19,10 +19,7 @@ export function* finishEdge(overview: Overview, rough: Curve, reach: number): Ge
 }
 
 /** From pixels to 0..1. A closed outline loses any loop that it has made. */
-export const normalised = (points: Point[], isClosed: boolean, { width, height }: Size): Point[] => {
-  const fractions = points.map(([x, y]) => clampToPhoto([x / width, y / height]))
-  return (isClosed && points.length > 3 ? outerEdge(fractions) : fractions).map(([x, y]) => [
-    Math.round(Math.abs(x) * 1e5) / 1e5,
-    Math.round(Math.abs(y) * 1e5) / 1e5,
-  ])
+export const normalised = (points: Point[], isClosed: boolean, photo: Size): Point[] => {
+  const fractions = points.map((point) => clampToPhoto(normalisePoint(point, photo)))
+  return isClosed ? closePath(fractions) : fractions
 }

@@ -1,22 +1,29 @@
+import { ONE } from "./colors"
+
+/** Weights are whole numbers, in 256ths. */
+export const WEIGHT_BITS = 8
+
 /** For each unit, a weight for each input and then its bias. */
-export type Layer = number[][]
+type Layer = number[][]
 
 /** Hidden layers of rectified units, in multiples of four, and a last layer of one unit. */
 export type Network = Layer[]
 
 /** Four units at a time, which is nearly twice as quick without a JIT. */
-export const activate = (layer: Layer, inputs: number[]): number[] => {
+const activate = (layer: Layer, inputs: number[]): number[] => {
   const outputs: number[] = []
   const count = inputs.length
+  const one = ONE
+  const bits = WEIGHT_BITS
   for (let unit = 0; unit < layer.length; unit += 4) {
     const first = layer[unit]
     const second = layer[unit + 1]
     const third = layer[unit + 2]
     const fourth = layer[unit + 3]
-    let a = first[count]
-    let b = second[count]
-    let c = third[count]
-    let d = fourth[count]
+    let a = first[count] * one
+    let b = second[count] * one
+    let c = third[count] * one
+    let d = fourth[count] * one
     for (let index = 0; index < count; index++) {
       const input = inputs[index]
       if (input === 0) continue
@@ -25,19 +32,19 @@ export const activate = (layer: Layer, inputs: number[]): number[] => {
       c += third[index] * input
       d += fourth[index] * input
     }
-    outputs.push(a > 0 ? a : 0, b > 0 ? b : 0, c > 0 ? c : 0, d > 0 ? d : 0)
+    outputs.push(a > 0 ? a >> bits : 0, b > 0 ? b >> bits : 0, c > 0 ? c >> bits : 0, d > 0 ? d >> bits : 0)
   }
   return outputs
 }
-
-export const weigh = (weights: number[], inputs: number[]): number =>
-  inputs.reduce((sum, input, index) => sum + input * weights[index], weights[inputs.length])
 
 /** The log odds of a candidate against its ray having no edge of the bib at all. */
 export const logOdds = (network: Network, features: number[]): number => {
   let values = features
   for (let layer = 0; layer < network.length - 1; layer++) values = activate(network[layer], values)
-  return weigh(network[network.length - 1][0], values)
+  const weights = network[network.length - 1][0]
+  let sum = weights[values.length] * ONE
+  for (let index = 0; index < values.length; index++) sum += weights[index] * values[index]
+  return sum / (ONE << WEIGHT_BITS)
 }
 
 /** A ray crosses the bib's outer edge once at most, so its candidates compete. */

@@ -1,10 +1,9 @@
 import type { Point, Size } from "@/types"
-import { clamp } from "@/utils/numbers"
 import { colorDistance, sampleBand, type Band, type Ray } from "./band"
-import { emptyHistogram, typicality } from "./colors"
+import { histogramOf, ONE, typicality } from "./colors"
 import type { Pyramid } from "./pyramid"
 
-const LONG_EDGE_CELLS = 72
+const LONG_EDGE_CELLS = 64
 const BORDER_CELLS = 2
 
 /** What the whole photo says about the surface under the bib, on a coarse grid. */
@@ -13,32 +12,35 @@ export interface Overview extends Size {
   /** A ray for each row. */
   grid: Band
   /** For each colour bin, how typical it is of the photo's border. */
-  likeBorder: Float32Array
-  /** For each cell, from 0 to 1: how much the colour changes on the gentlest way in from the border. */
-  depth: Float32Array
+  likeBorder: Uint8Array
+  /** For each cell, from 0 to ONE: how much the colour changes on the gentlest way in from the border. */
+  depth: Int32Array
 }
 
 /** Steps no rougher than most of the photo's are the surface's grain, and count for nothing. */
-function* measureDepth(grid: Band): Generator<void, Float32Array> {
+function* measureDepth(grid: Band): Generator<void, Int32Array> {
   const { cells: columns, light } = grid
   const count = light.length
-  const [toLeft, toAbove] = [1, columns].map((stride) =>
+  const [across, down] = [1, columns].map((stride) =>
     light.map((_, cell) => (cell < stride ? 0 : colorDistance(grid, cell, cell - stride))),
   )
-  const grain = 1 + 1.5 * toLeft.slice().sort()[count >> 1]
-  const [across, down] = [toLeft, toAbove].map((steps) => steps.map((step) => (step > grain ? step - grain : 0)))
-  const depth = new Float32Array(count)
-  for (let row = 1; row < grid.rays.length - 1; row++) depth.fill(Infinity, row * columns + 1, (row + 1) * columns - 1)
-  for (let round = 0; round < 2; round++) {
+  const grain = 2 + ((3 * across.slice().sort()[count >> 1]) >> 1)
+  const depth = new Int32Array(count)
+  for (let row = 1; row < grid.rays.length - 1; row++) depth.fill(1e6, row * columns + 1, (row + 1) * columns - 1)
+  for (const way of [1, -1, 1, -1]) {
     yield
-    for (let cell = columns; cell < count; cell++) {
-      depth[cell] = Math.min(depth[cell], depth[cell - 1] + across[cell], depth[cell - columns] + down[cell])
-    }
-    for (let cell = count - columns - 1; cell >= 0; cell--) {
-      depth[cell] = Math.min(depth[cell], depth[cell + 1] + across[cell + 1], depth[cell + columns] + down[cell + columns])
+    // A step is stored at the later of its two cells.
+    const [stepAcross, stepDown] = way > 0 ? [0, 0] : [1, columns]
+    for (let cell = way > 0 ? columns : count - columns - 1; cell >= 0 && cell < count; cell += way) {
+      const sideways = across[cell + stepAcross] - grain
+      const upright = down[cell + stepDown] - grain
+      const fromSide = depth[cell - way] + (sideways > 0 ? sideways : 0)
+      const fromRow = depth[cell - way * columns] + (upright > 0 ? upright : 0)
+      const least = fromSide < fromRow ? fromSide : fromRow
+      if (least < depth[cell]) depth[cell] = least
     }
   }
-  return depth.map((change) => change / (change + 30))
+  return depth.map((change) => (ONE * change) / (change + 60))
 }
 
 export function* surveyPhoto(pyramid: Pyramid): Generator<void, Overview> {
@@ -51,25 +53,24 @@ export function* surveyPhoto(pyramid: Pyramid): Generator<void, Overview> {
   }))
   const grid = yield* sampleBand(pyramid, rays, columns, step, step)
 
-  const [border, whole] = [emptyHistogram(), emptyHistogram()]
-  grid.bins.forEach((bin, cell) => {
-    const [column, row] = [cell % columns, Math.floor(cell / columns)]
-    whole.counts[bin]++
-    whole.total++
-    if (Math.min(column, row, columns - 1 - column, rows - 1 - row) >= BORDER_CELLS) return
-    border.counts[bin]++
-    border.total++
+  const atBorder = grid.bins.filter((_, cell) => {
+    const inRow = (cell + BORDER_CELLS) % columns
+    return inRow < 2 * BORDER_CELLS || cell < BORDER_CELLS * columns || cell >= (rows - BORDER_CELLS) * columns
   })
+  const likeBorder = typicality(histogramOf(atBorder), histogramOf(grid.bins))
   yield
-  return { width, height, pyramid, grid, likeBorder: typicality(border, whole), depth: yield* measureDepth(grid) }
+  return { width, height, pyramid, grid, likeBorder, depth: yield* measureDepth(grid) }
 }
 
-export const depthAt = ({ grid, depth }: Overview, x: number, y: number): number =>
-  depth[clamp((y / grid.step) | 0, 0, grid.rays.length - 1) * grid.cells + clamp((x / grid.step) | 0, 0, grid.cells - 1)]
+export const depthAt = ({ grid: { step, cells, rays }, depth }: Overview, x: number, y: number): number => {
+  const column = (x / step) | 0
+  const row = (y / step) | 0
+  return column < 0 || column >= cells || row < 0 || row >= rays.length ? 0 : depth[row * cells + column]
+}
 
 /** An oval over whatever stands out from the border, as a first guess at the bib. Null for an even photo. */
 export const standoutOval = ({ grid, likeBorder, depth }: Overview): Point[] | null => {
-  const standing = Array.from(depth, (value, cell) => Math.sqrt(value) * (1.05 - likeBorder[grid.bins[cell]]))
+  const standing = Array.from(depth, (value, cell) => Math.sqrt(value) * (1.05 * ONE - likeBorder[grid.bins[cell]]))
   const least = 0.35 * [...standing].sort((a, b) => b - a)[Math.floor(standing.length * 0.04)]
   const places = standing.flatMap((value, cell): Point[] =>
     value > least ? [[cell % grid.cells, Math.floor(cell / grid.cells)]] : [],

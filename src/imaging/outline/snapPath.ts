@@ -1,12 +1,12 @@
 import type { Point } from "@/types"
 import { scalePoint } from "@/utils/shape/geometry"
-import { isClockwise, lengthOf, reversed, type Curve } from "./curves"
+import { isClockwise, curveLength, reversed, type Curve } from "./curves"
 import { searchEdge } from "./edgeSearch"
 import { sizeOfBib } from "./findOutline"
 import { finishEdge, normalised } from "./finishEdge"
 import type { Overview } from "./overview"
 import { scissorLine } from "./scissors"
-import { easedBetween, stretchesOf, type Stretch } from "./stretches"
+import { easedBetween, stretchesOf, withoutScraps, type Stretch } from "./stretches"
 
 export interface SnapOptions {
   /** A fingertip, as a fraction of the photo's long edge. */
@@ -29,7 +29,7 @@ export function* snapPath(overview: Overview, path: Point[], options: SnapOption
   const { isClosed } = options
   const drawn: Curve = { points: path.map((point) => scalePoint(point, overview)), isClosed }
   const fingertip = options.reach * Math.max(overview.width, overview.height)
-  if (path.length < 2 || lengthOf(drawn) < fingertip) return path
+  if (path.length < 2 || curveLength(drawn) < fingertip) return path
   const reach = isClosed ? Math.min(fingertip, Math.max(LONGEST_REACH * sizeOfBib(drawn.points), fingertip / 2)) : fingertip
 
   // The bib may lie on either side of an open stroke.
@@ -37,7 +37,7 @@ export function* snapPath(overview: Overview, path: Point[], options: SnapOption
   const forwards = yield* searchEdge(overview, guide, "near", reach)
   const backwards = isClosed ? forwards : yield* searchEdge(overview, reversed(guide), "near", reach)
   const isBackwards = backwards.support > forwards.support
-  const found = stretchesOf(isBackwards ? backwards : forwards)
+  const found = stretchesOf(withoutScraps(isBackwards ? backwards : forwards))
   const stretches = isClosed ? rejoined(found) : found
   const isLoop = isClosed && stretches.length === 1
 

@@ -1,5 +1,6 @@
 import type { Point } from "@/types"
 import { distanceBetween, pointBetween } from "@/utils/shape/geometry"
+import type { Candidate } from "./candidates"
 import { directionBetween, distanceToSegment, pointAt, type Curve } from "./curves"
 import type { FoundEdge } from "./edgeSearch"
 
@@ -7,6 +8,13 @@ import type { FoundEdge } from "./edgeSearch"
 const BRIDGE_TOLERANCE = 0.5
 /** Candidates that give the edge's direction beside a gap. */
 const HEADING_SPAN = 4
+/** In rays. Gaps this short are always bridged, and so many at a stroke's end are left off. */
+const SHORT_GAP = 5
+const LOOSE_END = 1
+/** Of the reach. A finger that gains this much distance from one ray to the next is leaving the edge. */
+const LEAVING_STEP = 0.04
+/** In certain candidates, of which about six span a fingertip. */
+const LEAST_RUN = 9
 
 /** A part of a path that either lies on the bib's edge or follows the guide. */
 export interface Stretch {
@@ -30,40 +38,69 @@ const strayOf = (passed: Point[], bridge: Point[]): number =>
     ...passed.map((point) => Math.min(...bridge.slice(1).map((to, index) => distanceToSegment(point, bridge[index], to)))),
   )
 
-/**
- * Splits a search's result into stretches. Where the edge is hidden or too faint for a while, it is carried on straight
- * or to its corner, as long as the guide goes that way too.
- */
-export const stretchesOf = ({ guide, reach, route }: FoundEdge): Stretch[] => {
-  if (route.length === 0) return [{ points: guide.points, isOnEdge: false }]
+/** The guide's points on the rays between a candidate of the route and the next, or the end. */
+const passedAfter = ({ guide, route }: FoundEdge, index: number): Point[] => {
   const rays = guide.points.length
-  const edge: Curve = { points: route.map(({ point }) => point), isClosed: guide.isClosed }
+  const next = route[index + 1]?.ray ?? (guide.isClosed ? route[0].ray : rays)
+  const first = route[index].ray + 1
+  return Array.from({ length: (next - first + rays) % rays }, (_, step) => pointAt(guide, first + step))
+}
+
+/**
+ * Where the edge is hidden or too faint for a while, it is carried on straight or to its corner. This gives the points to
+ * add after a candidate, or null where the guide goes its own way.
+ */
+const bridgeAfter = (edge: FoundEdge, index: number): Point[] | null => {
+  const { guide, route, reach } = edge
+  if (index < route.length - 1 && route[index + 1].ray - route[index].ray <= 2) return []
+  const passed = passedAfter(edge, index)
+  if (!guide.isClosed && index === route.length - 1) return passed.length > LOOSE_END ? null : []
+
+  const found: Curve = { ...guide, points: route.map(({ point }) => point) }
+  // The candidates right beside a gap may already be bending into whatever hides the edge.
+  const [a, b, from, to, c, d] = [-HEADING_SPAN - 1, -1, 0, 1, 2, HEADING_SPAN + 2].map((step) => pointAt(found, index + step))
+  const corner = cornerBetween(a, b, c, d)
+  const isNear = corner && passed.some((point) => distanceBetween(point, corner) < reach)
+  const bridge = isNear && distanceToSegment(corner, from, to) < distanceBetween(from, to) ? [corner] : []
+  const endStray = Math.min(distanceBetween(from, passed[0] ?? from), distanceBetween(to, passed.at(-1) ?? to))
+  return passed.length <= SHORT_GAP || strayOf(passed, [from, ...bridge, to]) < Math.max(BRIDGE_TOLERANCE * reach, endStray) ? bridge : null
+}
+
+export const stretchesOf = (edge: FoundEdge): Stretch[] => {
+  const { guide, route } = edge
+  if (route.length === 0) return [{ points: guide.points, isOnEdge: false }]
   const stretches: Stretch[] = []
   const add = (points: Point[], isOnEdge: boolean): void => {
     const last = stretches.at(-1)
     if (last?.isOnEdge === isOnEdge) last.points.push(...points)
-    else if (points.length > 0) stretches.push({ points, isOnEdge })
+    else stretches.push({ points, isOnEdge })
   }
-
-  if (!guide.isClosed) add(guide.points.slice(0, route[0].ray), false)
-  route.forEach(({ ray, point }, index) => {
-    add([point], true)
-    if (!guide.isClosed && index === route.length - 1) return add(guide.points.slice(ray + 1), false)
-    const next = route[(index + 1) % route.length]
-    const passed = Array.from({ length: (next.ray - ray - 1 + rays) % rays }, (_, step) => pointAt(guide, ray + 1 + step))
-    if (passed.length < 2) return
-
-    // The candidates right beside a gap may already be bending into whatever hides the edge.
-    const [a, b, c, d] = [-HEADING_SPAN - 1, -1, 2, HEADING_SPAN + 2].map((step) => pointAt(edge, index + step))
-    const corner = cornerBetween(a, b, c, d)
-    const isNear = corner && Math.min(...passed.map((other) => distanceBetween(other, corner))) < reach
-    const bridge = isNear && distanceToSegment(corner, point, next.point) < distanceBetween(point, next.point) ? [corner] : []
-    const endStray = Math.min(distanceBetween(point, guide.points[ray]), distanceBetween(next.point, guide.points[next.ray]))
-    const isBridged =
-      strayOf(passed, [point, ...bridge, next.point]) < Math.max(BRIDGE_TOLERANCE * reach, endStray) || passed.length < 8
-    add(isBridged ? bridge : passed, isBridged)
+  if (!guide.isClosed && route[0].ray > LOOSE_END) add(guide.points.slice(0, route[0].ray), false)
+  route.forEach(({ point }, index) => {
+    const bridge = bridgeAfter(edge, index)
+    add([point, ...(bridge ?? [])], true)
+    if (!bridge) add(passedAfter(edge, index), false)
   })
   return stretches
+}
+
+/** Lets go of the edge where a finger starts to leave it, and of scraps of edge, such as a digit's, that it only passes. */
+export const withoutScraps = (edge: FoundEdge): FoundEdge => {
+  const { guide, route } = edge
+  const ends = route.flatMap((_, index) => (bridgeAfter(edge, index) ? [] : [index + 1]))
+  const startsAway = guide.isClosed ? ends.length > 0 : route[0]?.ray > LOOSE_END
+  if (!startsAway && ends.length === 0) return edge
+
+  const runs = [0, ...ends].map((start, index) => route.slice(start, ends[index]))
+  if (guide.isClosed) runs[0].unshift(...(runs.pop() ?? []))
+  const strayAt = ({ point, ray }: Candidate): number => distanceBetween(point, guide.points[ray])
+  const isLeaving = (last: Candidate, before: Candidate): boolean => strayAt(last) - strayAt(before) > LEAVING_STEP * edge.reach
+  const kept = runs.flatMap((run, index) => {
+    while (run.length > 1 && (index > 0 || startsAway) && isLeaving(run[0], run[1])) run.shift()
+    while (run.length > 1 && index < ends.length && isLeaving(run[run.length - 1], run[run.length - 2])) run.pop()
+    return run.reduce((sum, { probability }) => sum + probability, 0) < LEAST_RUN ? [] : run
+  })
+  return { ...edge, route: kept }
 }
 
 export const joined = (edge: FoundEdge): Curve => ({ ...edge.guide, points: stretchesOf(edge).flatMap(({ points }) => points) })

@@ -1,0 +1,184 @@
+import { BlendMode, Skia } from "@shopify/react-native-skia"
+import * as fc from "fast-check"
+import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
+import { distanceToSegment } from "@/imaging/outline/curves"
+import { analysePhoto } from "@/imaging/photoAnalysis"
+import type { EncodedImage, ImageExtension, Point, Size } from "@/types"
+import { distanceBetween, isOnPhoto, normalisePoint, scalePoint } from "@/utils/shape/geometry"
+import { spreadEvenly } from "@/utils/shape/outline"
+import { DIE_CUTS, type DieCutName } from "@testing/outlines/dieCuts"
+import { FINGERTIP, heartAt, unsteadyFinger } from "@testing/outlines/fingers"
+import { renderShapedScene, UNSEEN_SEED } from "@testing/outlines/shapedScene"
+import { CLEAN_PERCENT, strayPercent } from "@testing/outlines/stray"
+import { brushFor, type Brush } from "@testing/scenes/brush"
+import { BLACK, WHITE, type Rgb } from "@testing/scenes/colors"
+import { randomFrom } from "@testing/scenes/random"
+
+const PHOTO = { width: 800, height: 600 }
+const TABLE: Rgb = [120, 85, 55]
+const BLUE: Rgb = [20, 70, 170]
+const LOOP = { reach: FINGERTIP, isClosed: true }
+const STROKE = { reach: FINGERTIP, isClosed: false }
+
+let controller: AbortController
+beforeEach(() => void (controller = new AbortController()))
+afterEach(() => controller.abort())
+const analyse = (photo: EncodedImage) => analysePhoto(photo, controller.signal)
+
+const paint = (draw: (brush: Brush) => void, extension: ImageExtension = "jpg", size: Size = PHOTO) =>
+  withSkia((hold) =>
+    encodeImage(
+      drawOffscreen(size, hold, (canvas) => draw(brushFor(canvas, randomFrom(1), hold))),
+      extension,
+    ),
+  )
+
+const pixels = (...values: number[]): Point[] =>
+  values.flatMap((x, index): Point[] => (index % 2 ? [] : [[x, values[index + 1]]]))
+const onPhoto = (points: Point[]) => points.map((point) => normalisePoint(point, PHOTO))
+const inPixels = (points: Point[]) => points.map((point) => scalePoint(point, PHOTO))
+const distanceToPath = (point: Point, path: Point[]) =>
+  Math.min(...path.slice(1).map((to, index) => distanceToSegment(point, path[index], to)))
+
+const CORNERS = pixels(150, 120, 650, 120, 650, 480, 150, 480)
+/** Its white margin is much fainter against the table than the print is against the margin. */
+const marginedBib = paint((brush) => {
+  brush.fill([205, 198, 185])
+  brush.polygon(CORNERS, [245, 245, 245])
+  brush.box(162, 132, 476, 336, BLUE)
+  brush.box(200, 215, 400, 180, WHITE)
+  brush.text("418", 400, 365, 170, BLACK)
+  brush.mottle(2, 2, 0.03)
+})
+
+describe("outline", () => {
+  it.each(Object.keys(DIE_CUTS).map((name, index) => [name as DieCutName, index] as const))(
+    "finds a %s bib",
+    async (dieCut, index) => {
+      const { photo, outline } = renderShapedScene(UNSEEN_SEED + index, { dieCut, setting: "wood", isClear: true })
+      expect(strayPercent(await analyse(photo).outline(), outline)).toBeLessThan(CLEAN_PERCENT)
+    },
+  )
+
+  it("takes in a white margin", async () => {
+    expect(strayPercent(await analyse(marginedBib).outline(), onPhoto(CORNERS))).toBeLessThan(0.5)
+  })
+
+  it.each([
+    ["a bare table", paint((brush) => brush.fill(TABLE))],
+    ["a 1 by 1 photo", paint((brush) => brush.fill(TABLE), "jpg", { width: 1, height: 1 })],
+    ["a thin strip", paint((brush) => brush.fill(TABLE), "jpg", { width: 2000, height: 3 })],
+    ["a wholly transparent image", paint(() => {}, "png")],
+  ])("offers nothing for %s", async (_, photo) => {
+    expect(await analyse(photo).outline()).toBeNull()
+  })
+
+  it("rejects bytes that are no image", async () => {
+    await expect(analyse({ ...PHOTO, bytes: Uint8Array.of(1, 2, 3), extension: "jpg" }).outline()).rejects.toThrow(
+      "can't be read",
+    )
+  })
+})
+
+describe("snap", () => {
+  it.each(["clockwise", "anticlockwise"])("moves a loop drawn %s to the outer edge, with sharp corners", async (way) => {
+    const finger = unsteadyFinger(onPhoto(CORNERS), PHOTO, randomFrom(3))
+    const snapped = await analyse(marginedBib).snap(way === "clockwise" ? finger : finger.reverse(), LOOP)
+    expect(strayPercent(snapped, onPhoto(CORNERS))).toBeLessThan(0.5)
+    for (const corner of CORNERS)
+      expect(Math.min(...inPixels(snapped).map((point) => distanceBetween(point, corner)))).toBeLessThan(2)
+  })
+
+  it("leaves a heart across the digits as it was drawn", async () => {
+    const heart = heartAt([0.5, 0.5], 0.16, PHOTO)
+    const snapped = inPixels(await analyse(marginedBib).snap(heart, LOOP))
+    for (const point of snapped) expect(distanceToPath(point, inPixels([...heart, heart[0]]))).toBeLessThan(4)
+  })
+
+  it("snaps the sides of a loop that lie near the edge, and keeps the one that cuts across the bib", async () => {
+    const loop = spreadEvenly(pixels(140, 110, 440, 110, 440, 490, 140, 490, 140, 110), 80).slice(1)
+    const snapped = await analyse(marginedBib).snap(onPhoto(loop), LOOP)
+    expect(strayPercent(snapped, onPhoto(pixels(150, 120, 440, 120, 440, 480, 150, 480)))).toBeLessThan(1.5)
+  })
+
+  it.each([
+    ["left to right", pixels(300, 105, 660, 112, 664, 300)],
+    ["right to left", pixels(664, 300, 660, 112, 300, 105)],
+  ])("snaps a stroke drawn %s round a corner, in its own direction", async (_, stroke) => {
+    const snapped = inPixels(await analyse(marginedBib).snap(onPhoto(spreadEvenly(stroke, 40)), STROKE))
+    for (const point of snapped) expect(distanceToPath(point, CORNERS)).toBeLessThan(1.5)
+    expect(distanceBetween(snapped[0], stroke[0])).toBeLessThan(25)
+    expect(distanceBetween(snapped[snapped.length - 1], stroke[2])).toBeLessThan(25)
+  })
+
+  it("leaves a loop that is more than a fingertip from the edge", async () => {
+    const loose = onPhoto(pixels(80, 50, 720, 50, 720, 550, 80, 550))
+    expect(strayPercent(await analyse(marginedBib).snap(loose, LOOP), loose)).toBeLessThan(0.5)
+  })
+
+  it("gives points on the photo for any scribble", async () => {
+    const { snap } = analyse(marginedBib)
+    const fraction = fc.integer({ min: 0, max: 40 }).map((value) => value / 40)
+    const scribble = fc.array(fc.tuple(fraction, fraction), { maxLength: 12 })
+    await fc.assert(
+      fc.asyncProperty(scribble, fc.constantFrom(0.004, 0.05, 0.2), fc.boolean(), async (path, reach, isClosed) => {
+        expect((await snap(path, { reach, isClosed })).every(isOnPhoto)).toBe(true)
+      }),
+      { seed: 15, numRuns: 40 },
+    )
+  })
+})
+
+describe("cutOutOutline", () => {
+  const SHIELD = pixels(100, 50, 700, 50, 700, 400, 400, 600, 100, 400)
+
+  it("follows the transparent surround, past holes and specks, and is the outline offered", async () => {
+    const analysis = analyse(
+      paint((brush) => {
+        brush.polygon(SHIELD, BLACK)
+        brush.box(20, 300, 3, 3, BLUE)
+        const hole = Skia.Paint()
+        hole.setBlendMode(BlendMode.Clear)
+        brush.canvas.drawCircle(150, 100, 20, hole)
+      }, "png"),
+    )
+    const outline = await analysis.cutOutOutline()
+    expect(strayPercent(outline, onPhoto(SHIELD))).toBeLessThan(0.2)
+    expect(await analysis.outline()).toEqual(outline)
+  })
+
+  it("keeps every piece of a bib that is in two", async () => {
+    const pieces = paint((brush) => [100, 450].forEach((left) => brush.box(left, 100, 250, 400, BLUE)), "png")
+    expect(
+      strayPercent(await analyse(pieces).cutOutOutline(), onPhoto(pixels(100, 100, 700, 100, 700, 500, 100, 500))),
+    ).toBeLessThan(0.1)
+  })
+
+  it.each(["jpg", "png"] as const)("is null for an opaque %s", async (extension) => {
+    expect(await analyse(paint((brush) => brush.fill(TABLE), extension)).cutOutOutline()).toBeNull()
+  })
+})
+
+describe("an analysis", () => {
+  afterEach(() => jest.restoreAllMocks())
+
+  it("decodes the photo once, when first asked, and frees it when cancelled", async () => {
+    const decode = jest.spyOn(Skia.Image, "MakeImageFromEncoded")
+    const analysis = analyse(marginedBib)
+    expect(decode).not.toHaveBeenCalled()
+    await Promise.all([analysis.corners(), analysis.outline(), analysis.snap(onPhoto(CORNERS), LOOP)])
+    expect(decode).toHaveBeenCalledTimes(1)
+    const dispose = jest.spyOn(decode.mock.results[0].value, "dispose")
+    controller.abort()
+    expect(dispose).toHaveBeenCalledTimes(1)
+  })
+
+  it("gives up what is under way when cancelled", async () => {
+    const analysis = analyse(marginedBib)
+    await analysis.corners()
+    const path = onPhoto(CORNERS)
+    const answers = Promise.all([analysis.outline(), analysis.cornersAround([0.5, 0.5]), analysis.snap(path, LOOP)])
+    controller.abort()
+    expect(await answers).toEqual([null, null, path])
+  })
+})
