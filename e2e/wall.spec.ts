@@ -2,7 +2,7 @@ import { listImages, readRows, removeImage } from "@testing/browserStorage"
 import { centreOf, fingerOn } from "@testing/touch"
 import { isWallDrawn } from "@testing/wallProbes"
 import { expect, test } from "./support/app"
-import { applyFilter, expectAtTop, tapYear } from "./support/wall"
+import { applyFilter, expectAtTop, tapYear, tileWidth } from "./support/wall"
 
 const FAMILY = { count: 300, years: 23, runners: ["Me", "Zoë", "Łukasz"] }
 
@@ -116,15 +116,14 @@ test("the place is kept after Detail, another tab, rotation and a delete", async
   await app.tab("Wall")
   await expectSameRow()
 
-  const tileWidth = async () => (await app.tiles.first().boundingBox()).width
   for (const size of [
     { width: 844, height: 390 },
     { width: 820, height: 1180 },
     { width: 390, height: 844 },
   ]) {
-    const before = await tileWidth()
+    const before = await tileWidth(page)
     await page.setViewportSize(size)
-    await expect.poll(tileWidth).not.toBe(before)
+    await expect.poll(() => tileWidth(page)).not.toBe(before)
     await expect.poll(() => topRow(page)).toContain(row[0])
   }
   await expectSameRow()
@@ -139,12 +138,12 @@ test("the place is kept after Detail, another tab, rotation and a delete", async
 test("the place is kept when a delete makes the rows step", async ({ app, page }) => {
   await app.startWith({ count: 61, years: 15 })
   await tapYear(page, 2018)
-  const { width } = await app.tiles.first().boundingBox()
+  const width = await tileWidth(page)
   await page.getByRole("button", { name: /2017/ }).first().tap()
   await app.tap("Delete")
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).tap()
   await expectAtTop(page, 2018)
-  expect((await app.tiles.first().boundingBox()).width / width).toBeCloseTo(5 / 4, 1)
+  expect((await tileWidth(page)) / width).toBeCloseTo(5 / 4, 1)
 })
 
 test("a new bib is brought into view, and the wall says so if a filter hides it", async ({ app, page }) => {

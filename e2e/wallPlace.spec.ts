@@ -1,7 +1,7 @@
 import { centreOf, fingerOn } from "@testing/touch"
 import { isWallDrawn } from "@testing/wallProbes"
 import { expect, test } from "./support/app"
-import { applyFilter, expectAtTop, tapYear } from "./support/wall"
+import { applyFilter, expectAtTop, tapYear, tileWidth } from "./support/wall"
 
 const PLAN = { count: 92, years: 23 }
 const UPRIGHT = { width: 390, height: 844 }
@@ -9,7 +9,7 @@ const ON_ITS_SIDE = { width: 844, height: 390 }
 
 const turn = async (page, size) => {
   await page.setViewportSize(size)
-  await expect.poll(async () => (await page.getByTestId("bib-tile").first().boundingBox()).width > 100).toBe(size === ON_ITS_SIDE)
+  await expect.poll(async () => (await tileWidth(page)) > 100).toBe(size === ON_ITS_SIDE)
 }
 
 test("the oldest year stays at the top through a turn and back, and a tap on a printed year picks it", async ({ app, page }) => {

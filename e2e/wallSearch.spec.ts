@@ -1,4 +1,5 @@
 import { expect, test } from "./support/app"
+import { tileWidth } from "./support/wall"
 
 const RACES = [
   { name: "Zürich Marathon", date: "2024-04-21", notes: "Rain all day" },
@@ -8,12 +9,12 @@ const RACES = [
 
 test("the wall, its headers and its strip follow the search, which combines with the filters", async ({ app, page }) => {
   await app.startWith({ races: RACES })
-  const { width } = await app.tiles.first().boundingBox()
+  const width = await tileWidth(page)
   await app.tap("Search")
   await page.keyboard.type("zurich")
   await expect(app.tiles).toHaveCount(2)
   await expect(page.getByTestId(/year-jump/)).toHaveText(["2024", "2023"])
-  expect((await app.tiles.first().boundingBox()).width / width).toBeCloseTo(3 / 2, 1)
+  expect((await tileWidth(page)) / width).toBeCloseTo(3 / 2, 1)
 
   for (const name of ["Filters", "Zoë"]) await app.tap(name)
   await expect(app.text("1 bib matches")).toBeVisible()

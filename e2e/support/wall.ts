@@ -15,3 +15,6 @@ export const tapYear = async (page, year) => {
 export const applyFilter = async (app, ...choices) => {
   for (const name of ["Filters", ...choices, "Apply"]) await app.tap(name)
 }
+
+/** In one step, since a tile may be gone by a second one. */
+export const tileWidth = (page) => page.evaluate(() => document.querySelector("[data-testid=bib-tile]").offsetWidth)

@@ -3,13 +3,16 @@ import type { WallLayout } from "@/utils/wall/wallLayout"
 import { isDrawnWhole, sliceAt, slicesInView } from "@/utils/wall/wallSlices"
 
 // Filling in starts once the wall has stood still, and leaves room for touches between its steps.
-const PAUSE_MS = 600
+const PAUSE_MS = 300
 const STEP_MS = 20
 
 /** The slices that draw their tiles. Null for all. */
 export const DrawnSlices = createContext<ReadonlySet<number> | null>(null)
 
-/** A wall that is drawn whole starts with what is in view, and gains one slice at a time, the nearest first. */
+/**
+ * The wall starts with what is in view. One that is drawn whole then gains a slice at a time, the nearest first.
+ * A larger one is done in one step, since the list holds only a few slices more.
+ */
 export const useFillIn = (layout: WallLayout, topSlice: number): ReadonlySet<number> | null => {
   const { cell, bibCount, items } = layout
   // A change in any of these moves most tiles, so the wall starts again from what is in view.
@@ -18,7 +21,7 @@ export const useFillIn = (layout: WallLayout, topSlice: number): ReadonlySet<num
   if (filled.arrangement !== arrangement) setFilled({ arrangement, slices: [], from: -1 })
 
   const sliceCount = sliceAt(items[items.length - 1].top + cell.height) + 1
-  const isComplete = !isDrawnWhole(layout) || filled.slices.length >= sliceCount
+  const isComplete = filled.slices.length >= (isDrawnWhole(layout) ? sliceCount : 1)
   const drawn = useMemo(
     () => (isComplete ? null : new Set([...filled.slices, ...slicesInView(layout, topSlice)])),
     [isComplete, filled, layout, topSlice],
