@@ -1,53 +1,56 @@
 import type { Corners, Point } from "@/types"
-import { areaOf, scalePoint } from "@/utils/shape/geometry"
-import type { Curve } from "./curves"
-import { searchEdge, type FoundEdge, type SearchKind } from "./edgeSearch"
+import { areaOf, clampToPhoto, scalePoint } from "@/utils/shape/geometry"
+import { searchEdge, type FoundEdge } from "./edgeSearch"
 import { finishEdge, normalised } from "./finishEdge"
 import { standoutOval, type Overview } from "./overview"
 import { joined } from "./stretches"
 
 /** As fractions of the bib's size, which is the root of its area. */
 export const REACHES = { wide: 0.3, near: 0.11 }
-/** With this much support, no other guess is tried. */
-const AMPLE_SUPPORT = 0.93
-const LEAST_SCORE = 0.55
-/** The corner detector's answer is evidence too. Without it, an outline needs this much more support. */
+/** An outline's score is its support, less the costs below. With an ample one, no other guess is tried. */
+const AMPLE_SCORE = 0.75
+const LEAST_SCORE = 0.6
+/** The corner detector's answer is evidence too. This is the cost of having none, or of being quite unlike it. */
 const UNAIDED_COST = 0.25
-/** So does one that has twice or half the area of the corners. */
-const AREA_COST = 0.3
-const WIDE_COST = 0.02
+/** For each fraction of the corners' area that an outline lacks, and that it adds. Print is likelier to mislead than surface. */
+const SHRINKING_COST = 0.6
+const GROWING_COST = 0.1
+/** Areas that differ by less than this fraction are one outline. */
+const SAME_AREA = 0.012
 /** Of the photo's area. Anything smaller is more often a digit or a logo. */
 const SMALLEST_AREA = 0.03
 
 export const sizeOfBib = (points: Point[]): number => Math.sqrt(areaOf(points))
 
-/** Each search starts from what the one before it found. */
-function* searchFrom(overview: Overview, points: Point[], kinds: Exclude<SearchKind, "fine">[]): Generator<void, FoundEdge> {
-  const [kind, ...later] = kinds
-  const guide: Curve = { points, isClosed: true }
-  const edge = yield* searchEdge(overview, guide, kind, REACHES[kind] * sizeOfBib(points))
-  return later.length > 0 ? yield* searchFrom(overview, joined(edge).points, later) : edge
+const searchFrom = (overview: Overview, points: Point[], kind: keyof typeof REACHES): Generator<void, FoundEdge> =>
+  searchEdge(overview, { points, isClosed: true }, kind, REACHES[kind] * sizeOfBib(points))
+
+function* widened(overview: Overview, points: Point[]): Generator<void, Point[]> {
+  return joined(yield* searchFrom(overview, points, "wide")).points
 }
 
 /** The bib's outline from 0 to 1, clockwise, or null when unsure. `corners` are the corner detector's. */
 export function* findOutline(overview: Overview, corners: Corners | null): Generator<void, Point[] | null> {
-  const quad = corners?.map((corner) => scalePoint(corner, overview))
-  const attempts = [
-    { guess: () => quad, kinds: ["near"] as const, cost: 0 },
-    { guess: () => quad, kinds: ["wide", "near"] as const, cost: WIDE_COST },
-    { guess: () => standoutOval(overview), kinds: ["wide", "wide", "near"] as const, cost: quad ? 2 * WIDE_COST : UNAIDED_COST },
-  ]
-  let best: { curve: Curve; score: number } | null = null
-  for (const { guess, kinds, cost } of attempts) {
-    const points = guess()
-    if (!points) continue
-    const edge = yield* searchFrom(overview, points, [...kinds])
-    const curve = joined(edge)
-    const area = areaOf(curve.points)
-    if (area < SMALLEST_AREA * overview.width * overview.height) continue
-    const score = edge.support - cost - (quad ? AREA_COST * Math.abs(Math.log2(area / areaOf(quad))) : 0)
-    if (score > (best?.score ?? LEAST_SCORE)) best = { curve, score }
-    if (edge.support >= AMPLE_SUPPORT) break
+  const quad = corners?.map((corner) => scalePoint(clampToPhoto(corner), overview))
+  let best = { points: [] as Point[], score: 0 }
+  function* tryGuess(guess: Point[]): Generator<void, void> {
+    if (areaOf(guess) < SMALLEST_AREA * overview.width * overview.height) return
+    const edge = yield* searchFrom(overview, guess, "near")
+    const { points } = joined(edge)
+    const growth = quad ? areaOf(points) / areaOf(quad) - 1 : Infinity
+    const score = edge.support - Math.min(UNAIDED_COST, Math.max(GROWING_COST * growth, -SHRINKING_COST * growth))
+    if (score > best.score) best = { points, score }
   }
-  return best && normalised(yield* finishEdge(overview, best.curve, REACHES.near * sizeOfBib(best.curve.points)), true, overview)
+
+  if (quad) {
+    yield* tryGuess(quad)
+    const wider = yield* widened(overview, quad)
+    if (best.score < AMPLE_SCORE || Math.abs(areaOf(wider) / areaOf(best.points) - 1) > SAME_AREA) yield* tryGuess(wider)
+  }
+  const oval = best.score < AMPLE_SCORE && standoutOval(overview)
+  if (oval) yield* tryGuess(yield* widened(overview, yield* widened(overview, oval)))
+  if (best.score < LEAST_SCORE) return null
+
+  const { points } = best
+  return normalised(yield* finishEdge(overview, { points, isClosed: true }, REACHES.near * sizeOfBib(points)), true, overview)
 }

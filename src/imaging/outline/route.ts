@@ -3,7 +3,7 @@ import type { Candidate } from "./candidates"
 const LEAST_PROBABILITY = 0.02
 /** Costs are in units of one certain candidate. */
 const CANDIDATE_COST = 0.2
-const TURN_COST = 1.1
+const TURN_COST = 1.6
 const DETOUR_COST = 0.2
 const RESTART_COST = 2.5
 /** Over a longer gap, the route starts anew. */

@@ -6,7 +6,7 @@ import { sizeOfBib } from "./findOutline"
 import { finishEdge, normalised } from "./finishEdge"
 import type { Overview } from "./overview"
 import { scissorLine } from "./scissors"
-import { easedBetween, stretchesOf, withoutScraps, type Stretch } from "./stretches"
+import { easedBetween, joined, stretchesOf, TRACING_SUPPORT, withoutScraps, type Stretch } from "./stretches"
 
 export interface SnapOptions {
   /** A fingertip, as a fraction of the photo's long edge. */
@@ -16,6 +16,9 @@ export interface SnapOptions {
 
 /** Of a loop's size. Rays that reach further cross in its middle. */
 const LONGEST_REACH = 0.2
+const CLEAR_SUPPORT = 0.95
+/** Of the first search's. */
+const SECOND_REACH = 0.7
 
 /** A loop that is cut open inside a stretch has that stretch at both ends. */
 const rejoined = (stretches: Stretch[]): Stretch[] => {
@@ -37,7 +40,12 @@ export function* snapPath(overview: Overview, path: Point[], options: SnapOption
   const forwards = yield* searchEdge(overview, guide, "near", reach)
   const backwards = isClosed ? forwards : yield* searchEdge(overview, reversed(guide), "near", reach)
   const isBackwards = backwards.support > forwards.support
-  const found = stretchesOf(withoutScraps(isBackwards ? backwards : forwards))
+  const first = withoutScraps(isBackwards ? backwards : forwards)
+  // Rays from a first result meet the edge more squarely, and see the colours on its two sides apart.
+  const isUnclear = first.support >= TRACING_SUPPORT && first.support < CLEAR_SUPPORT
+  const found = stretchesOf(
+    isUnclear ? withoutScraps(yield* searchEdge(overview, joined(first), "near", SECOND_REACH * reach)) : first,
+  )
   const stretches = isClosed ? rejoined(found) : found
   const isLoop = isClosed && stretches.length === 1
 

@@ -14,7 +14,10 @@ const LOOSE_END = 1
 /** Of the reach. A finger that gains this much distance from one ray to the next is leaving the edge. */
 const LEAVING_STEP = 0.04
 /** In certain candidates, of which about six span a fingertip. */
-const LEAST_RUN = 9
+const LEAST_RUN = 3
+const LEAST_LONE_RUN = 15
+/** With this much support, a path is meant to follow the bib. */
+export const TRACING_SUPPORT = 0.25
 
 /** A part of a path that either lies on the bib's edge or follows the guide. */
 export interface Stretch {
@@ -52,9 +55,9 @@ const passedAfter = ({ guide, route }: FoundEdge, index: number): Point[] => {
  */
 const bridgeAfter = (edge: FoundEdge, index: number): Point[] | null => {
   const { guide, route, reach } = edge
-  if (index < route.length - 1 && route[index + 1].ray - route[index].ray <= 2) return []
   const passed = passedAfter(edge, index)
   if (!guide.isClosed && index === route.length - 1) return passed.length > LOOSE_END ? null : []
+  if (passed.length < 2) return []
 
   const found: Curve = { ...guide, points: route.map(({ point }) => point) }
   // The candidates right beside a gap may already be bending into whatever hides the edge.
@@ -62,8 +65,10 @@ const bridgeAfter = (edge: FoundEdge, index: number): Point[] | null => {
   const corner = cornerBetween(a, b, c, d)
   const isNear = corner && passed.some((point) => distanceBetween(point, corner) < reach)
   const bridge = isNear && distanceToSegment(corner, from, to) < distanceBetween(from, to) ? [corner] : []
-  const endStray = Math.min(distanceBetween(from, passed[0] ?? from), distanceBetween(to, passed.at(-1) ?? to))
-  return passed.length <= SHORT_GAP || strayOf(passed, [from, ...bridge, to]) < Math.max(BRIDGE_TOLERANCE * reach, endStray) ? bridge : null
+  const endStray = Math.min(distanceBetween(from, passed[0]), distanceBetween(to, passed[passed.length - 1]))
+  return passed.length <= SHORT_GAP || strayOf(passed, [from, ...bridge, to]) < Math.max(BRIDGE_TOLERANCE * reach, endStray)
+    ? bridge
+    : null
 }
 
 export const stretchesOf = (edge: FoundEdge): Stretch[] => {
@@ -95,10 +100,11 @@ export const withoutScraps = (edge: FoundEdge): FoundEdge => {
   if (guide.isClosed) runs[0].unshift(...(runs.pop() ?? []))
   const strayAt = ({ point, ray }: Candidate): number => distanceBetween(point, guide.points[ray])
   const isLeaving = (last: Candidate, before: Candidate): boolean => strayAt(last) - strayAt(before) > LEAVING_STEP * edge.reach
+  const leastRun = edge.support < TRACING_SUPPORT ? LEAST_LONE_RUN : LEAST_RUN
   const kept = runs.flatMap((run, index) => {
     while (run.length > 1 && (index > 0 || startsAway) && isLeaving(run[0], run[1])) run.shift()
     while (run.length > 1 && index < ends.length && isLeaving(run[run.length - 1], run[run.length - 2])) run.pop()
-    return run.reduce((sum, { probability }) => sum + probability, 0) < LEAST_RUN ? [] : run
+    return run.reduce((sum, { probability }) => sum + probability, 0) < leastRun ? [] : run
   })
   return { ...edge, route: kept }
 }
