@@ -1,25 +1,28 @@
 import { useEffect, useState } from "react"
 import { explainFailure } from "@/utils/failures"
 
-export interface Loaded<T> {
+interface Outcome<T> {
   value?: T
   problem?: string
 }
 
-/** What `load` resolves to, or why it failed. Neither until it has ended. A new `load` starts again. */
-export const useLoaded = <T>(load: () => Promise<T> | undefined): Loaded<T> => {
-  const [outcome, setOutcome] = useState<Loaded<T> & { load: typeof load }>()
+export type Loaded<T> = Outcome<T> & { retry: () => void }
+
+/** What `load` resolves to, or why it failed. Neither until it has ended. A new `load` aborts the last and starts again. */
+export const useLoaded = <T>(load: (signal: AbortSignal) => Promise<T> | undefined): Loaded<T> => {
+  const [attempt, setAttempt] = useState(1)
+  const [ended, setEnded] = useState<Outcome<T> & { load: typeof load; attempt: number }>()
 
   useEffect(() => {
-    let isWanted = true
-    load()?.then(
-      (value) => isWanted && setOutcome({ load, value }),
-      (error: unknown) => isWanted && setOutcome({ load, problem: explainFailure(error) }),
+    const loading = new AbortController()
+    const end = (outcome: Outcome<T>): void => void (loading.signal.aborted || setEnded({ ...outcome, load, attempt }))
+    load(loading.signal)?.then(
+      (value) => end({ value }),
+      (error: unknown) => end({ problem: explainFailure(error) }),
     )
-    return () => {
-      isWanted = false
-    }
-  }, [load])
+    return () => loading.abort()
+  }, [load, attempt])
 
-  return outcome?.load === load ? outcome : {}
+  const { value, problem }: Outcome<T> = ended?.load === load && ended.attempt === attempt ? ended : {}
+  return { value, problem, retry: () => setAttempt(attempt + 1) }
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from "react"
+import { afterNextPaint } from "@/utils/afterNextPaint"
 
 type Run = (task: () => Promise<unknown>) => Promise<void>
 
@@ -12,7 +13,7 @@ export const useOneAtATime = (): [isBusy: boolean, run: Run] => {
     isRunning.current = true
     setBusy(true)
     try {
-      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
+      await afterNextPaint()
       await task()
     } finally {
       isRunning.current = false

@@ -11,7 +11,7 @@ interface WindowClass {
   isShort: boolean
   /** How much larger than usual text is drawn. */
   textScale: number
-  /** Too large for things to share a line. */
+  /** Too large for things to stand side by side. */
   hasLargeText: boolean
 }
 

@@ -5,6 +5,7 @@ import EditorLayout from "@/components/shape/EditorLayout"
 import OptionButton from "@/components/shape/OptionButton"
 import ResultPreview from "@/components/shape/ResultPreview"
 import ShapeStage from "@/components/shape/ShapeStage"
+import { usePhotoShown } from "@/components/shape/usePhotoShown"
 import { usePreviewPhoto } from "@/components/shape/usePreviewPhoto"
 import { useShapeEditing } from "@/components/shape/useShapeEditing"
 import AppText from "@/components/ui/AppText"
@@ -36,14 +37,15 @@ interface Props {
 }
 
 const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions, onChange, onSave }: Props): ReactElement => {
-  const { editing, tapSearch, edit, lookAround, draw, settle } = useShapeEditing(photo, start, foundCorners)
+  const [photoShown, onPhotoLoaded] = usePhotoShown()
+  const { editing, tapSearch, edit, lookAround, draw, settle } = useShapeEditing(photo, photoShown, start, foundCorners)
   const [isSnapped, setSnapped] = useState(true)
   const [refused, setRefused] = useState<Editing>()
   const [zoomResets, setZoomResets] = useState(0)
   const [isSaving, runSave] = useOneAtATime()
 
   const isWaiting = isSearching(editing) && isAtStart(editing)
-  const { previewPhoto, sceneNow } = usePreviewPhoto(photo, placeInFrame, !isWaiting)
+  const { previewPhoto, sceneNow } = usePreviewPhoto(photo, placeInFrame, isWaiting ? null : photoShown)
   const scene = previewPhoto?.scene
   // By value, so that a finding which changes nothing on screen is neither drawn again nor reported.
   const choiceJson = useMemo(() => JSON.stringify(choiceOf(editing, scene)), [editing, scene])
@@ -84,6 +86,7 @@ const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions,
           editing={editing}
           stage={size}
           zoomResets={zoomResets}
+          onPhotoLoaded={onPhotoLoaded}
           onPlaceCorners={(corners) => edit({ type: "placeCorners", corners })}
           onTap={lookAround}
           onStroke={(path, reach) => draw({ path, reach, isSnapped })}

@@ -25,13 +25,23 @@ interface Props {
   stage: Size
   /** The stage zooms out whenever this changes. */
   zoomResets: number
+  onPhotoLoaded: () => void
   onPlaceCorners: (corners: Corners) => void
   onTap: (point: Point) => void
   onStroke: (path: Point[], reach: number) => Promise<void>
 }
 
 /** The photo and its shape. The whole stage takes touches, so a handle can be moved from beside it. */
-const ShapeStage = ({ photo, editing, stage, zoomResets, onPlaceCorners, onTap, onStroke }: Props): ReactElement => {
+const ShapeStage = ({
+  photo,
+  editing,
+  stage,
+  zoomResets,
+  onPhotoLoaded,
+  onPlaceCorners,
+  onTap,
+  onStroke,
+}: Props): ReactElement => {
   const { quarterTurns } = editing
   const isTracing = editing.mode === "TRACE"
   const unturnedCorners = shownCorners(editing)
@@ -73,7 +83,7 @@ const ShapeStage = ({ photo, editing, stage, zoomResets, onPlaceCorners, onTap, 
   return (
     <DragSurface gesture={gesture} style={styles.stage}>
       <Animated.View testID="shape-photo" style={[styles.photo, rest, zoomed]}>
-        <TurnedPhoto uri={photo.uri} quarterTurns={quarterTurns} size={rest} />
+        <TurnedPhoto uri={photo.uri} quarterTurns={quarterTurns} size={rest} onLoadEnd={onPhotoLoaded} />
       </Animated.View>
       <ShapeOverlay
         shape={shape}

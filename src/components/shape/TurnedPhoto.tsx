@@ -9,9 +9,10 @@ interface Props {
   quarterTurns: number
   /** The box that the photo fills once it is turned. */
   size: Size
+  onLoadEnd?: () => void
 }
 
-const TurnedPhoto = ({ uri, quarterTurns, size }: Props): ReactElement => {
+const TurnedPhoto = ({ uri, quarterTurns, size, onLoadEnd }: Props): ReactElement => {
   const unturned = turnSize(size, quarterTurns)
   return (
     <Image
@@ -22,6 +23,7 @@ const TurnedPhoto = ({ uri, quarterTurns, size }: Props): ReactElement => {
       // Otherwise a zoom would enlarge a copy that was shrunk to the view.
       allowDownscaling={false}
       draggable={false}
+      onLoadEnd={onLoadEnd}
       style={{
         position: "absolute",
         left: (size.width - unturned.width) / 2,

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react"
 import { makePreviewPhoto, type PreviewPhoto } from "@/imaging/shapePhoto"
 import type { Box, Photo } from "@/types"
+import { afterNextPaint } from "@/utils/afterNextPaint"
 import type { Scene } from "@/utils/shape/straightening"
 
 interface Preview {
@@ -9,8 +10,8 @@ interface Preview {
   sceneNow: () => Scene | undefined
 }
 
-/** Made only once it is wanted, so that the editor draws and finds the corners first. */
-export const usePreviewPhoto = (photo: Photo, placeInFrame: Box | null, isWanted: boolean): Preview => {
+/** Made only once `wanted` resolves, so that the editor draws and finds the corners first. */
+export const usePreviewPhoto = (photo: Photo, placeInFrame: Box | null, wanted: Promise<void> | null): Preview => {
   const [previewPhoto, setPreviewPhoto] = useState<PreviewPhoto>()
   const make = (): PreviewPhoto | undefined => {
     try {
@@ -23,9 +24,12 @@ export const usePreviewPhoto = (photo: Photo, placeInFrame: Box | null, isWanted
 
   const prepare = useEffectEvent(() => setPreviewPhoto(make()))
   useEffect(() => {
-    const timer = isWanted ? setTimeout(() => prepare()) : undefined
-    return () => clearTimeout(timer)
-  }, [isWanted])
+    let isMounted = true
+    void wanted?.then(afterNextPaint).then(() => isMounted && prepare())
+    return () => {
+      isMounted = false
+    }
+  }, [wanted])
 
   return { previewPhoto, sceneNow: () => make()?.scene }
 }

@@ -47,7 +47,12 @@ const orUnsure = <T>(answer: Promise<T> | undefined): Promise<T | null> =>
   })
 
 /** The editor's state and the photo's analysis. Edits wait their turn behind a stroke that is still being snapped. */
-export const useShapeEditing = (photo: Photo, start: ShapeChoice | null, foundCorners?: Corners | null): ShapeEditing => {
+export const useShapeEditing = (
+  photo: Photo,
+  photoShown: Promise<void>,
+  start: ShapeChoice | null,
+  foundCorners?: Corners | null,
+): ShapeEditing => {
   const [editing, setEditing] = useState(() => startEditing(start, foundCorners))
   const [tapSearch, setTapSearch] = useState<TapSearch>()
   const [enqueue] = useState(createJobQueue)
@@ -61,8 +66,7 @@ export const useShapeEditing = (photo: Photo, start: ShapeChoice | null, foundCo
     const report = (finding: Finding): void => void (signal.aborted || update(applyFinding(latest.current, finding)))
 
     const findCorners = async (): Promise<void> => {
-      // The photo is drawn first.
-      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
+      await photoShown
       const outline = !startTrace && photo.extension === "png" && (await orUnsure(analysis.cutOutOutline()))
       if (outline) report({ type: "foundOutline", outline, isCutOut: !start })
       if (startCorners === undefined) report({ type: "foundCorners", corners: await orUnsure(analysis.corners()) })

@@ -12,7 +12,7 @@ import { countText } from "@/utils/numbers"
 import { PAGE_SIZES, pageNumberText, type SharePage } from "@/utils/images/sharePages"
 
 const PagePreview = ({ page, ...room }: Size & { page: SharePage }): ReactElement => {
-  const { address, problem, retry } = useDrawnPage(page)
+  const { value: address, problem, retry } = useDrawnPage(page)
   const size = fitInside(PAGE_SIZES[page.format], { width: room.width - 8, height: room.height - 2 })
   const description = [page.who, page.when, countText(page.bibs.length, "bib"), pageNumberText(page)].filter(Boolean).join(", ")
 

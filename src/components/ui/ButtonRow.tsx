@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 
-/** Buttons that share a row's width, and wrap where large text needs it. */
+/** Buttons that fill a row, and wrap where large text needs it. */
 const ButtonRow = ({ children }: { children: ReactNode }): ReactElement => (
   <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}</View>
 )
