@@ -15,6 +15,7 @@ import type { Bib, Size } from "@/types"
 import { layOutWall } from "@/utils/wall/wallLayout"
 
 const LEFT_MARGIN = 10
+const FEWEST_LABELS = 4
 
 interface Props {
   /** At least one. */
@@ -33,8 +34,9 @@ const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
   const strip = stripMetrics(textScale, isTablet)
   const { height } = frame
   const width = frame.width - LEFT_MARGIN - strip.width
-  // On a phone on its side the strip needs the whole height, so the "+" stands beside it and not below.
-  const plusClearance = isShort ? strip.width : 0
+  // In a low frame the strip needs the whole height, so the "+" stands beside it and not below.
+  const isLow = isShort || height - PLUS_BUTTON_ROOM < FEWEST_LABELS * strip.labelHeight
+  const plusClearance = isLow ? strip.width : 0
   const coveredWidth = PLUS_BUTTON_ROOM + plusClearance - strip.width
   const layout = useMemo(
     () =>
@@ -67,7 +69,7 @@ const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
         sections={layout.sections}
         current={section}
         metrics={strip}
-        height={height - (isShort ? 4 : PLUS_BUTTON_ROOM)}
+        height={height - (isLow ? 4 : PLUS_BUTTON_ROOM)}
         bubbleLimit={height - PLUS_BUTTON_ROOM}
         onPick={goToYear}
       />
