@@ -184,7 +184,7 @@ const importBackup = (choice) =>
     const { app, page } = real
     const isMerge = choice === "Merge"
     const guests = ["Ben", "Cleo"].slice(isMerge ? 1 : 0).map((name) => `${name} ${model.namesGiven}`)
-    if (!isMerge) Object.assign(model, { races: [], runners: [] })
+    if (!isMerge) Object.assign(model, { races: [], runners: [] }).clearFilters()
     model.runners.push(...guests)
     // A replacement is a little smaller than the first collection, which keeps the walk around its row step.
     const count = isMerge ? 1 + (seed % 2) : Math.max(1, model.startSize - (seed % 3))
