@@ -38,7 +38,7 @@ const main = async (files: string[]): Promise<void> => {
     photos.map(({ pixels }) => pixels),
   )
   for (const [index, { corners, ms }] of answers.entries()) {
-    const rounded = corners && corners.map((corner) => corner.map((share) => Number(share.toFixed(5))))
+    const rounded = corners && corners.map((corner) => corner.map((value) => Number(value.toFixed(5))))
     console.log(JSON.stringify({ file: photos[index].file, corners: rounded, ms: Math.round(ms) }))
   }
 }

@@ -1,6 +1,6 @@
 import { sideOf, SIDES } from "@/imaging/detect/geometry"
 import type { Corners, Point } from "@/types"
-import { areaOf, turnOf } from "@/utils/shape/geometry"
+import { areaOf, pointBetween, turnOf } from "@/utils/shape/geometry"
 
 export const FOUND_OVERLAP = 0.9
 const WRONG_OVERLAP = 0.5
@@ -16,8 +16,7 @@ export const overlap = (a: Corners, b: Corners): number => {
       const [depth, nextDepth] = [turnOf(from, to, point), turnOf(from, to, next)]
       if (depth > 0) inside.push(point)
       if (depth > 0 === nextDepth > 0) continue
-      const share = depth / (depth - nextDepth)
-      inside.push([point[0] + (next[0] - point[0]) * share, point[1] + (next[1] - point[1]) * share])
+      inside.push(pointBetween(point, next, depth / (depth - nextDepth)))
     }
     common = inside
   }
@@ -29,13 +28,18 @@ export interface Attempt {
   answer: Corners | null
 }
 
-/** The rest, neither found nor wrong nor declined, are near misses that need a handle or two moved. */
-export const tally = (attempts: Attempt[]): Record<"found %" | "wrong %" | "declined %", number> => {
+export const isFound = ({ truth, answer }: Attempt): boolean => answer !== null && overlap(answer, truth) >= FOUND_OVERLAP
+
+/** "Near" is another outline, between found and wrong, that needs a handle or two moved. */
+export const tally = (attempts: Attempt[]): Record<"found %" | "near %" | "wrong %" | "declined %", number> => {
   const overlaps = attempts.flatMap(({ truth, answer }) => (answer ? [overlap(answer, truth)] : []))
   const percent = (count: number): number => Number(((100 * count) / attempts.length).toFixed(1))
+  const found = attempts.filter(isFound).length
+  const wrong = overlaps.filter((fraction) => fraction < WRONG_OVERLAP).length
   return {
-    "found %": percent(overlaps.filter((share) => share >= FOUND_OVERLAP).length),
-    "wrong %": percent(overlaps.filter((share) => share < WRONG_OVERLAP).length),
+    "found %": percent(found),
+    "near %": percent(overlaps.length - found - wrong),
+    "wrong %": percent(wrong),
     "declined %": percent(attempts.length - overlaps.length),
   }
 }

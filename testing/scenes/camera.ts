@@ -73,10 +73,3 @@ export const randomView = (random: Random, sheet: Size, frame: Size, liftDepth: 
       return place
   }
 }
-
-/** A view from so close that the sheet's sides are out of the frame. */
-export const closeView = (random: Random, sheet: Size, frame: Size): Placement => {
-  const distance = Math.max(frame.width, frame.height) * Math.min(sheet.width / frame.width, sheet.height / frame.height)
-  const angles = { pitch: random.around(0.08), yaw: random.around(0.08), roll: random.around(0.04) }
-  return viewOf(sheet, frame, { ...angles, distance: distance * random.between(0.85, 0.97), shift: [0, 0], focalLength: 1 })
-}

@@ -1,151 +1,163 @@
-import { BlendMode, FilterMode, MipmapMode, Skia, TileMode, VertexMode, type SkImage } from "@shopify/react-native-skia"
+import type { SkImage } from "@shopify/react-native-skia"
 import { drawOffscreen, encodeImage, withSkia, type Hold } from "@/imaging/canvas"
 import type { Corners, EncodedImage, Point, Size } from "@/types"
+import { clamp } from "@/utils/numbers"
+import { areaOf } from "@/utils/shape/geometry"
+import { DIE_CUTS } from "@testing/outlines/dieCuts"
+import { BACKDROPS, type BackdropName } from "./backdrops"
 import { brushFor, type Brush } from "./brush"
-import { normalised, closeView, cornersOf, randomView, type Placement } from "./camera"
-import { anyColor, BLACK, blend, WHITE } from "./colors"
+import { cornersOf, normalised } from "./camera"
+import { paintShirt } from "./cloth"
+import { BLACK, blend, clothColor, vividColor, WHITE, type Rgb } from "./colors"
+import { KINDS, type Kind, type KindName } from "./kinds"
+import { KIT, paintBicycle, paintFasteners, paintMedal, paintShoe, paintWatch } from "./kit"
+import { addGlare, addHand, addPen, addPile, addShadow } from "./props"
+import { paintCard, paintRaceBib } from "./raceBib"
 import { randomFrom, type Random } from "./random"
-import { addGlare, addHand, addMedal, addPen, addPile, addShadow } from "./props"
 import { paintBib, paintPage } from "./sheets"
-import { SURFACES, type SurfaceName } from "./surfaces"
+import { drawBackdrop, drawContactShadow, drawLighting, drawSheet, inPlaneOf, type Sheet } from "./staging"
+import { croppedView, framedView } from "./views"
 
-export const SURFACE_NAMES = Object.keys(SURFACES) as SurfaceName[]
-/** The detector's rules are fitted only to seeds below this. */
-export const UNSEEN_SEED = 20000
+/** The detector is trained only on seeds below this. */
+export const UNSEEN_SEED = 100000
 
-// The kinds that vary the most come up twice.
-const ROTA: SurfaceName[] = [...SURFACE_NAMES, "room", "desk"]
-
-const FRAMES = [
-  [1000, 750],
-  [1000, 750],
-  [750, 1000],
-  [750, 1000],
-  [1000, 562],
-  [562, 1000],
-].map(([width, height]) => ({ width, height }))
-const MESH_CELLS = 12
-/** Skia doesn't smooth a mesh's outline, so the sheet's picture has a clear rim. */
-const RIM = 4
-
-export interface SceneOptions {
-  surface?: SurfaceName
-  /** A close-up is a bib that overfills the frame, so it has no corners to find. */
-  subject?: "bib" | "page" | "closeUp" | "nothing"
-  longSide?: number
-}
+const ANY_BACKDROP: BackdropName[] = [
+  ...(Object.keys(BACKDROPS) as BackdropName[]),
+  "wood",
+  "wood",
+  "wood",
+  "plain",
+  "cloth",
+  "speckled",
+]
+const FRAME_ASPECTS = [4 / 3, 4 / 3, 4 / 3, 3 / 4, 3 / 4, 1, 1, 16 / 9, 9 / 16]
+const LONG_SIDE = 1000
+const BIB_WIDTH = 560
 
 export interface Scene {
   photo: EncodedImage
+  /** Null where there is nothing to find. */
   corners: Corners | null
-  surface: SurfaceName
 }
 
-const drawSheet = (brush: Brush, picture: SkImage, sheet: Size, place: Placement, hold: Hold): void => {
-  const knots = Array.from({ length: MESH_CELLS + 1 }, (_, knot) => knot / MESH_CELLS)
-  const sources = knots.flatMap((down) => knots.map((across) => ({ x: across * picture.width(), y: down * picture.height() })))
-  const targets = sources
-    .map(({ x, y }) => place((x - RIM) / sheet.width, (y - RIM) / sheet.height))
-    .map(([x, y]) => Skia.Point(x, y))
-  const triangles = sources.flatMap(({ x, y }, knot) => {
-    const below = knot + knots.length
-    return x < picture.width() && y < picture.height() ? [knot, knot + 1, below, knot + 1, below + 1, below] : []
-  })
-  const paint = hold(Skia.Paint())
-  paint.setShader(hold(picture.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None)))
-  brush.canvas.drawVertices(
-    hold(Skia.MakeVertices(VertexMode.Triangles, targets, sources, undefined, triangles)),
-    BlendMode.SrcOver,
-    paint,
-  )
+const frameOf = (aspect: number): Size => ({ width: LONG_SIDE * Math.min(1, aspect), height: LONG_SIDE / Math.max(1, aspect) })
+
+/** A spot on the sheet's edge, moved outwards by `gap`, and the angle in degrees that points away from the sheet. */
+const spotBeside = (random: Random, { width, height }: Size, gap: number): [Point, number] => {
+  const angle = random.between(0, 2 * Math.PI)
+  const [x, y] = [Math.cos(angle), Math.sin(angle)]
+  const reach = Math.min(width / 2 / Math.abs(x), height / 2 / Math.abs(y)) + gap
+  return [[x * reach, y * reach], (angle * 180) / Math.PI]
 }
 
-const drawContactShadow = (brush: Brush, random: Random, place: Placement): void => {
-  const steps = [0.02, 0.2, 0.4, 0.6, 0.8]
-  const outline = [
-    ...steps.map((step) => place(step, 0)),
-    ...steps.map((step) => place(1, step)),
-    ...steps.map((step) => place(1 - step, 1)),
-    ...steps.map((step) => place(0, 1 - step)),
-  ]
-  const gap = random.pick([3, 6, 16])
-  const [dx, dy] = [random.around(gap), random.around(gap)]
-  const finish = { alpha: random.between(0.08, 0.5), blur: random.between(gap / 3, gap) }
-  brush.polygon(
-    outline.map(([x, y]): Point => [x + dx, y + dy]),
-    BLACK,
-    finish,
-  )
-}
-
-const drawSurface = (brush: Brush, random: Random, frame: Size, surface: SurfaceName, place: Placement): void => {
-  const [[leftX, leftY], [rightX, rightY]] = [place(0, 0.5), place(1, 0.5)]
-  // People often square a bib up with the stripes or boards under it, which is the harder case.
-  const squaredUp = (Math.atan2(rightY - leftY, rightX - leftX) * 180) / Math.PI + random.pick([0, 90]) + random.around(5)
-  brush.turned([frame.width / 2, frame.height / 2], random.chance(0.5) ? squaredUp : random.between(0, 180), () => {
-    brush.canvas.concat(Skia.Matrix([1, 0, 0, 0, 1, 0, random.around(0.0003), random.around(0.0003), 1]))
-    SURFACES[surface](brush, random)
-  })
-}
-
-const drawLighting = (brush: Brush, random: Random): void => {
-  const [angle, reach] = [random.between(0, 2 * Math.PI), random.between(500, 1200)]
-  const [x, y] = [random.between(0, 1000), random.between(0, 1000)]
-  const lit = blend(WHITE, anyColor(random), random.between(0, 0.25))
-  const dim = blend(lit, blend(anyColor(random), BLACK, 0.5), random.between(0.05, 0.55))
-  brush.tint([x, y], lit, [x + reach * Math.cos(angle), y + reach * Math.sin(angle)], dim)
-  const exposure = random.between(0.05, 0.3)
-  brush.canvas.drawColor(Float32Array.of(exposure, exposure, exposure, 1), BlendMode.ColorDodge)
-  if (random.chance(0.3)) brush.box(0, 0, 1000, 1000, [150, 145, 140], { alpha: random.between(0.05, 0.3) })
-  brush.mottle(1.7, 1.7, random.between(0.01, 0.06))
-}
-
-/** An invented photo and its true corners. The same seed always gives the same scene. */
-export const renderScene = (seed: number, options: SceneOptions = {}): Scene =>
-  withSkia((hold) => {
-    const random = randomFrom(seed)
-    const { surface = ROTA[seed % ROTA.length], subject = "bib", longSide = 1000 } = options
-    const frame = random.pick(FRAMES)
-    const sheet =
-      subject === "page"
-        ? { width: Math.round(random.between(340, 480)), height: 600 }
-        : { width: 560, height: Math.round(560 / random.between(1, 1.65)) }
-    const isHeld = surface === "room"
-    const place =
-      subject === "closeUp"
-        ? closeView(random, sheet, frame)
-        : randomView(random, sheet, frame, isHeld ? random.pick([35, 80]) : random.pick([0, 12, 35]))
-
-    const picture = drawOffscreen({ width: sheet.width + 2 * RIM, height: sheet.height + 2 * RIM }, hold, (canvas) => {
-      canvas.translate(RIM, RIM)
-      const paint = subject === "page" ? paintPage : paintBib
-      paint(brushFor(canvas, random, hold), random, sheet)
+const drawOtherPaper = (brush: Brush, random: Random, sheet: Sheet): void =>
+  random.repeat(1, 3, () => {
+    const isUnder = random.chance(0.3)
+    const size = { width: random.between(isUnder ? 620 : 300, 850), height: random.between(isUnder ? 600 : 300, 850) }
+    const [beside] = spotBeside(random, sheet, random.between(100, 450))
+    brush.turned(isUnder ? [random.around(200), random.around(200)] : beside, random.around(random.pick([5, 40])), () => {
+      brush.canvas.translate(-size.width / 2, -size.height / 2)
+      brush.box(-3, -3, size.width + 8, size.height + 8, BLACK, { alpha: random.between(0.05, 0.3) })
+      random.pick([paintPage, paintCard])(brush, random, size)
     })
+  })
 
-    const scale = longSide / 1000
-    const image = drawOffscreen(
-      { width: Math.round(frame.width * scale), height: Math.round(frame.height * scale) },
+const drawPhoto = (brush: Brush, random: Random, kind: Kind, frame: Size, sheet: Sheet, hold: Hold, cloth: Rgb): void => {
+  const has = (thing: "shirt" | "worn" | "kit" | "medal" | "paper" | "hand" | "pens" | "bicycle"): boolean =>
+    random.chance(kind[thing] ?? 0)
+  const { subject = "bib", backdrops = ANY_BACKDROP } = kind
+  const { place } = sheet
+  const backdrop = random.pick(backdrops)
+  const isOnShirt = has("shirt")
+  const putBeside = (gap: number, paint: (brush: Brush, random: Random) => void, turn: number): void => {
+    const [spot, outwards] = spotBeside(random, sheet, gap)
+    brush.turned(spot, outwards + turn, () => paint(brush, random))
+  }
+
+  drawBackdrop(brush, random, frame, backdrop, place)
+  if (kind.bandOfSameColor === 1 && !isOnShirt) brush.box(0, 0, LONG_SIDE, LONG_SIDE, cloth, { alpha: 0.85 })
+  inPlaneOf(brush, sheet, () => {
+    if (isOnShirt) brush.turned([0, 0], random.around(6), () => paintShirt(brush, random, sheet, cloth, has("worn")))
+    if (has("bicycle")) paintBicycle(brush, random, sheet)
+    if (has("paper") && subject !== "page") drawOtherPaper(brush, random, sheet)
+    if (has("kit")) random.repeat(1, 6, () => putBeside(random.between(250, 900), random.pick(KIT), random.between(0, 360)))
+  })
+  if (subject !== "nothing") {
+    if (has("paper") && random.chance(subject === "page" ? 1 : 0.15)) addPile(brush, random, place)
+    if (random.chance(isOnShirt ? 0.4 : 0.7)) drawContactShadow(brush, random, place)
+    drawSheet(brush, random, sheet, hold)
+  }
+  inPlaneOf(brush, sheet, () => {
+    if (subject === "bib" && random.chance(isOnShirt ? 0.8 : 0.15)) paintFasteners(brush, random, sheet)
+    if (has("kit") && random.chance(0.4))
+      putBeside(random.between(50, 200), random.pick([paintShoe, paintShoe, paintWatch]), random.around(30))
+    if (has("medal"))
+      random.repeat(1, random.pick([1, 1, 1, 2]), () =>
+        putBeside(random.between(-190, 120), paintMedal, 90 + random.around(random.pick([60, 180]))),
+      )
+  })
+  if (has("hand")) random.repeat(1, 2, () => addHand(brush, random, place))
+  if (backdrop === "desk" || has("pens")) random.repeat(0, 3, () => addPen(brush, random, place))
+  if (backdrop === "blank") return
+  if (random.chance(0.3)) addShadow(brush, random, place)
+  if (random.chance(0.15)) addGlare(brush, random, place)
+  drawLighting(brush, random)
+}
+
+/** Draws an invented photo at the size that `sizeFor` gives for its frame. The same seed always gives the same scene. */
+export const drawScene = (
+  seed: number,
+  name: KindName,
+  sizeFor: (frame: Size) => Size,
+  hold: Hold,
+): { image: SkImage; corners: Corners | null } => {
+  const random = randomFrom(seed)
+  const kind = KINDS[name]
+  const { subject = "bib", coverage = [0.1, 0.8], overhang = [-1, -0.002], bend = 0 } = kind
+  const aspect =
+    subject === "page"
+      ? random.pick([random.between(0.6, 0.8), random.between(0.45, 2.3)])
+      : random.between(1, 1.5) + random.pick([0, 0, 0, random.between(-0.2, 0.45)])
+  const size = { width: BIB_WIDTH, height: BIB_WIDTH / aspect }
+  const frame = frameOf(subject === "crop" ? aspect : random.pick(FRAME_ASPECTS))
+  const liftDepth = kind.liftDepth ?? random.pick([0, 12, 35])
+  const place =
+    subject === "crop"
+      ? croppedView(random, frame)
+      : framedView(random, size, frame, { coverage, overhang, liftDepth, bend: bend * random.between(0.3, 1) })
+
+  const cloth = clothColor(random)
+  // Ink never quite matches dye.
+  const match = random.chance(kind.bandOfSameColor ?? 0)
+    ? blend(cloth, random.pick([WHITE, BLACK, vividColor(random)]), random.between(0.04, 0.25))
+    : undefined
+  const paint = (brush: Brush): void => {
+    if (subject === "page") return random.pick([paintPage, paintPage, paintCard])(brush, random, size)
+    const print = () => (match || random.chance(0.8) ? paintRaceBib(brush, random, size, match) : paintBib(brush, random, size))
+    return random.chance(kind.dieCut ?? 0) ? brush.within(random.pick(Object.values(DIE_CUTS))(random, size), print) : print()
+  }
+
+  const pixels = sizeFor(frame)
+  const scale = pixels.width / frame.width
+  const resolution = 1.25 * scale * Math.sqrt(areaOf(cornersOf(place)) / (size.width * size.height))
+  const image = drawOffscreen(pixels, hold, (canvas) => {
+    canvas.scale(scale, pixels.height / frame.height)
+    drawPhoto(brushFor(canvas, random, hold), random, kind, frame, { ...size, place, paint, resolution }, hold, cloth)
+  })
+  const corners = normalised(cornersOf(place), frame)
+  // What a crop has cut off is gone for good.
+  const kept = subject === "crop" ? (corners.map((corner) => corner.map((value) => clamp(value, 0, 1))) as Corners) : corners
+  return { image, corners: subject === "nothing" ? null : kept }
+}
+
+export const renderScene = (seed: number, kind: KindName, longSide = LONG_SIDE): Scene =>
+  withSkia((hold) => {
+    const scaled = (length: number): number => Math.round((length * longSide) / LONG_SIDE)
+    const { image, corners } = drawScene(
+      seed,
+      kind,
+      ({ width, height }) => ({ width: scaled(width), height: scaled(height) }),
       hold,
-      (canvas) => {
-        const brush = brushFor(canvas, random, hold)
-        canvas.scale(scale, scale)
-        drawSurface(brush, random, frame, surface, place)
-        if (subject !== "nothing") {
-          if (surface === "desk" && random.chance(0.3)) addPile(brush, random, place)
-          if (!isHeld && random.chance(0.7)) drawContactShadow(brush, random, place)
-          drawSheet(brush, picture, sheet, place, hold)
-        }
-        if (isHeld || random.chance(0.1)) random.repeat(1, 2, () => addHand(brush, random, place))
-        if (!isHeld && random.chance(0.2)) addMedal(brush, random, place)
-        if (surface === "desk") random.repeat(0, 3, () => addPen(brush, random, place))
-        if (random.chance(0.35)) addShadow(brush, random, place)
-        if (random.chance(0.2)) addGlare(brush, random, place)
-        drawLighting(brush, random)
-      },
     )
-    return {
-      photo: encodeImage(image, "jpg"),
-      corners: subject === "bib" || subject === "page" ? normalised(cornersOf(place), frame) : null,
-      surface,
-    }
+    return { photo: encodeImage(image, "jpg"), corners }
   })

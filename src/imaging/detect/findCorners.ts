@@ -1,23 +1,24 @@
-import type { Corners, Point, Size } from "@/types"
-import { areaOf, scalePoint, turnOf } from "@/utils/shape/geometry"
-import { gatherClues } from "./clues"
-import { gatherEvidence } from "./evidence"
-import { fromTopLeft, isSound } from "./geometry"
-import { grow } from "./grow"
-import { judge, type Rule } from "./judge"
+import type { Box, Corners, Point, Size } from "@/types"
+import { areSoundCorners, fromTopLeft, limitOverhang, WHOLE_PHOTO } from "@/utils/shape/corners"
+import { fromBox, mapCorners, normalisePoint, scalePoint, turnOf, withinBox } from "@/utils/shape/geometry"
+import { quadBetween, sideOf, SIDES } from "./geometry"
+import { findPictureArea } from "./pictureArea"
 import type { Pixels } from "./planes"
-import { polish } from "./polish"
-import fittedRules from "./rules.json"
-import { findSeeds } from "./seeds"
+import { searchAround, searchPhoto } from "./search"
+import { snapToEdges } from "./snap"
+import { UNIT_SQUARE } from "./view"
 
-/** Every length in the detector is tuned to photos of this many pixels. */
+/** The detector is trained on photos of this many pixels. */
 const WORKING_AREA = 256 * 192
 const SHORTEST_PHOTO_SIDE = 32
-/** Even odds. A wrong shape is worse than none. */
-const LEAST_SCORE = 0
-/** A shape under this share of the photo is more often a digit or a logo than the bib, so it needs better odds. */
-const SMALL_SHARE = 0.08
-const LEAST_SCORE_IF_SMALL = 2
+/** A wrong shape is worse than none, unless the user has asked for one with a tap. */
+const LEAST_CONFIDENCE = 0.76
+const LEAST_CONFIDENCE_AT_TAP = 0.6
+/** A side that runs along the photo's border, between these fractions inside and outside it, is taken to be the border. */
+const BORDER_INSIDE = 0.025
+const BORDER_OUTSIDE = 0.04
+/** When three sides are the border, a strip this wide beyond the fourth is more likely a band than the table. */
+const LAST_SIDE_INSIDE = 0.15
 
 /** The size to scale a photo to before `findCorners` sees it, or null when it is too small or thin to hold a bib. */
 export const workingSize = ({ width, height }: Size): Size | null => {
@@ -26,23 +27,46 @@ export const workingSize = ({ width, height }: Size): Size | null => {
   return { width: Math.round(width * scale), height: Math.round(height * scale) }
 }
 
+const cropped = (pixels: Pixels, area: Box): Pixels => {
+  const [left, top] = scalePoint([area.left, area.top], pixels).map(Math.round)
+  const [width, height] = scalePoint([area.width, area.height], pixels).map(Math.round)
+  const rgba = new Uint8Array(4 * width * height)
+  for (let row = 0; row < height; row++) {
+    const start = 4 * ((top + row) * pixels.width + left)
+    rgba.set(pixels.rgba.subarray(start, start + 4 * width), 4 * row * width)
+  }
+  return { width, height, rgba }
+}
+
+/** Which sides are the photo's own border, as all four are in a scan or a crop. */
+const sidesOnBorder = (corners: Corners): boolean[] => {
+  const within = (reach: number): boolean[] =>
+    SIDES.map((side) =>
+      sideOf(corners, side).every((end) => {
+        const depth = turnOf(...sideOf(WHOLE_PHOTO, side), end)
+        return depth < reach && depth > -BORDER_OUTSIDE
+      }),
+    )
+  const onBorder = within(BORDER_INSIDE)
+  const isCrop = onBorder.filter(Boolean).length === 3 && within(LAST_SIDE_INSIDE).every(Boolean)
+  return onBorder.map((isOn) => isOn || isCrop)
+}
+
 /**
- * The bib's corners from 0 to 1, clockwise from the top left, or null when unsure. With `around`, it is the bib at that point.
- * It yields wherever its caller may pause.
+ * The bib's corners, clockwise from the top left, or null when unsure. With `around`, it is the bib at that point.
+ * Points run from 0 to 1 across the photo, and a corner may lie a little outside. It yields wherever its caller may pause.
  */
-export function* findCorners(pixels: Pixels, around?: Point, rules: Rule[] = fittedRules): Generator<void, Corners | null> {
-  const evidence = yield* gatherEvidence(pixels)
-  yield
-  const seeds = yield* findSeeds(evidence.patchwork, evidence.surface)
-  const tried = yield* grow(evidence.edges, seeds, (quad) => judge(rules, gatherClues(evidence, quad)))
-  const tap = around && scalePoint(around, pixels)
-  const best = tried.find(({ quad }) => !tap || quad.every((corner, at) => turnOf(corner, quad[(at + 1) % 4], tap) >= 0))
-  if (!best) return null
+export function* findCorners(photo: Pixels, around?: Point): Generator<void, Corners | null> {
+  const area = findPictureArea(photo)
+  const pixels = cropped(photo, area)
+  const best = yield* around ? searchAround(pixels, scalePoint(withinBox(around, area), pixels)) : searchPhoto(pixels)
+  if (!best || best.confidence < (around ? LEAST_CONFIDENCE_AT_TAP : LEAST_CONFIDENCE)) return null
 
-  const { width, height } = pixels
-  if (best.score < (areaOf(best.quad) < SMALL_SHARE * width * height ? LEAST_SCORE_IF_SMALL : LEAST_SCORE)) return null
-
-  const within = (value: number, limit: number): number => Math.min(Math.max(value + 0.5, 0), limit)
-  const quad = polish(evidence.edges, best.quad).map(([x, y]) => [within(x, width), within(y, height)]) as Corners
-  return isSound(quad, pixels) ? (fromTopLeft(quad).map(([x, y]) => [x / width, y / height]) as Corners) : null
+  const toFractions = (quad: Corners): Corners => mapCorners(quad, (corner) => normalisePoint(corner, pixels))
+  const quad = fromTopLeft(best.quad, UNIT_SQUARE)
+  const isBorder = sidesOnBorder(toFractions(quad))
+  const snapped = toFractions(yield* snapToEdges(pixels, quad))
+  const outline = quadBetween(SIDES.map((side) => sideOf(isBorder[side] ? WHOLE_PHOTO : snapped, side)))
+  const corners = mapCorners(outline, (corner) => limitOverhang(fromBox(corner, area)))
+  return areSoundCorners(corners) ? corners : null
 }

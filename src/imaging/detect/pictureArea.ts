@@ -1,5 +1,5 @@
 import type { Box } from "@/types"
-import { WHOLE_PHOTO } from "@/utils/shape/trueAspect"
+import { WHOLE_FRAME } from "@/utils/shape/geometry"
 import type { Pixels } from "./planes"
 
 const SAMPLES_PER_LINE = 16
@@ -58,8 +58,8 @@ export const findPictureArea = (pixels: Pixels): Box => {
       const run = runBetweenBars(blanks, isScreen ? BLANK_ON_SCREEN : BLANK_ELSEWHERE)
       if (!run) continue
       const [start, length] = [run[0] / blanks.length, (run[1] - run[0]) / blanks.length]
-      return isByRow ? { ...WHOLE_PHOTO, top: start, height: length } : { ...WHOLE_PHOTO, left: start, width: length }
+      return isByRow ? { ...WHOLE_FRAME, top: start, height: length } : { ...WHOLE_FRAME, left: start, width: length }
     }
   }
-  return WHOLE_PHOTO
+  return WHOLE_FRAME
 }

@@ -1,7 +1,5 @@
 import type { Box, Corners, Point, Size } from "@/types"
-import { distanceBetween, turnOf } from "@/utils/shape/geometry"
-
-export const WHOLE_PHOTO: Box = { left: 0, top: 0, width: 1, height: 1 }
+import { distanceBetween, turnOf, WHOLE_FRAME } from "@/utils/shape/geometry"
 
 // Lengths are in long sides of the picture. A phone's main camera has a focal length of about 0.75; zooming and cropping lengthen it.
 export const USUAL_FOCAL_LENGTH = 0.75
@@ -58,7 +56,7 @@ const aspectOfSideLengths = ([a, b, c, d]: Point[]): number => {
  * That depends on the focal length. Solving for the one that makes the corners square is unstable unless both pairs of
  * sides converge, so every focal length votes, weighted by how common it is and by how square it makes them.
  */
-export const trueAspect = (corners: Corners, photo: Size, picture: Box = WHOLE_PHOTO): number => {
+export const trueAspect = (corners: Corners, photo: Size, picture: Box = WHOLE_FRAME): number => {
   const longSide = Math.max(picture.width * photo.width, picture.height * photo.height)
   const [axisX, axisY] = [picture.left + picture.width / 2, picture.top + picture.height / 2]
   const points = corners.map(([x, y]): Point => [((x - axisX) * photo.width) / longSide, ((y - axisY) * photo.height) / longSide])

@@ -1,5 +1,6 @@
 import * as fc from "fast-check"
 import type { Corners, Point, Size } from "@/types"
+import { fromBox, mapCorners } from "@/utils/shape/geometry"
 import { trueAspect } from "@/utils/shape/trueAspect"
 import { normalised, cornersOf, viewOf, type Pose } from "@testing/scenes/camera"
 
@@ -78,6 +79,12 @@ describe("trueAspect", () => {
         return errorOf(corners, BIB, { width: 1600, height: 1200 }) < 0.12
       }),
     )
+  })
+
+  it.each([0, 0.3])("is within 3%% for a slanted bib in a picture %d of the way down a screenshot", (top) => {
+    const picture = { left: 0, top, width: 1, height: 1500 / 4328 }
+    const corners = mapCorners(shoot(BIB, { pitch: 0.7 }), (corner) => fromBox(corner, picture))
+    expect(Math.abs(trueAspect(corners, { width: 2000, height: 4328 }, picture) / (4 / 3) - 1)).toBeLessThan(0.03)
   })
 
   it("is finite and positive for any four points, even ones that coincide", () => {

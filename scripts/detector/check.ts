@@ -1,0 +1,26 @@
+// Usage: node scripts/run.mjs scripts/detector/check.ts [SCENES_OF_EACH_KIND]
+// Scores the corner detector on rendered scenes that it wasn't trained on.
+import { findCorners } from "@/imaging/detect/findCorners"
+import { runAtOnce } from "@/imaging/detect/stages"
+import { meanOf } from "@/utils/shape/geometry"
+import { isFound, tally } from "@testing/overlap"
+import { KIND_NAMES } from "@testing/scenes/kinds"
+import { UNSEEN_SEED } from "@testing/scenes/renderScene"
+import { trainingScene } from "./scenes"
+
+const count = Number(process.argv[2] ?? 50)
+
+const rows = KIND_NAMES.map((kind, index) => {
+  const results = Array.from({ length: count }, (_, scene) => {
+    const { pixels, corners } = trainingScene(UNSEEN_SEED + scene * KIND_NAMES.length + index, kind)
+    return { pixels, truth: corners, answer: runAtOnce(findCorners(pixels)) }
+  })
+  if (kind === "nothing") return [kind, { "declined %": (100 * results.filter(({ answer }) => !answer).length) / count }]
+  const attempts = results.flatMap(({ truth, ...rest }) => (truth ? [{ truth, ...rest }] : []))
+  const afterTaps = attempts.map(({ pixels, truth, answer }) => ({
+    truth,
+    answer: isFound({ truth, answer }) ? answer : runAtOnce(findCorners(pixels, meanOf(truth))),
+  }))
+  return [kind, { ...tally(attempts), "found after a tap %": tally(afterTaps)["found %"] }]
+})
+console.table(Object.fromEntries(rows))
