@@ -18,7 +18,7 @@ import { randomFrom, type Random } from "@testing/scenes/random"
 import { fitNetwork, type Example } from "./descent"
 import { cachedScene, retouched } from "./scenes"
 
-const SCENES = Number(process.argv[2] ?? 720)
+const SCENES = Number(process.argv[2] ?? 600)
 const RAYS_PER_GUIDE = 90
 /** A candidate this many cells from the true outline is on it. */
 const TOLERANCE = 1.4

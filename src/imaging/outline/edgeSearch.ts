@@ -8,14 +8,14 @@ import fitted from "./networks.json"
 import type { Overview } from "./overview"
 import { bestRoute } from "./route"
 
-/** How each kind of search samples: cells within reach on either side, cells between rays, and candidates on a ray. */
+/** For each kind: cells within reach on either side, cells between rays, candidates on a ray, and what a radian of turn costs. */
 export const SEARCHES = {
   /** From a rough guess at the bib. */
-  wide: { cells: 24, spacing: 2.8, candidates: 5 },
+  wide: { cells: 24, spacing: 2.8, candidates: 5, turnCost: 0.6 },
   /** From a finger's path, or a good guess. */
-  near: { cells: 22, spacing: 3.6, candidates: 5 },
+  near: { cells: 22, spacing: 3.6, candidates: 5, turnCost: 1.3 },
   /** From a found edge, to the pixel. */
-  fine: { cells: 8, spacing: 3.2, candidates: 3 },
+  fine: { cells: 8, spacing: 3.2, candidates: 3, turnCost: 1.6 },
 }
 export type SearchKind = keyof typeof SEARCHES
 
@@ -77,6 +77,9 @@ export function* shortlist({ band, candidates }: Probe, kind: SearchKind): Gener
   return kept
 }
 
+/** With less support, a second search from the result is worth its time. */
+export const CLEAR_SUPPORT = 0.94
+
 export interface FoundEdge {
   /** With a point for each ray. */
   guide: Curve
@@ -91,7 +94,7 @@ export function* searchEdge(overview: Overview, guide: Curve, kind: SearchKind, 
   const probed = yield* probe(overview, guide, kind, reach)
   const candidates = yield* shortlist(probed, kind)
   yield* weighUp(candidates, NETWORKS[kind].choice)
-  const route = yield* bestRoute(candidates, guide.isClosed, probed.spacing)
+  const route = yield* bestRoute(candidates, guide.isClosed, probed.spacing, SEARCHES[kind].turnCost)
   const support = route.reduce((sum, { probability }) => sum + probability, 0) / candidates.length
   return { guide: { ...guide, points: probed.band.rays.map(({ middle }) => middle) }, reach, route, support }
 }

@@ -1,6 +1,6 @@
 import type { Corners, Point } from "@/types"
 import { areaOf, clampToPhoto, scalePoint } from "@/utils/shape/geometry"
-import { searchEdge, type FoundEdge } from "./edgeSearch"
+import { CLEAR_SUPPORT, searchEdge, type FoundEdge } from "./edgeSearch"
 import { finishEdge, normalised } from "./finishEdge"
 import { standoutOval, type Overview } from "./overview"
 import { joined } from "./stretches"
@@ -8,8 +8,8 @@ import { joined } from "./stretches"
 /** As fractions of the bib's size, which is the root of its area. */
 export const REACHES = { wide: 0.3, near: 0.11 }
 /** An outline's score is its support, less the costs below. With an ample one, no other guess is tried. */
-const AMPLE_SCORE = 0.75
-const LEAST_SCORE = 0.6
+const AMPLE_SCORE = 0.9
+const LEAST_SCORE = 0.65
 /** The corner detector's answer is evidence too. This is the cost of having none, or of being quite unlike it. */
 const UNAIDED_COST = 0.25
 /** For each fraction of the corners' area that an outline lacks, and that it adds. Print is likelier to mislead than surface. */
@@ -32,14 +32,14 @@ function* widened(overview: Overview, points: Point[]): Generator<void, Point[]>
 /** The bib's outline from 0 to 1, clockwise, or null when unsure. `corners` are the corner detector's. */
 export function* findOutline(overview: Overview, corners: Corners | null): Generator<void, Point[] | null> {
   const quad = corners?.map((corner) => scalePoint(clampToPhoto(corner), overview))
-  let best = { points: [] as Point[], score: 0 }
+  let best = { points: [] as Point[], score: 0, support: 0 }
   function* tryGuess(guess: Point[]): Generator<void, void> {
     if (areaOf(guess) < SMALLEST_AREA * overview.width * overview.height) return
     const edge = yield* searchFrom(overview, guess, "near")
     const { points } = joined(edge)
     const growth = quad ? areaOf(points) / areaOf(quad) - 1 : Infinity
     const score = edge.support - Math.min(UNAIDED_COST, Math.max(GROWING_COST * growth, -SHRINKING_COST * growth))
-    if (score > best.score) best = { points, score }
+    if (score > best.score) best = { points, score, support: edge.support }
   }
 
   if (quad) {
@@ -51,6 +51,8 @@ export function* findOutline(overview: Overview, corners: Corners | null): Gener
   if (oval) yield* tryGuess(yield* widened(overview, yield* widened(overview, oval)))
   if (best.score < LEAST_SCORE) return null
 
+  // Rays from an outline meet a notch or a tip more squarely than those from a guess did.
+  if (best.support < CLEAR_SUPPORT) yield* tryGuess(best.points)
   const { points } = best
   return normalised(yield* finishEdge(overview, { points, isClosed: true }, REACHES.near * sizeOfBib(points)), true, overview)
 }

@@ -3,7 +3,6 @@ import type { Candidate } from "./candidates"
 const LEAST_PROBABILITY = 0.02
 /** Costs are in units of one certain candidate. */
 const CANDIDATE_COST = 0.2
-const TURN_COST = 1.6
 const DETOUR_COST = 0.2
 const RESTART_COST = 2.5
 /** Over a longer gap, the route starts anew. */
@@ -18,7 +17,7 @@ interface Stop {
   headingY: number
 }
 
-const arriveAt = (candidate: Candidate, recent: Stop[][], restart: Stop | null, spacing: number): Stop => {
+const arriveAt = (candidate: Candidate, recent: Stop[][], restart: Stop | null, spacing: number, turnCost: number): Stop => {
   const stop = { candidate, score: (restart?.score ?? 0) - RESTART_COST, previous: restart, headingX: 0, headingY: 0 }
   const x = candidate.point[0]
   const y = candidate.point[1]
@@ -31,7 +30,7 @@ const arriveAt = (candidate: Candidate, recent: Stop[][], restart: Stop | null, 
       const { headingX, headingY } = previous
       const isStart = headingX === 0 && headingY === 0
       const turn = isStart ? 0 : Math.sqrt(Math.abs(2 - (2 * (dx * headingX + dy * headingY)) / length) + 0.04) - 0.2
-      const score = previous.score - TURN_COST * turn - DETOUR_COST * Math.max(0, length / spacing - gap)
+      const score = previous.score - turnCost * turn - DETOUR_COST * Math.max(0, length / spacing - gap)
       if (score <= stop.score) continue
       stop.score = score
       stop.previous = previous
@@ -53,7 +52,7 @@ const surestRay = (candidates: Candidate[][]): number => {
 }
 
 /** At most one candidate of each ray, in order: the likeliest ones that also line up. Found by dynamic programming. */
-export function* bestRoute(candidates: Candidate[][], isClosed: boolean, spacing: number): Generator<void, Candidate[]> {
+export function* bestRoute(candidates: Candidate[][], isClosed: boolean, spacing: number, turnCost: number): Generator<void, Candidate[]> {
   const first = isClosed ? surestRay(candidates) : 0
   const stops: Stop[][] = []
   const better = (one: Stop | null, other: Stop): Stop | null => (other.score > (one?.score ?? 0) ? other : one)
@@ -61,7 +60,7 @@ export function* bestRoute(candidates: Candidate[][], isClosed: boolean, spacing
   for (const onRay of [...candidates.slice(first), ...candidates.slice(0, first)]) {
     restart = (stops[stops.length - LONGEST_LINK - 1] ?? []).reduce(better, restart)
     const likely = onRay.filter(({ probability }) => probability > LEAST_PROBABILITY)
-    stops.push(likely.map((candidate) => arriveAt(candidate, stops, restart, spacing)))
+    stops.push(likely.map((candidate) => arriveAt(candidate, stops, restart, spacing, turnCost)))
     if (stops.length % 64 === 0) yield
   }
   const route: Candidate[] = []
