@@ -7,8 +7,9 @@ import { joined } from "./stretches"
 
 /** As fractions of the bib's size, which is the root of its area. */
 export const REACHES = { wide: 0.3, near: 0.11 }
-/** An outline's score is its support, less the costs below. With an ample one, no other guess is tried. */
-const AMPLE_SCORE = 0.9
+/** An outline's score is its support, less the costs below. With ample of both, no other guess is tried. */
+const AMPLE_SUPPORT = 0.91
+const AMPLE_SCORE = 0.75
 const LEAST_SCORE = 0.65
 /** The corner detector's answer is evidence too. This is the cost of having none, or of being quite unlike it. */
 const UNAIDED_COST = 0.25
@@ -42,12 +43,14 @@ export function* findOutline(overview: Overview, corners: Corners | null): Gener
     if (score > best.score) best = { points, score, support: edge.support }
   }
 
+  const isSettled = (): boolean => best.support >= AMPLE_SUPPORT && best.score >= AMPLE_SCORE
+
   if (quad) {
     yield* tryGuess(quad)
     const wider = yield* widened(overview, quad)
-    if (best.score < AMPLE_SCORE || Math.abs(areaOf(wider) / areaOf(best.points) - 1) > SAME_AREA) yield* tryGuess(wider)
+    if (!isSettled() || Math.abs(areaOf(wider) / areaOf(best.points) - 1) > SAME_AREA) yield* tryGuess(wider)
   }
-  const oval = best.score < AMPLE_SCORE && standoutOval(overview)
+  const oval = !isSettled() && standoutOval(overview)
   if (oval) yield* tryGuess(yield* widened(overview, yield* widened(overview, oval)))
   if (best.score < LEAST_SCORE) return null
 

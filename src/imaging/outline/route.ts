@@ -52,7 +52,12 @@ const surestRay = (candidates: Candidate[][]): number => {
 }
 
 /** At most one candidate of each ray, in order: the likeliest ones that also line up. Found by dynamic programming. */
-export function* bestRoute(candidates: Candidate[][], isClosed: boolean, spacing: number, turnCost: number): Generator<void, Candidate[]> {
+export function* bestRoute(
+  candidates: Candidate[][],
+  isClosed: boolean,
+  spacing: number,
+  turnCost: number,
+): Generator<void, Candidate[]> {
   const first = isClosed ? surestRay(candidates) : 0
   const stops: Stop[][] = []
   const better = (one: Stop | null, other: Stop): Stop | null => (other.score > (one?.score ?? 0) ? other : one)
