@@ -1,4 +1,4 @@
-import { crc32 } from "@/backup/crc32"
+import { crc32 } from "@/utils/crc32"
 
 /** Every kind of metadata below holds these letters. */
 export const SECRET = "48.8584N"

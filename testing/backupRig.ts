@@ -29,7 +29,7 @@ export const launch = async (device = createTestDevice()) => {
       const asked = {}
       device.picks.push(bytes)
       await store.dispatch(chooseBackup())
-      if (flow().stage === "damaged") asked.damagedPhotoCount = flow().backup.damagedPhotoCount
+      if (flow().stage === "damaged") asked.damagedPhotoCount = flow().backup.damagedRaceIds.length
       await store.dispatch(importTheRest())
       await store.dispatch(importBackup(mode))
       if (flow().stage === "matching") asked.namesakes = flow().unanswered.map(({ incoming }) => incoming.name)

@@ -69,7 +69,10 @@ const createShareFolder = (beforeWrite, shared) => {
         abandon: async () => void files.delete(name),
       }
     },
-    share: async (outgoing) => void shared.push(outgoing.map(({ name }) => ({ name, bytes: files.get(name) }))),
+    share: async (outgoing) => {
+      shared.push(outgoing.map(({ name }) => ({ name, bytes: files.get(name) })))
+      return "saved"
+    },
     clear: async () => files.clear(),
   }
 }

@@ -11,7 +11,7 @@ import { wholeImage } from "@/utils/images/wholeImage"
 export interface Backup extends Manifest {
   manifestBytes: number
   /** Bibs whose shaped image or original is damaged or missing. A thumbnail doesn't count, since it is made again. */
-  damagedPhotoCount: number
+  damagedRaceIds: string[]
   /** The size of all the files that a bib brings. */
   bytesOf: (image: BibImage | undefined) => number
   /** Null for a file that is damaged or missing. */
@@ -69,7 +69,7 @@ export const readBackup = async (source: ByteSource, progress: Progress): Promis
   return {
     ...manifest,
     manifestBytes: manifestFile.size,
-    damagedPhotoCount: images.filter(isDamaged).length,
+    damagedRaceIds: images.filter(isDamaged).map(({ raceId }) => raceId),
     bytesOf,
     readFile: async (name) => soundFiles.get(name)?.read() ?? null,
   }

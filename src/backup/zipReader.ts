@@ -1,7 +1,8 @@
 import { Inflate } from "pako/lib/inflate"
 import { unzipRaw, type ZipEntry } from "unzipit"
-import { crc32 } from "@/backup/crc32"
+import { crc32 } from "@/utils/crc32"
 import { quoted, Refusal } from "@/backup/refusal"
+import { salvageDirectory, STORED, type DirectoryEntry } from "@/backup/salvageDirectory"
 
 /** A file that can be read in pieces, in any order. */
 export interface ByteSource {
@@ -20,12 +21,13 @@ export interface ZippedFile {
 // damaged data. So entries are read here, from fields that it keeps to itself. Its version is pinned.
 type ListedEntry = ZipEntry & { compressionMethod: number; _rawEntry: { crc32: number; relativeOffsetOfLocalHeader: number } }
 
-const STORED = 0
 const DEFLATED = 8
 const LOCAL_HEADER_BYTES = 30
 
 // More than any entry or directory within the limits needs.
 const LONGEST_READ = 2 ** 26
+// The directory of the largest backup fits in this.
+const SALVAGED_BYTES = 2 ** 23
 
 const readExactly = async (source: ByteSource, offset: number, length: number): Promise<Uint8Array> => {
   if (offset < 0 || length > LONGEST_READ || offset + length > source.size)
@@ -33,7 +35,7 @@ const readExactly = async (source: ByteSource, offset: number, length: number): 
   return source.read(offset, length)
 }
 
-const inflate = (packed: Uint8Array, { name, size }: ListedEntry): Uint8Array | null => {
+const inflate = (packed: Uint8Array, { name, size }: DirectoryEntry): Uint8Array | null => {
   const bytes = new Uint8Array(size)
   let filled = 0
   const inflater = new Inflate({ raw: true })
@@ -45,12 +47,12 @@ const inflate = (packed: Uint8Array, { name, size }: ListedEntry): Uint8Array | 
   return inflater.push(packed, true) && filled === size ? bytes : null
 }
 
-const readEntry = async (source: ByteSource, entry: ListedEntry): Promise<Uint8Array> => {
+const readEntry = async (source: ByteSource, entry: DirectoryEntry): Promise<Uint8Array> => {
   if (entry.encrypted) throw new Refusal("The file is protected by a password. Unzip it, and zip it again without one.")
   if (![STORED, DEFLATED].includes(entry.compressionMethod))
     throw new Refusal("The file is compressed in a way that can't be read. Unzip it, and zip it again with Deflate.")
 
-  const { crc32: statedCrc, relativeOffsetOfLocalHeader: start } = entry._rawEntry
+  const { crc32: statedCrc, start } = entry
   const header = await readExactly(source, start, LOCAL_HEADER_BYTES)
   const nameAndExtraBytes = header[26] + header[28] + (header[27] + header[29]) * 0x100
   const packed = await readExactly(source, start + LOCAL_HEADER_BYTES + nameAndExtraBytes, entry.compressedSize)
@@ -59,16 +61,35 @@ const readEntry = async (source: ByteSource, entry: ListedEntry): Promise<Uint8A
   return bytes
 }
 
-/** Reads only the archive's directory. */
-export const listZip = async (source: ByteSource): Promise<ZippedFile[]> => {
+const readDirectory = async (source: ByteSource): Promise<DirectoryEntry[]> => {
   const { entries } = await unzipRaw({
     getLength: async () => source.size,
     read: (offset, length) => readExactly(source, offset, length),
-  }).catch(async () => {
-    const startsAsZip = String.fromCharCode(...(await source.read(0, Math.min(2, source.size)))) === "PK"
-    throw new Refusal(startsAsZip ? "The file is damaged or was cut short." : "The file isn't a zip archive.")
   })
-  return (entries as ListedEntry[]).map((entry) => ({
+  return (entries as ListedEntry[]).map(({ name, encrypted, compressionMethod, compressedSize, size, _rawEntry }) => ({
+    name,
+    encrypted,
+    compressionMethod,
+    compressedSize,
+    size,
+    crc32: _rawEntry.crc32,
+    start: _rawEntry.relativeOffsetOfLocalHeader,
+  }))
+}
+
+/** unzipit gives up on the whole directory where one entry is spoiled. */
+const salvage = async (source: ByteSource): Promise<DirectoryEntry[]> => {
+  const length = Math.min(source.size, SALVAGED_BYTES)
+  const entries = salvageDirectory(await source.read(source.size - length, length))
+  if (entries.length > 0) return entries
+  const startsAsZip = String.fromCharCode(...(await source.read(0, Math.min(2, source.size)))) === "PK"
+  throw new Refusal(startsAsZip ? "The file is damaged or was cut short." : "The file isn't a zip archive.")
+}
+
+/** Reads only the archive's directory. */
+export const listZip = async (source: ByteSource): Promise<ZippedFile[]> => {
+  const entries = await readDirectory(source).catch(() => salvage(source))
+  return entries.map((entry) => ({
     // Some Windows tools write backslashes.
     path: entry.name.replace(/\\/g, "/"),
     size: entry.size,

@@ -1,6 +1,6 @@
 import "@/backup/globalBuffer"
 import JSZip from "jszip"
-import { crc32 } from "@/backup/crc32"
+import { crc32 } from "@/utils/crc32"
 import { LIMITS } from "@/backup/limits"
 import { joinBytes } from "@/utils/bytes"
 import { PlainError } from "@/utils/failures"

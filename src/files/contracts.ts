@@ -36,11 +36,13 @@ export interface OutgoingWriter {
   abandon: () => Promise<void>
 }
 
+export type ShareOutcome = "saved" | "unknown"
+
 /** A corner of the cache for files on their way to the share sheet. */
 export interface ShareFolder {
   create: (name: string) => Promise<OutgoingWriter>
-  /** Resolves alike whether the person shares or cancels. */
-  share: (files: OutgoingFile[], mimeType: string) => Promise<void>
+  /** A phone's share sheet ends alike whether the person shares or cancels. */
+  share: (files: OutgoingFile[], mimeType: string) => Promise<ShareOutcome>
   clear: () => Promise<void>
 }
 

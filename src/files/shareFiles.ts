@@ -8,11 +8,12 @@ const share: ShareFolder["share"] = async (files, mimeType) => {
   // expo-sharing takes one file. react-native-share takes several, but throws on import in Expo Go.
   if (files.length === 1 || isRunningInExpoGo()) {
     for (const { uri } of files) await shareAsync(uri, { mimeType })
-    return
+    return "unknown"
   }
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { default: Share }: typeof import("react-native-share") = require("react-native-share")
   await Share.open({ urls: files.map(({ uri }) => uri), type: mimeType, failOnCancel: false })
+  return "unknown"
 }
 
 export const createShareFolder = (folderName: string): ShareFolder => {

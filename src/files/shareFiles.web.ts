@@ -9,6 +9,7 @@ const download: ShareFolder["share"] = async (files) => {
     Object.assign(document.createElement("a"), { href: uri, download: name }).click()
     await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_DOWNLOADS_MS))
   }
+  return "saved"
 }
 
 export const createShareFolder = (folderName: string): ShareFolder => {

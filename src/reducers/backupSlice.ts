@@ -3,6 +3,7 @@ import type { Namesakes } from "@/backup/mergeRunners"
 import { pacedProgress, type Progress } from "@/backup/progress"
 import type { Backup } from "@/backup/readBackup"
 import type { ImportReport } from "@/services/backup/storeBackup"
+import type { ExportedBackup } from "@/services/exportService"
 
 export type { ImportReport }
 
@@ -14,6 +15,8 @@ export type BackupState =
   /** The system's file or folder picker is open. */
   | { stage: "picking" }
   | { stage: "working"; job: BackupJob; fraction: number }
+  /** The share sheet has closed, and only the person knows whether the backup went anywhere. */
+  | { stage: "confirming"; exported: ExportedBackup }
   | { stage: "damaged"; backup: Backup }
   | { stage: "choosing"; backup: Backup }
   | { stage: "matching"; backup: Backup; unanswered: Namesakes[]; samePeople: Namesakes[] }

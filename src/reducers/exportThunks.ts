@@ -23,32 +23,46 @@ const exportReport = (verb: string, { files, raceIds, lostPhotoCount, cutAgainCo
     .join(" "),
 })
 
-/** `handOver` makes the backup and brings it somewhere. It resolves to null where the person cancels. */
+const recordBackup =
+  (verb: string, backup: ExportedBackup): ExportThunk =>
+  async (dispatch, _, { exporter }) => {
+    // The backup is good even where its date can't be noted.
+    const lastBackup = await exporter.record(backup).catch(() => null)
+    if (lastBackup) dispatch(backupRecorded(lastBackup))
+    dispatch(bannerShown(exportReport(verb, backup)))
+  }
+
+/** `handOver` makes the backup and brings it somewhere. It resolves to null unless the backup is known to have got there. */
 const exporting =
   (verb: string, handOver: ExportThunk<ExportedBackup | null>): ExportThunk =>
-  async (dispatch, getState, { exporter }) => {
+  async (dispatch, getState) => {
     const { backup: flow, bibs } = getState()
     if (flow.stage !== "idle") return
     if (bibs.length === 0) return void dispatch(bannerShown({ tone: "warning", text: "There are no bibs to back up yet." }))
     try {
       const backup = await dispatch(handOver)
-      if (!backup) return
-      // The backup is good even where its date can't be noted.
-      const lastBackup = await exporter.record(backup).catch(() => null)
-      if (lastBackup) dispatch(backupRecorded(lastBackup))
-      dispatch(bannerShown(exportReport(verb, backup)))
+      if (backup) await dispatch(recordBackup(verb, backup))
     } catch (error) {
       dispatch(bannerShown({ tone: "failure", text: `Couldn't create the backup. ${explainFailure(error)}` }))
     }
   }
 
-// "Created", since the share sheet doesn't tell whether the file was saved anywhere.
 export const exportBackup = (): ExportThunk =>
   exporting("created", async (dispatch, _, { exporter }) => {
     const backup = await exporter.create(startJob(dispatch, "exporting")).finally(() => dispatch(stageReached({ stage: "idle" })))
-    await exporter.share(backup)
-    return backup
+    if ((await exporter.share(backup)) === "saved") return backup
+    dispatch(stageReached({ stage: "confirming", exported: backup }))
+    return null
   })
+
+export const confirmBackup =
+  (wasSaved: boolean): ExportThunk =>
+  async (dispatch, getState) => {
+    const { backup: flow } = getState()
+    if (flow.stage !== "confirming") return
+    dispatch(stageReached({ stage: "idle" }))
+    if (wasSaved) await dispatch(recordBackup("created", flow.exported))
+  }
 
 export const saveBackupToFolder = (): ExportThunk =>
   exporting("saved", async (dispatch, _, { exporter }) => {

@@ -27,7 +27,7 @@ export const chooseBackup =
       if (!file) return void dispatch(stageReached({ stage: "idle" }))
       // Already frozen, so that Immer doesn't walk every record to freeze it.
       const backup = Object.freeze(await importer.check(file, startJob(dispatch, "checking")))
-      dispatch(stageReached({ stage: backup.damagedPhotoCount > 0 ? "damaged" : "choosing", backup }))
+      dispatch(stageReached({ stage: backup.damagedRaceIds.length > 0 ? "damaged" : "choosing", backup }))
     } catch (error) {
       await importer.release()
       dispatch(stageReached(failure(error)))

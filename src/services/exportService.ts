@@ -8,7 +8,7 @@ import { inTransaction } from "@/database/connection"
 import { putLastBackup, selectLastBackup, type LastBackup } from "@/database/lastBackupTable"
 import { selectBibs } from "@/database/raceTable"
 import { selectRunners } from "@/database/runnerTable"
-import type { Folder, OutgoingFile, PickedFolder } from "@/files/contracts"
+import type { Folder, OutgoingFile, PickedFolder, ShareOutcome } from "@/files/contracts"
 import { soundPhoto } from "@/services/backup/soundPhoto"
 import type { Device } from "@/services/device"
 import { requireSpace, type CollectionFiles } from "@/services/storage/collectionFiles"
@@ -30,7 +30,7 @@ export interface ExportedBackup {
 export interface ExportService {
   /** Leaves either every archive of the collection in the cache, or none. */
   create: (progress: Progress) => Promise<ExportedBackup>
-  share: (backup: ExportedBackup) => Promise<void>
+  share: (backup: ExportedBackup) => Promise<ShareOutcome>
   pickFolder: () => Promise<PickedFolder | null>
   save: (backup: ExportedBackup, folder: PickedFolder, progress: Progress) => Promise<void>
   /** Notes it as the last backup, once it has been handed over. */

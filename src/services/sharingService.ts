@@ -14,7 +14,7 @@ export interface SharingService {
   drawPage: (page: SharePage, unit: Unit, signal: AbortSignal) => Promise<EncodedImage>
   /** Replaces the pages in the cache. Leaves none there if it fails. */
   writePages: (pages: SharePage[], unit: Unit, signal: AbortSignal, onPage: (page: SharePage) => void) => Promise<OutgoingFile[]>
-  openShareSheet: (files: OutgoingFile[]) => Promise<void>
+  openShareSheet: (files: OutgoingFile[]) => Promise<unknown>
 }
 
 // React Native's AbortSignal has no throwIfAborted.

@@ -1,6 +1,6 @@
 import * as fc from "fast-check"
 import { gzipSync } from "node:zlib"
-import { crc32 } from "@/backup/crc32"
+import { crc32 } from "@/utils/crc32"
 import { withDistinctNames } from "@/backup/mergeRunners"
 import { pacedProgress } from "@/backup/progress"
 import { writeZip } from "@/backup/zipWriter"

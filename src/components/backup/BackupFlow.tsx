@@ -5,6 +5,7 @@ import ImportResult from "@/components/backup/ImportResult"
 import ProgressDialog from "@/components/backup/ProgressDialog"
 import { reportLines } from "@/components/backup/reportLines"
 import SamePersonQuestion from "@/components/backup/SamePersonQuestion"
+import SavedQuestion from "@/components/backup/SavedQuestion"
 import { useEarlierImportsCleaning } from "@/components/backup/useEarlierImportsCleaning"
 import AppText from "@/components/ui/AppText"
 import { useAppSelector } from "@/hooks/storeHooks"
@@ -32,6 +33,8 @@ const BackupFlow = (): ReactElement | null => {
           <AppText color={theme.colors.textMuted}>{Math.floor(flow.fraction * 100)}% done. Keep Bib Wall open.</AppText>
         </ProgressDialog>
       )
+    case "confirming":
+      return <SavedQuestion />
     case "damaged":
       return <DamageNotice backup={flow.backup} />
     case "choosing":

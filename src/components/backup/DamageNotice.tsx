@@ -7,7 +7,14 @@ import { useAppDispatch } from "@/hooks/storeHooks"
 import { closeImport, importTheRest } from "@/reducers/importThunks"
 import { countText } from "@/utils/numbers"
 
-const DamageNotice = ({ backup: { damagedPhotoCount, races } }: { backup: Backup }): ReactElement => {
+const DamageNotice = ({
+  backup: {
+    damagedRaceIds: { length: damagedPhotoCount },
+    races,
+  },
+}: {
+  backup: Backup
+}): ReactElement => {
   const dispatch = useAppDispatch()
   const cancel = (): void => void dispatch(closeImport())
   return (

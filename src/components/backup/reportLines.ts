@@ -1,4 +1,5 @@
 import type { ImportReport } from "@/reducers/backupSlice"
+import type { Race } from "@/types"
 import { countText, wholeText } from "@/utils/numbers"
 import { yearOf } from "@/utils/race/days"
 import { isolated } from "@/utils/textDirection"
@@ -19,13 +20,23 @@ const listed = (heading: string, names: string[]): string | false => {
   return names.length > 0 && [`${heading}:`, ...names.slice(0, MOST_NAMES).map((name) => `• ${name}`), ...more].join("\n")
 }
 
+const raceText = ({ name, date }: Race): string => `${isolated(name)}, ${yearOf(date)}`
+
 const bibsAndRunners = (bibs: number, runners: number): string =>
   [(bibs > 0 || runners === 0) && countText(bibs, "bib"), runners > 0 && countText(runners, "runner")]
     .filter(Boolean)
     .join(" and ")
 
 /** What an import did, a paragraph for each thing. */
-export const reportLines = ({ addedBibs, addedRunners, skippedBibs, skippedRunners, renamed, rescued }: ImportReport): string[] =>
+export const reportLines = ({
+  addedBibs,
+  addedRunners,
+  skippedBibs,
+  skippedRunners,
+  renamed,
+  rescued,
+  skippedDamaged,
+}: ImportReport): string[] =>
   [
     `Added ${bibsAndRunners(addedBibs, addedRunners)}.`,
     skippedBibs + skippedRunners > 0 && `Skipped ${bibsAndRunners(skippedBibs, skippedRunners)} already on this device.`,
@@ -36,7 +47,10 @@ export const reportLines = ({ addedBibs, addedRunners, skippedBibs, skippedRunne
     ...Object.entries(RESCUE_HEADINGS).map(([kind, heading]) =>
       listed(
         heading,
-        rescued.filter(({ rescue }) => rescue === kind).map(({ race }) => `${isolated(race.name)}, ${yearOf(race.date)}`),
+        rescued.filter(({ rescue }) => rescue === kind).map(({ race }) => raceText(race)),
       ),
     ),
+    rescued.some(({ rescue }) => rescue === "classic") &&
+      "If another backup has such a photo, delete that bib and merge the other backup.",
+    listed("Damaged in the backup, and left as they are on this device", skippedDamaged.map(raceText)),
   ].filter((line) => line !== false)

@@ -21,32 +21,37 @@ const DistanceChart = ({ periods, period, withoutMonth, unit }: Props): ReactEle
   const [frame, measureFrame] = useFrameSize()
   const [chosenLabel, choose] = useState<string>()
   const chosen = periods.find(({ label }) => label === chosenLabel)
+  const hasBars = periods.some(({ meters }) => meters > 0)
   const inWords = ({ label, meters }: Period): string => `${label}: ${distanceText(meters, unit)}`
   return (
     <Panel>
       <AppText role="heading" variant="strong">{`Distance per ${period} (${UNIT_LABELS[unit]})`}</AppText>
-      <AppText variant={chosen ? "label" : "small"} color={chosen ? theme.colors.text : theme.colors.textMuted}>
-        {chosen ? inWords(chosen) : "Tap a bar for its distance"}
-      </AppText>
-      <View
-        testID="distance-chart"
-        accessible
-        role="img"
-        aria-label={periods.map(inWords).join("; ")}
-        onLayout={measureFrame}
-        style={styles.frame}
-      >
-        {frame && (
-          <DistanceBars
-            periods={periods}
-            unit={unit}
-            width={frame.width}
-            labelsBothEnds={period === "year"}
-            chosen={chosen}
-            onChoose={({ label }) => choose(label)}
-          />
-        )}
-      </View>
+      {hasBars && (
+        <>
+          <AppText variant={chosen ? "label" : "small"} color={chosen ? theme.colors.text : theme.colors.textMuted}>
+            {chosen ? inWords(chosen) : "Tap a bar for its distance"}
+          </AppText>
+          <View
+            testID="distance-chart"
+            accessible
+            role="img"
+            aria-label={periods.map(inWords).join("; ")}
+            onLayout={measureFrame}
+            style={styles.frame}
+          >
+            {frame && (
+              <DistanceBars
+                periods={periods}
+                unit={unit}
+                width={frame.width}
+                labelsBothEnds={period === "year"}
+                chosen={chosen}
+                onChoose={({ label }) => choose(label)}
+              />
+            )}
+          </View>
+        </>
+      )}
       {withoutMonth.count > 0 && (
         <AppText variant="small" color={theme.colors.textMuted}>
           {`Not in the chart, but in the year's total: ${countText(withoutMonth.count, "race")} without a month (${distanceText(withoutMonth.meters, unit)}).`}

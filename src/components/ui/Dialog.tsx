@@ -7,6 +7,8 @@ import Overlay from "@/components/ui/Overlay"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 
+const WIDEST = 440
+
 interface Props {
   title: string
   /** Leave it out where the dialog must stay, as while work is running. */
@@ -21,7 +23,7 @@ interface Props {
  * Its content is drawn a render late, so a text field in it keeps its own state.
  */
 const Dialog = ({ title, onDismiss, actions, testID, children }: Props): ReactElement => {
-  const { hasLargeText, isShort } = useWindowClass()
+  const { hasLargeText, isShort, textScale } = useWindowClass()
   // Where room is tight the buttons come after the content, or they would pass for its end while the rest is out of sight.
   const scrollsWhole = isShort || hasLargeText
   const buttons = <View style={[styles.actions, scrollsWhole && styles.actionsInside]}>{actions}</View>
@@ -34,10 +36,11 @@ const Dialog = ({ title, onDismiss, actions, testID, children }: Props): ReactEl
             dismissable={Boolean(onDismiss)}
             dismissableBackButton={Boolean(onDismiss)}
             onDismiss={onDismiss}
-            style={styles.dialog}
+            style={[styles.dialog, { maxWidth: WIDEST * textScale }]}
           >
             <ScrollView
               testID={testID}
+              persistentScrollbar
               style={styles.scroller}
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
@@ -60,7 +63,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     width: "92%",
-    maxWidth: 440,
     maxHeight: "92%",
     alignSelf: "center",
     marginHorizontal: 0,

@@ -4,6 +4,7 @@ import { readdirSync } from "node:fs"
 import { readBackup } from "@/backup/readBackup"
 import { wholeImage } from "@/utils/images/wholeImage"
 import { contentsOf, editedBackup, launch, launchWith, sampleBackup, storedFiles } from "@testing/backupRig"
+import { sourceOver } from "@testing/device"
 import { seededRandom } from "@testing/seededRandom"
 import { VARIED_RACES } from "@testing/variedRaces"
 
@@ -99,6 +100,18 @@ test.each([
 ])("a wrong %s in one photo's entry costs only that photo", async (...change) => {
   const result = await (await launch()).importFile(misstated(DEFLATED, "images/", ...change))
   expect(result).toMatchObject({ damagedPhotoCount: 1, report: { addedBibs: 7, rescued: [{ rescue: "classic" }] } })
+})
+
+test("no flipped bit in one photo's entry in the directory costs more than that photo", async () => {
+  const start = PLAIN.lastIndexOf("PK\x01\x02", PLAIN.lastIndexOf("images/7178d209"), "latin1")
+  const costs = new Set()
+  for (let bit = 0; bit < 8 * 50; bit += 3) {
+    const flipped = Buffer.from(PLAIN)
+    flipped[start + (bit >> 3)] ^= 1 << (bit % 8)
+    const { races, damagedRaceIds } = await readBackup(sourceOver(flipped), async () => undefined)
+    costs.add(`${damagedRaceIds.length} of ${races.length}`)
+  }
+  expect([...costs].sort()).toEqual(["0 of 7", "1 of 7"])
 })
 
 test("refuses a small archive whose bibs would fill more than 4 GiB", async () => {

@@ -87,3 +87,10 @@ describe.each([
     expect(wholeImage(fileOf(target, "thumbnailFileName")).width).toBe(400)
   })
 })
+
+test("a damaged photo of a race that Merge skips is named too", async () => {
+  const app = await launch()
+  await app.importFile(sampleBackup("same/plain.zip"))
+  const { report } = await app.importFile(sampleBackup("rescued/damaged-photo.zip"))
+  expect(report).toMatchObject({ rescued: [], skippedDamaged: [{ name: "Three Bridges Marathon" }] })
+})

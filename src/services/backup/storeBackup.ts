@@ -29,6 +29,8 @@ export interface ImportReport {
   /** Runners whose name was taken. */
   renamed: { from: string; to: string }[]
   rescued: RescuedBib[]
+  /** Damaged in the backup, but on this device already. */
+  skippedDamaged: Race[]
 }
 
 export interface StoredBackup {
@@ -110,6 +112,7 @@ export const storeBackup = async (
     await mapInTurn(steps, stretchOf(progress, FILES_FRACTION, 1), (step) => step())
     return readCollection(sql)
   })
+  const damagedIds = new Set(backup.damagedRaceIds)
   const givenNames = new Map(backup.runners.map(({ id, name }) => [id, name]))
   const report = {
     addedBibs: races.length,
@@ -120,6 +123,7 @@ export const storeBackup = async (
       .map(({ id, name }) => ({ from: givenNames.get(id) ?? name, to: name }))
       .filter(({ from, to }) => from !== to),
     rescued,
+    skippedDamaged: backup.races.filter(({ id }) => damagedIds.has(id) && present.raceIds.has(id)),
   }
   return { report, collection: stored }
 }

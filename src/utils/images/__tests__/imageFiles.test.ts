@@ -56,3 +56,9 @@ describe.each([
     )
   })
 })
+
+test("a PNG with a flipped bit among its pixels isn't whole", () => {
+  const bytes = own(true).slice()
+  bytes[bytes.length >> 1] ^= 4
+  expect(wholeImage(bytes)).toBeNull()
+})

@@ -1,4 +1,4 @@
-// Zip's checksum, four bytes to a step. Without a JIT the usual loop over bytes is most of a backup's time.
+// Zip's and PNG's checksum, four bytes to a step. Without a JIT the usual loop over bytes is most of a backup's time.
 const POLYNOMIAL = 0xedb88320
 
 const afterByte = new Int32Array(256).map((_, byte) => {
