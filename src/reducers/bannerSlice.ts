@@ -21,7 +21,7 @@ const bannerSlice = createSlice({
   extraReducers: (builder) => builder.addMatcher(carriesOverview, withoutFailure),
 })
 
-export const { bannerShown, bannerDismissed } = bannerSlice.actions
+export const { bannerShown, bannerDismissed, attemptStarted } = bannerSlice.actions
 
 export const failureShown = (error: unknown): PayloadAction<BannerMessage> =>
   bannerShown({ tone: "failure", text: explainFailure(error) })
@@ -30,7 +30,7 @@ export const failureShown = (error: unknown): PayloadAction<BannerMessage> =>
 export const reportingFailure =
   <Result, State>(thunk: Thunk<Promise<Result>, State>): Thunk<Promise<Result | undefined>, State> =>
   async (dispatch) => {
-    dispatch(bannerSlice.actions.attemptStarted())
+    dispatch(attemptStarted())
     try {
       return await dispatch(thunk)
     } catch (error) {

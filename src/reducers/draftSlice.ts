@@ -63,6 +63,9 @@ export interface WithDrafts {
 export const selectDraft = ({ drafts }: WithDrafts, draftId: string | null): Draft | undefined =>
   drafts.list.find(({ id }) => id === draftId)
 
+export const selectDraftsFor = ({ drafts }: WithDrafts, raceId: string): Draft[] =>
+  drafts.list.filter(({ replacesRaceId }) => replacesRaceId === raceId)
+
 export const selectOpenDraft = (state: WithDrafts): Draft | undefined => selectDraft(state, state.drafts.openId)
 
 export const selectWaitingDrafts = createSelector(

@@ -9,6 +9,7 @@ import {
   draftsRemoved,
   loadingStarted,
   selectDraft,
+  selectDraftsFor,
   selectWaitingDrafts,
   storingEnded,
   type WithDrafts,
@@ -75,8 +76,10 @@ export const startGenerated = (): Thunk<void> => (dispatch) =>
   dispatch(startDrafts([newDraft(nanoid(), "generated", { style: "CLASSIC" })]))
 
 export const startAdjusting = (raceId: string): DraftThunk<true | undefined> =>
-  reportingFailure(async (dispatch, _, { photos }) => {
-    dispatch(startDrafts([newDraft(nanoid(), "stored", { replacesRaceId: raceId, ...(await photos.reopen(raceId)) })]))
+  reportingFailure(async (dispatch, getState: () => WithDrafts, { photos }) => {
+    const begun = selectDraftsFor(getState(), raceId).find(({ source }) => source === "stored")
+    if (begun) dispatch(draftOpened(begun.id))
+    else dispatch(startDrafts([newDraft(nanoid(), "stored", { replacesRaceId: raceId, ...(await photos.reopen(raceId)) })]))
     return true as const
   })
 
@@ -108,6 +111,9 @@ const saving = (draftId: string, save: (drafts: DraftService, draft: Draft) => P
     const stored = await save(drafts, draft)
     dispatch(bibStored(stored))
     dispatch(draftSaved(draft))
+    // They were begun on an image that the bib no longer has.
+    const outdated = selectDraftsFor(getState(), stored.bib.id)
+    if (outdated.length > 0) await dispatch(discardDrafts(outdated))
     return stored.bib
   })
 

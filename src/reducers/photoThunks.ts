@@ -1,6 +1,6 @@
 import { nanoid } from "@reduxjs/toolkit"
 import type { PhotoSource } from "@/files/contracts"
-import { bannerShown } from "@/reducers/bannerSlice"
+import { attemptStarted, bannerShown } from "@/reducers/bannerSlice"
 import { draftOpened, selectDraft } from "@/reducers/draftSlice"
 import { changeDraft, discardDrafts, skipDraft, startDrafts, storeDrafts, type DraftThunk } from "@/reducers/draftThunks"
 import type { Thunk } from "@/reducers/thunk"
@@ -85,6 +85,7 @@ const retake =
 export const addPhotos =
   ({ source, files, purpose: { replacesRaceId, retakesDraftId } }: NewPhotos, signal?: AbortSignal): DraftThunk<boolean> =>
   async (dispatch, getState, { photos }) => {
+    dispatch(attemptStarted())
     if (files.length > MOST_PHOTOS_AT_ONCE) {
       photos.release(files)
       dispatch(bannerShown({ tone: "failure", text: `Pick up to ${MOST_PHOTOS_AT_ONCE} photos at a time.` }))

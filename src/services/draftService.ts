@@ -10,7 +10,7 @@ import { isUnprepared, type Draft, type PhotoPurpose } from "@/utils/drafts/draf
 export interface DraftService {
   /** What an earlier run left. `unprepared` are the picked photos that it never got to, which are dropped. */
   load: () => Promise<{ drafts: Draft[]; unprepared: Draft[]; lastPick: PhotoPurpose }>
-  /** Stores the drafts as they now stand. Where that fails, their photos stay in memory for the next try. */
+  /** Stores the drafts as they now stand. Where that fails they stay in memory, and each later call tries them again. */
   put: (drafts: Draft[]) => Promise<void>
   discard: (drafts: Draft[]) => Promise<void>
   /** Each of these two stores the bib and ends the draft in one transaction. */
@@ -33,7 +33,10 @@ export const createDraftService = (
     drafts.forEach(({ id }) => ended.add(id))
     try {
       const result = await job()
-      drafts.forEach(({ photo }) => files.forget(photo))
+      for (const { id, photo } of drafts) {
+        files.forget(photo)
+        unwritten.delete(id)
+      }
       photos.forget(drafts)
       return result
     } catch (error) {
@@ -67,7 +70,7 @@ export const createDraftService = (
     put: (drafts) => {
       for (const draft of drafts) unwritten.set(draft.id, draft)
       return storage.change(async (collection) => {
-        const newest = drafts.flatMap(({ id }) => (ended.has(id) ? [] : (unwritten.get(id) ?? [])))
+        const newest = [...unwritten.values()].filter(({ id }) => !ended.has(id))
         for (const { photo } of newest) if (photo) await files.write(collection, photo)
         await putDrafts(collection.sql, newest)
         for (const draft of newest) {

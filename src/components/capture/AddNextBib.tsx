@@ -27,7 +27,7 @@ const AddNextBib = ({ look = "main" }: { look?: "main" | "outline" }): ReactElem
   useLookAhead()
 
   const { list = [], openId, lastSaved } = drafts ?? {}
-  const waiting = list.filter(({ id, batch }) => batch || id !== openId)
+  const waiting = list.filter(({ id, batch, replacesRaceId }) => !replacesRaceId && (batch || id !== openId))
   const next = nextDraft(waiting, lastSaved?.batchId)
   if (next) {
     return (

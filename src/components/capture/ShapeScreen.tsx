@@ -16,7 +16,7 @@ import { editDraft, saveAsReplacement } from "@/reducers/draftThunks"
 import theme from "@/theme"
 import type { ShapeChoice } from "@/types"
 import { isWorthKeeping, type Draft } from "@/utils/drafts/draft"
-import { placeText } from "@/utils/drafts/draftTexts"
+import { editorTitle } from "@/utils/drafts/draftTexts"
 
 /** The shape editor, on a draft. */
 const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
@@ -49,7 +49,7 @@ const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
 
   const actions = draft.source !== "stored" && <DraftActions draft={draft} />
   return (
-    <TitledScreen title={batch ? `Shape bib ${placeText(batch)}` : "Shape your bib"}>
+    <TitledScreen title={editorTitle(draft)}>
       {batch && <BatchProgress batch={batch} />}
       {opened && (
         <ShapeEditor

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { selectUnpreparedCount, selectWaitingDrafts, type WithDrafts } from "@/reducers/draftSlice"
 import { discardDrafts } from "@/reducers/draftThunks"
 import theme from "@/theme"
-import { lossText, waitingText } from "@/utils/drafts/draftTexts"
+import { lossText, NOT_STORED, waitingText } from "@/utils/drafts/draftTexts"
 import { wholeText } from "@/utils/numbers"
 
 /** The wall's reminder of unfinished bibs. */
@@ -20,6 +20,7 @@ const WaitingDrafts = (): ReactElement | null => {
   const store = useStore<WithDrafts>()
   const count = useAppSelector((state) => selectWaitingDrafts(state).length)
   const unprepared = useAppSelector(selectUnpreparedCount)
+  const areStored = useAppSelector((state) => state.drafts.areStored)
   const [isAsking, setAsking] = useState(false)
   const continueDraft = useContinueDraft()
   useResumeDrafts()
@@ -36,6 +37,11 @@ const WaitingDrafts = (): ReactElement | null => {
     <View style={styles.bar}>
       <View style={styles.words}>
         <AppText variant="strong">{waitingText(count)}</AppText>
+        {!areStored && (
+          <AppText variant="small" color={theme.colors.danger}>
+            {NOT_STORED}
+          </AppText>
+        )}
         {unprepared > 0 && (
           <AppText variant="small" color={theme.colors.textMuted}>
             {`Preparing ${wholeText(unprepared)} more`}

@@ -12,7 +12,11 @@ import { lossText } from "@/utils/drafts/draftTexts"
 /** For a draft's first screen: Back asks whether to keep the draft, and does nothing while it is being saved. */
 export const useDraftExit = (draft: Draft, isSaving = false): { question: ReactElement | null; finish: LeaveGuard["finish"] } => {
   const dispatch = useAppDispatch()
-  const guard = useLeaveGuard(true, { survivesReload: useAppSelector((state) => state.drafts.areStored) })
+  const areStored = useAppSelector((state) => state.drafts.areStored)
+  const guard = useLeaveGuard(true, { survivesReload: areStored })
+  const later = areStored
+    ? "It can wait on the wall for later."
+    : "There isn't enough space to store it, so it can wait only while Bib Wall stays open."
   const keep = (): void => {
     guard.discard()
     dispatch(draftOpened(null))
@@ -41,7 +45,7 @@ export const useDraftExit = (draft: Draft, isSaving = false): { question: ReactE
           </>
         }
       >
-        <AppText>{`It can wait on the wall for later. ${lossText(draft)}`}</AppText>
+        <AppText>{`${later} ${lossText(draft)}`}</AppText>
       </Dialog>
     ) : null
   return { question, finish: guard.finish }

@@ -1,7 +1,7 @@
 import { Camera } from "expo-camera"
 import { router } from "expo-router"
 import { useEffect, useRef, useState } from "react"
-import { isLibraryRestricted, pickPhotos } from "@/components/capture/pickPhotos"
+import { isLibraryRestricted, PICKER_COPIES_FIRST, pickPhotos } from "@/components/capture/pickPhotos"
 import { useAppDispatch } from "@/hooks/storeHooks"
 import { useServices } from "@/hooks/useServices"
 import { bannerShown } from "@/reducers/bannerSlice"
@@ -36,15 +36,23 @@ export const usePhotoSources = (purpose: PhotoPurpose, onDone: () => void): Phot
 
   const pick = async (signal: AbortSignal): Promise<void> => {
     void drafts.notePick(purpose)
+    setPreparing(PICKER_COPIES_FIRST)
     let failure: unknown
     const files = await pickPhotos(isForNewBib ? MOST_PHOTOS_AT_ONCE : 1).catch((error: unknown) => {
       failure = error
       return []
     })
     if (files.length === 0) {
+      setPreparing(false)
       // The system's picker needs no permission, so one is only blamed when nothing comes back.
       if (await isLibraryRestricted()) setRefused("library")
-      else if (failure) dispatch(bannerShown({ tone: "failure", text: explainFailure(failure) }))
+      else if (failure)
+        dispatch(
+          bannerShown({
+            tone: "failure",
+            text: `The library handed over no photo. One may be only in the cloud. ${explainFailure(failure)}`,
+          }),
+        )
       return
     }
 

@@ -1,10 +1,12 @@
 import { router, useFocusEffect } from "expo-router"
 import { useCallback, useEffect } from "react"
 import { interruptedPick } from "@/components/capture/pickPhotos"
-import { useAppDispatch } from "@/hooks/storeHooks"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { draftOpened } from "@/reducers/draftSlice"
-import { loadDrafts } from "@/reducers/draftThunks"
+import { loadDrafts, storeDrafts } from "@/reducers/draftThunks"
 import { addPhotos } from "@/reducers/photoThunks"
+
+const RETRY_MS = 2000
 
 /** For the wall: takes up the drafts of an earlier run, and carries on with a pick that Android interrupted. */
 export const useResumeDrafts = (): void => {
@@ -18,6 +20,14 @@ export const useResumeDrafts = (): void => {
       router.navigate("/shape")
     })
   }, [dispatch])
+
+  // Space may be freed at any moment, in this app or in another.
+  const areStored = useAppSelector((state) => state.drafts.areStored)
+  useEffect(() => {
+    if (areStored) return
+    const timer = setInterval(() => void dispatch(storeDrafts([])), RETRY_MS)
+    return () => clearInterval(timer)
+  }, [dispatch, areStored])
 
   // However the wall was reached, no draft is open in front of it.
   useFocusEffect(useCallback(() => void dispatch(draftOpened(null)), [dispatch]))

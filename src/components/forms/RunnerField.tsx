@@ -12,16 +12,12 @@ import theme from "@/theme"
 import type { Runner } from "@/types"
 import { FIRST_RUNNER_NAME } from "@/utils/race/recordSchemas"
 
-// More go on one line that scrolls, or they would push the race's name out of sight.
-const MOST_WRAPPED = 4
-
-/** The runners, starting with the one whom the form opened on or who was just added. */
+/** The runners, starting with the one whom the form opened on or who was just added. One line, so that the name stays in sight. */
 const RunnerField = ({ race: { form, change } }: { race: RaceFormState }): ReactElement => {
   const runners = useAppSelector(selectAllRunners)
   const runnerId = useWatch({ control: form.control, name: "runnerId" })
   const [firstId, setFirstId] = useState(runnerId)
   const [isAdding, setAdding] = useState(false)
-  const isOneLine = runners.length > MOST_WRAPPED
   const ordered = [...runners].sort((one, other) => Number(other.id === firstId) - Number(one.id === firstId))
 
   const takeAdded = ({ id }: Runner): void => {
@@ -33,12 +29,7 @@ const RunnerField = ({ race: { form, change } }: { race: RaceFormState }): React
     <View role="group" aria-label="Runner" style={styles.field}>
       <AppText variant="label">Runner</AppText>
       <View style={styles.line}>
-        <ScrollView
-          key={firstId}
-          horizontal={isOneLine}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.chips, !isOneLine && styles.wrapped]}
-        >
+        <ScrollView key={firstId} horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
           {runners.length === 0 && <ChoiceChip label={FIRST_RUNNER_NAME} isChosen onPress={Keyboard.dismiss} />}
           {ordered.map(({ id, name, color }) => (
             <ChoiceChip
@@ -61,7 +52,6 @@ const styles = StyleSheet.create({
   field: { gap: 6, paddingBottom: 12 },
   line: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   chips: { gap: 8 },
-  wrapped: { flexDirection: "row", flexWrap: "wrap" },
 })
 
 export default RunnerField

@@ -1,6 +1,6 @@
 import { useSegments } from "expo-router"
 import { useLayoutEffect, type ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, View, type GestureResponderEvent } from "react-native"
 import { forgetTapIn, ignoreSecondTap, shieldedSpot } from "@/components/ui/doubleTap"
 import { useObservable } from "@/components/ui/observable"
 
@@ -8,7 +8,11 @@ const SIZE = 56
 // A browser sends its click just after the finger lifts, to whatever lies there by then.
 const CLICK_DELAY_MS = 50
 
-const outlastClick = (): void => forgetTapIn(CLICK_DELAY_MS)
+const outlastClick = (event: GestureResponderEvent): void => {
+  // Or the browser would take the focus from the field that has just got it.
+  event.preventDefault()
+  forgetTapIn(CLICK_DELAY_MS)
+}
 
 /** A view over the spot just tapped, once that tap has changed what lies there. It takes the second tap of a double tap. */
 const DoubleTapShield = (): ReactElement | null => {

@@ -9,6 +9,7 @@ import {
   skipDraft,
   startAdjusting,
   startGenerated,
+  storeDrafts,
 } from "@/reducers/draftThunks"
 import { addPhotos } from "@/reducers/photoThunks"
 import { PlainError } from "@/utils/failures"
@@ -142,6 +143,8 @@ test("a photo over 100 MB is refused before it is read, and an unexpected failur
   expect(app.getState().banner.text).toBe("huge.jpg: This photo is over 100 MB. Choose a smaller one.")
   await app.pick([{ uri: "shot", problem: new Error("Out of memory") }])
   expect(app.getState().banner.text).toBe("Something went wrong: Out of memory")
+  await app.pick([photoNamed("good.jpg")])
+  expect(app.getState().banner).toBeNull()
 })
 
 test("on a full disk the draft lives in memory, a batch stops, and Save works once there is room", async () => {
@@ -164,6 +167,22 @@ test("on a full disk the draft lives in memory, a batch stops, and Save works on
 
   delete files.set
   expect(await app.dispatch(saveAsBib(id, ENTRY))).toMatchObject({ name: "New" })
+  expect(await app.dispatch(storeDrafts([]))).toBe(true)
+  expect((await app.restart()).drafts()).toMatchObject([{ label: "b.jpg" }])
+})
+
+test("a bib's waiting adjustment is taken up again, is never the next bib, and ends when the bib gets a new photo", async () => {
+  const app = await launchWithBib()
+  const replacesRaceId = app.getState().bibs[0].id
+  for (let visit = 0; visit < 2; visit++) {
+    await app.dispatch(startAdjusting(replacesRaceId))
+    await app.dispatch(editDraft(app.open().id, { shape: SHAPE }))
+  }
+  await app.pick([photoNamed("a.jpg")], { replacesRaceId })
+  expect([app.drafts().length, selectNextDraft(app.getState())]).toEqual([2, undefined])
+  await app.dispatch(editDraft(app.open().id, { shape: SHAPE }))
+  await app.dispatch(saveAsReplacement(app.open().id, replacesRaceId))
+  expect((await app.restart()).drafts()).toEqual([])
 })
 
 test("a retake keeps the text, and drops the shape and the first photo", async () => {

@@ -63,6 +63,6 @@ export const isUnprepared = ({ photo, style }: Draft): boolean => !photo && !sty
 /** An untouched generator, or a saved shape that was only looked at, holds nothing to lose. */
 export const isWorthKeeping = ({ source, isEdited }: Draft): boolean => isEdited || source === "camera" || source === "library"
 
-/** The rest of a batch comes before whatever has waited longer. */
+/** The next new bib. The rest of a batch comes before whatever has waited longer. */
 export const nextDraft = (waiting: Draft[], batchId: string | undefined): Draft | undefined =>
-  waiting.find(({ batch }) => batch && batch.id === batchId) ?? waiting[0]
+  waiting.find(({ batch }) => batch && batch.id === batchId) ?? waiting.find(({ replacesRaceId }) => !replacesRaceId)

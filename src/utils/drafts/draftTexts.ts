@@ -21,6 +21,13 @@ export const hasTypedText = ({ typed }: Draft): boolean => TEXT_FIELDS.some((fie
 
 export const placeText = ({ number, count }: Batch): string => `${wholeText(number)} of ${wholeText(count)}`
 
+export const editorTitle = ({ batch, source, replacesRaceId }: Draft): string => {
+  if (batch) return `Shape bib ${placeText(batch)}`
+  return replacesRaceId && source !== "stored" ? "Shape the new photo" : "Shape your bib"
+}
+
+export const NOT_STORED = "Not enough space: lost if Bib Wall closes"
+
 export const waitingText = (count: number): string => `${countText(count, "bib")} waiting`
 
 export const namesText = (names: string[]): string =>

@@ -9,12 +9,16 @@ const HALF_WORDS = "half|halb|halve?|semi|demi|medi[ao]|meia|mezza|mitja|p[ou][l
 const HALF_MARATHON = new RegExp(`\\b(?:${HALF_WORDS})[ -]?${MARATHON}\\b|\\bmaratonina\\b|полумарафон`, "g")
 const ENDS_IN_HALF = /\bhalf(?: trail| run| race)*\W*(?:\d{4}\W*)?$/
 const WHOLE_MARATHON = new RegExp(`\\b${MARATHON}\\b|(?:^| )марафон`)
-const LENGTH = new RegExp(`\\b\\d+(?:[.,]\\d+)?[ -]?(?:${DISTANCE_UNIT_WORDS})(?![\\p{L}\\d])`, "giu")
+// "1200m D+" is the climb.
+const LENGTH = new RegExp(
+  `\\b\\d+(?:[.,]\\d+)?[ -]?(?:${DISTANCE_UNIT_WORDS})(?![\\p{L}\\d]| ?(?:d\\+|\\+|hm\\b|of climb))`,
+  "giu",
+)
 
 const NOT_ONE_RUN =
-  /relay|relais|staffe|estafet|relevo|ekiden|athlon|ironman|swim|bike|vertical|\d ?(?:[x×&+/⁄-]|and|or) ?\d|and a half/
+  /relay|relais|staffe|estafet|relevo|ekiden|athlon|ironman|swim|bike|vertical|\d ?(?:[x×&+/⁄-]|and|or) ?\d|and a half|\b\d{1,2} \d{3} ?m\b/
 const NOT_THE_MARATHON =
-  /ultra|\b(?:mini|quarter|viertel|kwart|double|super|kids?|junior|semi|weekend|festival|county|training|fun run)\b/
+  /ultra|\b(?:mini|quart(?:er|o)?|cuarto|drittel|viertel|kwart|double|super|kids?|junior|semi|weekend|festival|county|training|fun run)\b/
 
 const COURSE_WORDS: [CourseType, RegExp][] = [
   ["VIRTUAL", /\bvirtu[ae]l/],

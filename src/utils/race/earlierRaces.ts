@@ -4,8 +4,10 @@ import { tidyTyped } from "@/utils/parse/typedText"
 
 const MOST_SUGGESTIONS = 5
 
+const YEAR_AT_AN_END = /^(?:19|20)\d\d | (?:19|20)\d\d$/g
+
 /** "Harbour Run 2019" and "harbour run" are one race. */
-const nameKey = (name: string): string => tidyTyped(name).replace(/^(?:19|20)\d\d | (?:19|20)\d\d$/g, "")
+const nameKey = (name: string): string => tidyTyped(name).replace(YEAR_AT_AN_END, "")
 
 // Names repeat, and tidying one is a call into the system on phones.
 const racesByName = lruMemoize((races: Race[]): Map<string, Race[]> => {
@@ -32,6 +34,8 @@ export const suggestNames = (typed: string, races: Race[]): string[] => {
   if (!text) return []
   // Scripts without spaces have no start of a word to match.
   const parts = text.split(" ").map((word) => (/^[a-z\d]/.test(word) ? ` ${word}` : word))
+  // An earlier race's year isn't this one's.
+  const typedYear = typed.trim().match(YEAR_AT_AN_END)?.[0].trim().padStart(5) ?? ""
   return [...racesByName(races)]
     .filter(([key]) => parts.every((part) => ` ${key} ${key.replace(/[-'(]/g, " ")}`.includes(part)))
     .sort(
@@ -39,5 +43,5 @@ export const suggestNames = (typed: string, races: Race[]): string[] => {
         Number(other.startsWith(text)) - Number(one.startsWith(text)) || others.length - ones.length,
     )
     .slice(0, MOST_SUGGESTIONS)
-    .map(([, [latest]]) => latest.name)
+    .map(([, [latest]]) => latest.name.replace(YEAR_AT_AN_END, "") + typedYear)
 }

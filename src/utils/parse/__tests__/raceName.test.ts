@@ -49,6 +49,11 @@ test.each([
   "5 Kings Run",
   "Marathon and Half",
   "Run 2019 K",
+  "Stockholm 1 500 m",
+  "Quart de marathon",
+  "Quarto di maratona",
+  "Drittel-Marathon",
+  "Trail des 3 Monts 1200m D+",
 ])("%j gives no distance", (name) => expect(distanceInName(name)).toBeUndefined())
 
 test.each([

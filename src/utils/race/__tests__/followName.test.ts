@@ -28,8 +28,9 @@ const after = (...changes) =>
   )
 
 test.each([
-  ["lake", ["Lake Half", "Zürich Lakeside Run 2024"]],
-  ["RUN zur", ["Zürich Lakeside Run 2024"]],
+  ["lake", ["Lake Half", "Zürich Lakeside Run"]],
+  ["RUN zur", ["Zürich Lakeside Run"]],
+  ["zur 2009", ["Zürich Lakeside Run 2009"]],
   ["マラソン", ["東京マラソン"]],
   ["side", []],
   [" ", []],
