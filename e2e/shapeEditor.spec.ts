@@ -130,6 +130,18 @@ test("two fingers zoom without editing, and a drag on a side then moves that sid
     ].map(at),
   )
   await expect.poll(async () => (await photoWidth()) / before).toBeGreaterThan(1.7)
+  // A finger that has hold of nothing moves the zoomed photo.
+  const photoLeft = async () => (await page.getByTestId("shape-photo").boundingBox()).x
+  const leftBefore = await photoLeft()
+  await (
+    await fingerOn(page)
+  ).drag(
+    [
+      [0.5, 0.3],
+      [0.45, 0.3],
+    ].map(await onPhoto(page)),
+  )
+  await expect.poll(photoLeft).toBeLessThan(leftBefore - 10)
   await expectHandles(page, nearCorners(0.1))
   await expect(app.button("Undo")).toBeDisabled()
 

@@ -1,6 +1,7 @@
 import type { SkImage } from "@shopify/react-native-skia"
 import { rectifiedPixels } from "@/imaging/rectify"
 import type { Box, Corners, Size } from "@/types"
+import { clamp } from "@/utils/numbers"
 import { partOf, type Patch } from "@/utils/shape/cutPlan"
 
 // Each side is looked at in a strip that lies across it. Depths are fractions of the patch's short edge.
@@ -17,8 +18,9 @@ const LEAST_CONTRAST = 24
 const ENDED = 0.6
 /** A medal or a nick in the edge shouldn't decide for the whole side. */
 const TRIMMED_STATIONS = 0.92
-/** An edge is blurred over this many pixels. */
-const BLUR = 1.5
+/** An edge is blurred over this many rows, and at least this many pixels. */
+const BLUR_ROWS = 3
+const BLUR_PIXELS = 1.5
 
 type Color = number[]
 
@@ -60,7 +62,10 @@ const topTrim = (photo: SkImage, patch: Patch): number => {
     .filter((depth) => depth !== null)
     .sort((one, other) => one - other)
   if (depths.length < STATIONS / 3) return 0
-  return depths[Math.floor(TRIMMED_STATIONS * (depths.length - 1))] * rowPixels + Math.min(BLUR, ROWS_OUTSIDE * rowPixels)
+  return (
+    depths[Math.floor(TRIMMED_STATIONS * (depths.length - 1))] * rowPixels +
+    clamp(BLUR_PIXELS, BLUR_ROWS * rowPixels, ROWS_OUTSIDE * rowPixels)
+  )
 }
 
 /**

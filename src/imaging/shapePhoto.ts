@@ -31,8 +31,14 @@ const hasTransparency = ({ sample: { rgba } }: Scene): boolean => {
 const unturned = (corners: Corners, quarterTurns: number): Corners =>
   mapCorners(corners, (corner) => turnPoint(corner, -quarterTurns))
 
-const cutBib = (photo: SkImage, { quarterTurns, shape }: ShapeChoice, scene: Scene, hold: Hold): { bib: SkImage; cut: Cut } => {
-  const cut = planCut(shape, turnSize(sizeOf(photo), quarterTurns), turnBox(scene.picture, quarterTurns))
+const cutBib = (
+  photo: SkImage,
+  { quarterTurns, shape }: ShapeChoice,
+  scene: Scene,
+  hold: Hold,
+  wantedEdge = 0,
+): { bib: SkImage; cut: Cut } => {
+  const cut = planCut(shape, turnSize(sizeOf(photo), quarterTurns), turnBox(scene.picture, quarterTurns), wantedEdge)
   return { cut, bib: cutOut(photo, { ...cut, corners: unturned(cut.corners, quarterTurns) }, hasTransparency(scene), hold) }
 }
 
@@ -57,9 +63,15 @@ export const previewShape = ({ copy, scene }: PreviewPhoto, choice: ShapeChoice)
 
 /**
  * Makes a bib's three images. The bib is cut from the photo at its full size, and the original may be only the part around
- * it. `placeInFrame` is given where the photo is itself such a part.
+ * it. `placeInFrame` is given where the photo is itself such a part, and `wantedEdge` where it was shrunk after the
+ * first cut: that bib's long edge.
  */
-export const shapePhoto = (photo: EncodedImage, choice: ShapeChoice, placeInFrame: Box | null = null): ShapedPhoto =>
+export const shapePhoto = (
+  photo: EncodedImage,
+  choice: ShapeChoice,
+  placeInFrame: Box | null = null,
+  wantedEdge = 0,
+): ShapedPhoto =>
   withSkia((hold) => {
     const { quarterTurns, shape } = choice
     const decoded = decodeImage(photo.bytes, hold)
@@ -67,7 +79,7 @@ export const shapePhoto = (photo: EncodedImage, choice: ShapeChoice, placeInFram
 
     // Freed before the original is drawn, so that only one of them is in memory beside the photo.
     const { cut, ...images } = withSkia((holdBib) => {
-      const { bib, cut: made } = cutBib(decoded, choice, scene, holdBib)
+      const { bib, cut: made } = cutBib(decoded, choice, scene, holdBib, wantedEdge)
       return {
         cut: made,
         image: encodeImage(bib, extensionFor(shape)),

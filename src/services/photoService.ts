@@ -13,6 +13,7 @@ import { dataUriOf } from "@/utils/images/dataUri"
 import { LARGEST_PHOTO_MEGABYTES } from "@/utils/images/imageLimits"
 import { createJobQueue } from "@/utils/jobQueue"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
+import { longEdgeOf } from "@/utils/shape/geometry"
 import { fromStoredShape } from "@/utils/shape/storedShape"
 
 export interface EditorPhoto {
@@ -68,7 +69,8 @@ export const createPhotoService = (device: Device, storage: CollectionStorage, f
         const original = await readWholeImage(images, stored?.originalFileName)
         const storedShape = stored && fromStoredShape(stored)
         if (original) {
-          const photo = files.hold({ full: original, preview: original }, stored?.placeInFrame)
+          const held = files.hold({ full: original, preview: original }, stored?.placeInFrame)
+          const photo = { ...held, cutEdge: stored ? longEdgeOf(stored) : 0 }
           return { photo, shape: storedShape && { quarterTurns: 0, shape: storedShape } }
         }
         const shaped = await readWholeImage(images, stored?.fileName)
@@ -95,9 +97,13 @@ export const createPhotoService = (device: Device, storage: CollectionStorage, f
 
     cut: async ({ photo, shape }) => {
       if (!photo || !shape) throw new PlainError("Shape the photo first.")
-      const { fileName, placeInFrame } = photo
+      const { fileName, placeInFrame, cutEdge } = photo
       if (lastCut?.fileName === fileName && lastCut.shape === JSON.stringify(shape)) return lastCut.shaped
-      lastCut = { fileName, shape: JSON.stringify(shape), shaped: shapePhoto(await files.read(fileName), shape, placeInFrame) }
+      lastCut = {
+        fileName,
+        shape: JSON.stringify(shape),
+        shaped: shapePhoto(await files.read(fileName), shape, placeInFrame, cutEdge),
+      }
       return lastCut.shaped
     },
 

@@ -8,6 +8,7 @@ export const editorHint = (editing: Editing, tapSearch: TapSearch | undefined, i
   if (editing.mode === "CORNERS") {
     if (isSearching(editing) || tapSearch === "searching") return "Looking for the bib…"
     if (tapSearch === "missed") return "No bib found there. Drag the handles to it"
+    if (tapSearch === "unchanged") return "It finds the same corners. Drag any that are off"
     return "Drag the handles, or tap the bib to find it"
   }
   const { openStrokes, isTooSmall } = shownTrace(editing)

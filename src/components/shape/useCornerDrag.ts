@@ -41,6 +41,7 @@ export const useCornerDrag = (
         const grip = gripAt(corners.get(), finger, frame.get(), FINGERTIP)
         drag.set({ ...grip, start: finger, hasMoved: false })
         aim.set({ at: grip.at, finger })
+        return grip.isDirect
       },
       move: (finger) => {
         "worklet"

@@ -14,7 +14,7 @@ import {
 } from "@/utils/shape/shapeEditing"
 import { addStroke } from "@/utils/shape/tracing"
 
-export type TapSearch = "searching" | "missed"
+export type TapSearch = "searching" | "missed" | "unchanged"
 
 export interface Stroke {
   path: Point[]
@@ -98,8 +98,10 @@ export const useShapeEditing = (
         setTapSearch("searching")
         await searches.current?.CORNERS
         const corners = await orUnsure(searches.current?.analysis.cornersAround(tap))
-        if (corners) apply({ type: "foundAtTap", corners, tap })
-        else setTapSearch("missed")
+        if (!corners) return setTapSearch("missed")
+        const before = latest.current
+        apply({ type: "foundAtTap", corners })
+        if (latest.current === before) setTapSearch("unchanged")
       }),
     draw: ({ path, reach, isSnapped }) =>
       enqueue(async () => {

@@ -10,9 +10,10 @@ const TAP_SLOP = 8
 
 /** What one finger does, as worklets. Points run from 0 to 1 across the photo. */
 export interface FingerTool {
-  begin: (finger: Point) => void
+  /** False where the finger has hold of nothing, so that it moves a zoomed photo. */
+  begin: (finger: Point) => boolean
   move: (finger: Point) => void
-  /** `pinch` means that a second finger has come down, and what the first one did is dropped. */
+  /** `pinch` means that the touch moves the photo, and what it did to the shape is dropped. */
   end: (as: "drag" | "tap" | "pinch") => void
 }
 
@@ -24,7 +25,7 @@ export const useStageGesture = (
   stage: Size,
 ): PanGesture => {
   // Null once the touch has become a pinch.
-  const touch = useSharedValue<{ start: Point; hasLeftStart: boolean } | null>(null)
+  const touch = useSharedValue<{ start: Point; hasLeftStart: boolean; panFrom: Point | null } | null>(null)
   const pinch = useSharedValue<Pinch | null>(null)
 
   return useMemo(() => {
@@ -34,16 +35,19 @@ export const useStageGesture = (
       .onBegin(({ x, y, numberOfPointers }) => {
         "worklet"
         if (numberOfPointers > 1) return
-        touch.set({ start: [x, y], hasLeftStart: false })
-        begin(withinBox([x, y], frame.get()))
+        const isPanning = !begin(withinBox([x, y], frame.get())) && zoom.get().scale > 1
+        touch.set({ start: [x, y], hasLeftStart: false, panFrom: isPanning ? [x, y] : null })
       })
       .onUpdate(({ x, y, numberOfPointers }) => {
         "worklet"
         const current = touch.get()
         if (!current || numberOfPointers > 1) return
-        if (!current.hasLeftStart && distanceBetween(current.start, [x, y]) > TAP_SLOP)
-          touch.set({ ...current, hasLeftStart: true })
-        move(withinBox([x, y], frame.get()))
+        const { start, panFrom } = current
+        const hasLeftStart = current.hasLeftStart || distanceBetween(start, [x, y]) > TAP_SLOP
+        touch.set({ start, hasLeftStart, panFrom: panFrom && [x, y] })
+        if (!panFrom) return move(withinBox([x, y], frame.get()))
+        if (hasLeftStart && !current.hasLeftStart) end("pinch")
+        zoom.set(zoomAfter(zoom.get(), { centre: panFrom, span: 1 }, { centre: [x, y], span: 1 }, stage))
       })
       .onTouchesDown(({ numberOfTouches }) => {
         "worklet"

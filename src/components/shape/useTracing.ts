@@ -34,6 +34,7 @@ export const useTracing = (
         "worklet"
         stroke.set([clampToPhoto(finger)])
         aim.set({ at: clampToPhoto(finger), finger })
+        return true
       },
       move: (finger) => {
         "worklet"

@@ -170,6 +170,20 @@ test("what the frame cut off is filled, and a backup's corners stay within the o
   expect(fromStoredShape(stored)).toEqual(shape)
 })
 
+test("a slanted bib whose original had to be shrunk keeps most of its size when it is cut again", () => {
+  const slanted = [
+    [0.15, 0.25],
+    [0.85, 0.25],
+    [0.97, 0.7],
+    [0.03, 0.7],
+  ]
+  const first = shapePhoto(photoOfCard(slanted, { width: 3000, height: 2250 }), cornered(slanted))
+  const again = (wantedEdge) =>
+    shapePhoto(first.original, { quarterTurns: 0, shape: first.shape }, first.placeInFrame, wantedEdge).image
+  expect(again(0).width / first.image.width).toBeLessThan(0.9)
+  expect(again(first.image.width).width / first.image.width).toBeGreaterThan(0.9)
+})
+
 test("a large photo is cut before it is shrunk, and adjusting again changes neither size nor proportions", () => {
   const offCentre = [
     [0.7, 0.2],

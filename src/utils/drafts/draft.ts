@@ -9,6 +9,8 @@ export interface DraftPhoto extends Size {
   fileName: string
   previewFileName: string
   placeInFrame: Box | null
+  /** The long edge of the bib that was cut from it before, which a new cut tries to keep. */
+  cutEdge?: number
 }
 
 /** Photos that were picked together. */

@@ -61,14 +61,14 @@ export const canStraighten = (outline: Point[], corners: Corners): boolean => {
   )
 }
 
-/** In its true proportions, and as large as the photo's pixels allow in both directions. */
-const patchBetween = (handles: Corners, photo: Size, picture: Box): Patch => {
+/** In its true proportions, and as large as the photo's pixels allow in both directions, or in one to reach `wantedEdge`. */
+const patchBetween = (handles: Corners, photo: Size, picture: Box, wantedEdge: number): Patch => {
   const corners = fromTopLeft(handles, photo)
   const aspect = trueAspect(corners, photo, picture)
   const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) => scalePoint(corner, photo))
   const widest = Math.max(distanceBetween(topLeft, topRight), distanceBetween(bottomLeft, bottomRight))
   const tallest = Math.max(distanceBetween(topLeft, bottomLeft), distanceBetween(topRight, bottomRight))
-  const width = Math.min(widest, tallest * aspect)
+  const width = clamp(wantedEdge * Math.min(1, aspect), Math.min(widest, tallest * aspect), Math.max(widest, tallest * aspect))
   return { corners, size: { width, height: width / aspect } }
 }
 
@@ -88,12 +88,12 @@ const wholePixelsAround = (points: Point[]): Box => {
 const inFractions = (pixels: Box, photo: Size): Box => boxWithin(pixels, { ...photo, left: 0, top: 0 })
 
 /** `picture` is the camera's frame, from 0 to 1 across the photo. */
-export const planCut = (shape: Shape, photo: Size, picture: Box): Cut => {
-  if (shape.mode === "CORNERS") return { ...patchBetween(shape.corners, photo, picture), mask: null }
+export const planCut = (shape: Shape, photo: Size, picture: Box, wantedEdge = 0): Cut => {
+  if (shape.mode === "CORNERS") return { ...patchBetween(shape.corners, photo, picture, wantedEdge), mask: null }
 
   const { outline, straightening } = shape
   if (straightening?.isOn && canStraighten(outline, straightening.corners)) {
-    const patch = patchBetween(straightening.corners, photo, picture)
+    const patch = patchBetween(straightening.corners, photo, picture, wantedEdge)
     const flat = flatten(outline, patch.corners)
     const bounds = boundsOf(flat)
     return { ...partOf(patch, bounds), mask: flat.map((point) => withinBox(point, bounds)) }

@@ -1,5 +1,5 @@
 import type { Corners, Point, Shape, ShapeChoice, ShapeMode, Straightening } from "@/types"
-import { areSoundCorners, INSET_CORNERS, isWithinCorners, limitOverhang, WHOLE_PHOTO } from "@/utils/shape/corners"
+import { areSoundCorners, INSET_CORNERS, limitOverhang, WHOLE_PHOTO } from "@/utils/shape/corners"
 import { distanceBetween, mapCorners } from "@/utils/shape/geometry"
 import { straighteningCorners, type Scene } from "@/utils/shape/straightening"
 import { BLANK_TRACE, closedTrace, type Trace } from "@/utils/shape/tracing"
@@ -35,7 +35,7 @@ export type Finding =
 export type Edit =
   | { type: "chooseMode"; mode: ShapeMode }
   | { type: "placeCorners"; corners: Corners }
-  | { type: "foundAtTap"; corners: Corners; tap: Point }
+  | { type: "foundAtTap"; corners: Corners }
   | { type: "trace"; trace: Trace }
   | { type: "straighten"; isOn: boolean }
   | { type: "rotate" | "undo" | "reset" | "refuse" }
@@ -43,6 +43,8 @@ export type Edit =
 const SKETCH_PART = { CORNERS: "corners", TRACE: "trace" } as const
 /** Two searches whose corners are this close have found the same thing. */
 const SAME_FIND = 0.02
+/** A stray tap mustn't take back moves of the handles that are this small. */
+const FINE_TUNING = 0.06
 const UNMOVED = 1e-9
 
 const usable = (corners: Corners | null): Corners | null => {
@@ -107,10 +109,8 @@ export const applyEdit = (editing: Editing, edit: Edit): Editing => {
       return areClose(edit.corners, shownCorners(editing), UNMOVED) ? editing : step("corners", edit.corners)
     case "foundAtTap": {
       const corners = usable(edit.corners)
-      const shown = shownCorners(editing)
-      // A stray tap mustn't take back what was done to the corners that were found at first.
-      const known = isWithinCorners(shown, edit.tap) && editing.startCorners ? [shown, editing.startCorners] : [shown]
-      return !corners || known.some((other) => areClose(corners, other, SAME_FIND)) ? editing : step("corners", corners)
+      const tolerance = editing.corners ? FINE_TUNING : SAME_FIND
+      return !corners || areClose(corners, shownCorners(editing), tolerance) ? editing : step("corners", corners)
     }
     case "trace":
       return step("trace", edit.trace)

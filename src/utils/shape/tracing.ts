@@ -53,7 +53,13 @@ export const addStroke = async (trace: Trace, fingerPath: Point[], { photo, reac
     return { outline, openStrokes: isClosed ? [] : strokes.map(toFractions), isTooSmall }
   }
 
-  if (isLoop(stroke, fingertip) || (trace.isTooSmall && earlier.length === 0)) return drawnWith([stroke])
+  // A tab drawn out from the outline and back ends near its start too, but encloses next to nothing.
+  const [from, to] = trace.isTooSmall ? [] : endsOf(stroke).map((end) => nearestPlace(ring, end))
+  const joinsOutline = from && Math.max(from.distance, to.distance) < 1.25 * fingertip
+  const isTab =
+    joinsOutline && distanceBetween(from.at, to.at) > fingertip && isOutlineTooSmall(stroke.length, closePath(fingerPath))
+
+  if ((isLoop(stroke, fingertip) && !isTab) || (trace.isTooSmall && earlier.length === 0)) return drawnWith([stroke])
 
   const soFar = earlier.length > 0 ? joinStrokes(earlier).path : null
   const centre = centreOf(soFar ? [...soFar, ...stroke] : ring)
@@ -62,13 +68,10 @@ export const addStroke = async (trace: Trace, fingerPath: Point[], { photo, reac
   const carriesOn = earlier.some(meetsStroke) && turns + turnsSoFar < MOST_TURNS
   if (turns > 0.5 && !carriesOn) return drawnWith([stroke])
 
-  if (!trace.isTooSmall && !carriesOn && (!soFar || turnsSoFar > 0.5)) {
-    const [from, to] = endsOf(stroke).map((end) => nearestPlace(ring, end))
-    if (Math.max(from.distance, to.distance) < 1.25 * fingertip) {
-      const stretch = await refine(toFractions(easeEnds(stroke, [from.at, to.at], fingertip)), false)
-      const outline = closePath(toFractions(replaceStretch(ring, toPixels(stretch), from, to)))
-      return { outline, openStrokes: [], isTooSmall: isOutlineTooSmall(outline.length, outline) }
-    }
+  if (joinsOutline && !carriesOn && (!soFar || turnsSoFar > 0.5)) {
+    const stretch = await refine(toFractions(easeEnds(stroke, [from.at, to.at], fingertip)), false)
+    const outline = closePath(toFractions(replaceStretch(ring, toPixels(stretch), from, to)))
+    return { outline, openStrokes: [], isTooSmall: isOutlineTooSmall(outline.length, outline) }
   }
 
   // A lone slip of the finger would pull a spike out of the outline.

@@ -63,15 +63,15 @@ test("Undo takes back only what shows", () => {
 })
 
 test("what changes nothing adds no step", () =>
-  expect(
-    canUndo(
-      after([found, reset, { type: "placeCorners", corners: FOUND }, { type: "foundAtTap", corners: FOUND, tap: [0.5, 0.4] }]),
-    ),
-  ).toBe(false))
+  expect(canUndo(after([found, reset, { type: "placeCorners", corners: FOUND }, { type: "foundAtTap", corners: FOUND }]))).toBe(
+    false,
+  ))
 
-test("a tap takes another bib's corners, but doesn't undo the handles' moves on the same one", () => {
-  const tapFinding = (corners) => shownCorners(after([found, place, { type: "foundAtTap", corners, tap: [0.5, 0.4] }]))
-  expect([tapFinding(ELSEWHERE), tapFinding(FOUND)]).toEqual([ELSEWHERE, WHOLE_PHOTO])
+test("a tap brings handles that are far off to the bib, but doesn't undo their fine tuning", () => {
+  const tapped = (placed) =>
+    shownCorners(after([found, { type: "placeCorners", corners: placed }, { type: "foundAtTap", corners: FOUND }]))
+  const tuned = FOUND.map(([x, y]) => [x + 0.03, y])
+  expect([tapped(WHOLE_PHOTO), tapped(ELSEWHERE), tapped(tuned)]).toEqual([FOUND, FOUND, tuned])
 })
 
 test("a collapsed shape, found or stored, gives four handles at the inset", () => {

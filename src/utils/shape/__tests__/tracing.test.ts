@@ -41,6 +41,7 @@ describe("a short stroke from one place on the outline to another redraws that s
   test.each([
     ["outwards", bump, 0.38],
     ["outwards, drawn backwards", [...bump].reverse(), 0.38],
+    ["outwards, with its ends close together", line([0.45, 0.2], [0.45, 0.05], [0.55, 0.05], [0.55, 0.2]), 0.375],
     ["inwards", line([0.4, 0.2], [0.4, 0.3], [0.6, 0.3], [0.6, 0.2]), 0.34],
     ["across the first corner", line([0.2, 0.4], [0.4, 0.2]), 0.34],
   ])("%s", async (_, stroke, area) => {
