@@ -77,9 +77,6 @@ export function* shortlist({ band, candidates }: Probe, kind: SearchKind): Gener
   return kept
 }
 
-/** With less support, a second search from the result is worth its time. */
-export const CLEAR_SUPPORT = 0.94
-
 export interface FoundEdge {
   /** With a point for each ray. */
   guide: Curve

@@ -1,6 +1,6 @@
 import type { Corners, Point } from "@/types"
 import { areaOf, clampToPhoto, scalePoint } from "@/utils/shape/geometry"
-import { CLEAR_SUPPORT, searchEdge, type FoundEdge } from "./edgeSearch"
+import { searchEdge, type FoundEdge } from "./edgeSearch"
 import { finishEdge, normalised } from "./finishEdge"
 import { standoutOval, type Overview } from "./overview"
 import { joined } from "./stretches"
@@ -17,7 +17,7 @@ const UNAIDED_COST = 0.25
 const SHRINKING_COST = 0.6
 const GROWING_COST = 0.1
 /** Areas that differ by less than this fraction are one outline. */
-const SAME_AREA = 0.012
+const SAME_AREA = 0.02
 /** Of the photo's area. Anything smaller is more often a digit or a logo. */
 const SMALLEST_AREA = 0.03
 
@@ -46,16 +46,16 @@ export function* findOutline(overview: Overview, corners: Corners | null): Gener
   const isSettled = (): boolean => best.support >= AMPLE_SUPPORT && best.score >= AMPLE_SCORE
 
   if (quad) {
-    yield* tryGuess(quad)
     const wider = yield* widened(overview, quad)
-    if (!isSettled() || Math.abs(areaOf(wider) / areaOf(best.points) - 1) > SAME_AREA) yield* tryGuess(wider)
+    const isRectangular = Math.abs(areaOf(wider) / areaOf(quad) - 1) < SAME_AREA
+    for (const guess of isRectangular ? [quad, wider] : [wider, quad]) if (!isSettled()) yield* tryGuess(guess)
   }
   const oval = !isSettled() && standoutOval(overview)
   if (oval) yield* tryGuess(yield* widened(overview, yield* widened(overview, oval)))
   if (best.score < LEAST_SCORE) return null
 
   // Rays from an outline meet a notch or a tip more squarely than those from a guess did.
-  if (best.support < CLEAR_SUPPORT) yield* tryGuess(best.points)
+  if (!isSettled()) yield* tryGuess(best.points)
   const { points } = best
   return normalised(yield* finishEdge(overview, { points, isClosed: true }, REACHES.near * sizeOfBib(points)), true, overview)
 }

@@ -1,7 +1,7 @@
 import type { Point } from "@/types"
 import { scalePoint } from "@/utils/shape/geometry"
 import { isClockwise, curveLength, reversed, type Curve } from "./curves"
-import { CLEAR_SUPPORT, searchEdge } from "./edgeSearch"
+import { searchEdge } from "./edgeSearch"
 import { sizeOfBib } from "./findOutline"
 import { finishEdge, normalised } from "./finishEdge"
 import type { Overview } from "./overview"
@@ -16,6 +16,8 @@ export interface SnapOptions {
 
 /** Of a loop's size. Rays that reach further cross in its middle. */
 const LONGEST_REACH = 0.2
+/** With less support, a second search from the result is worth its time. */
+const CLEAR_SUPPORT = 0.94
 /** Of the first search's. */
 const SECOND_REACH = 0.7
 
