@@ -11,6 +11,8 @@ const HEADING_SPAN = 4
 /** In rays. Gaps this short are always bridged, and so many at a stroke's end are left off. */
 const SHORT_GAP = 5
 const LOOSE_END = 1
+/** A longer gap is a cut across the bib, however straight. */
+const LONGEST_GAP = 30
 /** Of the reach. A finger that gains this much distance from one ray to the next is leaving the edge. */
 const LEAVING_STEP = 0.04
 /** In certain candidates, of which about six span a fingertip. */
@@ -58,6 +60,7 @@ const bridgeAfter = (edge: FoundEdge, index: number): Point[] | null => {
   const passed = passedAfter(edge, index)
   if (!guide.isClosed && index === route.length - 1) return passed.length > LOOSE_END ? null : []
   if (passed.length < 2) return []
+  if (passed.length > LONGEST_GAP) return null
 
   const found: Curve = { ...guide, points: route.map(({ point }) => point) }
   // The candidates right beside a gap may already be bending into whatever hides the edge.
