@@ -22,10 +22,13 @@ export interface SavedLayer {
   weights: string
 }
 
+/** The weights from one input to a pass's outputs. Named fields are quicker to read than an array's. */
+type Packed = Record<"a" | "b" | "c" | "d" | "e" | "f" | "g" | "h", number>
+
 export interface Layer extends Omit<SavedLayer, "weights"> {
   inputs: number
   /** For each pass, the packed weights of each place in the kernel and each input. */
-  passes: Float64Array[]
+  passes: Packed[][]
 }
 
 /** A square of cells that lists only its values other than zero. Those of cell n are from `starts[n]` to `starts[n + 1]`. */
@@ -49,78 +52,88 @@ export const loadLayer = ({ weights, ...layer }: SavedLayer): Layer => {
   const bytes = new Int8Array(Buffer.from(weights, "base64"))
   const outputs = layer.gains.length
   const rows = bytes.length / outputs
-  const passes = Array.from({ length: outputs / OUTPUTS_PER_PASS }, (_, pass) => {
-    const packed = new Float64Array(rows * SUMS)
-    for (let row = 0, at = 0; row < rows; row++) {
-      for (let byte = row * outputs + pass * OUTPUTS_PER_PASS, end = at + SUMS; at < end; at++, byte += LANES) {
-        packed[at] = (bytes[byte] * LANE + bytes[byte + 1]) * LANE + bytes[byte + 2]
+  const pack = (byte: number): number => (bytes[byte] * LANE + bytes[byte + 1]) * LANE + bytes[byte + 2]
+  const passes = Array.from({ length: outputs / OUTPUTS_PER_PASS }, (_, pass) =>
+    Array.from({ length: rows }, (__, row): Packed => {
+      const at = row * outputs + pass * OUTPUTS_PER_PASS
+      return {
+        a: pack(at),
+        b: pack(at + 3),
+        c: pack(at + 6),
+        d: pack(at + 9),
+        e: pack(at + 12),
+        f: pack(at + 15),
+        g: pack(at + 18),
+        h: pack(at + 21),
       }
-    }
-    return packed
-  })
+    }),
+  )
   return { ...layer, inputs: rows / layer.kernel ** 2, passes }
 }
 
-/** Keeps the outputs above `floor`: 0 rectifies them, and minus infinity keeps them all. */
-export function* convolve({ side, starts, channels, values }: Features, layer: Layer, floor: number): Generator<void, Features> {
-  const { kernel, stride, dilation, inputs, passes, gains, biases } = layer
-  const output = emptyFeatures(side / stride, gains.length)
-  const { channels: outputChannels, values: outputValues } = output
-  const padding = kernel === stride ? 0 : dilation * (kernel >> 1)
-  const sums = new Float64Array(SUMS)
-  const lane = LANE
-  const twoLanes = LANE * LANE
-  const offsets = biases.map((bias, channel) => bias - (gains[channel] * LANE) / 2)
-  let count = 0
-
-  const computeCell = (top: number, left: number): void => {
-    for (let pass = 0, channel = 0; pass < passes.length; pass++) {
-      const weights = passes[pass]
-      let a = ALL_LANES_AT_ZERO,
-        b = a,
-        c = a,
-        d = a,
-        e = a,
-        f = a,
-        g = a,
-        h = a
-      for (let down = 0, y = top; down < kernel; down++, y += dilation) {
-        if (y < 0 || y >= side) continue
-        for (let across = 0, x = left; across < kernel; across++, x += dilation) {
-          if (x < 0 || x >= side) continue
-          const base = (down * kernel + across) * inputs
-          for (let entry = starts[y * side + x], end = starts[y * side + x + 1]; entry < end; entry++) {
-            const value = values[entry]
-            const at = (base + channels[entry]) << 3
-            a += value * weights[at]
-            b += value * weights[at + 1]
-            c += value * weights[at + 2]
-            d += value * weights[at + 3]
-            e += value * weights[at + 4]
-            f += value * weights[at + 5]
-            g += value * weights[at + 6]
-            h += value * weights[at + 7]
-          }
-        }
-      }
-      sums.set([a, b, c, d, e, f, g, h])
-      for (let at = 0; at < SUMS; at++) {
-        for (let rest = sums[at], place = twoLanes; place >= 1; place /= lane, channel++) {
-          const sum = (rest / place) | 0
-          rest -= sum * place
-          const value = sum * gains[channel] + offsets[channel]
-          if (value < floor + 0.5) continue
-          outputChannels[count] = channel
-          outputValues[count++] = value < 0 ? value - 0.5 : value + 0.5
-        }
+/** Adds up one pass for the kernel whose first cell is at `top` and `left`. */
+const addUp = (input: Features, layer: Layer, weights: Packed[], top: number, left: number): number[] => {
+  const { side, starts, channels, values } = input
+  const { kernel, dilation, inputs } = layer
+  let a = ALL_LANES_AT_ZERO,
+    b = a,
+    c = a,
+    d = a,
+    e = a,
+    f = a,
+    g = a,
+    h = a
+  for (let down = 0, y = top; down < kernel; down++, y += dilation) {
+    if (y < 0 || y >= side) continue
+    for (let across = 0, x = left; across < kernel; across++, x += dilation) {
+      if (x < 0 || x >= side) continue
+      const base = (down * kernel + across) * inputs
+      const cell = y * side + x
+      for (let entry = starts[cell], end = starts[cell + 1]; entry < end; entry++) {
+        const value = values[entry]
+        const weight = weights[base + channels[entry]]
+        a += value * weight.a
+        b += value * weight.b
+        c += value * weight.c
+        d += value * weight.d
+        e += value * weight.e
+        f += value * weight.f
+        g += value * weight.g
+        h += value * weight.h
       }
     }
   }
+  return [a, b, c, d, e, f, g, h]
+}
 
-  for (let row = 0, cell = 0; row < output.side; row++) {
-    for (let column = 0; column < output.side; column++) {
-      computeCell(row * stride - padding, column * stride - padding)
-      output.starts[++cell] = count
+/** Keeps the outputs above `floor`: 0 rectifies them, and minus infinity keeps them all. */
+export function* convolve(input: Features, layer: Layer, floor: number): Generator<void, Features> {
+  const { kernel, stride, dilation, passes, gains, biases } = layer
+  const output = emptyFeatures(input.side / stride, gains.length)
+  const { side, starts, channels, values } = output
+  const padding = kernel === stride ? 0 : dilation * (kernel >> 1)
+  const [lane, twoLanes, least] = [LANE, LANE * LANE, floor + 0.5]
+  const offsets = biases.map((bias, channel) => bias - (gains[channel] * LANE) / 2)
+  for (let row = 0, cell = 0, count = 0; row < side; row++) {
+    for (let column = 0; column < side; column++) {
+      for (let pass = 0, channel = 0; pass < passes.length; pass++) {
+        const sums = addUp(input, layer, passes[pass], row * stride - padding, column * stride - padding)
+        for (let at = 0; at < SUMS; at++) {
+          for (
+            let rest = sums[at], place = twoLanes, end = channel + LANES;
+            channel < end;
+            channel++, place = place === lane ? 1 : lane
+          ) {
+            const sum = (rest / place) | 0
+            rest -= sum * place
+            const value = sum * gains[channel] + offsets[channel]
+            if (value < least) continue
+            channels[count] = channel
+            values[count++] = value < 0 ? value - 0.5 : value + 0.5
+          }
+        }
+      }
+      starts[++cell] = count
     }
     yield
   }

@@ -1,6 +1,6 @@
 import type { Box, Corners, Point, Size } from "@/types"
 import { areSoundCorners, fromTopLeft, limitOverhang, WHOLE_PHOTO } from "@/utils/shape/corners"
-import { fromBox, mapCorners, normalisePoint, scalePoint, turnOf, withinBox } from "@/utils/shape/geometry"
+import { areaOf, fromBox, mapCorners, normalisePoint, scalePoint, turnOf, withinBox } from "@/utils/shape/geometry"
 import { quadBetween, sideOf, SIDES } from "./geometry"
 import { findPictureArea } from "./pictureArea"
 import type { Pixels } from "./planes"
@@ -14,6 +14,9 @@ const SHORTEST_PHOTO_SIDE = 32
 /** A wrong shape is worse than none, unless the user has asked for one with a tap. */
 const LEAST_CONFIDENCE = 0.76
 const LEAST_CONFIDENCE_AT_TAP = 0.6
+/** A shape under this fraction of the photo is more often a logo or a book than the bib, so it needs more. */
+const SMALL_FRACTION = 0.08
+const LEAST_CONFIDENCE_IF_SMALL = 0.86
 /** A side that runs along the photo's border, between these fractions inside and outside it, is taken to be the border. */
 const BORDER_INSIDE = 0.025
 const BORDER_OUTSIDE = 0.04
@@ -60,7 +63,9 @@ export function* findCorners(photo: Pixels, around?: Point): Generator<void, Cor
   const area = findPictureArea(photo)
   const pixels = cropped(photo, area)
   const best = yield* around ? searchAround(pixels, scalePoint(withinBox(around, area), pixels)) : searchPhoto(pixels)
-  if (!best || best.confidence < (around ? LEAST_CONFIDENCE_AT_TAP : LEAST_CONFIDENCE)) return null
+  if (!best) return null
+  const isSmall = areaOf(best.quad) < SMALL_FRACTION * pixels.width * pixels.height
+  if (best.confidence < (around ? LEAST_CONFIDENCE_AT_TAP : isSmall ? LEAST_CONFIDENCE_IF_SMALL : LEAST_CONFIDENCE)) return null
 
   const toFractions = (quad: Corners): Corners => mapCorners(quad, (corner) => normalisePoint(corner, pixels))
   const quad = fromTopLeft(best.quad, UNIT_SQUARE)

@@ -12,6 +12,8 @@ import { intoView, outOfView, sampleView, standardise, UNIT_SQUARE, windowAround
 const MOST_LOOKS = 3
 /** Two looks agree if their corners are this close, as a fraction of the shape's mean side. */
 const SETTLED = 0.04
+/** From this confidence, one look is enough. */
+const PLAIN = 0.92
 /** Below this confidence the next guess is tried too. */
 const SURE = 0.87
 /** A later guess has to beat an earlier one by this, because a bib's panel can look very like a bib. */
@@ -65,6 +67,7 @@ const merged = (earlier: Corners, later: Corners): Corners => {
 /** Looks again at each answer until it stays put. One that keeps moving is doubted. */
 function* refine(pixels: Pixels, guess: Corners): Generator<void, Candidate> {
   let earlier = yield* fitOnce(pixels, fromTopLeft(guess, UNIT_SQUARE), false)
+  if (earlier.confidence >= PLAIN && isSound(earlier.quad)) return earlier
   for (let looks = 2; isSound(earlier.quad); looks++) {
     const later = yield* fitOnce(pixels, earlier.quad, looks % 2 === 0)
     if (!isSound(later.quad)) break
