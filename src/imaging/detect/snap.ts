@@ -7,11 +7,14 @@ import { lineThrough, type Crossing } from "./sides"
 const STATIONS = 20
 /** How far a side may move, as a fraction of the bib's mean side. The network is seldom further out. */
 const REACH = 0.025
+/** How far its ends may swing in opposite directions, which the network judges less well. */
+const LEAN = 0.07
 /** A step in colour of this many levels counts half. A faint edge counts almost as much as a bold one, or print would win. */
-const HALF_STEP = 30
-/** The support that a line gives up to lie at the end of its reach. */
+const HALF_STEP = 14
+/** The support that a line gives up to lie at the end of its reach, or of its swing. */
 const TOLL = 0.2
-const LEAST_SUPPORT = 0.25
+const LEAN_TOLL = 0.1
+const LEAST_SUPPORT = 0.45
 
 const ALONG = Array.from({ length: STATIONS }, (_, station) => 0.04 + (0.92 * (station + 0.5)) / STATIONS)
 
@@ -46,26 +49,28 @@ const profileAt = ({ width, height, rgba }: Pixels, [x, y]: Point, [outX, outY]:
   return { steps, supports }
 }
 
-const snapSide = (pixels: Pixels, line: Line, reach: number): Line => {
+const snapSide = (pixels: Pixels, line: Line, size: number): Line => {
+  const [mostShift, mostLean] = [REACH, LEAN].map((fraction) => Math.max(2, Math.round(fraction * size)))
+  const reach = mostShift + mostLean
   const normal = normalOf(line)
   const profiles = ALONG.map((along) => profileAt(pixels, pointBetween(...line, along), normal, reach))
-  const placeAt = (start: number, end: number, station: number): number =>
-    (reach + 1.5 + start + (end - start) * ALONG[station]) | 0
 
-  let best = { score: LEAST_SUPPORT, start: NaN, end: NaN }
-  for (let start = -reach; start <= reach; start++) {
-    for (let end = Math.max(-reach, start - reach); end <= Math.min(reach, start + reach); end++) {
+  let best: { score: number; places?: number[] } = { score: LEAST_SUPPORT }
+  for (let lean = -mostLean; lean <= mostLean; lean++) {
+    const places = ALONG.map((along) => reach + 1 + Math.round(lean * (2 * along - 1)))
+    for (let shift = -mostShift; shift <= mostShift; shift++) {
       let support = 0
-      for (let station = 0; station < STATIONS; station++) support += profiles[station].supports[placeAt(start, end, station)]
-      const score = support / STATIONS - (TOLL * (start * start + end * end)) / (2 * reach * reach)
-      if (score > best.score) best = { score, start, end }
+      for (let station = 0; station < STATIONS; station++) support += profiles[station].supports[places[station] + shift]
+      const score = support / STATIONS - TOLL * (shift / mostShift) ** 2 - LEAN_TOLL * (lean / mostLean) ** 2
+      if (score > best.score) best = { score, places: places.map((place) => place + shift) }
     }
   }
-  if (Number.isNaN(best.start)) return line
+  const { places } = best
+  if (!places) return line
 
   const offsetAt = lineThrough(
     profiles.map(({ steps, supports }, station): Crossing => {
-      const place = placeAt(best.start, best.end, station)
+      const place = places[station]
       const [before, here, after] = [-1, 0, 1].map((step) => steps[place + step] ** 2)
       const across = place - reach - 1 + (after - before) / (before + here + after + 1)
       return { along: ALONG[station], across, weight: supports[place] + 0.01 }
@@ -76,10 +81,9 @@ const snapSide = (pixels: Pixels, line: Line, reach: number): Line => {
 
 /** Lays each side on the edge close to it, to a fraction of a pixel. A side with no edge to see stays where it is. */
 export function* snapToEdges(pixels: Pixels, quad: Corners): Generator<void, Corners> {
-  const reach = Math.max(2, Math.round(REACH * Math.sqrt(areaOf(quad))))
   const lines: Line[] = []
   for (const side of SIDES) {
-    lines.push(snapSide(pixels, sideOf(quad, side), reach))
+    lines.push(snapSide(pixels, sideOf(quad, side), Math.sqrt(areaOf(quad))))
     yield
   }
   return quadBetween(lines)
