@@ -54,22 +54,3 @@ export const randomLift = (random: Random, depth: number): Lift => {
     fold * Math.abs(2 * down - 1) +
     ripple * Math.sin(waves * across + phase) * Math.cos(waves * down - phase)
 }
-
-/** A view as a person would take it: roughly centred and upright, with every corner in the frame. */
-export const randomView = (random: Random, sheet: Size, frame: Size, liftDepth: number): Placement => {
-  const lift = randomLift(random, liftDepth)
-  const focalLength = random.between(0.68, 1.15)
-  const focalPixels = focalLength * Math.max(frame.width, frame.height)
-  const filling = focalPixels * Math.max(sheet.width / frame.width, sheet.height / frame.height)
-  for (let distance = filling / random.between(0.45, 1.05); ; distance *= 1.004) {
-    const shift = [frame.width, frame.height].map((extent) => (random.around(0.2) * extent * distance) / focalPixels) as Point
-    const angles = { pitch: random.around(0.75), yaw: random.around(0.45), roll: random.around(random.pick([0.1, 0.3, 0.75])) }
-    const place = viewOf(sheet, frame, { ...angles, distance, shift, focalLength }, lift)
-    if (
-      normalised(cornersOf(place), frame)
-        .flat()
-        .every((fraction) => fraction > 0.005 && fraction < 0.995)
-    )
-      return place
-  }
-}

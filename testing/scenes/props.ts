@@ -1,7 +1,7 @@
 import type { Point } from "@/types"
 import type { Brush } from "./brush"
 import { cornersOf, type Placement } from "./camera"
-import { anyColor, BLACK, blend, inkColor, paperColor, skinColor, WHITE } from "./colors"
+import { anyColor, BLACK, blend, paperColor, skinColor, WHITE } from "./colors"
 import { type Random } from "./random"
 
 /** Draws with the origin on a side of the sheet and x pointing away from its middle. */
@@ -31,29 +31,6 @@ export const addHand = (brush: Brush, random: Random, place: Placement): void =>
       brush.stroke(bones, finger * 1.1, BLACK, { alpha: 0.35, blur: 5 })
       brush.stroke(bones, finger, skin)
     })
-  })
-
-export const addMedal = (brush: Brush, random: Random, place: Placement): void =>
-  atSide(brush, random, place, () => {
-    const [ribbon, width, radius] = [inkColor(random), random.between(18, 45), random.between(35, 80)]
-    for (const spread of [random.between(20, 150), -random.between(20, 150)]) {
-      brush.stroke(
-        Array.from({ length: 9 }, (_, step): Point => [step * 70, spread * Math.sin(step / 4)]),
-        width,
-        ribbon,
-      )
-    }
-    const centre: Point = [random.around(radius), 0]
-    brush.disc(centre, radius, [120, 95, 40])
-    brush.disc(
-      centre,
-      radius * 0.9,
-      random.pick([
-        [200, 160, 60],
-        [185, 185, 190],
-        [165, 105, 60],
-      ]),
-    )
   })
 
 export const addPen = (brush: Brush, random: Random, place: Placement): void =>

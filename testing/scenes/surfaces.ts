@@ -160,5 +160,3 @@ const room: Painter = (brush, random) => {
 }
 
 export const SURFACES = { plain, pale, wood, slats, tiles, speckled, gingham, stripes, print, desk, room }
-
-export type SurfaceName = keyof typeof SURFACES
