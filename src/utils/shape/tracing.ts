@@ -71,7 +71,7 @@ export const addStroke = async (trace: Trace, fingerPath: Point[], { photo, reac
   if (joinsOutline && !carriesOn && (!soFar || turnsSoFar > 0.5)) {
     const stretch = await refine(toFractions(easeEnds(stroke, [from.at, to.at], fingertip)), false)
     const outline = closePath(toFractions(replaceStretch(ring, toPixels(stretch), from, to)))
-    return { outline, openStrokes: [], isTooSmall: isOutlineTooSmall(outline.length, outline) }
+    return { outline, openStrokes: [], isTooSmall: isOutlineTooSmall(ring.length + stroke.length, outline) }
   }
 
   // A lone slip of the finger would pull a spike out of the outline.
