@@ -59,10 +59,15 @@ test("a flipped card stays flipped and scrolls, and Edit and Delete act on the b
   await expect(back).toContainText("Berlin")
   const [x, y] = await detail.atRest()
   const { y: top } = await back.boundingBox()
-  await detail.finger.drag([
-    [x, y + 100],
-    [x, y - 100],
-  ])
+  // It ends slowly, since a tap during a fling only stops the fling.
+  await detail.finger.drag(
+    [
+      [x, y + 100],
+      [x, y - 100],
+      [x, y - 105],
+    ],
+    12,
+  )
   await expect.poll(async () => (await back.boundingBox()).y).toBeLessThan(top - 100)
 
   await app.tap("Edit")

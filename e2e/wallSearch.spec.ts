@@ -27,6 +27,20 @@ test("the wall, its headers and its strip follow the search, which combines with
   await expect(app.button("Search")).toBeVisible()
 })
 
+test("closing a search stays at the year that it found", async ({ app, page }) => {
+  await app.startWith({ count: 60 })
+  const oldest = await page
+    .getByTestId(/year-jump/)
+    .last()
+    .textContent()
+  await app.tap("Search")
+  await page.keyboard.type(oldest)
+  await expect(page.getByTestId(/year-jump/).last()).toHaveText(oldest)
+  await expect.poll(() => app.tiles.count()).toBeLessThan(15)
+  await app.tap("Close search")
+  await expect(page.getByTestId(`year-header-${oldest}`).first()).toBeInViewport()
+})
+
 test.describe("on a small phone", () => {
   test.use({ viewport: { width: 320, height: 568 } })
 

@@ -33,7 +33,7 @@ export const selectBibById = createSelector([selectAllBibs, (_: RootState, raceI
 
 /** A bib that was just saved, and that the wall's filter or search hides. */
 export const selectHiddenBib = (state: RootState): Bib | undefined => {
-  const { toShow } = state.wall
-  const bib = toShow && toShow.reason !== "viewed" ? selectBibById(state, toShow.raceId) : undefined
+  const { savedId } = state.wall
+  const bib = savedId ? selectBibById(state, savedId) : undefined
   return bib && !selectShownBibs(state).includes(bib) ? bib : undefined
 }

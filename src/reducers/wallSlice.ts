@@ -13,12 +13,14 @@ interface WallState {
   /** The text in the search box, or null while that is closed. */
   search: string | null
   /** The bib that the wall brings into view when it is next in front. */
-  toShow: BibToShow | null
+  toShowId: string | null
+  /** A bib that was added or edited, until the wall has shown it or has said why it can't. */
+  savedId: string | null
 }
 
 const wallSlice = createSlice({
   name: "wall",
-  initialState: { filter: NO_FILTER, search: null, toShow: null } as WallState,
+  initialState: { filter: NO_FILTER, search: null, toShowId: null, savedId: null } as WallState,
   reducers: {
     filterApplied: (wall, { payload }: PayloadAction<WallFilter>) => {
       wall.filter = payload
@@ -31,11 +33,12 @@ const wallSlice = createSlice({
       wall.search = null
     },
     bibToShow: (wall, { payload }: PayloadAction<BibToShow>) => {
-      // Looking at a bib that was just saved doesn't cancel the wall's word about it.
-      if (payload.reason !== "viewed" || payload.raceId !== wall.toShow?.raceId) wall.toShow = payload
+      wall.toShowId = payload.raceId
+      if (payload.reason !== "viewed") wall.savedId = payload.raceId
     },
-    bibShown: (wall) => {
-      wall.toShow = null
+    /** `hiddenId` names a saved bib that a filter still hides, which is then the next to show. */
+    bibShown: (wall, { payload: hiddenId }: PayloadAction<string | undefined>) => {
+      wall.toShowId = wall.savedId = hiddenId ?? null
     },
   },
 })

@@ -6,7 +6,7 @@ import FavoriteButton from "@/components/bibs/FavoriteButton"
 import PagerControls from "@/components/bibs/PagerControls"
 import { useArrowKeys } from "@/components/bibs/useArrowKeys"
 import { useFlip } from "@/components/bibs/useFlip"
-import { useLeafing } from "@/components/bibs/useLeafing"
+import { useBibPages } from "@/components/bibs/useBibPages"
 import { usePager } from "@/components/bibs/usePager"
 import AddNextBib from "@/components/capture/AddNextBib"
 import { goBack } from "@/components/ui/goBack"
@@ -28,11 +28,11 @@ const BibDetail = ({ opened, isJustAdded }: { opened: Bib; isJustAdded: boolean 
   const { isShort, hasLargeText } = useWindowClass()
   const [frame, measureFrame] = useFrameSize()
   const [addedId] = useState(isJustAdded ? opened.id : null)
-  const leafing = useLeafing(opened)
-  const pager = usePager(leafing)
+  const bibPages = useBibPages(opened)
+  const pager = usePager(bibPages)
   const flip = useFlip()
   useArrowKeys(pager.turn)
-  const { bib, page, bibOn } = leafing
+  const { bib, page, bibOn } = bibPages
   const showsAdded = bib.id === addedId
 
   const remove = async (): Promise<void> => {
@@ -46,14 +46,14 @@ const BibDetail = ({ opened, isJustAdded }: { opened: Bib; isJustAdded: boolean 
     <TitledScreen title={bib.name} right={<FavoriteButton bib={bib} />}>
       <View style={[styles.content, isShort && styles.sideBySide]}>
         <View onLayout={measureFrame} style={styles.frame}>
-          {frame && <BibPager leafing={leafing} pager={pager} flip={flip} frame={frame} />}
+          {frame && <BibPager bibPages={bibPages} pager={pager} flip={flip} frame={frame} />}
         </View>
         <ScrollView
           alwaysBounceVertical={false}
           style={isShort ? [styles.beside, hasLargeText && styles.wide] : styles.below}
           contentContainerStyle={styles.controls}
         >
-          <PagerControls leafing={leafing} flip={flip} onTurn={pager.turn} />
+          <PagerControls bibPages={bibPages} flip={flip} onTurn={pager.turn} />
           {/* It keeps its room on the other pages, so that they don't change size as they slide. */}
           {addedId && (
             <View {...outOfReach(!showsAdded)} style={[styles.addNext, !showsAdded && styles.hidden]}>

@@ -17,19 +17,19 @@ interface Props {
   zoom: ZoomValues
   isInView: boolean
   /** False where the thumbnail will do for now. */
-  isSharp: boolean
+  loadsFullImage: boolean
   onPress: () => void
 }
 
 /** The bib's picture over its caption. The thumbnail holds its place until the full picture is drawn. */
-const BibFront = ({ bib, page, frame, zoom, isInView, isSharp, onPress }: Props): ReactElement => {
+const BibFront = ({ bib, page, frame, zoom, isInView, loadsFullImage, onPress }: Props): ReactElement => {
   const { picture } = pageLayout(bib.front, frame, useCaptionHeight())
   const box = { ...picture, left: 0, top: 0 }
   const { thumbnailFileName } = bib.front
   // A new picture always comes with a new thumbnail.
-  const [outgrownThumbnail, setOutgrownThumbnail] = useState<string | null>(null)
-  const showsThumbnail = thumbnailFileName !== null && thumbnailFileName !== outgrownThumbnail
-  const dropThumbnail = (): void => setOutgrownThumbnail(thumbnailFileName)
+  const [replacedThumbnail, setReplacedThumbnail] = useState<string | null>(null)
+  const showsThumbnail = thumbnailFileName !== null && thumbnailFileName !== replacedThumbnail
+  const dropThumbnail = (): void => setReplacedThumbnail(thumbnailFileName)
 
   const zoomed = useAnimatedStyle(() => {
     const isZoomed = zoom.page.get() === page
@@ -57,7 +57,7 @@ const BibFront = ({ bib, page, frame, zoom, isInView, isSharp, onPress }: Props)
           onPress={onPress}
           style={StyleSheet.absoluteFill}
         >
-          {(isSharp || !showsThumbnail) && <BibPicture bib={bib} box={box} isZoomable onLoad={dropThumbnail} />}
+          {(loadsFullImage || !showsThumbnail) && <BibPicture bib={bib} box={box} isZoomable onLoad={dropThumbnail} />}
         </Pressable>
       </Animated.View>
       <Animated.View style={[styles.caption, { top: picture.top + picture.height }, fading]}>

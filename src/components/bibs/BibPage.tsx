@@ -21,11 +21,11 @@ const BibPage = ({ position, degrees, showsBack, hasBack, ...front }: Props): Re
   const { bib, page, frame, isInView, onPress } = front
 
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: (page - position.get()) * frame.width }] }))
-  const frontTurn = useAnimatedStyle(() => ({
+  const frontFlip = useAnimatedStyle(() => ({
     opacity: degrees.get() < 90 ? 1 : 0,
     transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees.get()}deg` }],
   }))
-  const backTurn = useAnimatedStyle(() => ({
+  const backFlip = useAnimatedStyle(() => ({
     opacity: degrees.get() < 90 ? 0 : 1,
     transform: [{ perspective: PERSPECTIVE }, { rotateY: `${degrees.get() - 180}deg` }],
   }))
@@ -33,11 +33,11 @@ const BibPage = ({ position, degrees, showsBack, hasBack, ...front }: Props): Re
   return (
     <Animated.View testID="bib-page" style={[styles.page, sliding]}>
       <View {...outOfReach(!isInView)} style={styles.card}>
-        <Animated.View aria-hidden={showsBack} style={[StyleSheet.absoluteFill, showsBack && styles.turnedAway, frontTurn]}>
+        <Animated.View aria-hidden={showsBack} style={[StyleSheet.absoluteFill, showsBack && styles.hiddenSide, frontFlip]}>
           <BibFront {...front} />
         </Animated.View>
         {hasBack && (
-          <Animated.View style={[StyleSheet.absoluteFill, !showsBack && styles.turnedAway, backTurn]}>
+          <Animated.View style={[StyleSheet.absoluteFill, !showsBack && styles.hiddenSide, backFlip]}>
             <View {...outOfReach(!showsBack)} ref={keepVerticalDrags} style={styles.card}>
               <ScrollView tabIndex={0} contentContainerStyle={styles.back}>
                 <BibBack bib={bib} testID={isInView ? "bib-back" : undefined} onPress={onPress} />
@@ -53,7 +53,7 @@ const BibPage = ({ position, degrees, showsBack, hasBack, ...front }: Props): Re
 const styles = StyleSheet.create({
   page: { position: "absolute", inset: 0, overflow: "hidden" },
   card: { flex: 1 },
-  turnedAway: { pointerEvents: "none" },
+  hiddenSide: { pointerEvents: "none" },
   back: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: theme.gap, paddingVertical: 4 },
 })
 

@@ -4,26 +4,26 @@ import BibPage from "@/components/bibs/BibPage"
 import { pageLayout } from "@/components/bibs/pageLayout"
 import { useCaptionHeight } from "@/components/bibs/RaceCaption"
 import type { Flip } from "@/components/bibs/useFlip"
-import type { Leafing } from "@/components/bibs/useLeafing"
+import type { BibPages } from "@/components/bibs/useBibPages"
 import type { Pager } from "@/components/bibs/usePager"
 import { usePagerGesture } from "@/components/bibs/usePagerGesture"
 import { useZoom } from "@/components/bibs/useZoom"
 import DragSurface from "@/components/ui/DragSurface"
 import type { Size } from "@/types"
 
-const REACH = 2
-const NEARBY = Array.from({ length: 2 * REACH + 1 }, (_, index) => index - REACH)
+const PAGES_EACH_SIDE = 2
+const NEARBY = Array.from({ length: 2 * PAGES_EACH_SIDE + 1 }, (_, index) => index - PAGES_EACH_SIDE)
 
 interface Props {
-  leafing: Leafing
+  bibPages: BibPages
   pager: Pager
   flip: Flip
   frame: Size
 }
 
 /** The bib in view between its neighbours. Pages are added while it stands still, so a swipe finds them drawn. */
-const BibPager = ({ leafing, pager, flip, frame }: Props): ReactElement => {
-  const { bib, page, restingPage, bibOn } = leafing
+const BibPager = ({ bibPages, pager, flip, frame }: Props): ReactElement => {
+  const { bib, page, restingPage, bibOn } = bibPages
   const { showsBack } = flip
   const zoom = useZoom()
   const gesture = usePagerGesture(pager, zoom, pageLayout(bib.front, frame, useCaptionHeight()), showsBack)
@@ -37,7 +37,7 @@ const BibPager = ({ leafing, pager, flip, frame }: Props): ReactElement => {
     const number = page + step
     const shown = bibOn(number)
     const fromRest = Math.abs(number - restingPage)
-    const isWanted = hasNeighbours ? Math.abs(step) <= 1 || fromRest <= REACH : step === 0
+    const isWanted = hasNeighbours ? Math.abs(step) <= 1 || fromRest <= PAGES_EACH_SIDE : step === 0
     if (!shown || !isWanted) return null
     return (
       <BibPage
@@ -51,7 +51,7 @@ const BibPager = ({ leafing, pager, flip, frame }: Props): ReactElement => {
         showsBack={showsBack}
         hasBack={flip.hasFlipped}
         isInView={step === 0}
-        isSharp={step === 0 || fromRest <= 1}
+        loadsFullImage={step === 0 || fromRest <= 1}
         onPress={flip.toggle}
       />
     )

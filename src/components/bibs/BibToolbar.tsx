@@ -18,7 +18,7 @@ interface Props {
   onDelete: () => void
 }
 
-/** What can be done to the bib in view. Every bib has four actions, so the bar keeps its height while leafing. */
+/** What can be done to the bib in view. Every bib has four actions, so the bar keeps its height from page to page. */
 const BibToolbar = ({ bib, suggestsPhoto, onChangePicture, onDelete }: Props): ReactElement => {
   const [overlay, setOverlay] = useState<"replace" | "restyle" | "delete">()
   const adjustShape = useAdjustShape()

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import type { Flip } from "@/components/bibs/useFlip"
-import type { Leafing } from "@/components/bibs/useLeafing"
+import type { BibPages } from "@/components/bibs/useBibPages"
 import AppText from "@/components/ui/AppText"
 import Icon from "@/components/ui/Icon"
 import IconButton from "@/components/ui/IconButton"
@@ -12,13 +12,13 @@ import theme from "@/theme"
 const color = theme.colors.onBackgroundMuted
 
 interface Props {
-  leafing: Leafing
+  bibPages: BibPages
   flip: Flip
   onTurn: (step: number) => void
 }
 
 /** Buttons for what a swipe and a tap on the bib do. They also show that there is more to either side. */
-const PagerControls = ({ leafing: { page, firstPage, lastPage }, flip, onTurn }: Props): ReactElement => {
+const PagerControls = ({ bibPages: { page, firstPage, lastPage }, flip, onTurn }: Props): ReactElement => {
   const { hasLargeText } = useWindowClass()
   const isAlone = firstPage === lastPage
   const label = flip.showsBack ? "Show the bib" : "Show race details"

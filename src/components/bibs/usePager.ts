@@ -1,6 +1,6 @@
 import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
-import type { Leafing } from "@/components/bibs/useLeafing"
+import type { BibPages } from "@/components/bibs/useBibPages"
 import { clamp } from "@/utils/numbers"
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) }
@@ -18,7 +18,7 @@ export interface Pager {
   turn: (step: number) => void
 }
 
-export const usePager = ({ firstPage, lastPage, turnTo, restOn }: Leafing): Pager => {
+export const usePager = ({ firstPage, lastPage, turnTo, restOn }: BibPages): Pager => {
   const position = useSharedValue(0)
   const target = useSharedValue(0)
 

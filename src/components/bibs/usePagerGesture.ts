@@ -6,7 +6,7 @@ import type { ZoomControl } from "@/components/bibs/useZoom"
 import type { Pinch, ZoomLayout } from "@/utils/images/zoom"
 
 const SLOP = 10
-const NEVER = 10_000
+const DISABLED_OFFSET = 10_000
 // A swipe turns the page if it would carry this far, with its speed counted for a moment more.
 const TURN_DISTANCE = 80
 const CARRY_SECONDS = 0.15
@@ -30,7 +30,7 @@ export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLay
   const start = useSharedValue({ x: 0, y: 0, position: 0 })
   const lastPinch = useSharedValue<Pinch | null>(null)
   const pageWidth = layout.frame.width
-  const verticalSlop = showsBack ? NEVER : SLOP
+  const verticalSlop = showsBack ? DISABLED_OFFSET : SLOP
 
   const endPinch = (): void => {
     "worklet"
@@ -39,51 +39,62 @@ export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLay
     lastPinch.set(null)
   }
 
-  return Gesture.Pan()
-    .withTestId("bib-pager")
-    .activeOffsetX([-SLOP, SLOP])
-    .activeOffsetY([-verticalSlop, verticalSlop])
-    .hitSlop({ left: -BACK_EDGE })
-    .onBegin(({ absoluteX, absoluteY }) => {
-      mode.set("undecided")
-      start.set({ x: absoluteX, y: absoluteY, position: 0 })
-    })
-    .onTouchesDown(({ allTouches }, gesture) => {
-      if (showsBack || allTouches.length < 2) return
-      if (mode.get() === "turn") pager.turn(0)
-      mode.set("pinch")
-      zoom.values.page.set(pager.target.get())
-      lastPinch.set(pinchOf(allTouches))
-      gesture.activate()
-    })
-    .onTouchesMove(({ allTouches }) => {
-      const from = lastPinch.get()
-      if (!from || allTouches.length < 2) return
-      const to = pinchOf(allTouches)
-      zoom.pinch(layout, from, to)
-      lastPinch.set(to)
-    })
-    .onTouchesUp(endPinch)
-    .onStart(({ absoluteX, absoluteY }) => {
-      if (mode.get() === "pinch") return
-      const { x, y } = start.get()
-      const isZoomed = zoom.values.scale.get() > 1 && zoom.values.page.get() === pager.target.get()
-      const isPan = isZoomed && (Math.abs(absoluteY - y) > Math.abs(absoluteX - x) || zoom.canPan(layout, absoluteX - x))
-      mode.set(isPan ? "pan" : "turn")
-      start.set({ x, y, position: pager.position.get() })
-      if (isPan) zoom.pan(layout, absoluteX - x, absoluteY - y)
-    })
-    .onChange(({ absoluteX, changeX, changeY }) => {
-      if (mode.get() === "turn") pager.dragTo(start.get().position - (absoluteX - start.get().x) / pageWidth)
-      if (mode.get() === "pan") zoom.pan(layout, changeX, changeY)
-    })
-    .onEnd(({ absoluteX, velocityX, velocityY }, isReleased) => {
-      if (mode.get() === "pan") zoom.glide(layout, velocityX, velocityY)
-      if (mode.get() !== "turn") return
-      const dragged = absoluteX - start.get().x
-      // Counted in the direction of the drag, so that a flick back the other way only calls it off.
-      const reach = (dragged + velocityX * CARRY_SECONDS) * Math.sign(dragged)
-      pager.turn(isReleased && reach > TURN_DISTANCE ? -Math.sign(dragged) : 0)
-    })
-    .onFinalize(endPinch)
+  return (
+    Gesture.Pan()
+      .withTestId("bib-pager")
+      .activeOffsetX([-SLOP, SLOP])
+      .activeOffsetY([-verticalSlop, verticalSlop])
+      .hitSlop({ left: -BACK_EDGE })
+      .onBegin(({ absoluteX, absoluteY }) => {
+        start.set({ x: absoluteX, y: absoluteY, position: 0 })
+      })
+      .onTouchesDown(({ allTouches }, gesture) => {
+        if (showsBack || allTouches.length < 2) return
+        if (mode.get() === "turn") pager.turn(0)
+        mode.set("pinch")
+        zoom.values.page.set(pager.target.get())
+        lastPinch.set(pinchOf(allTouches))
+        gesture.activate()
+      })
+      .onTouchesMove(({ allTouches }) => {
+        const from = lastPinch.get()
+        if (!from || allTouches.length < 2) return
+        const to = pinchOf(allTouches)
+        zoom.pinch(layout, from, to)
+        lastPinch.set(to)
+      })
+      .onTouchesUp(() => {
+        const wasPinching = lastPinch.get() !== null
+        endPinch()
+        if (wasPinching && zoom.values.scale.get() > 1) mode.set("pan")
+      })
+      .onStart(({ absoluteX, absoluteY }) => {
+        if (mode.get() !== "undecided") return
+        const { x, y } = start.get()
+        const isZoomed = zoom.values.scale.get() > 1 && zoom.values.page.get() === pager.target.get()
+        const isVertical = Math.abs(absoluteY - y) > Math.abs(absoluteX - x)
+        if (isVertical && !isZoomed) return
+        const isPan = isZoomed && (isVertical || zoom.canPan(layout, absoluteX - x))
+        mode.set(isPan ? "pan" : "turn")
+        start.set({ x, y, position: pager.position.get() })
+        if (isPan) zoom.pan(layout, absoluteX - x, absoluteY - y)
+      })
+      .onChange(({ absoluteX, changeX, changeY }) => {
+        if (mode.get() === "turn") pager.dragTo(start.get().position - (absoluteX - start.get().x) / pageWidth)
+        if (mode.get() === "pan") zoom.pan(layout, changeX, changeY)
+      })
+      .onEnd(({ absoluteX, velocityX, velocityY }, isReleased) => {
+        if (mode.get() === "pan") zoom.glide(layout, velocityX, velocityY)
+        if (mode.get() !== "turn") return
+        const dragged = absoluteX - start.get().x
+        // Counted in the direction of the drag, so that a flick back the other way only calls it off.
+        const reach = (dragged + velocityX * CARRY_SECONDS) * Math.sign(dragged)
+        pager.turn(isReleased && reach > TURN_DISTANCE ? -Math.sign(dragged) : 0)
+      })
+      // Not at the beginning: on an iPhone, two fingers that land together are reported before that.
+      .onFinalize(() => {
+        endPinch()
+        mode.set("undecided")
+      })
+  )
 }

@@ -57,7 +57,7 @@ const RaceForm = ({ title, preview, stored, typed, onChange, onSave, onSaved, on
         <TextButton
           look="quiet"
           icon={isGenerated ? "palette-outline" : "vector-square"}
-          label={isGenerated ? "Change style" : "Adjust shape"}
+          label={isGenerated ? "Other styles" : "Adjust shape"}
           onPress={() => onReshape()}
           style={styles.reshape}
         />

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet"
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native"
+import { useRef, type ReactElement, type ReactNode } from "react"
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Overlay from "@/components/ui/Overlay"
 import SheetHeader, { SheetHeaderContext } from "@/components/ui/SheetHeader"
+import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import theme from "@/theme"
 
 const MAX_HEIGHT = 680
@@ -33,14 +34,7 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
   const maxHeight = Math.min(MAX_HEIGHT, window.height - insets.top - theme.gap)
   const clearOfHomeBar = { paddingBottom: insets.bottom + theme.gap }
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheet.current?.close()
-      return true
-    })
-    return () => listener.remove()
-  }, [])
+  useAndroidBack(() => sheet.current?.close())
 
   return (
     <Overlay title={title} onDismiss={onClose}>

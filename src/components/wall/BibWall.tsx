@@ -27,7 +27,8 @@ interface Props {
 /** The year sections, the "+" over them and the strip beside them, in a frame of known size. */
 const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
   const dispatch = useAppDispatch()
-  const raceIdToShow = useAppSelector((state) => (selectHiddenBib(state) ? undefined : state.wall.toShow?.raceId))
+  const hiddenId = useAppSelector((state) => selectHiddenBib(state)?.id)
+  const raceIdToShow = useAppSelector((state) => state.wall.toShowId)
   const { isTablet, isShort, textScale } = useWindowClass()
   const isFocused = useIsFocused()
 
@@ -43,21 +44,21 @@ const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
       layOutWall(bibs, { width, height, isTablet, textScale, coveredCorner: { width: coveredWidth, height: PLUS_BUTTON_ROOM } }),
     [bibs, width, height, isTablet, textScale, coveredWidth],
   )
-  const { list, section, onScrolled, goTo, reveal } = useWallPosition(
+  const { list, section, onScrolled, scrollTo, reveal } = useWallPosition(
     layout,
     useAppSelector(selectFilter),
     useAppSelector(selectSearch),
   )
-  const goToYear = useCallback((index: number) => goTo(layout.sections[index].top), [goTo, layout])
+  const goToYear = useCallback((index: number) => scrollTo(layout.sections[index].top), [scrollTo, layout])
 
   useLandingThumbnails(layout)
-  useScrollToTop(useMemo(() => ({ current: { scrollToTop: () => goTo(0) } }), [goTo]))
+  useScrollToTop(useMemo(() => ({ current: { scrollToTop: () => scrollTo(0) } }), [scrollTo]))
 
   useEffect(() => {
-    if (!isFocused || !raceIdToShow) return
+    if (!isFocused || !raceIdToShow || raceIdToShow === hiddenId) return
     reveal(raceIdToShow)
-    dispatch(bibShown())
-  }, [dispatch, isFocused, raceIdToShow, reveal])
+    dispatch(bibShown(hiddenId))
+  }, [dispatch, hiddenId, isFocused, raceIdToShow, reveal])
 
   return (
     <View style={styles.wall}>

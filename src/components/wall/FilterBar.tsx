@@ -9,7 +9,7 @@ import { selectAllRunners, selectFilter } from "@/reducers/selectors"
 import { searchChanged } from "@/reducers/wallSlice"
 import { chipsOf } from "@/utils/wall/filterChips"
 
-/** Filters and Search, which stay in place, and the filters in force. Words make way for icons as the line fills. */
+/** Filters and Search, which stay in place, and the filters in force. As the line fills, the two buttons lose their labels. */
 const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
   const dispatch = useAppDispatch()
   const chips = chipsOf(useAppSelector(selectFilter), useAppSelector(selectAllRunners))

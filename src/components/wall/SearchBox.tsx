@@ -1,7 +1,9 @@
+import { useIsFocused } from "expo-router"
 import { useEffect, type ReactElement } from "react"
 import { StyleSheet, TextInput, View } from "react-native"
 import Icon from "@/components/ui/Icon"
 import IconButton from "@/components/ui/IconButton"
+import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
 import { selectAllBibs, selectSearch } from "@/reducers/selectors"
@@ -18,6 +20,7 @@ const SearchBox = (): ReactElement => {
   const bibs = useAppSelector(selectAllBibs)
   const { hasLargeText } = useWindowClass()
   const close = (): unknown => dispatch(searchChanged(null))
+  useAndroidBack(close, useIsFocused())
 
   // While the keyboard rises, so that the first key is as quick as the rest.
   useEffect(() => {

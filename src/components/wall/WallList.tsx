@@ -22,10 +22,10 @@ const WallList = ({ ref, layout, section, onScrolled }: WallListProps): ReactEle
   const list = useAnimatedRef<FlashListRef<WallSlice>>()
   const scrollOffset = useScrollOffset(list)
   const [topSlice, setTopSlice] = useState(0)
-  const { isJumping, jumpTo, followsJump, repeatJump, cancelJump } = useJumps(list)
+  const { isJumping, jumpTo, handleJumpScroll, repeatJump, cancelJump } = useJumps(list)
   const { sections, window, contentHeight } = layout
   const isWhole = isDrawnWhole(layout)
-  // A jump draws only what shows. The list spends less than its draw distance on the side that it comes from.
+  // A jump draws only what shows. Twice the overhang, since FlashList draws less far behind a scroll than ahead of it.
   const drawDistance = isWhole ? Number.MAX_SAFE_INTEGER : Math.max(2 * overhangOf(layout), isJumping ? 0 : DRAW_DISTANCE)
 
   useImperativeHandle(
@@ -42,11 +42,11 @@ const WallList = ({ ref, layout, section, onScrolled }: WallListProps): ReactEle
   const onScroll = useCallback(
     ({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) => {
       // A frame that changes its size may push the wall before the new layout is there.
-      if (followsJump(contentOffset.y) || Math.abs(layoutMeasurement.height - window.height) > 1) return
+      if (handleJumpScroll(contentOffset.y) || Math.abs(layoutMeasurement.height - window.height) > 1) return
       setTopSlice(sliceAt(contentOffset.y))
       onScrolled(contentOffset.y)
     },
-    [followsJump, onScrolled, window.height],
+    [handleJumpScroll, onScrolled, window.height],
   )
   const inBrowser = { onWheel: cancelJump }
 

@@ -10,7 +10,7 @@ import type { YearSection } from "@/utils/wall/wallLayout"
 const WIDTH = 116
 const HEIGHT = 72
 // Far enough from the strip that a thumb doesn't cover it.
-const REACH = 28
+const GAP_FROM_STRIP = 28
 const LEFT_MARGIN = 8
 
 interface Props {
@@ -25,7 +25,7 @@ const YearBubble = ({ section, fingerY, stripWidth, limit }: Props): ReactElemen
   const { textScale } = useWindowClass()
   const width = WIDTH * textScale
   const height = HEIGHT * textScale
-  const right = Math.min(stripWidth + REACH, useWindowDimensions().width - width - LEFT_MARGIN)
+  const right = Math.min(stripWidth + GAP_FROM_STRIP, useWindowDimensions().width - width - LEFT_MARGIN)
   const following = useAnimatedStyle(() => {
     const y = fingerY.get()
     return {

@@ -11,7 +11,7 @@ interface Jumps {
   isJumping: boolean
   jumpTo: (offset: number, isDrawn: boolean) => void
   /** Takes every scroll event, and says whether it belongs to a jump. */
-  followsJump: (offset: number) => boolean
+  handleJumpScroll: (offset: number) => boolean
   /** Goes to the target again, if a jump has yet to land. */
   repeatJump: () => void
   /** Leaves the wall to the user. */
@@ -71,13 +71,13 @@ export const useJumps = (list: RefObject<FlashListRef<WallSlice> | null>): Jumps
     if (target.current) scrollToSlice(target.current.offset)
   }, [scrollToSlice])
 
-  const followsJump = useCallback(
+  const handleJumpScroll = useCallback(
     (offset: number) => {
       const jump = target.current
       if (!jump && !isNear(offset, latest.current.offset)) latest.current.scrolledAt = performance.now()
       latest.current.offset = offset
       if (!jump) return false
-      // On arrival this moves nothing, but it keeps the list from taking a scrub for a fling and drawing ahead of it.
+      // On arrival this moves nothing, but FlashList then doesn't measure the jump as speed, and draws no rows ahead.
       repeatJump()
       if (isNear(offset, jump.offset) && !jump.wasGliding) cancelJump()
       return true
@@ -85,5 +85,5 @@ export const useJumps = (list: RefObject<FlashListRef<WallSlice> | null>): Jumps
     [cancelJump, repeatJump],
   )
 
-  return { isJumping, jumpTo, followsJump, repeatJump, cancelJump }
+  return { isJumping, jumpTo, handleJumpScroll, repeatJump, cancelJump }
 }

@@ -16,23 +16,23 @@ export const useScrub = (scale: StripScale, labels: StripLabel[], onPick: (index
   const fingerY = useSharedValue<number | null>(null)
   const touched = useSharedValue(-1)
   // Shared, so that the gesture isn't made anew in the middle of a drag.
-  const printed = useSharedValue(labels)
-  useEffect(() => printed.set(labels), [labels, printed])
-  const pace = useRef<{ frame?: number; waiting?: number }>({})
+  const visibleLabels = useSharedValue(labels)
+  useEffect(() => visibleLabels.set(labels), [labels, visibleLabels])
+  const throttle = useRef<{ frame?: number; waiting?: number }>({})
 
   // At most one jump a frame, and the latest wins, so a fast drag leaves no backlog.
   const pick = useCallback(
     function pickNowOrNext(index: number): void {
-      if (pace.current.frame !== undefined) {
-        pace.current.waiting = index
+      if (throttle.current.frame !== undefined) {
+        throttle.current.waiting = index
         return
       }
       tickHaptic()
       onPick(index)
-      pace.current = {
+      throttle.current = {
         frame: requestAnimationFrame(() => {
-          const { waiting } = pace.current
-          pace.current = {}
+          const { waiting } = throttle.current
+          throttle.current = {}
           if (waiting !== undefined) pickNowOrNext(waiting)
         }),
       }
@@ -42,8 +42,8 @@ export const useScrub = (scale: StripScale, labels: StripLabel[], onPick: (index
 
   useEffect(
     () => () => {
-      if (pace.current.frame !== undefined) cancelAnimationFrame(pace.current.frame)
-      pace.current = {}
+      if (throttle.current.frame !== undefined) cancelAnimationFrame(throttle.current.frame)
+      throttle.current = {}
     },
     [pick],
   )
@@ -58,7 +58,7 @@ export const useScrub = (scale: StripScale, labels: StripLabel[], onPick: (index
     }
     const begin = ({ y }: { y: number }): void => {
       "worklet"
-      touch(y, touchedYearIndex(scale, printed.get(), y))
+      touch(y, touchedYearIndex(scale, visibleLabels.get(), y))
     }
     const follow = ({ y }: { y: number }): void => {
       "worklet"
@@ -75,7 +75,7 @@ export const useScrub = (scale: StripScale, labels: StripLabel[], onPick: (index
         fingerY.set(null)
         touched.set(-1)
       })
-  }, [fingerY, pick, printed, scale, touched])
+  }, [fingerY, pick, visibleLabels, scale, touched])
 
   return { gesture, fingerY }
 }

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from "react"
 import type { WallListHandle } from "@/components/wall/wallListProps"
 import type { WallFilter } from "@/types"
-import { isAsWide } from "@/utils/wall/wallFilter"
+import { isNoStricterThan } from "@/utils/wall/wallFilter"
 import type { WallLayout } from "@/utils/wall/wallLayout"
 import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt, type WallPlace } from "@/utils/wall/wallPlace"
 
@@ -10,7 +10,7 @@ interface WallPosition {
   /** The index of the section at the top. */
   section: number
   onScrolled: (offset: number) => void
-  goTo: (offset: number) => void
+  scrollTo: (offset: number) => void
   reveal: (raceId: string) => void
 }
 
@@ -29,39 +29,39 @@ export const useWallPosition = (layout: WallLayout, filter: WallFilter, search: 
   const shown = useRef({ layout, filter, search })
   const position = useRef<Position>({ offset: 0 })
 
-  const standAt = useCallback((next: Position) => {
+  const setPosition = useCallback((next: Position) => {
     position.current = next
     setSection(indexAtOffset(shown.current.layout.sections, next.offset))
   }, [])
 
-  const moveTo = useCallback(
-    (offset: number) => standAt({ offset, place: offset > 0 ? placeAt(shown.current.layout, offset) : undefined }),
-    [standAt],
+  const recordOffset = useCallback(
+    (offset: number) => setPosition({ offset, place: offset > 0 ? placeAt(shown.current.layout, offset) : undefined }),
+    [setPosition],
   )
 
   // Only a real move changes the place, so turning the phone back and forth doesn't creep.
   const onScrolled = useCallback(
     (offset: number) => {
-      if (Math.abs(offset - position.current.offset) >= 1) moveTo(offset)
+      if (Math.abs(offset - position.current.offset) >= 1) recordOffset(offset)
     },
-    [moveTo],
+    [recordOffset],
   )
 
-  const goTo = useCallback(
+  const scrollTo = useCallback(
     (offset: number) => {
-      moveTo(offset)
+      recordOffset(offset)
       list.current?.jumpTo(offset)
     },
-    [moveTo],
+    [recordOffset],
   )
 
   const reveal = useCallback(
     (raceId: string) => {
       const offset = offsetShowing(shown.current.layout, raceId, position.current.offset)
-      if (offset !== position.current.offset) goTo(offset)
+      if (offset !== position.current.offset) scrollTo(offset)
       position.current.raceId = raceId
     },
-    [goTo],
+    [scrollTo],
   )
 
   useLayoutEffect(() => {
@@ -70,16 +70,16 @@ export const useWallPosition = (layout: WallLayout, filter: WallFilter, search: 
     shown.current = { layout, filter, search }
 
     let { place, raceId } = position.current
-    if (search !== before.search || !isAsWide(filter, before.filter)) place = raceId = undefined
-    else if (filter !== before.filter) place ??= placeAt(before.layout, 0)
+    if ((search !== before.search && search !== "") || !isNoStricterThan(filter, before.filter)) place = raceId = undefined
+    else if (filter !== before.filter || search !== before.search) place ??= placeAt(before.layout, 0)
 
     const offsetKept = place ? offsetOfPlace(layout, place) : 0
     const offset = raceId ? offsetShowing(layout, raceId, offsetKept) : offsetKept
-    standAt({ offset, place, raceId })
+    setPosition({ offset, place, raceId })
     const hasResized =
       layout.contentHeight !== before.layout.contentHeight || layout.window.height !== before.layout.window.height
     if (hasResized || offset !== offsetBefore) list.current?.jumpTo(offset)
-  }, [layout, filter, search, standAt])
+  }, [layout, filter, search, setPosition])
 
-  return { list, section: Math.min(section, layout.sections.length - 1), onScrolled, goTo, reveal }
+  return { list, section: Math.min(section, layout.sections.length - 1), onScrolled, scrollTo, reveal }
 }

@@ -1,6 +1,6 @@
 import { deleteBib } from "@/reducers/bibsSlice"
 import { selectHiddenBib, selectShownBibs } from "@/reducers/selectors"
-import { bibToShow, filterApplied, filterCleared, searchChanged } from "@/reducers/wallSlice"
+import { bibShown, bibToShow, filterApplied, filterCleared, searchChanged } from "@/reducers/wallSlice"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
 import { startWith } from "@testing/startedApp"
 
@@ -28,6 +28,9 @@ test("a saved bib counts as hidden while a filter hides it, and one that was onl
   dispatch(bibToShow({ raceId: saved.id, reason: "viewed" }))
   expect(selectHiddenBib(getState())).toBe(saved)
   dispatch(bibToShow({ raceId: other.id, reason: "viewed" }))
+  expect([selectHiddenBib(getState()), getState().wall.toShowId]).toEqual([saved, other.id])
+  dispatch(bibShown())
+  dispatch(bibToShow({ raceId: saved.id, reason: "viewed" }))
   expect(selectHiddenBib(getState())).toBeUndefined()
 })
 

@@ -33,7 +33,7 @@ export const pruneFilter = (filter: WallFilter, bibs: Bib[], runners: Runner[]):
 }
 
 /** Whether `after` lets through every bib that `before` does. */
-export const isAsWide = (after: WallFilter, before: WallFilter): boolean =>
+export const isNoStricterThan = (after: WallFilter, before: WallFilter): boolean =>
   (after.runnerIds.length === 0 ||
     (before.runnerIds.length > 0 && before.runnerIds.every((id) => after.runnerIds.includes(id)))) &&
   (["year", "distanceCategory", "favoritesOnly", "recordsOnly"] as const).every(

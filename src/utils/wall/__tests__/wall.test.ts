@@ -1,7 +1,7 @@
 import * as fc from "fast-check"
 import { newestFirst } from "@/utils/race/bibOrder"
 import { chipsOf } from "@/utils/wall/filterChips"
-import { filterBibs, isAsWide, NO_FILTER } from "@/utils/wall/wallFilter"
+import { filterBibs, isNoStricterThan, NO_FILTER } from "@/utils/wall/wallFilter"
 import { columnsFor, layOutWall } from "@/utils/wall/wallLayout"
 import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt } from "@/utils/wall/wallPlace"
 import { sliceAt, slicesInView, sliceWall } from "@/utils/wall/wallSlices"
@@ -176,7 +176,7 @@ describe("filters", () => {
     fc.assert(
       fc.property(filters, filters, (before, after) => {
         const shown = new Set(filterBibs(bibs, after, bestIds))
-        expect(isAsWide(after, before)).toBe(filterBibs(bibs, before, bestIds).every((bib) => shown.has(bib)))
+        expect(isNoStricterThan(after, before)).toBe(filterBibs(bibs, before, bestIds).every((bib) => shown.has(bib)))
       }),
       { seed: 1, numRuns: 300 },
     )

@@ -10,7 +10,7 @@ import type { Bib } from "@/types"
 import { newestFirst } from "@/utils/race/bibOrder"
 
 /** Pages are numbered from the bib that was opened, so the one in view keeps its number whatever joins or leaves the wall. */
-export interface Leafing {
+export interface BibPages {
   /** The bib in view. */
   bib: Bib
   page: number
@@ -31,7 +31,7 @@ const including = (bibs: Bib[], bib: Bib | undefined): Bib[] =>
  * The way through the wall's bibs from the one that was opened. A bib that the wall doesn't show stands alone.
  * One that leaves the wall while in view, as by losing its star, keeps its place until it has slid away.
  */
-export const useLeafing = (opened: Bib): Leafing => {
+export const useBibPages = (opened: Bib): BibPages => {
   const dispatch = useAppDispatch()
   const navigation = useNavigation<NavigationProp<{ bib: { raceId: string; added?: string } }>>()
   const [current, setCurrent] = useState({ raceId: opened.id, page: 0 })
