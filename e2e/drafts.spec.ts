@@ -23,7 +23,7 @@ test("a sitting of several photos goes on through a skip, an unreadable file and
   await expect(app.text("2 of 5")).toBeVisible()
   await app.tap("Next bib")
   await app.tap("Skip")
-  await expect(heading(page, "Shape bib 3 of 5")).toBeVisible()
+  await expect(heading(page, "Bib 3 of 5")).toBeVisible()
   await app.tap("Save")
   await app.fill({ "Race name": "Harbour Half", Notes: "Windy" })
   await expect

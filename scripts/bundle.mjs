@@ -3,7 +3,7 @@ import { build } from "esbuild"
 import { relative, resolve } from "node:path"
 import { fileURLToPath } from "node:url"
 
-export const ROOT = fileURLToPath(new URL("..", import.meta.url))
+const ROOT = fileURLToPath(new URL("..", import.meta.url))
 
 const skiaOnCanvasKit = {
   name: "skia-on-canvaskit",

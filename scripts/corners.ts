@@ -2,7 +2,7 @@
 // Prints a line of JSON for each photo: the corners that the app would offer, and the time taken with the JIT off.
 import { existsSync, readFileSync, statSync } from "node:fs"
 import { resolve } from "node:path"
-import type { Pixels } from "@/imaging/detect/planes"
+import type { Pixels } from "@/imaging/pixels"
 import { workingPixels } from "@/imaging/detectCorners"
 import { runWithoutJit, type TimedAnswer } from "./cornersWithoutJit"
 

@@ -2,8 +2,8 @@
 import { readFileSync } from "node:fs"
 import { deserialize } from "node:v8"
 import { findCorners } from "@/imaging/detect/findCorners"
-import type { Pixels } from "@/imaging/detect/planes"
-import { runAtOnce } from "@/imaging/detect/stages"
+import type { Pixels } from "@/imaging/pixels"
+import { runAtOnce } from "@/imaging/stages"
 
 const photos: (Pixels | null)[] = deserialize(readFileSync(0))
 

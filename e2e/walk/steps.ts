@@ -68,7 +68,7 @@ export const toWallTab = async ({ app, page }) => {
 }
 
 /** Each part of the race form, filled from a race. */
-export const FORM_PARTS = {
+const FORM_PARTS = {
   name: (app, { name }) => app.fill({ "Race name": name }),
   date: (app, { date, precision }) => app.fill({ Date: date.slice(0, { DAY: 10, MONTH: 7, YEAR: 4 }[precision]) }),
   distance: async (app, { distance }) => {

@@ -1,7 +1,7 @@
 // Usage: node scripts/run.mjs scripts/detector/check.ts [SCENES_OF_EACH_KIND]
 // Scores the corner detector on rendered scenes that it wasn't trained on.
 import { findCorners } from "@/imaging/detect/findCorners"
-import { runAtOnce } from "@/imaging/detect/stages"
+import { runAtOnce } from "@/imaging/stages"
 import { meanOf } from "@/utils/shape/geometry"
 import { isFound, tally } from "@testing/overlap"
 import { KIND_NAMES } from "@testing/scenes/kinds"

@@ -1,8 +1,8 @@
 // Usage: node scripts/run.mjs scripts/detector/examples.ts SCENES
 // Writes training examples to standard output without end, for train.py: a view, then the bib's corners in it.
 import { writeSync } from "node:fs"
-import { runAtOnce } from "@/imaging/detect/stages"
-import { intoView, sampleView, standardise, VIEW_SIDE, windowAround, windowOn, type Window } from "@/imaging/detect/view"
+import { runAtOnce } from "@/imaging/stages"
+import { intoView, sampleView, standardise, VIEW_SIDE, windowAround, windowOn, type ViewFrame } from "@/imaging/detect/view"
 import type { Corners, Size } from "@/types"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
 import { cornersOf, mapCorners, meanOf, scalePoint } from "@/utils/shape/geometry"
@@ -28,7 +28,7 @@ const reoriented = (quad: Corners): Corners => {
 }
 
 /** The whole photo, or a part that still holds nearly all of the bib, now and then askew. */
-const locatingWindow = ({ kind, pixels, corners }: TrainingScene): Window => {
+const locatingWindow = ({ kind, pixels, corners }: TrainingScene): ViewFrame => {
   const limits = [0, 1].map((axis) => (corners ?? [[0.5, 0.5]]).map((corner) => corner[axis]))
   const slack = random.pick([0, 0, 0.02])
   const trim = (room: number): number => random.between(0, 1) ** 2 * Math.min(0.3, Math.max(0, room + slack))
@@ -46,7 +46,7 @@ const locatingWindow = ({ kind, pixels, corners }: TrainingScene): Window => {
 }
 
 /** A window around a guess that is wrong as first guesses are: a little everywhere, and often by a band on some sides. */
-const fittingWindow = ({ pixels, corners }: TrainingScene): Window => {
+const fittingWindow = ({ pixels, corners }: TrainingScene): ViewFrame => {
   const onBib = windowOn(inPixels(corners ?? between(0.25, 0.3, 0.75, 0.7), pixels))
   const error = random.pick([0.04, 0.08, 0.14])
   const [left, top, right, bottom] = [0, 1, 0, 1].map(

@@ -15,7 +15,7 @@ from torch import nn
 from torch.nn import functional as F
 
 # These agree with view.ts, convolution.ts, network.ts and sides.ts.
-VIEW_SIDE, UNIT, LANE, CELLS, BINS = 96, 32, 200_000, 12, 48
+VIEW_SIDE, FIXED_POINT_ONE, LANE, CELLS, BINS = 96, 32, 200_000, 12, 48
 # Inputs, outputs, kernel, stride and dilation. After the coarse layers, their output is joined to the fine layers'.
 FINE = [(4, 24, 4, 4, 1), (24, 24, 3, 1, 1), (24, 48, 3, 2, 1), (48, 48, 3, 1, 1)]
 COARSE = [(48, 48, 3, 2, 1), (48, 48, 3, 1, 1), (48, 48, 3, 1, 2), (48, 48, 3, 1, 1)]
@@ -56,7 +56,7 @@ def read_batch():
     record = np.dtype([("view", "i1", (VIEW_SIDE, VIEW_SIDE, 4)), ("labels", "f4", 10)])
     records = np.frombuffer(sys.stdin.buffer.read(BATCH * record.itemsize), record)
     labels = torch.tensor(records["labels"].copy())
-    views = torch.tensor(records["view"].copy()).permute(0, 3, 1, 2) / UNIT
+    views = torch.tensor(records["view"].copy()).permute(0, 3, 1, 2) / FIXED_POINT_ONE
     return views, labels[:, 0], labels[:, 1], labels[:, 2:].view(-1, 4, 2)
 
 
@@ -146,12 +146,12 @@ def export(network):
     biases = [norm.bias - norm.running_mean * gain for norm, gain in zip(norms, gains)]
     layers = []
     for conv, gain, bias in zip(convs, [*gains, 1], [*biases, network.head.bias]):
-        scale = torch.minimum(LANE / 2 / (1.3 * UNIT * peaks[conv]), 127 / conv.weight.abs().amax((1, 2, 3)))
+        scale = torch.minimum(LANE / 2 / (1.3 * FIXED_POINT_ONE * peaks[conv]), 127 / conv.weight.abs().amax((1, 2, 3)))
         weights = (conv.weight * scale[:, None, None, None]).round().permute(2, 3, 1, 0).to(torch.int8)
         layers.append({
             "kernel": conv.kernel_size[0], "stride": conv.stride[0], "dilation": conv.dilation[0],
             "gains": [float(f"{value:.4g}") for value in gain / scale],
-            "biases": [round(value, 1) for value in (bias * UNIT).tolist()],
+            "biases": [round(value, 1) for value in (bias * FIXED_POINT_ONE).tolist()],
             "weights": base64.b64encode(weights.contiguous().numpy().tobytes()).decode(),
         })
     network.train()

@@ -2,7 +2,7 @@
 // Fits the edge finder's networks to rendered scenes, and writes src/imaging/outline/networks.json.
 import { writeFileSync } from "node:fs"
 import { decodeImage, withSkia } from "@/imaging/canvas"
-import { runAtOnce } from "@/imaging/detect/stages"
+import { runAtOnce } from "@/imaging/stages"
 import type { Candidate } from "@/imaging/outline/candidates"
 import { directionBetween, distanceToSegment, reversed, simplify, type Curve } from "@/imaging/outline/curves"
 import { NETWORKS, probe, searchEdge, shortlist, type Probe, type SearchKind } from "@/imaging/outline/edgeSearch"

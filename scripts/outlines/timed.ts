@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs"
 import { deserialize } from "node:v8"
 import { findCorners } from "@/imaging/detect/findCorners"
-import { runAtOnce } from "@/imaging/detect/stages"
+import { runAtOnce } from "@/imaging/stages"
 import { findCutOutOutline } from "@/imaging/outline/cutOutOutline"
 import { findOutline } from "@/imaging/outline/findOutline"
 import { surveyPhoto } from "@/imaging/outline/overview"

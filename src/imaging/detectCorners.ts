@@ -2,7 +2,7 @@ import type { SkImage } from "@shopify/react-native-skia"
 import type { Corners, Point, Size } from "@/types"
 import { decodeImage, drawOffscreen, drawScaled, readRgba, sizeOf, withSkia } from "./canvas"
 import { findCorners, workingSize } from "./detect/findCorners"
-import type { Pixels } from "./detect/planes"
+import type { Pixels } from "@/imaging/pixels"
 
 export const scaledPixels = (image: SkImage, size: Size): Pixels =>
   withSkia((hold) => {

@@ -1,6 +1,6 @@
 import type { Corners, EncodedImage, Point } from "@/types"
 import { decodeImage, withSkia, type Hold } from "./canvas"
-import { runInTurns } from "./detect/stages"
+import { runInTurns } from "@/imaging/stages"
 import { cornersIn } from "./detectCorners"
 import { findCutOutOutline } from "./outline/cutOutOutline"
 import { findOutline } from "./outline/findOutline"

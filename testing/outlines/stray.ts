@@ -2,7 +2,7 @@ import type { Point } from "@/types"
 
 const ROWS = 1500
 export const CLEAN_PERCENT = 2
-export const WRONG_PERCENT = 10
+const WRONG_PERCENT = 10
 
 const crossingsAt = (outline: Point[], y: number): number[] =>
   outline.flatMap(([fromX, fromY], index) => {

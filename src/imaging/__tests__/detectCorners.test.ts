@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import { ImageFormat } from "@shopify/react-native-skia"
 import { decodeImage, drawOffscreen, drawScaled, encodeImage, withSkia } from "@/imaging/canvas"
-import { runAtOnce } from "@/imaging/detect/stages"
+import { runAtOnce } from "@/imaging/stages"
 import { cornersIn } from "@/imaging/detectCorners"
 import type { Corners, EncodedImage, Point, Size } from "@/types"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
@@ -112,6 +112,16 @@ describe("cornersIn", () => {
   it.each([1, 2, 3, 4, 5, 6])("gives the whole frame for scan %d", (seed) => {
     const size = { width: 560, height: 440 }
     expect(detect(paintPhoto(size, (brush) => paintRaceBib(brush, randomFrom(seed), size)).bytes)).toEqual(WHOLE_PHOTO)
+  })
+
+  it("gives the whole frame for a scan whose plain head and foot look like a screenshot's bars", () => {
+    const scan = paintPhoto({ width: 800, height: 600 }, (brush) => {
+      brush.fill([255, 255, 255])
+      brush.box(0, 132, 800, 336, [20, 130, 70])
+      brush.text("CITY 10K 2019", 400, 90, 64, [0, 0, 0])
+      brush.text("1234", 400, 385, 240, [255, 255, 255])
+    })
+    expect(detect(scan.bytes)).toEqual(WHOLE_PHOTO)
   })
 
   it("finds the bib in a screenshot", () => {

@@ -1,9 +1,9 @@
 import type { Box, Corners, Point, Size } from "@/types"
 import { areSoundCorners, fromTopLeft, limitOverhang, WHOLE_PHOTO } from "@/utils/shape/corners"
-import { areaOf, fromBox, mapCorners, normalisePoint, scalePoint, turnOf, withinBox } from "@/utils/shape/geometry"
+import { areaOf, fromBox, mapCorners, normalisePoint, scalePoint, turnOf, WHOLE_FRAME, withinBox } from "@/utils/shape/geometry"
 import { quadBetween, sideOf, SIDES } from "./geometry"
 import { findPictureArea } from "./pictureArea"
-import type { Pixels } from "./planes"
+import type { Pixels } from "@/imaging/pixels"
 import { searchAround, searchPhoto } from "./search"
 import { snapToEdges } from "./snap"
 import { UNIT_SQUARE } from "./view"
@@ -21,7 +21,8 @@ const LEAST_CONFIDENCE_IF_SMALL = 0.86
 const BORDER_INSIDE = 0.025
 const BORDER_OUTSIDE = 0.04
 /** When three sides are the border, a strip this wide beyond the fourth is more likely a band than the table. */
-const LAST_SIDE_INSIDE = 0.15
+const LAST_SIDE_INSIDE = 0.27
+const LAST_SIDE_OUTSIDE = 0.1
 
 /** The size to scale a photo to before `findCorners` sees it, or null when it is too small or thin to hold a bib. */
 export const workingSize = ({ width, height }: Size): Size | null => {
@@ -43,24 +44,19 @@ const cropped = (pixels: Pixels, area: Box): Pixels => {
 
 /** Which sides are the photo's own border, as all four are in a scan or a crop. */
 const sidesOnBorder = (corners: Corners): boolean[] => {
-  const within = (reach: number): boolean[] =>
+  const within = (inside: number, outside: number): boolean[] =>
     SIDES.map((side) =>
       sideOf(corners, side).every((end) => {
         const depth = turnOf(...sideOf(WHOLE_PHOTO, side), end)
-        return depth < reach && depth > -BORDER_OUTSIDE
+        return depth < inside && depth > -outside
       }),
     )
-  const onBorder = within(BORDER_INSIDE)
-  const isCrop = onBorder.filter(Boolean).length === 3 && within(LAST_SIDE_INSIDE).every(Boolean)
+  const onBorder = within(BORDER_INSIDE, BORDER_OUTSIDE)
+  const isCrop = onBorder.filter(Boolean).length === 3 && within(LAST_SIDE_INSIDE, LAST_SIDE_OUTSIDE).every(Boolean)
   return onBorder.map((isOn) => isOn || isCrop)
 }
 
-/**
- * The bib's corners, clockwise from the top left, or null when unsure. With `around`, it is the bib at that point.
- * Points run from 0 to 1 across the photo, and a corner may lie a little outside. It yields wherever its caller may pause.
- */
-export function* findCorners(photo: Pixels, around?: Point): Generator<void, Corners | null> {
-  const area = findPictureArea(photo)
+function* cornersWithin(photo: Pixels, area: Box, around?: Point): Generator<void, Corners | null> {
   const pixels = cropped(photo, area)
   const best = yield* around ? searchAround(pixels, scalePoint(withinBox(around, area), pixels)) : searchPhoto(pixels)
   if (!best) return null
@@ -74,4 +70,15 @@ export function* findCorners(photo: Pixels, around?: Point): Generator<void, Cor
   const outline = quadBetween(SIDES.map((side) => sideOf(isBorder[side] ? WHOLE_PHOTO : snapped, side)))
   const corners = mapCorners(outline, (corner) => limitOverhang(fromBox(corner, area)))
   return areSoundCorners(corners) ? corners : null
+}
+
+/**
+ * The bib's corners, clockwise from the top left, or null when unsure. With `around`, it is the bib at that point.
+ * Points run from 0 to 1 across the photo, and a corner may lie a little outside. It yields wherever its caller may pause.
+ */
+export function* findCorners(photo: Pixels, around?: Point): Generator<void, Corners | null> {
+  const area = findPictureArea(photo)
+  const corners = yield* cornersWithin(photo, area, around)
+  // What passed for a screenshot's bars may be the plain bands of a scanned bib.
+  return corners || area.width * area.height === 1 ? corners : yield* cornersWithin(photo, WHOLE_FRAME, around)
 }

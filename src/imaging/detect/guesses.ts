@@ -3,8 +3,8 @@ import { clamp } from "@/utils/numbers"
 import { cornersOf, mapCorners } from "@/utils/shape/geometry"
 import { transformPoint } from "@/utils/shape/homography"
 import { regionsOf, type Mask } from "./mask"
-import type { Pixels } from "./planes"
-import type { Window } from "./view"
+import type { Pixels } from "@/imaging/pixels"
+import type { ViewFrame } from "./view"
 
 /** Where the gradient is measured, in pixels from each point of a region. */
 const SAMPLES = [
@@ -54,7 +54,7 @@ const rectangleOf = (pixels: Pixels, points: Point[]): Corners => {
 }
 
 /** A rectangle, in the photo's pixels, for each region of the mask. A region is too blurred to show its own corners. */
-export const guessesFrom = (mask: Mask, pixels: Pixels, window: Window): Corners[] =>
+export const guessesFrom = (mask: Mask, pixels: Pixels, window: ViewFrame): Corners[] =>
   regionsOf(mask).map((region) =>
     rectangleOf(
       pixels,

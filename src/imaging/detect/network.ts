@@ -1,5 +1,5 @@
 import { convolve, emptyFeatures, loadLayer, type Features, type Layer, type SavedLayer } from "./convolution"
-import { UNIT, VIEW_CHANNELS, VIEW_SIDE } from "./view"
+import { FIXED_POINT_ONE, VIEW_CHANNELS, VIEW_SIDE } from "./view"
 import weights from "./weights.json"
 
 /** The output is a square of this many cells each way. */
@@ -57,5 +57,5 @@ export function* runNetwork(input: Int8Array): Generator<void, Float32Array> {
   const coarse = yield* through(weights.coarse, fine)
   const joined = yield* through(weights.joined.slice(0, -1), join(fine, coarse))
   const { values } = yield* through(weights.joined.slice(-1), joined, -Infinity)
-  return Float32Array.from(values, (value) => value / UNIT)
+  return Float32Array.from(values, (value) => value / FIXED_POINT_ONE)
 }

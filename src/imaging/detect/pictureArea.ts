@@ -1,6 +1,6 @@
 import type { Box } from "@/types"
 import { WHOLE_FRAME } from "@/utils/shape/geometry"
-import type { Pixels } from "./planes"
+import type { Pixels } from "@/imaging/pixels"
 
 const SAMPLES_PER_LINE = 16
 /** In grey levels, over the three channels together. A photographed surface is never this even. */

@@ -5,9 +5,9 @@ import { isSound, mirrored, quadBetween, sideOf, SIDES, type Line } from "./geom
 import { guessesFrom } from "./guesses"
 import { agreement, maskOf } from "./mask"
 import { runNetwork } from "./network"
-import type { Pixels } from "./planes"
+import type { Pixels } from "@/imaging/pixels"
 import { fitSides } from "./sides"
-import { intoView, outOfView, sampleView, standardise, UNIT_SQUARE, windowAround, windowOn, type Window } from "./view"
+import { intoView, outOfView, sampleView, standardise, UNIT_SQUARE, windowAround, windowOn, type ViewFrame } from "./view"
 
 const MOST_LOOKS = 3
 /** Two looks agree if their corners are this close, as a fraction of the shape's mean side. */
@@ -28,7 +28,7 @@ export interface Candidate {
   confidence: number
 }
 
-function* look(pixels: Pixels, window: Window): Generator<void, Float32Array> {
+function* look(pixels: Pixels, window: ViewFrame): Generator<void, Float32Array> {
   return yield* runNetwork(standardise(yield* sampleView(pixels, window)))
 }
 

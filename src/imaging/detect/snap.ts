@@ -1,7 +1,7 @@
 import type { Corners, Point } from "@/types"
 import { areaOf, pointBetween } from "@/utils/shape/geometry"
 import { normalOf, quadBetween, sideOf, SIDES, type Line } from "./geometry"
-import type { Pixels } from "./planes"
+import type { Pixels } from "@/imaging/pixels"
 import { lineThrough, type Crossing } from "./sides"
 
 const STATIONS = 20

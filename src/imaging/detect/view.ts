@@ -2,14 +2,14 @@ import type { Corners, Size } from "@/types"
 import { clamp } from "@/utils/numbers"
 import { areaOf, cornersOf, distanceBetween, mapCorners } from "@/utils/shape/geometry"
 import { invertMatrix, rectangleToCorners, transformPoint } from "@/utils/shape/homography"
-import type { Pixels } from "./planes"
+import type { Pixels } from "@/imaging/pixels"
 
 /** The side, in pixels, of the square picture that the network sees. */
 export const VIEW_SIDE = 96
 /** Red, green, blue, and whether the pixel lies outside the photo. */
 export const VIEW_CHANNELS = 4
 /** The network's numbers are whole, in units of one over this. */
-export const UNIT = 32
+export const FIXED_POINT_ONE = 32
 
 /** Room on each side of a guess, as a fraction of its mean side, in which a missed band can show. */
 const MARGIN = 0.3
@@ -18,16 +18,17 @@ const LEAST_CONTRAST = 12
 export const UNIT_SQUARE: Size = { width: 1, height: 1 }
 
 /** A part of the photo in perspective: the matrix that takes a view, from 0 to 1 each way, to the photo's pixels. */
-export type Window = number[]
+export type ViewFrame = number[]
 
-export const windowOn = (quad: Corners): Window => rectangleToCorners(UNIT_SQUARE, quad)
+export const windowOn = (quad: Corners): ViewFrame => rectangleToCorners(UNIT_SQUARE, quad)
 
-export const intoView = (window: Window, quad: Corners): Corners => outOfView(invertMatrix(window), quad)
+export const intoView = (window: ViewFrame, quad: Corners): Corners => outOfView(invertMatrix(window), quad)
 
-export const outOfView = (window: Window, quad: Corners): Corners => mapCorners(quad, (corner) => transformPoint(window, corner))
+export const outOfView = (window: ViewFrame, quad: Corners): Corners =>
+  mapCorners(quad, (corner) => transformPoint(window, corner))
 
 /** A window in which the guess stands upright in the middle. */
-export const windowAround = (guess: Corners): Window => {
+export const windowAround = (guess: Corners): ViewFrame => {
   const [a, b, c, d] = guess
   const margin = 2 * MARGIN * Math.sqrt(areaOf(guess))
   const across = margin / (distanceBetween(a, b) + distanceBetween(d, c))
@@ -38,7 +39,10 @@ export const windowAround = (guess: Corners): Window => {
 }
 
 /** What lies in the window, each pixel the mean of four samples. Outside the photo it is transparent. */
-export function* sampleView({ width, height, rgba }: Pixels, [a, b, c, d, e, f, g, h, i]: Window): Generator<void, Uint8Array> {
+export function* sampleView(
+  { width, height, rgba }: Pixels,
+  [a, b, c, d, e, f, g, h, i]: ViewFrame,
+): Generator<void, Uint8Array> {
   const side = VIEW_SIDE
   const view = new Uint8Array(side * side * 4)
   const [lastColumn, lastRow] = [width - 1, height - 1]
@@ -85,11 +89,13 @@ export const standardise = (view: Uint8Array): Int8Array => {
   }
   const mean = sum / (count || 1)
   const contrast = Math.sqrt(Math.max(0, squares / (count || 1) - mean * mean)) + LEAST_CONTRAST
-  const levels = Int8Array.from({ length: 256 }, (_, level) => Math.round(clamp((UNIT * (level - mean)) / contrast, -127, 127)))
+  const levels = Int8Array.from({ length: 256 }, (_, level) =>
+    Math.round(clamp((FIXED_POINT_ONE * (level - mean)) / contrast, -127, 127)),
+  )
   const input = new Int8Array(view.length)
   for (let byte = 0, end = view.length; byte < end; byte += 4) {
     if (view[byte + 3] === 0) {
-      input[byte + 3] = 2 * UNIT
+      input[byte + 3] = 2 * FIXED_POINT_ONE
       continue
     }
     input[byte] = levels[view[byte]]

@@ -1,4 +1,4 @@
-import type { Pixels } from "@/imaging/detect/planes"
+import type { Pixels } from "@/imaging/pixels"
 import type { Point } from "@/types"
 import { areaOf } from "@/utils/shape/geometry"
 import { isClockwise } from "./curves"

@@ -1,6 +1,6 @@
 import { FilterMode, MipmapMode, type SkImage } from "@shopify/react-native-skia"
 import { drawOffscreen, readRgba, sizeOf, type Hold } from "@/imaging/canvas"
-import type { Pixels } from "@/imaging/detect/planes"
+import type { Pixels } from "@/imaging/pixels"
 
 const SMALLEST_LONG_EDGE = 160
 

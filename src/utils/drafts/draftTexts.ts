@@ -22,7 +22,7 @@ export const hasTypedText = ({ typed }: Draft): boolean => TEXT_FIELDS.some((fie
 export const placeText = ({ number, count }: Batch): string => `${wholeText(number)} of ${wholeText(count)}`
 
 export const editorTitle = ({ batch, source, replacesRaceId }: Draft): string => {
-  if (batch) return `Shape bib ${placeText(batch)}`
+  if (batch) return `Bib ${placeText(batch)}`
   return replacesRaceId && source !== "stored" ? "Shape the new photo" : "Shape your bib"
 }
 

@@ -1,7 +1,7 @@
 import { Buffer } from "buffer"
 import * as fc from "fast-check"
 import { convolve, emptyFeatures, loadLayer } from "@/imaging/detect/convolution"
-import { runAtOnce } from "@/imaging/detect/stages"
+import { runAtOnce } from "@/imaging/stages"
 import { randomFrom } from "@testing/scenes/random"
 
 const [SIDE, INPUTS, OUTPUTS] = [4, 3, 48]

@@ -1,4 +1,4 @@
-import { runInTurns } from "@/imaging/detect/stages"
+import { runInTurns } from "@/imaging/stages"
 
 describe("runInTurns", () => {
   beforeEach(() => jest.useFakeTimers())
