@@ -84,7 +84,7 @@ export const plant = async (page, { database, images }) => {
   await writeImages(page, images)
 }
 
-export const readDatabase = async (page, collection = COLLECTION) =>
+const readDatabaseFile = async (page, collection) =>
   Buffer.from(
     await page.evaluate(
       async ([finder, name, start]) => {
@@ -95,6 +95,18 @@ export const readDatabase = async (page, collection = COLLECTION) =>
     ),
     "base64",
   )
+
+/** The app may be committing, as it sweeps after each change. A copy counts once the file has stayed the same across two reads. */
+export const readDatabase = async (page, collection = COLLECTION) => {
+  const read = () =>
+    readDatabaseFile(page, collection).catch((error) => (/NotReadableError/.test(error.message) ? null : Promise.reject(error)))
+  let earlier = await read()
+  for (;;) {
+    const later = await read()
+    if (later && earlier?.equals(later)) return later
+    earlier = later
+  }
+}
 
 export const readRows = async (page, query) => {
   const statement = new (await loadSqlJs()).Database(await readDatabase(page)).prepare(query)
