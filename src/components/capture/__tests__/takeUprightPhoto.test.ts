@@ -1,6 +1,7 @@
 import { getOrientationAsync, Orientation } from "expo-screen-orientation"
 import { Platform } from "react-native"
 import { takeUprightPhoto } from "@/components/capture/takeUprightPhoto"
+import { takeUprightPhoto as takeInBrowser } from "@/components/capture/takeUprightPhoto.web"
 
 jest.mock("expo-screen-orientation", () => ({ ...jest.requireActual("expo-screen-orientation"), getOrientationAsync: jest.fn() }))
 
@@ -17,4 +18,14 @@ test.each([
   const camera = { takePictureAsync: async ({ exif }) => ({ uri: "shot", exif: exif ? { Orientation: tag } : undefined }) }
   expect(await takeUprightPhoto(camera)).toEqual({ uri: "shot", quarterTurns })
   platform.restore()
+})
+
+test("in a browser, a shot before the first picture waits for it, and any other failure is reported", async () => {
+  const takePictureAsync = jest
+    .fn()
+    .mockRejectedValueOnce(Object.assign(new Error("No data yet"), { code: "ERR_CAMERA_NOT_READY" }))
+    .mockResolvedValueOnce({ uri: "shot" })
+    .mockRejectedValueOnce(new Error("Unplugged"))
+  expect(await takeInBrowser({ takePictureAsync })).toEqual({ uri: "shot" })
+  await expect(takeInBrowser({ takePictureAsync })).rejects.toThrow("Unplugged")
 })
