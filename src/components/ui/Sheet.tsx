@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet"
-import { useRef, type ReactElement, type ReactNode } from "react"
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Overlay from "@/components/ui/Overlay"
@@ -8,6 +8,8 @@ import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import theme from "@/theme"
 
 const MAX_HEIGHT = 680
+// The sheet must never stay covered, should its arrival go unreported.
+const LONGEST_SLIDE_MS = 1500
 const SLIDE = { duration: 220 }
 
 interface Props {
@@ -36,11 +38,19 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
 
   useAndroidBack(() => sheet.current?.close())
 
+  // A tap on a sheet that is still sliding in would land on whatever passes under the finger.
+  const [hasArrived, setArrived] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setArrived(true), LONGEST_SLIDE_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
   return (
     <Overlay title={title} onDismiss={onClose}>
       <SheetHeaderContext value={{ title, onClose }}>
         <BottomSheet
           ref={sheet}
+          onChange={() => setArrived(true)}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
@@ -61,6 +71,7 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
           {footer ? <View style={[styles.footer, clearOfHomeBar]}>{footer}</View> : null}
         </BottomSheet>
       </SheetHeaderContext>
+      {!hasArrived && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Overlay>
   )
 }
