@@ -62,7 +62,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["**/__tests__/**", "{testing,e2e,bench,scripts,plugins}/**", "*.config.*"],
+    files: ["**/__tests__/**", "{testing,training,e2e,bench,scripts,plugins}/**", "*.config.*"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ])

@@ -24,6 +24,7 @@ module.exports = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@testing/(.*)$": "<rootDir>/testing/$1",
+    "^@training/(.*)$": "<rootDir>/training/$1",
     "^@shopify/react-native-skia$": "<rootDir>/testing/skia.js",
   },
   // image-meta ships only as .mjs, which the preset leaves alone.

@@ -1,9 +1,12 @@
 // Bundles a TypeScript file that uses the app's code, so that plain Node can run it.
 import { build } from "esbuild"
+import { randomUUID } from "node:crypto"
+import { renameSync } from "node:fs"
 import { relative, resolve } from "node:path"
 import { fileURLToPath } from "node:url"
 
 const ROOT = fileURLToPath(new URL("..", import.meta.url))
+const ALIASES = { "@/*": ["src/*"], "@testing/*": ["testing/*"], "@training/*": ["training/*"] }
 
 const skiaOnCanvasKit = {
   name: "skia-on-canvaskit",
@@ -16,16 +19,19 @@ const skiaOnCanvasKit = {
 export const bundle = async (entry) => {
   const source = resolve(ROOT, entry)
   const outfile = resolve(ROOT, ".cache/bundles", `${relative(ROOT, source).replace(/[^\w.-]/g, "_")}.cjs`)
+  // Another process may be loading the same bundle, so it is replaced whole.
+  const unfinished = `${outfile}.${randomUUID()}`
   await build({
     entryPoints: [source],
-    outfile,
+    outfile: unfinished,
     bundle: true,
     platform: "node",
     packages: "external",
-    tsconfigRaw: { compilerOptions: { baseUrl: ROOT, paths: { "@/*": ["src/*"], "@testing/*": ["testing/*"] } } },
+    tsconfigRaw: { compilerOptions: { baseUrl: ROOT, paths: ALIASES } },
     absWorkingDir: ROOT,
     plugins: [skiaOnCanvasKit],
     logLevel: "error",
   })
+  renameSync(unfinished, outfile)
   return outfile
 }

@@ -8,7 +8,7 @@ import { findOutline } from "@/imaging/outline/findOutline"
 import { surveyPhoto } from "@/imaging/outline/overview"
 import { snapPath } from "@/imaging/outline/snapPath"
 import type { Point } from "@/types"
-import { FINGERTIP } from "@testing/outlines/fingers"
+import { FINGERTIP } from "@training/outlines/fingers"
 import type { Task } from "./withoutJit"
 
 const { pyramid, cornerPixels, isJpeg, trace }: Task = deserialize(readFileSync(0))

@@ -9,12 +9,12 @@ import { WHOLE_PHOTO } from "@/utils/shape/corners"
 import { fromBox, mapCorners, meanOf } from "@/utils/shape/geometry"
 import { FOUND_OVERLAP, overlap, tally } from "@testing/overlap"
 import labels from "@testing/photos/corners.json"
-import { brushFor, type Brush } from "@testing/scenes/brush"
-import { BLACK, WHITE, type Rgb } from "@testing/scenes/colors"
-import { randomFrom } from "@testing/scenes/random"
-import type { KindName } from "@testing/scenes/kinds"
-import { renderScene, UNSEEN_SEED } from "@testing/scenes/renderScene"
-import { paintRaceBib } from "@testing/scenes/raceBib"
+import { brushFor, type Brush } from "@training/scenes/brush"
+import { BLACK, WHITE, type Rgb } from "@training/scenes/colors"
+import { randomFrom } from "@training/scenes/random"
+import type { KindName } from "@training/scenes/kinds"
+import { renderScene, UNSEEN_SEED } from "@training/scenes/renderScene"
+import { paintRaceBib } from "@training/scenes/raceBib"
 
 const PHOTO = { width: 640, height: 480 }
 const TABLE: Rgb = [120, 85, 55]

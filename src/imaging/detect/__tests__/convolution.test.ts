@@ -2,7 +2,7 @@ import { Buffer } from "buffer"
 import * as fc from "fast-check"
 import { convolve, emptyFeatures, loadLayer } from "@/imaging/detect/convolution"
 import { runAtOnce } from "@/imaging/stages"
-import { randomFrom } from "@testing/scenes/random"
+import { randomFrom } from "@training/scenes/random"
 
 const [SIDE, INPUTS, OUTPUTS] = [4, 3, 48]
 

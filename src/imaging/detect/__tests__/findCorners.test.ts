@@ -6,7 +6,7 @@ import { runAtOnce } from "@/imaging/stages"
 import type { Size } from "@/types"
 import { areSoundCorners } from "@/utils/shape/corners"
 import { WHOLE_FRAME } from "@/utils/shape/geometry"
-import { randomFrom } from "@testing/scenes/random"
+import { randomFrom } from "@training/scenes/random"
 
 const SIZE = { width: 256, height: 192 }
 

@@ -3,7 +3,7 @@ import { distanceToSegment, resample } from "@/imaging/outline/curves"
 import { scissorLine } from "@/imaging/outline/scissors"
 import type { Point } from "@/types"
 import { distanceBetween } from "@/utils/shape/geometry"
-import { randomFrom } from "@testing/scenes/random"
+import { randomFrom } from "@training/scenes/random"
 
 const NOISE = 0.5
 

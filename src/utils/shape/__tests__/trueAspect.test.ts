@@ -2,7 +2,7 @@ import * as fc from "fast-check"
 import type { Corners, Point, Size } from "@/types"
 import { fromBox, mapCorners } from "@/utils/shape/geometry"
 import { trueAspect } from "@/utils/shape/trueAspect"
-import { normalised, cornersOf, viewOf, type Pose } from "@testing/scenes/camera"
+import { normalised, cornersOf, viewOf, type Pose } from "@training/scenes/camera"
 
 const PHOTO = { width: 2000, height: 1500 }
 const BIB = { width: 200, height: 150 }

@@ -1,6 +1,6 @@
 import { ONE } from "@/imaging/outline/colors"
 import { probabilitiesOf, WEIGHT_BITS, type Network } from "@/imaging/outline/network"
-import { randomFrom } from "@testing/scenes/random"
+import { randomFrom } from "@training/scenes/random"
 
 const BATCH = 64
 const FIRST_RATE = 0.008

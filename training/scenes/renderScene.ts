@@ -3,7 +3,7 @@ import { drawOffscreen, encodeImage, withSkia, type Hold } from "@/imaging/canva
 import type { Corners, EncodedImage, Point, Size } from "@/types"
 import { clamp } from "@/utils/numbers"
 import { areaOf } from "@/utils/shape/geometry"
-import { DIE_CUTS } from "@testing/outlines/dieCuts"
+import { DIE_CUTS } from "@training/outlines/dieCuts"
 import { BACKDROPS, type BackdropName } from "./backdrops"
 import { brushFor, type Brush } from "./brush"
 import { cornersOf, normalised } from "./camera"

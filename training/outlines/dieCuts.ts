@@ -1,6 +1,6 @@
 import type { Point, Size } from "@/types"
 import { pointBetween } from "@/utils/shape/geometry"
-import type { Random } from "@testing/scenes/random"
+import type { Random } from "@training/scenes/random"
 
 /** A clockwise outline that fits in a sheet of this size. */
 type DieCut = (random: Random, size: Size) => Point[]

@@ -1,4 +1,4 @@
-// Usage: node scripts/run.mjs scripts/outlines/fit.ts [SCENES]
+// Usage: node scripts/run.mjs training/outlines/fit.ts [SCENES]
 // Fits the edge finder's networks to rendered scenes, and writes src/imaging/outline/networks.json.
 import { writeFileSync } from "node:fs"
 import { decodeImage, withSkia } from "@/imaging/canvas"
@@ -13,8 +13,8 @@ import { pyramidOf } from "@/imaging/outline/pyramid"
 import { joined } from "@/imaging/outline/stretches"
 import type { Point } from "@/types"
 import { areaOf, boundsOf, distanceBetween, fromBox, meanOf, pointBetween, scalePoint } from "@/utils/shape/geometry"
-import { heartAt, unsteadyFinger } from "@testing/outlines/fingers"
-import { randomFrom, type Random } from "@testing/scenes/random"
+import { heartAt, unsteadyFinger } from "@training/outlines/fingers"
+import { randomFrom, type Random } from "@training/scenes/random"
 import { fitNetwork, type Example } from "./descent"
 import { cachedScene, retouched } from "./scenes"
 

@@ -1,8 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { deserialize, serialize } from "node:v8"
 import type { Pyramid } from "@/imaging/outline/pyramid"
-import { renderShapedScene, type ShapedScene } from "@testing/outlines/shapedScene"
-import type { Random } from "@testing/scenes/random"
+import { renderShapedScene, type ShapedScene } from "@training/outlines/shapedScene"
+import type { Random } from "@training/scenes/random"
 
 const FOLDER = ".cache/shaped-scenes"
 

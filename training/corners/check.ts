@@ -1,11 +1,11 @@
-// Usage: node scripts/run.mjs scripts/detector/check.ts [SCENES_OF_EACH_KIND]
+// Usage: node scripts/run.mjs training/corners/check.ts [SCENES_OF_EACH_KIND]
 // Scores the corner detector on rendered scenes that it wasn't trained on.
 import { findCorners } from "@/imaging/detect/findCorners"
 import { runAtOnce } from "@/imaging/stages"
 import { meanOf } from "@/utils/shape/geometry"
 import { isFound, tally } from "@testing/overlap"
-import { KIND_NAMES } from "@testing/scenes/kinds"
-import { UNSEEN_SEED } from "@testing/scenes/renderScene"
+import { KIND_NAMES } from "@training/scenes/kinds"
+import { UNSEEN_SEED } from "@training/scenes/renderScene"
 import { trainingScene } from "./scenes"
 
 const count = Number(process.argv[2] ?? 50)

@@ -1,4 +1,4 @@
-// Usage: node scripts/run.mjs scripts/detector/examples.ts SCENES
+// Usage: node scripts/run.mjs training/corners/examples.ts SCENES
 // Writes training examples to standard output without end, for train.py: a view, then the bib's corners in it.
 import { writeSync } from "node:fs"
 import { runAtOnce } from "@/imaging/stages"
@@ -7,7 +7,7 @@ import type { Corners, Size } from "@/types"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
 import { cornersOf, mapCorners, meanOf, scalePoint } from "@/utils/shape/geometry"
 import { transformPoint } from "@/utils/shape/homography"
-import { randomFrom } from "@testing/scenes/random"
+import { randomFrom } from "@training/scenes/random"
 import { trainingScene, type TrainingScene } from "./scenes"
 
 const sceneCount = Number(process.argv[2])

@@ -5,8 +5,8 @@ import { readRgba, sizeOf, withSkia } from "@/imaging/canvas"
 import { workingSize } from "@/imaging/detect/findCorners"
 import type { Pixels } from "@/imaging/pixels"
 import type { Corners } from "@/types"
-import { KIND_NAMES, type KindName } from "@testing/scenes/kinds"
-import { drawScene } from "@testing/scenes/renderScene"
+import { KIND_NAMES, type KindName } from "@training/scenes/kinds"
+import { drawScene } from "@training/scenes/renderScene"
 
 const CACHE = ".cache/scenes"
 /** The kinds that runners take the most, or that vary the most, come up more often. */
