@@ -1,5 +1,8 @@
 import "@expo/metro-runtime"
-// These two start the workers that find images and open the database, which then run while the screens' code loads.
-import "@/files/imageAddresses.web"
-import "@/store/firstThumbnails.web"
-import "expo-router/entry"
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb"
+import canvasKitAddress from "canvaskit-wasm/bin/full/canvaskit.wasm"
+import { App } from "expo-router/build/qualified-entry"
+import { renderRootComponent } from "expo-router/build/renderRootComponent"
+
+// Skia reads CanvasKit as it is imported, so no screen may load before it.
+void LoadSkiaWeb({ locateFile: () => canvasKitAddress }).then(() => renderRootComponent(App))

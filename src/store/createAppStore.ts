@@ -2,14 +2,13 @@ import { configureStore, type Store, type ThunkDispatch, type UnknownAction } fr
 import rootReducer, { type RootState } from "@/reducers/rootReducer"
 import { createServices, type Services } from "@/services/createServices"
 import type { Device } from "@/services/device"
-import { waitingForSkia } from "@/services/waitingForSkia"
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>
 export type AppStore = Store<RootState> & { dispatch: AppDispatch; services: Services }
 
 /** The same store for the app and the tests. Only the device differs. */
 export const createAppStore = (device: Device): AppStore => {
-  const services = waitingForSkia(createServices(device))
+  const services = createServices(device)
   const store = configureStore({
     reducer: rootReducer,
     // The development checks would walk thousands of bibs on every action.
