@@ -23,6 +23,8 @@ export type Shape = { mode: "CORNERS"; corners: Corners } | { mode: "TRACE"; out
 export interface ShapeChoice {
   quarterTurns: number
   shape: Shape
+  /** Whether the cut's light is corrected. Absent means off. */
+  isBrightened?: boolean
 }
 
 /** How a traced bib is made to hang straight. */
@@ -107,6 +109,7 @@ export interface StoredShape {
   trueCorners: Corners | null
   outline: Point[] | null
   straightening: Straightening | null
+  isBrightened: boolean
   /** Where the original lay in the picture that the camera took, from 0 to 1. Null where it is the whole photo. */
   placeInFrame: Box | null
 }
@@ -151,6 +154,7 @@ export interface Photo extends EncodedImage {
 export interface ShapedPhoto {
   /** Normalised to `original`. */
   shape: Shape
+  isBrightened?: boolean
   placeInFrame: Box | null
   image: EncodedImage
   thumbnail: EncodedImage

@@ -8,6 +8,7 @@ const JSON_COLUMNS = ["corners", "trueCorners", "outline", "straightening", "pla
 
 export const IMAGE_JSON = `json_object(
   ${jsonFields("images", PLAIN_COLUMNS)},
+  'isBrightened', json(iif(isBrightened, 'true', 'false')),
   ${JSON_COLUMNS.map((column) => `'${column}', json(${column})`).join(", ")}
 )`
 
@@ -15,4 +16,4 @@ export const selectImage = (sql: Sql, raceId: string): Promise<BibImage | null> 
   selectJson(sql, `SELECT ${IMAGE_JSON} FROM images WHERE raceId = ?`, [raceId])
 
 export const putImages = (sql: Sql, images: BibImage[]): Promise<void> =>
-  putRows(sql, "images", [...PLAIN_COLUMNS, ...JSON_COLUMNS], images)
+  putRows(sql, "images", [...PLAIN_COLUMNS, "isBrightened", ...JSON_COLUMNS], images)

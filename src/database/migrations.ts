@@ -165,6 +165,10 @@ const NEW_LETTERING = `
   UPDATE images SET thumbnailFileName = NULL WHERE kind = 'GENERATED';
 `
 
+const BRIGHTEN = `
+  ALTER TABLE images ADD COLUMN isBrightened INTEGER;
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
 const STEPS = [
   VERSION_1,
@@ -176,6 +180,7 @@ const STEPS = [
   DRAFTS,
   REPLACED_IMAGES,
   NEW_LETTERING,
+  BRIGHTEN,
 ]
 
 const SCHEMA_VERSION = STEPS.length

@@ -103,6 +103,7 @@ export const shapePhoto = (
       ...images,
       original: isReadyToKeep ? photo : encodeImage(drawOriginal(), extension),
       shape: isWhole ? shape : shapeOnPart(shape, part),
+      isBrightened: choice.isBrightened,
       placeInFrame: isWhole && !placeInFrame ? null : boxWithin(part, turnBox(scene.picture, quarterTurns)),
     }
   })

@@ -67,11 +67,10 @@ export const createPhotoService = (device: Device, storage: CollectionStorage, f
       storage.read(async ({ sql, images }) => {
         const stored = await selectImage(sql, raceId)
         const original = await readWholeImage(images, stored?.originalFileName)
-        const storedShape = stored && fromStoredShape(stored)
         if (original) {
           const held = files.hold({ full: original, preview: original }, stored?.placeInFrame)
           const photo = { ...held, cutEdge: stored ? longEdgeOf(stored) : 0 }
-          return { photo, shape: storedShape && { quarterTurns: 0, shape: storedShape } }
+          return { photo, shape: stored && fromStoredShape(stored) }
         }
         const shaped = await readWholeImage(images, stored?.fileName)
         if (!shaped) throw new PlainError("This bib's photo is no longer on the device.")

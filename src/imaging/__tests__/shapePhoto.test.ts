@@ -160,14 +160,14 @@ test("what the frame cut off is filled, and a backup's corners stay within the o
   ]
   expect(colorsAt(image, missing)).toEqual(cardColorsAt(missing))
 
-  const stored = toStoredShape(shape, placeInFrame)
+  const stored = toStoredShape({ shape, placeInFrame })
   expect(storedShapeSchemas.corners.parse(stored.corners)).toEqual([
     [0, 0.3],
     [0.7, 0.1],
     [0.9, 0.85],
     [0.1, 1],
   ])
-  expect(fromStoredShape(stored)).toEqual(shape)
+  expect(fromStoredShape(stored).shape).toEqual(shape)
 })
 
 test("a slanted bib whose original had to be shrunk keeps most of its size when it is cut again", () => {
@@ -236,7 +236,7 @@ test.each([true, false])("a trace has no rim of table, and is straightened only 
   }
   expect(kept / (width * height)).toBeCloseTo(isOn ? 1 : areaOf(SLANTED) / (0.58 * 0.4), 1)
   expect(dark).toBeLessThan(20)
-  expect(fromStoredShape(toStoredShape(shaped.shape, null))).toEqual(shape)
+  expect(fromStoredShape(toStoredShape(shaped)).shape).toEqual(shape)
 })
 
 test("a cut-out stays transparent, its turned original too, while a PNG without transparency is kept as a JPEG", () => {

@@ -28,8 +28,8 @@ const soundImage = async (fileName: string | null, read: ReadFile): Promise<Enco
 
 /** Where no shape was kept, the whole original is the nearest thing to the bib. */
 const cutAgain = (original: EncodedImage, image: BibImage): EncodedImage | null => {
-  const shape = fromStoredShape(image)
-  return shape ? unlessUndrawable(() => shapePhoto(original, { quarterTurns: 0, shape }, image.placeInFrame).image) : original
+  const choice = fromStoredShape(image)
+  return choice ? unlessUndrawable(() => shapePhoto(original, choice, image.placeInFrame).image) : original
 }
 
 /** What is sound of a bib's files, upright and free of metadata. Null where it has no shaped image and none can be cut. */

@@ -20,7 +20,8 @@ export const asNewFile = (device: Device, { bytes, extension }: Pick<EncodedImag
 export const drawGeneratedThumbnail = async (device: Device, race: Race, style: BibStyle, unit: Unit): Promise<EncodedImage> =>
   renderGeneratedBib(generatedContentOf(race, style, unit), THUMBNAIL_EDGE, await device.fonts())
 
-const photoImage = (device: Device, { shape, placeInFrame, image, original, thumbnail }: ShapedPhoto): ImageRecord => {
+const photoImage = (device: Device, photo: ShapedPhoto): ImageRecord => {
+  const { image, original, thumbnail } = photo
   const files = [image, original, thumbnail].map((encoded) => asNewFile(device, encoded))
   return {
     files,
@@ -32,7 +33,7 @@ const photoImage = (device: Device, { shape, placeInFrame, image, original, thum
       fileName: files[0].name,
       originalFileName: files[1].name,
       thumbnailFileName: files[2].name,
-      ...toStoredShape(shape, placeInFrame),
+      ...toStoredShape(photo),
     },
   }
 }

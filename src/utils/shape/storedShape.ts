@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { SHAPE_MODES, type Box, type Corners, type Point, type Shape, type StoredShape } from "@/types"
+import { SHAPE_MODES, type Corners, type Point, type Shape, type ShapeChoice, type ShapedPhoto, type StoredShape } from "@/types"
 import { orNull } from "@/utils/race/recordSchemas"
 import { clampToPhoto, isOnPhoto } from "@/utils/shape/geometry"
 
@@ -35,6 +35,7 @@ export const storedShapeSchemas = {
   trueCorners: orNull(nearbyCornersSchema),
   outline: orNull(pointsSchema(3, MOST_OUTLINE_POINTS, 0, "The outline must be 3 to 10,000 points inside the photo")),
   straightening: orNull(z.object({ isOn: z.boolean(), corners: nearbyCornersSchema })),
+  isBrightened: z.boolean().nullish().transform(Boolean),
   placeInFrame: orNull(placeSchema),
 }
 
@@ -44,20 +45,27 @@ export const NO_SHAPE: StoredShape = {
   trueCorners: null,
   outline: null,
   straightening: null,
+  isBrightened: false,
   placeInFrame: null,
 }
 
 /** A straightening that a backup would refuse is left out, and the editor works one out again. */
-export const toStoredShape = (shape: Shape, placeInFrame: Box | null): StoredShape => ({
+export const toStoredShape = ({ shape, isBrightened = false, placeInFrame }: ShapedPhoto): StoredShape => ({
   ...NO_SHAPE,
   shapeMode: shape.mode,
+  isBrightened,
   placeInFrame,
   ...(shape.mode === "CORNERS"
     ? { corners: shape.corners.map(clampToPhoto) as Corners, trueCorners: shape.corners.every(isOnPhoto) ? null : shape.corners }
     : { outline: shape.outline, straightening: storedShapeSchemas.straightening.safeParse(shape.straightening).data ?? null }),
 })
 
-export const fromStoredShape = ({ shapeMode, corners, trueCorners, outline, straightening }: StoredShape): Shape | null => {
+const shapeOf = ({ shapeMode, corners, trueCorners, outline, straightening }: StoredShape): Shape | null => {
   if (shapeMode === "CORNERS" && corners) return { mode: "CORNERS", corners: trueCorners ?? corners }
   return shapeMode === "TRACE" && outline ? { mode: "TRACE", outline, ...(straightening && { straightening }) } : null
+}
+
+export const fromStoredShape = (stored: StoredShape): ShapeChoice | null => {
+  const shape = shapeOf(stored)
+  return shape && { quarterTurns: 0, shape, isBrightened: stored.isBrightened }
 }
