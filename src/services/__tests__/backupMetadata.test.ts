@@ -1,7 +1,8 @@
 import JSZip from "jszip"
 import { readFileSync } from "node:fs"
 import { cleanImage } from "@/imaging/cleanImage"
-import { cleanEarlierImports } from "@/reducers/importThunks"
+import { sharePages } from "@/reducers/sharingSlice"
+import { planPages } from "@/utils/images/sharePages"
 import { wholeImage } from "@/utils/images/wholeImage"
 import { cutShort, SECRET, withMetadata } from "@testing/backupImages"
 import { bibNamed, contentsOf, editedBackup, launch, launchWith, manifestIn, storedFiles } from "@testing/backupRig"
@@ -58,45 +59,32 @@ describe("what release 1.0.0 stored", () => {
     return launch(createTestDevice(storage))
   }
 
-  const cleaned = async (app) => {
-    await app.store.dispatch(cleanEarlierImports())
-    return launch(createTestDevice(app.device.storage))
-  }
-
-  test("is cleaned behind the start, and the next start reads no file", async () => {
+  test("exports without metadata or broken text, and imports again", async () => {
     const app = await storedByVersion1()
-    await app.store.services.images.remakeThumbnail(app.store.getState().bibs[0].id)
-    const next = await cleaned(app)
-    expect([...storedFiles(next).values()].map(hasSecret)).toEqual(Array(9).fill(false))
-    expect(bibNamed(app, ZURICH).front).toMatchObject({ width: 270, height: 400 })
-    expect(bibNamed(app, LONG_NAME).front.thumbnailFileName).toBeNull()
-    expect(app.store.getState().runners.map(({ name }) => name)).toEqual(["Unnamed runner", "Unnamed runner (2)"])
-    expect(app.store.getState().bibs).toEqual(next.store.getState().bibs)
-
-    const read = jest.spyOn(storedFiles(next), "get")
-    await next.store.dispatch(cleanEarlierImports())
-    expect(read).not.toHaveBeenCalled()
-  })
-
-  test.each([{ kill: false }, { kill: true }])(
-    "is cleaned by the next start after a failure at each write (%j)",
-    async (options) => {
-      const wanted = contentsOf((await cleaned(await storedByVersion1())).device)
-      let write = 1
-      for (; ; write++) {
-        const app = await storedByVersion1()
-        app.device.failAt(write, options)
-        const next = await cleaned(app)
-        if (!app.device.fault.hasStruck) break
-        expect(contentsOf((await cleaned(next)).device)).toEqual(wanted)
-      }
-      expect(write).toBeGreaterThan(20)
-    },
-  )
-
-  test("exports without metadata or broken text, even before it is cleaned", async () => {
-    const [{ bytes }] = await (await storedByVersion1()).exportFiles()
+    expect([...storedFiles(app).values()].map(hasSecret)).toEqual(Array(9).fill(true))
+    const [{ bytes }] = await app.exportFiles()
     expect([hasSecret(bytes), (await JSZip.loadAsync(bytes)).file(/^images/).length]).toEqual([false, 9])
     expect((await manifestIn(bytes)).races[0].name).toBe(LONG_NAME)
+
+    const target = await launch()
+    await target.importFile(bytes)
+    expect(bibNamed(target, ZURICH).front).toMatchObject({ width: 270, height: 400 })
+    expect(target.store.getState().runners.map(({ name }) => name)).toEqual(["Unnamed runner", "Unnamed runner (2)"])
+  })
+
+  test("is shared on a page without metadata", async () => {
+    const { device, store } = await storedByVersion1()
+    const { bibs, runners } = store.getState()
+    await store.dispatch(sharePages(planPages(bibs, runners, "SQUARE"), new AbortController().signal))
+    const [[{ bytes }]] = device.shared
+    expect([wholeImage(bytes).width, hasSecret(bytes), Buffer.from(bytes).includes("Exif")]).toEqual([1080, false, false])
+  })
+
+  test("still shows its broken text, which a generated bib can draw", async () => {
+    const app = await storedByVersion1()
+    const [{ id, name }] = app.store.getState().bibs
+    expect(name).toMatch(new RegExp(`^${LONG_NAME}\ufffd+$`))
+    const { front } = await app.store.services.images.remakeThumbnail(id)
+    expect(wholeImage(storedFiles(app).get(front.thumbnailFileName)).width).toBe(400)
   })
 })
