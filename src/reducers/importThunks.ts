@@ -2,7 +2,7 @@ import { namesakesIn, type Namesakes } from "@/backup/mergeRunners"
 import type { Backup } from "@/backup/readBackup"
 import { Refusal } from "@/backup/refusal"
 import { stageReached, startJob, type BackupState } from "@/reducers/backupSlice"
-import { bibUpdated, collectionLoaded } from "@/reducers/collectionEvents"
+import { collectionLoaded } from "@/reducers/collectionEvents"
 import type { Thunk } from "@/reducers/thunk"
 import { filterCleared } from "@/reducers/wallSlice"
 import type { ImportChoice } from "@/services/backup/storeBackup"
@@ -90,14 +90,3 @@ export const closeImport =
     dispatch(stageReached({ stage: "idle" }))
     await importer.release()
   }
-
-/** A failure needs no banner: the next start tries again. */
-export const cleanEarlierImports =
-  (): Thunk =>
-  (dispatch, _, { importer }) =>
-    importer
-      .cleanEarlierImports({
-        onCollection: (collection) => dispatch(collectionLoaded(collection)),
-        onBib: (bib) => dispatch(bibUpdated(bib)),
-      })
-      .catch(() => undefined)

@@ -1,7 +1,6 @@
 import type { Progress } from "@/backup/progress"
 import { readBackup, type Backup } from "@/backup/readBackup"
 import type { ByteSource } from "@/backup/zipReader"
-import { cleanEarlierImports, type CleaningListener } from "@/services/backup/cleanEarlierImports"
 import { storeBackup, type ImportChoice, type StoredBackup } from "@/services/backup/storeBackup"
 import type { Device } from "@/services/device"
 import type { CollectionStorage } from "@/services/storage/storage"
@@ -14,7 +13,6 @@ export interface ImportService {
   /** For a damaged database, which is set aside with its images. */
   restore: (backup: Backup, progress: Progress) => Promise<StoredBackup>
   release: () => Promise<void>
-  cleanEarlierImports: (listener: CleaningListener) => Promise<void>
 }
 
 export const createImportService = (device: Device, storage: CollectionStorage): ImportService => ({
@@ -29,6 +27,4 @@ export const createImportService = (device: Device, storage: CollectionStorage):
 
   // A copy that stays is removed at the next start.
   release: () => device.backupPicker.clear().catch(() => undefined),
-
-  cleanEarlierImports: (listener) => cleanEarlierImports(device, storage, listener),
 })

@@ -6,7 +6,6 @@ import ProgressDialog from "@/components/backup/ProgressDialog"
 import { reportLines } from "@/components/backup/reportLines"
 import SamePersonQuestion from "@/components/backup/SamePersonQuestion"
 import SavedQuestion from "@/components/backup/SavedQuestion"
-import { useEarlierImportsCleaning } from "@/components/backup/useEarlierImportsCleaning"
 import AppText from "@/components/ui/AppText"
 import { useAppSelector } from "@/hooks/storeHooks"
 import type { BackupJob } from "@/reducers/backupSlice"
@@ -22,7 +21,6 @@ const JOB_TITLES: Record<BackupJob, string> = {
 /** The dialogs of an export or an import, over whatever screen started it. */
 const BackupFlow = (): ReactElement | null => {
   const flow = useAppSelector((state) => state.backup)
-  useEarlierImportsCleaning()
   switch (flow.stage) {
     case "idle":
     case "picking":
