@@ -6,7 +6,7 @@ import { FINGERTIP } from "@/components/shape/stageFrame"
 import type { FingerTool } from "@/components/shape/useStageGesture"
 import type { Box, Corners, Point } from "@/types"
 import { gripAt, moveCorner, moveSide, type Grip } from "@/utils/shape/corners"
-import { fractionAlong, pointBetween } from "@/utils/shape/geometry"
+import { nearestOnSegment } from "@/utils/shape/geometry"
 
 /** `start` is where the finger came down. The grip keeps its distance from the finger, so that it never jumps. */
 export type Drag = Grip & { start: Point; hasMoved: boolean }
@@ -54,7 +54,7 @@ export const useCornerDrag = (
         corners.set(moved)
         drag.set({ ...held, hasMoved: true })
         const [from, to] = [moved[index], moved[(index + 1) % 4]]
-        aim.set({ at: part === "side" ? pointBetween(from, to, fractionAlong(target, from, to)) : from, finger })
+        aim.set({ at: part === "side" ? nearestOnSegment(target, from, to) : from, finger })
       },
       end: (as) => {
         "worklet"

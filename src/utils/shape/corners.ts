@@ -1,5 +1,5 @@
 import type { Corners, Point, Size } from "@/types"
-import { distanceBetween, fractionAlong, pointBetween, scalePoint, turnOf } from "@/utils/shape/geometry"
+import { distanceBetween, distanceToSegment, fractionAlong, pointBetween, scalePoint, turnOf } from "@/utils/shape/geometry"
 import { clamp } from "@/utils/numbers"
 
 export const INSET_CORNERS: Corners = [
@@ -102,7 +102,7 @@ export const gripAt = (corners: Corners, finger: Point, shown: Size, reach: numb
   for (let index = 0; index < 4 && !isDirect; index++) {
     const next = (index + 1) % 4
     const along = fractionAlong(touch, onScreen[index], onScreen[next])
-    const distance = distanceBetween(touch, pointBetween(onScreen[index], onScreen[next], along))
+    const distance = distanceToSegment(touch, onScreen[index], onScreen[next])
     if (distance <= reach && along > SIDE_END && along < 1 - SIDE_END)
       return { part: "side", index, at: pointBetween(corners[index], corners[next], along), isDirect: true }
   }

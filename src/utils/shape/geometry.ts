@@ -47,6 +47,16 @@ export const fractionAlong = (point: Point, from: Point, to: Point): number => {
   return clamp(((point[0] - from[0]) * dx + (point[1] - from[1]) * dy) / (dx * dx + dy * dy || 1), 0, 1)
 }
 
+export const nearestOnSegment = (point: Point, from: Point, to: Point): Point => {
+  "worklet"
+  return pointBetween(from, to, fractionAlong(point, from, to))
+}
+
+export const distanceToSegment = (point: Point, from: Point, to: Point): number => {
+  "worklet"
+  return distanceBetween(point, nearestOnSegment(point, from, to))
+}
+
 /** From 0..1 to pixels. */
 export const scalePoint = ([x, y]: Point, size: Size): Point => {
   "worklet"

@@ -3,9 +3,8 @@ import { areaOf, clampToPhoto, distanceBetween, pointBetween } from "@/utils/sha
 import { outerEdge } from "@/utils/shape/outerEdge"
 
 const FEWEST_POINTS = 8
-const SMALLEST_AREA = 0.05
-const EVEN_POINTS = 360
-const SMOOTHING_PASSES = 8
+/** Of the photo. */
+export const SMALLEST_AREA = 0.05
 /** Finding where a path crosses itself takes the square of its points. */
 const MOST_POINTS = 1200
 
@@ -27,19 +26,6 @@ export const spreadEvenly = (path: Point[], count: number): Point[] => {
 }
 
 export const spreadAround = (ring: Point[], count: number): Point[] => spreadEvenly([...ring, ring[0]], count).slice(0, -1)
-
-/** Even steps come first, so that a slow finger and a quick one are smoothed alike. An open path keeps its ends. */
-export const smoothPath = (path: Point[], isClosed: boolean): Point[] => {
-  // An open path is at most half of an outline.
-  let points = isClosed ? spreadAround(path, EVEN_POINTS) : spreadEvenly(path, EVEN_POINTS / 4)
-  const count = points.length
-  const relax = (point: Point, index: number, all: Point[]): Point =>
-    !isClosed && (index === 0 || index === count - 1)
-      ? point
-      : pointBetween(point, pointBetween(all[(index + count - 1) % count], all[(index + 1) % count], 0.5), 0.5)
-  for (let pass = 0; pass < SMOOTHING_PASSES; pass++) points = points.map(relax)
-  return points
-}
 
 const rounded = (value: number): number => Math.round(value * 10_000) / 10_000
 

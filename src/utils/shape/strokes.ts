@@ -1,5 +1,5 @@
 import type { Point } from "@/types"
-import { areaOf, distanceBetween, fractionAlong, pointBetween } from "@/utils/shape/geometry"
+import { areaOf, distanceBetween, nearestOnSegment } from "@/utils/shape/geometry"
 import { lengthOf, spreadEvenly } from "@/utils/shape/outline"
 
 // The geometry of a finger's strokes. Points are in pixels, and `reach` is a fingertip in the same pixels.
@@ -52,8 +52,7 @@ export interface Place {
 export const nearestPlace = (ring: Point[], point: Point): Place =>
   ring
     .map((from, index) => {
-      const to = ring[(index + 1) % ring.length]
-      const at = pointBetween(from, to, fractionAlong(point, from, to))
+      const at = nearestOnSegment(point, from, ring[(index + 1) % ring.length])
       return { index, at, distance: distanceBetween(at, point) }
     })
     .reduce((nearest, place) => (place.distance < nearest.distance ? place : nearest))

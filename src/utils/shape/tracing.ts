@@ -1,6 +1,7 @@
 import type { Point, Size } from "@/types"
 import { distanceBetween, longEdgeOf, meanOf, normalisePoint, scalePoint } from "@/utils/shape/geometry"
-import { closePath, isOutlineTooSmall, lengthOf, smoothPath, spreadAround } from "@/utils/shape/outline"
+import { closePath, isOutlineTooSmall, lengthOf, spreadAround } from "@/utils/shape/outline"
+import { smoothPath } from "@/utils/shape/smoothing"
 import { easeEnds, endsOf, isLoop, joinStrokes, nearestPlace, replaceStretch, turnsAround } from "@/utils/shape/strokes"
 
 /** What Trace shows, from 0 to 1 across the photo. */

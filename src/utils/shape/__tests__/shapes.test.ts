@@ -3,7 +3,8 @@ import { fromTopLeft, gripAt, INSET_CORNERS, moveCorner, moveSide, OVERHANG } fr
 import { areaOf, turnOf } from "@/utils/shape/geometry"
 import { invertMatrix, rectangleToCorners, transformPoint } from "@/utils/shape/homography"
 import { outerEdge } from "@/utils/shape/outerEdge"
-import { closePath, isOutlineTooSmall, smoothPath } from "@/utils/shape/outline"
+import { closePath, isOutlineTooSmall } from "@/utils/shape/outline"
+import { smoothPath } from "@/utils/shape/smoothing"
 import { turnCorners } from "@/utils/shape/turns"
 
 const fraction = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((thousandths) => thousandths / 1000)
