@@ -132,6 +132,8 @@ test("a pinch zooms in on its spot, a drag pans before it leafs, and a tap still
   await detail.pinch(2)
   await detail.pinch(0.3)
   await expect.poll(() => detail.front.boundingBox()).toEqual(whole)
+  await detail.pinch(1.15, [x, y])
+  await expect.poll(() => detail.front.boundingBox()).toEqual(whole)
   await detail.swipe()
   await detail.shows("Berlin")
 })

@@ -1,9 +1,9 @@
 import { Platform } from "react-native"
-import { Gesture, type PanGesture, type TouchData } from "react-native-gesture-handler"
+import { Gesture, type PanGesture } from "react-native-gesture-handler"
 import { useSharedValue } from "react-native-reanimated"
 import type { Pager } from "@/components/bibs/usePager"
 import type { ZoomControl } from "@/components/bibs/useZoom"
-import type { Pinch, ZoomLayout } from "@/utils/images/zoom"
+import { pinchOf, type Pinch, type ZoomLayout } from "@/utils/images/zoom"
 
 const SLOP = 10
 const DISABLED_OFFSET = 10_000
@@ -13,19 +13,17 @@ const CARRY_SECONDS = 0.15
 // The strip where an iPhone's swipe goes back.
 const BACK_EDGE = Platform.OS === "ios" ? 20 : 0
 
-const pinchOf = ([one, other]: TouchData[]): Pinch => {
-  "worklet"
-  return {
-    focus: [(one.x + other.x) / 2, (one.y + other.y) / 2],
-    span: Math.max(1, Math.hypot(one.x - other.x, one.y - other.y)),
-  }
-}
-
 /**
  * One finger turns the pages, or moves a zoomed picture until that is at its edge. Two fingers zoom.
+ * Without a pager it only zooms and moves the picture.
  * The pinch is read from the touches, because Gesture.Pinch measures its focus from another origin in the browser.
  */
-export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLayout, showsBack: boolean): PanGesture => {
+export const usePagerGesture = (
+  pager: Pager | undefined,
+  zoom: ZoomControl,
+  layout: ZoomLayout,
+  showsBack = false,
+): PanGesture => {
   const mode = useSharedValue<"undecided" | "turn" | "pan" | "pinch">("undecided")
   const start = useSharedValue({ x: 0, y: 0, position: 0 })
   const lastPinch = useSharedValue<Pinch | null>(null)
@@ -35,7 +33,7 @@ export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLay
   const endPinch = (): void => {
     "worklet"
     const pinch = lastPinch.get()
-    if (pinch) zoom.settle(layout, pinch.focus)
+    if (pinch && zoom.settle(layout, pinch.focus) > 1) mode.set("pan")
     lastPinch.set(null)
   }
 
@@ -50,9 +48,9 @@ export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLay
       })
       .onTouchesDown(({ allTouches }, gesture) => {
         if (showsBack || allTouches.length < 2) return
-        if (mode.get() === "turn") pager.turn(0)
+        if (mode.get() === "turn") pager?.turn(0)
         mode.set("pinch")
-        zoom.values.page.set(pager.target.get())
+        zoom.values.page.set(pager?.target.get() ?? 0)
         lastPinch.set(pinchOf(allTouches))
         gesture.activate()
       })
@@ -63,24 +61,20 @@ export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLay
         zoom.pinch(layout, from, to)
         lastPinch.set(to)
       })
-      .onTouchesUp(() => {
-        const wasPinching = lastPinch.get() !== null
-        endPinch()
-        if (wasPinching && zoom.values.scale.get() > 1) mode.set("pan")
-      })
+      .onTouchesUp(endPinch)
       .onStart(({ absoluteX, absoluteY }) => {
         if (mode.get() !== "undecided") return
         const { x, y } = start.get()
-        const isZoomed = zoom.values.scale.get() > 1 && zoom.values.page.get() === pager.target.get()
+        const isZoomed = zoom.values.scale.get() > 1 && zoom.values.page.get() === (pager?.target.get() ?? 0)
         const isVertical = Math.abs(absoluteY - y) > Math.abs(absoluteX - x)
         if (isVertical && !isZoomed) return
-        const isPan = isZoomed && (isVertical || zoom.canPan(layout, absoluteX - x))
+        const isPan = isZoomed && (!pager || isVertical || zoom.canPan(layout, absoluteX - x))
         mode.set(isPan ? "pan" : "turn")
-        start.set({ x, y, position: pager.position.get() })
+        start.set({ x, y, position: pager?.position.get() ?? 0 })
         if (isPan) zoom.pan(layout, absoluteX - x, absoluteY - y)
       })
       .onChange(({ absoluteX, changeX, changeY }) => {
-        if (mode.get() === "turn") pager.dragTo(start.get().position - (absoluteX - start.get().x) / pageWidth)
+        if (mode.get() === "turn") pager?.dragTo(start.get().position - (absoluteX - start.get().x) / pageWidth)
         if (mode.get() === "pan") zoom.pan(layout, changeX, changeY)
       })
       .onEnd(({ absoluteX, velocityX, velocityY }, isReleased) => {
@@ -89,7 +83,7 @@ export const usePagerGesture = (pager: Pager, zoom: ZoomControl, layout: ZoomLay
         const dragged = absoluteX - start.get().x
         // Counted in the direction of the drag, so that a flick back the other way only calls it off.
         const reach = (dragged + velocityX * CARRY_SECONDS) * Math.sign(dragged)
-        pager.turn(isReleased && reach > TURN_DISTANCE ? -Math.sign(dragged) : 0)
+        pager?.turn(isReleased && reach > TURN_DISTANCE ? -Math.sign(dragged) : 0)
       })
       // Not at the beginning: on an iPhone, two fingers that land together are reported before that.
       .onFinalize(() => {

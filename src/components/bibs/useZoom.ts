@@ -7,6 +7,9 @@ import { clamp } from "@/utils/numbers"
 const SETTLE = { duration: 200, easing: Easing.out(Easing.cubic) }
 // How far past its limits a pinch may take the scale before it springs back.
 const OVERSHOOT = 1.3
+// A smaller zoom hardly shows, and would only keep the next swipe from turning the page.
+const LEAST_KEPT_SCALE = 1.25
+const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
 
 export interface ZoomValues {
   /** The page whose picture is zoomed. It keeps its zoom while it slides away. */
@@ -23,7 +26,8 @@ export interface ZoomControl {
   pan: (layout: ZoomLayout, changeX: number, changeY: number) => void
   /** Whether a drag that way would bring more of the picture into the frame. */
   canPan: (layout: ZoomLayout, directionX: number) => boolean
-  settle: (layout: ZoomLayout, focus: Point) => void
+  /** Gives the scale at which it will come to rest. */
+  settle: (layout: ZoomLayout, focus: Point) => number
   glide: (layout: ZoomLayout, velocityX: number, velocityY: number) => void
   reset: () => void
 }
@@ -73,7 +77,9 @@ export const useZoom = (): ZoomControl => {
 
     settle: (layout, focus) => {
       "worklet"
-      animateTo(withinLimits(current(), layout, focus))
+      const rest = scale.get() < LEAST_KEPT_SCALE ? NO_ZOOM : withinLimits(current(), layout, focus)
+      animateTo(rest)
+      return rest.scale
     },
 
     glide: (layout, velocityX, velocityY) => {
@@ -85,7 +91,7 @@ export const useZoom = (): ZoomControl => {
 
     reset: () => {
       "worklet"
-      animateTo({ scale: 1, x: 0, y: 0 })
+      animateTo(NO_ZOOM)
     },
   }
 }

@@ -23,6 +23,14 @@ export interface Pinch {
   span: number
 }
 
+export const pinchOf = ([one, other]: { x: number; y: number }[]): Pinch => {
+  "worklet"
+  return {
+    focus: [(one.x + other.x) / 2, (one.y + other.y) / 2],
+    span: Math.max(1, Math.hypot(one.x - other.x, one.y - other.y)),
+  }
+}
+
 export type Range = [min: number, max: number]
 
 /** Close enough to give each stored pixel a point of its own. */
