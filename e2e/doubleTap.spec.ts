@@ -8,8 +8,14 @@ const shieldOf = (page) => page.getByTestId("double-tap-shield")
 const holdShield = (page) =>
   page.evaluate(() => {
     const startTimer = globalThis.setTimeout
-    globalThis.setTimeout = (run, delay, ...rest) => (delay === 350 ? 0 : startTimer(run, delay, ...rest))
+    globalThis.heldTimers = 0
+    globalThis.setTimeout = (run, delay, ...rest) =>
+      delay === 350 ? void globalThis.heldTimers++ : startTimer(run, delay, ...rest)
   })
+
+test.afterEach(async ({ page }) => {
+  expect(await page.evaluate(() => globalThis.heldTimers), "holdShield must know the shield's delay").toBeGreaterThan(0)
+})
 
 /** Taps the control, and the same spot again once `result` shows. */
 const doubleTap = async (page, control, result) => {
