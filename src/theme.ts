@@ -28,6 +28,8 @@ const theme = {
     viewfinder: "#000000",
     paper: white,
     clear: "transparent",
+    // Can't be seen. On Android a gesture passes through a view with no background, and "transparent" counts as none.
+    touchCover: "rgba(0, 0, 0, 0.004)",
   },
   runnerColors: {
     Orange: "#FFA500",

@@ -9,7 +9,7 @@ const generated = (path) => readFileSync(join(PROJECT, path), "utf8")
 beforeAll(() => {
   rmSync(PROJECT, { recursive: true, force: true })
   mkdirSync(PROJECT, { recursive: true })
-  for (const part of ["app.json", "package.json", "assets", "plugins/withoutCloudBackup.js"])
+  for (const part of ["app.json", "package.json", "assets", "plugins/withLaunchSteps.js"])
     cpSync(part, join(PROJECT, part), { recursive: true })
   symlinkSync(resolve("node_modules"), join(PROJECT, "node_modules"), "junction")
   execFileSync(process.execPath, ["scripts/expo.mjs", "prebuild", PROJECT, "--no-install", "--platform", "all"], {
@@ -51,6 +51,23 @@ test("iOS starts the app from a scene, without which iOS 27 stops it at launch",
   expect(generated("ios/BibWall/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider")
   expect(generated("ios/BibWall/AppDelegate.swift")).not.toContain("UIWindow(frame:")
 })
+
+test("iOS reads the screen's orientation once there is a scene, through calls that the library has", () => {
+  const registry = readFileSync("node_modules/expo-screen-orientation/ios/ScreenOrientationRegistry.swift", "utf8")
+  expect(generated("ios/BibWall/AppDelegate.swift")).toMatch(
+    /import ExpoScreenOrientation[^]*UIScene.didActivateNotification.*\n.*Registry.shared.updateCurrentScreenOrientation\(\)/,
+  )
+  expect(registry).toMatch(/public static let shared[^]*public func updateCurrentScreenOrientation\(\)/)
+})
+
+test.each(["android", "ios"])(
+  "npm run %s makes the native project afresh, or a change to app.json would be ignored",
+  (system) => {
+    expect(JSON.parse(readFileSync("package.json", "utf8")).scripts[system]).toContain(
+      `expo prebuild --clean --platform ${system} && expo run:${system}`,
+    )
+  },
+)
 
 test("Reanimated is new enough to keep a sheet's place behind Android's picker", () => {
   const { version } = require("react-native-reanimated/package.json")

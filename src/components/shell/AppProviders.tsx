@@ -6,6 +6,7 @@ import { PaperProvider } from "react-native-paper"
 import { useReducedMotion } from "react-native-reanimated"
 import { Provider } from "react-redux"
 import BackupFlow from "@/components/backup/BackupFlow"
+import AwakeWhileBusy from "@/components/shell/AwakeWhileBusy"
 import { paperTheme } from "@/components/shell/paperTheme"
 import Banner from "@/components/ui/Banner"
 import BehindOverlays from "@/components/ui/BehindOverlays"
@@ -26,6 +27,7 @@ const AppProviders = ({ store, children }: { store: AppStore; children: ReactNod
               <BehindOverlays>{children}</BehindOverlays>
               <BackupFlow />
               <Banner />
+              <AwakeWhileBusy />
             </PaperProvider>
           </KeyboardProvider>
         </ServicesContext>

@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactElement } from "react"
 import { StyleSheet, View, type GestureResponderEvent } from "react-native"
 import { forgetTapIn, ignoreSecondTap, shieldedSpot } from "@/components/ui/doubleTap"
 import { useObservable } from "@/components/ui/observable"
+import theme from "@/theme"
 
 const SIZE = 56
 // A browser sends its click just after the finger lifts, to whatever lies there by then.
@@ -24,7 +25,6 @@ const DoubleTapShield = (): ReactElement | null => {
     spot && (
       <View
         testID="double-tap-shield"
-        collapsable={false}
         onTouchStart={() => forgetTapIn()}
         onTouchEnd={outlastClick}
         style={[styles.shield, { left: spot[0] - SIZE / 2, top: spot[1] - SIZE / 2 }]}
@@ -34,7 +34,7 @@ const DoubleTapShield = (): ReactElement | null => {
 }
 
 const styles = StyleSheet.create({
-  shield: { position: "absolute", width: SIZE, height: SIZE },
+  shield: { position: "absolute", width: SIZE, height: SIZE, backgroundColor: theme.colors.touchCover },
 })
 
 export default DoubleTapShield

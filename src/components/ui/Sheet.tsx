@@ -71,7 +71,7 @@ const Sheet = ({ title, onClose, footer, children }: Props): ReactElement => {
           {footer ? <View style={[styles.footer, clearOfHomeBar]}>{footer}</View> : null}
         </BottomSheet>
       </SheetHeaderContext>
-      {!hasArrived && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {!hasArrived && <View testID="sheet-cover" style={[StyleSheet.absoluteFill, styles.cover]} />}
     </Overlay>
   )
 }
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: theme.radii.card,
     pointerEvents: "none",
   },
+  cover: { backgroundColor: theme.colors.touchCover },
   content: { paddingHorizontal: theme.gap, paddingTop: 4, gap: 8 },
   footer: { paddingHorizontal: theme.gap, paddingTop: 12, borderTopWidth: 1, borderTopColor: theme.colors.row },
 })
