@@ -169,6 +169,11 @@ const BRIGHTEN = `
   ALTER TABLE images ADD COLUMN isBrightened INTEGER;
 `
 
+// Such photos and texts are cleaned on export.
+const NO_UNCHECKED_RECORDS = `
+  DROP TABLE uncheckedRecords;
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
 const STEPS = [
   VERSION_1,
@@ -181,6 +186,7 @@ const STEPS = [
   REPLACED_IMAGES,
   NEW_LETTERING,
   BRIGHTEN,
+  NO_UNCHECKED_RECORDS,
 ]
 
 const SCHEMA_VERSION = STEPS.length
