@@ -3,7 +3,7 @@
 import { existsSync, readFileSync, statSync } from "node:fs"
 import { resolve } from "node:path"
 import type { Pixels } from "@/imaging/pixels"
-import { workingPixels } from "@/imaging/detectCorners"
+import { workingPixels } from "@testing/workingPixels"
 import { runWithoutJit, type TimedAnswer } from "./cornersWithoutJit"
 
 const readPhoto = (file: string): Pixels | null => {

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs"
 import { deserialize } from "node:v8"
 import { findCorners } from "@/imaging/detect/findCorners"
 import type { Pixels } from "@/imaging/pixels"
-import { runAtOnce } from "@/imaging/stages"
+import { runAtOnce } from "@testing/runAtOnce"
 
 const photos: (Pixels | null)[] = deserialize(readFileSync(0))
 

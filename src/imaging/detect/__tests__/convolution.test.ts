@@ -1,7 +1,7 @@
 import { Buffer } from "buffer"
 import * as fc from "fast-check"
 import { convolve, emptyFeatures, loadLayer } from "@/imaging/detect/convolution"
-import { runAtOnce } from "@/imaging/stages"
+import { runAtOnce } from "@testing/runAtOnce"
 import { randomFrom } from "@training/scenes/random"
 
 const [SIDE, INPUTS, OUTPUTS] = [4, 3, 48]

@@ -2,10 +2,10 @@ import * as fc from "fast-check"
 import { findCorners, workingSize } from "@/imaging/detect/findCorners"
 import { findPictureArea } from "@/imaging/detect/pictureArea"
 import type { Pixels } from "@/imaging/pixels"
-import { runAtOnce } from "@/imaging/stages"
 import type { Size } from "@/types"
 import { areSoundCorners } from "@/utils/shape/corners"
 import { WHOLE_FRAME } from "@/utils/shape/geometry"
+import { runAtOnce } from "@testing/runAtOnce"
 import { randomFrom } from "@training/scenes/random"
 
 const SIZE = { width: 256, height: 192 }
