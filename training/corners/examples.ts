@@ -1,16 +1,21 @@
-// Usage: node scripts/run.mjs training/corners/examples.ts SCENES
+// Usage: node scripts/run.mjs training/corners/examples.ts SCENES PHOTO_FOLDER
 // Writes training examples to standard output without end, for train.py: a view, then the bib's corners in it.
 import { writeSync } from "node:fs"
-import { runAtOnce } from "@/imaging/stages"
 import { intoView, sampleView, standardise, VIEW_SIDE, windowAround, windowOn, type ViewFrame } from "@/imaging/detect/view"
 import type { Corners, Size } from "@/types"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
 import { cornersOf, mapCorners, meanOf, scalePoint } from "@/utils/shape/geometry"
 import { transformPoint } from "@/utils/shape/homography"
+import { runAtOnce } from "@testing/runAtOnce"
+import { KINDS } from "@training/scenes/kinds"
+import { readPhotos } from "@training/scenes/photos"
 import { randomFrom } from "@training/scenes/random"
 import { trainingScene, type TrainingScene } from "./scenes"
 
 const sceneCount = Number(process.argv[2])
+const photos = readPhotos(process.argv[3])
+/** More scenes are drawn as it goes, so that the network can't learn them by heart. */
+const EXAMPLES_PER_NEW_SCENE = 200
 const random = randomFrom(Date.now() | 0)
 const LEVELS = Float32Array.from({ length: 256 }, (_, level) => level / 255)
 const grain = Float32Array.from({ length: 2 * 4 * VIEW_SIDE ** 2 }, () => random.around(1))
@@ -36,7 +41,8 @@ const locatingWindow = ({ kind, pixels, corners }: TrainingScene): ViewFrame => 
   const [right, bottom] = limits.map((values) => 1 - trim(1 - Math.max(...values)))
   const box = inPixels(between(left, top, right, bottom), pixels)
   const [middleX, middleY] = meanOf(box)
-  const angle = kind !== "crop" && random.chance(0.2) ? random.around(0.9) : 0
+  const angle =
+    !KINDS[kind].backdrops?.some((name) => name === "lid" || name === "blank") && random.chance(0.2) ? random.around(0.9) : 0
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)]
   const turned = box.map(([x, y]) => [
     middleX + (x - middleX) * cos - (y - middleY) * sin,
@@ -104,8 +110,9 @@ const asSeen = (quad: Corners): Corners => {
   return quad.sort((a, b) => Math.atan2(a[1] - y, a[0] - x) - Math.atan2(b[1] - y, b[0] - x))
 }
 
-const scenes = Array.from({ length: sceneCount }, (_, seed) => trainingScene(seed))
-for (;;) {
+const scenes = Array.from({ length: sceneCount }, (_, seed) => trainingScene(seed, photos))
+for (let count = 1; ; count++) {
+  if (count % EXAMPLES_PER_NEW_SCENE === 0) scenes.push(trainingScene(scenes.length, photos))
   const scene = random.pick(scenes)
   const isFitting = random.chance(0.55)
   const window = isFitting ? fittingWindow(scene) : locatingWindow(scene)

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { deserialize, serialize } from "node:v8"
+import type { SkImage } from "@shopify/react-native-skia"
 import { readRgba, sizeOf, withSkia } from "@/imaging/canvas"
 import { workingSize } from "@/imaging/detect/findCorners"
 import type { Pixels } from "@/imaging/pixels"
@@ -22,7 +23,9 @@ const ROTA: KindName[] = [
   "cutOff",
   "cutOff",
   "crop",
-  "page",
+  "draped",
+  "draped",
+  "held",
   "page",
 ]
 
@@ -32,18 +35,18 @@ export interface TrainingScene {
   corners: Corners | null
 }
 
-const draw = (seed: number, kind: KindName): TrainingScene =>
+export const drawnScene = (seed: number, kind: KindName, photos: SkImage[]): TrainingScene =>
   withSkia((hold) => {
-    const { image, corners } = drawScene(seed, kind, (frame) => workingSize(frame) ?? frame, hold)
+    const { image, corners } = drawScene(seed, kind, (frame) => workingSize(frame) ?? frame, hold, photos)
     return { kind, pixels: { ...sizeOf(image), rgba: readRgba(image) }, corners }
   })
 
 /** A scene at the size that the detector sees. It is drawn once and then kept on disk, by its seed. */
-export const trainingScene = (seed: number, kind = ROTA[seed % ROTA.length]): TrainingScene => {
+export const trainingScene = (seed: number, photos: SkImage[]): TrainingScene => {
   const path = join(CACHE, String(seed))
   if (!existsSync(path)) {
     mkdirSync(CACHE, { recursive: true })
-    writeFileSync(path, serialize(draw(seed, kind)))
+    writeFileSync(path, serialize(drawnScene(seed, ROTA[seed % ROTA.length], photos)))
   }
   return deserialize(readFileSync(path))
 }

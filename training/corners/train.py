@@ -1,13 +1,15 @@
 """Trains the corner detector's network on the examples that arrive on standard input.
 
-Usage: train.py NAME MINUTES [START]
-Saves .cache/NAME.pt, which a later run can START from, and .cache/NAME.json, which is what the app reads.
+Usage: train.py MINUTES OUTPUT.json [START.json]
+Both files are as the app reads them. The layers of START may be narrower than those here.
 """
 
 import base64
 import json
 import sys
 import time
+from collections import deque
+from concurrent.futures import ThreadPoolExecutor
 
 import numpy as np
 import torch
@@ -18,11 +20,13 @@ from torch.nn import functional as F
 VIEW_SIDE, FIXED_POINT_ONE, LANE, CELLS, BINS = 96, 32, 200_000, 12, 48
 # Inputs, outputs, kernel, stride and dilation. After the coarse layers, their output is joined to the fine layers'.
 FINE = [(4, 24, 4, 4, 1), (24, 24, 3, 1, 1), (24, 48, 3, 2, 1), (48, 48, 3, 1, 1)]
-COARSE = [(48, 48, 3, 2, 1), (48, 48, 3, 1, 1), (48, 48, 3, 1, 2), (48, 48, 3, 1, 1)]
-JOINED = [(96, 48, 1, 1, 1), (48, 24, 3, 1, 1), (24, 48, 3, 1, 1)]
+COARSE = [(48, 96, 3, 2, 1), (96, 96, 3, 1, 1), (96, 96, 3, 1, 2), (96, 96, 3, 1, 1)]
+JOINED = [(144, 48, 1, 1, 1), (48, 48, 3, 1, 1), (48, 48, 3, 1, 1)]
 BATCH = 32
 # The app skips zeros, so fewer active units make it quicker.
 ACTIVITY_COST = 0.1
+# About the length at which training holds the weights of one output.
+KERNEL_LENGTH = 1.5
 
 
 def block(inputs, outputs, kernel, stride, dilation):
@@ -52,9 +56,15 @@ class Network(nn.Module):
         return torch.stack([torch.special.ndtr(norm.bias / norm.weight.abs()).mean() for _, norm, _ in self.blocks]).mean()
 
 
+RECORD = np.dtype([("view", "i1", (VIEW_SIDE, VIEW_SIDE, 4)), ("labels", "f4", 10)])
+# A pipe holds less than a batch, so without reading ahead the examples would be made only while the network waits.
+reader, reads = ThreadPoolExecutor(1), deque()
+
+
 def read_batch():
-    record = np.dtype([("view", "i1", (VIEW_SIDE, VIEW_SIDE, 4)), ("labels", "f4", 10)])
-    records = np.frombuffer(sys.stdin.buffer.read(BATCH * record.itemsize), record)
+    while len(reads) < 16:
+        reads.append(reader.submit(sys.stdin.buffer.read, BATCH * RECORD.itemsize))
+    records = np.frombuffer(reads.popleft().result(), RECORD)
     labels = torch.tensor(records["labels"].copy())
     views = torch.tensor(records["view"].copy()).permute(0, 3, 1, 2) / FIXED_POINT_ONE
     return views, labels[:, 0], labels[:, 1], labels[:, 2:].view(-1, 4, 2)
@@ -158,15 +168,42 @@ def export(network):
     return {"fine": layers[: len(FINE)], "coarse": layers[len(FINE) : len(FINE + COARSE)], "joined": layers[len(FINE + COARSE) :]}
 
 
-def main(name, minutes, start=None):
+@torch.no_grad()
+def start_from(network, saved):
+    """Undoes `export`. Channels that the saved layers lack start at random, and the saved ones ignore them at first."""
+    *layers, last = saved["fine"] + saved["coarse"] + saved["joined"]
+
+    def place(conv, layer):
+        gains, side = torch.tensor(layer["gains"]), layer["kernel"]
+        whole = torch.tensor(np.frombuffer(base64.b64decode(layer["weights"]), np.int8).copy())
+        weights = (whole.view(side, side, -1, len(gains)) * gains).permute(3, 2, 0, 1)
+        conv.weight[: len(gains)] = F.pad(weights, (0, 0, 0, 0, 0, conv.in_channels - weights.shape[1]))
+        return torch.tensor(layer["biases"]) / FIXED_POINT_ONE
+
+    def undo_norm(norm, biases):
+        def hook(_, __, output):
+            norm.weight[: len(biases)] = output.std((0, 2, 3))[: len(biases)] + 1e-3
+            norm.bias[: len(biases)] = output.mean((0, 2, 3))[: len(biases)] + biases
+
+        return hook
+
+    hooks = [conv.register_forward_hook(undo_norm(norm, place(conv, layer))) for (conv, norm, _), layer in zip(network.blocks, layers)]
+    network.head.bias[:] = place(network.head, last)
+    network(torch.cat([read_batch()[0] for _ in range(8)]))
+    for hook, (conv, _, _) in zip(hooks, network.blocks):
+        hook.remove()
+        conv.weight *= KERNEL_LENGTH / (torch.linalg.vector_norm(conv.weight, dim=(1, 2, 3), keepdim=True) + 1e-9)
+
+
+def main(minutes, output, start=None):
     torch.set_num_threads(1)
     network = Network().to(memory_format=torch.channels_last)
     if start:
-        network.load_state_dict(torch.load(f".cache/{start}.pt"))
+        with open(start) as file:
+            start_from(network, json.load(file))
 
     def save():
-        torch.save(network.state_dict(), f".cache/{name}.pt")
-        with open(f".cache/{name}.json", "w") as file:
+        with open(output, "w") as file:
             json.dump(export(network), file)
 
     train(network, float(minutes), save)

@@ -13,6 +13,7 @@ import {
   type SkCanvas,
   type SkColor,
   type SkFont,
+  type SkImage,
   type SkPaint,
   type SkPath,
 } from "@shopify/react-native-skia"
@@ -34,6 +35,8 @@ interface Finish {
 
 export interface Brush {
   canvas: SkCanvas
+  /** Everyday photos, which stand in for real surfaces and artwork. */
+  photos: SkImage[]
   fill: (color: Rgb) => void
   box: (x: number, y: number, width: number, height: number, color: Rgb, finish?: Finish) => void
   disc: (centre: Point, radius: number, color: Rgb, finish?: Finish) => void
@@ -54,7 +57,7 @@ export interface Brush {
   turned: (origin: Point, degrees: number, draw: () => void) => void
 }
 
-export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold): Brush => {
+export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold, photos: SkImage[] = []): Brush => {
   const paintOf = ([red, green, blue]: Rgb, { alpha = 1, blur = 0 }: Finish = {}): SkPaint => {
     const paint = hold(Skia.Paint())
     paint.setColor(Float32Array.of(red / 255, green / 255, blue / 255, alpha))
@@ -74,6 +77,7 @@ export const brushFor = (canvas: SkCanvas, random: Random, hold: Hold): Brush =>
 
   return {
     canvas,
+    photos,
     fill: (color) => canvas.drawPaint(paintOf(color)),
     box: (x, y, width, height, color, finish) => canvas.drawRect(Skia.XYWHRect(x, y, width, height), paintOf(color, finish)),
     disc: ([x, y], radius, color, finish) => canvas.drawCircle(x, y, radius, paintOf(color, finish)),

@@ -1,6 +1,7 @@
 import type { Point, Size } from "@/types"
 import type { Brush } from "./brush"
 import { BLACK, clothColor, skinColor, WHITE, type Rgb } from "./colors"
+import { maybePhoto, maybeShading } from "./photos"
 import { boxAt, curve, inkOn, printArtwork, printLines, printLogo } from "./print"
 import type { Random } from "./random"
 
@@ -36,6 +37,7 @@ export const layDown = (brush: Brush, random: Random, outline: Point[], color: R
   brush.within(outline, () => {
     brush.fill(color)
     decorate()
+    maybeShading(brush, random, 0.5, 0.7)
   })
 }
 
@@ -87,6 +89,7 @@ export const paintShirt = (brush: Brush, random: Random, bib: Size, color: Rgb, 
         random.repeat(1, 4, (at) => brush.box(-1500, at * width * 2, 3000, width * random.between(0.5, 1.8), random.pick(trims))),
       )
     if (random.chance(0.2)) printArtwork(brush, random, boxAt(-half, neck, 2 * half, hem - neck), random.between(0.2, 1))
+    maybePhoto(brush, random, { chance: 0.08, span: [400, 2000], alpha: 0.7 })
     if (random.chance(0.75)) {
       const [wide, tall] = [random.between(350, 850), random.between(90, 340)]
       const chest = boxAt(random.around(60) - wide / 2, -bib.height / 2 - tall - random.pick([-40, 5, 15, 30, 120]), wide, tall)

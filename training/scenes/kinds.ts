@@ -3,18 +3,21 @@ import type { Framing } from "./views"
 
 /** One kind of photo. Each number is how often that thing is in it. */
 export interface Kind extends Partial<Framing> {
-  subject?: "bib" | "page" | "crop" | "nothing"
+  subject?: "bib" | "page" | "crop" | "flatbed" | "nothing"
   backdrops?: BackdropName[]
   shirt?: number
   worn?: number
   bandOfSameColor?: number
   kit?: number
   medal?: number
+  /** A medal lies anywhere on the bib, with its ribbon in a heap. */
+  isDraped?: boolean
   paper?: number
   hand?: number
   pens?: number
   bicycle?: number
   dieCut?: number
+  wideMargins?: number
 }
 
 const OUTDOORS: BackdropName[] = ["room", "room", "jumble"]
@@ -48,6 +51,9 @@ const kinds = {
   },
   desk: { subject: "page", paper: 0.4, kit: 0.6, pens: 0.8, coverage: [0.05, 0.25], backdrops: ["whiteDesk"] },
   nothing: { subject: "nothing", shirt: 0.3, kit: 0.5, medal: 0.2 },
+  flatbed: { subject: "flatbed", backdrops: ["lid"] },
+  marginedScan: { subject: "crop", wideMargins: 1, backdrops: ["lid", "blank"] },
+  draped: { isDraped: true, medal: 0.15, shirt: 0.15, hand: 0.15, wideMargins: 0.15, overhang: [-1, 0.08], coverage: [0.2, 0.9] },
 } satisfies Record<string, Kind>
 
 export type KindName = keyof typeof kinds

@@ -3,6 +3,7 @@ import { cornersOf } from "@/utils/shape/geometry"
 import type { Brush } from "./brush"
 import { layDown, mirrored, wrinkle } from "./cloth"
 import { BLACK, blend, clothColor, greyColor, paperColor, vividColor, WHITE, type Rgb } from "./colors"
+import { maybePhoto } from "./photos"
 import { boxAt, curve, inkOn, printArtwork, printLines, printLogo } from "./print"
 import type { Random } from "./random"
 
@@ -20,6 +21,7 @@ export const paintShoe: Painter = (brush, random) => {
   brush.stroke(outline, 35, random.pick([WHITE, trim]))
   layDown(brush, random, outline, upper, () => {
     printArtwork(brush, random, boxAt(-150, -400, 300, 800), 0.5)
+    maybePhoto(brush, random, { chance: 0.4, span: [300, 900] })
     brush.mottle(9, 9, random.between(0.1, 0.6))
     brush.stroke(outline, 90, BLACK, { alpha: 0.25 })
     brush.stroke(
@@ -86,7 +88,7 @@ export const paintPacket: Painter = (brush, random) => {
     cornersOf(box).map(([x, y]): Point => [x + random.around(15), y + random.around(15)]),
     color,
     () => {
-      printArtwork(brush, random, box, 0.9)
+      if (!maybePhoto(brush, random, { chance: 0.5, span: [300, 900] })) printArtwork(brush, random, box, 0.9)
       printLines(brush, random, { ...box, height: 150 }, inkOn(color, random), 3)
     },
   )
@@ -139,7 +141,7 @@ export const paintFasteners = (brush: Brush, random: Random, { width, height }: 
 }
 
 /** A medal at the origin, whose printed ribbon runs off upwards, or loops across whatever is near. */
-export const paintMedal: Painter = (brush, random) => {
+export const paintMedal = (brush: Brush, random: Random, isHeaped = false): void => {
   const [ribbon, width, radius] = [clothColor(random), random.between(35, 95), random.between(60, 135)]
   const [trim, style, end] = [
     clothColor(random),
@@ -147,11 +149,14 @@ export const paintMedal: Painter = (brush, random) => {
     [random.around(500), -random.between(450, 1100)] as Point,
   ]
   for (const side of [-1, 1]) {
+    const pull: Point = [side * random.between(30, 600), -random.between(200, 700)]
     const path = curve(
       [0, -radius * 0.8],
-      [side * random.between(30, 600), -random.between(200, 700)],
-      [end[0] + side * random.between(0, 120), end[1]],
+      pull,
+      isHeaped ? [end[0] / 2, end[1] / 2] : [end[0] + side * random.between(0, 120), end[1]],
     )
+    if (isHeaped && side === 1)
+      path.push(...curve(path[10], [random.around(700), random.around(700)], [end[0], random.around(500)]).slice(1))
     brush.stroke(path, width + 12, BLACK, { alpha: 0.2 })
     brush.stroke(path, width, ribbon)
     if (style === "striped") brush.stroke(path, width / 3, trim)
@@ -181,6 +186,7 @@ export const paintMedal: Painter = (brush, random) => {
   })
   layDown(brush, random, outline, metal, () => {
     if (random.chance(0.4)) printArtwork(brush, random, boxAt(-radius, -radius, 2 * radius, 2 * radius), 0.8)
+    maybePhoto(brush, random, { chance: 0.4, span: [200, 600], alpha: 0.8 })
     brush.icon([0, -radius * 0.2], radius * 1.2, blend(metal, random.pick([BLACK, WHITE]), 0.6))
     printLines(brush, random, boxAt(-radius * 0.65, radius * 0.25, radius * 1.3, radius * 0.45), inkOn(metal, random), 1)
     brush.stroke([...outline, outline[0]], 18, blend(metal, random.pick([BLACK, WHITE]), 0.4))

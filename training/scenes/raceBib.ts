@@ -3,6 +3,7 @@ import type { Box, Point, Size } from "@/types"
 import { cornersOf } from "@/utils/shape/geometry"
 import type { Brush } from "./brush"
 import { BLACK, blend, paperColor, vividColor, WHITE, type Rgb } from "./colors"
+import { maybePhoto } from "./photos"
 import {
   boxAt,
   curve,
@@ -46,6 +47,8 @@ const paintGround = (brush: Brush, random: Random, box: Box, color: Rgb): void =
         [random.between(0, 600), box.top + box.height],
         blend(vividColor(random), WHITE, 0.4),
       )
+    if (maybePhoto(brush, random, { chance: 0.08, span: [500, 1400] })) return
+    if (maybePhoto(brush, random, { chance: 0.08, span: [500, 1400], alpha: 0.35 })) return
     if (random.chance(0.25)) printArtwork(brush, random, box, random.pick([0.15, 0.3, 0.6, 1]))
   })
 
@@ -157,6 +160,31 @@ export const paintRaceBib = (brush: Brush, random: Random, size: Size, match?: R
   if (random.chance(0.6))
     cornersOf(boxAt(inset, inset, size.width - 2 * inset, size.height - 2 * inset)).forEach((at) => brush.disc(at, 6, hole))
   crumple(brush, random, size)
+}
+
+/** A bib of white paper whose print keeps well clear of its edges, so that a scan of it looks like a smaller bib on a lid. */
+export const paintMarginedBib = (brush: Brush, random: Random, size: Size): void => {
+  const whole = boxAt(0, 0, size.width, size.height)
+  const paper = random.pick([WHITE, paperColor(random), paperColor(random)])
+  const face = middleOf(whole, random.between(0.74, 0.95), random.between(0.7, 0.95))
+  const [head, foot] = [random.between(0.15, 0.32), random.between(0.12, 0.25)].map((share) => share * face.height)
+  const parts = [
+    { ...face, height: head },
+    { ...face, top: face.top + head, height: face.height - head - foot },
+    { ...face, top: face.top + face.height - foot, height: foot },
+  ]
+  brush.within(cornersOf(whole), () => {
+    brush.fill(paper)
+    parts.forEach((part, place) => {
+      const ground = random.chance(0.3) ? vividColor(random) : paper
+      fillBox(brush, part, ground)
+      if (place === 1) paintNumber(brush, random, part, ground)
+      else printLogoRow(brush, random, part, ground, random.pick([1, 1, 2, 4]))
+    })
+    const hole = random.pick([WHITE, BLACK, blend(paper, BLACK, 0.2)])
+    if (random.chance(0.7)) cornersOf(middleOf(whole, 0.92, 0.89)).forEach((at) => brush.disc(at, 6, hole))
+    crumple(brush, random, size)
+  })
 }
 
 /** A ticket, a card or a leaflet: people photograph those too, and they lie beside bibs. */

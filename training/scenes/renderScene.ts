@@ -11,18 +11,19 @@ import { paintShirt } from "./cloth"
 import { BLACK, blend, clothColor, vividColor, WHITE, type Rgb } from "./colors"
 import { KINDS, type Kind, type KindName } from "./kinds"
 import { KIT, paintBicycle, paintFasteners, paintMedal, paintShoe, paintWatch } from "./kit"
+import { maybePhoto, maybeShading } from "./photos"
 import { addGlare, addHand, addPen, addPile, addShadow } from "./props"
-import { paintCard, paintRaceBib } from "./raceBib"
+import { paintCard, paintMarginedBib, paintRaceBib } from "./raceBib"
 import { randomFrom, type Random } from "./random"
 import { paintBib, paintPage } from "./sheets"
 import { drawBackdrop, drawContactShadow, drawLighting, drawSheet, inPlaneOf, type Sheet } from "./staging"
-import { croppedView, framedView } from "./views"
+import { croppedView, flatbedView, framedView } from "./views"
 
 /** The detector is trained only on seeds below this. */
 export const UNSEEN_SEED = 100000
 
 const ANY_BACKDROP: BackdropName[] = [
-  ...(Object.keys(BACKDROPS) as BackdropName[]),
+  ...(Object.keys(BACKDROPS) as BackdropName[]).filter((name) => name !== "lid"),
   "wood",
   "wood",
   "wood",
@@ -31,6 +32,7 @@ const ANY_BACKDROP: BackdropName[] = [
   "speckled",
 ]
 const FRAME_ASPECTS = [4 / 3, 4 / 3, 4 / 3, 3 / 4, 3 / 4, 1, 1, 16 / 9, 9 / 16]
+const FLATBED_ASPECTS = [0.707, 0.707, 0.73, 0.773, 1.414]
 const LONG_SIDE = 1000
 const BIB_WIDTH = 560
 
@@ -59,6 +61,7 @@ const drawOtherPaper = (brush: Brush, random: Random, sheet: Sheet): void =>
       brush.canvas.translate(-size.width / 2, -size.height / 2)
       brush.box(-3, -3, size.width + 8, size.height + 8, BLACK, { alpha: random.between(0.05, 0.3) })
       random.pick([paintPage, paintCard])(brush, random, size)
+      maybePhoto(brush, random, { chance: 0.4, span: [900, 2000] })
     })
   })
 
@@ -96,9 +99,14 @@ const drawPhoto = (brush: Brush, random: Random, kind: Kind, frame: Size, sheet:
         putBeside(random.between(-190, 120), paintMedal, 90 + random.around(random.pick([60, 180]))),
       )
   })
+  if (kind.isDraped)
+    inPlaneOf(brush, sheet, () =>
+      brush.turned([random.around(330), random.around(260)], random.between(0, 360), () => paintMedal(brush, random, true)),
+    )
   if (has("hand")) random.repeat(1, 2, () => addHand(brush, random, place))
   if (backdrop === "desk" || has("pens")) random.repeat(0, 3, () => addPen(brush, random, place))
-  if (backdrop === "blank") return
+  if (backdrop === "blank" || backdrop === "lid") return
+  maybeShading(brush, random, 0.4, 0.35)
   if (random.chance(0.3)) addShadow(brush, random, place)
   if (random.chance(0.15)) addGlare(brush, random, place)
   drawLighting(brush, random)
@@ -110,6 +118,7 @@ export const drawScene = (
   name: KindName,
   sizeFor: (frame: Size) => Size,
   hold: Hold,
+  photos: SkImage[] = [],
 ): { image: SkImage; corners: Corners | null } => {
   const random = randomFrom(seed)
   const kind = KINDS[name]
@@ -119,12 +128,14 @@ export const drawScene = (
       ? random.pick([random.between(0.6, 0.8), random.between(0.45, 2.3)])
       : random.between(1, 1.5) + random.pick([0, 0, 0, random.between(-0.2, 0.45)])
   const size = { width: BIB_WIDTH, height: BIB_WIDTH / aspect }
-  const frame = frameOf(subject === "crop" ? aspect : random.pick(FRAME_ASPECTS))
+  const frame = frameOf(subject === "crop" ? aspect : random.pick(subject === "flatbed" ? FLATBED_ASPECTS : FRAME_ASPECTS))
   const liftDepth = kind.liftDepth ?? random.pick([0, 12, 35])
   const place =
     subject === "crop"
       ? croppedView(random, frame)
-      : framedView(random, size, frame, { coverage, overhang, liftDepth, bend: bend * random.between(0.3, 1) })
+      : subject === "flatbed"
+        ? flatbedView(random, size, frame)
+        : framedView(random, size, frame, { coverage, overhang, liftDepth, bend: bend * random.between(0.3, 1) })
 
   const cloth = clothColor(random)
   // Ink never quite matches dye.
@@ -133,6 +144,7 @@ export const drawScene = (
     : undefined
   const paint = (brush: Brush): void => {
     if (subject === "page") return random.pick([paintPage, paintPage, paintCard])(brush, random, size)
+    if (kind.wideMargins && random.chance(kind.wideMargins)) return paintMarginedBib(brush, random, size)
     const print = () => (match || random.chance(0.8) ? paintRaceBib(brush, random, size, match) : paintBib(brush, random, size))
     return random.chance(kind.dieCut ?? 0) ? brush.within(random.pick(Object.values(DIE_CUTS))(random, size), print) : print()
   }
@@ -142,7 +154,7 @@ export const drawScene = (
   const resolution = 1.25 * scale * Math.sqrt(areaOf(cornersOf(place)) / (size.width * size.height))
   const image = drawOffscreen(pixels, hold, (canvas) => {
     canvas.scale(scale, pixels.height / frame.height)
-    drawPhoto(brushFor(canvas, random, hold), random, kind, frame, { ...size, place, paint, resolution }, hold, cloth)
+    drawPhoto(brushFor(canvas, random, hold, photos), random, kind, frame, { ...size, place, paint, resolution }, hold, cloth)
   })
   const corners = normalised(cornersOf(place), frame)
   // What a crop has cut off is gone for good.

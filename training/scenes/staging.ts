@@ -6,6 +6,7 @@ import { BACKDROPS, type BackdropName } from "./backdrops"
 import { brushFor, type Brush } from "./brush"
 import { cornersOf, type Placement } from "./camera"
 import { anyColor, BLACK, blend, WHITE } from "./colors"
+import { maybePhoto } from "./photos"
 import type { Random } from "./random"
 
 const MESH_CELLS = 10
@@ -24,7 +25,7 @@ export const drawSheet = (brush: Brush, random: Random, { width, height, place, 
   const picture = drawOffscreen(size, hold, (canvas) => {
     canvas.translate(RIM, RIM)
     canvas.scale(resolution, resolution)
-    paint(brushFor(canvas, random, hold))
+    paint(brushFor(canvas, random, hold, brush.photos))
   })
   const knots = Array.from({ length: MESH_CELLS + 1 }, (_, knot) => knot / MESH_CELLS)
   const sources = knots.flatMap((down) => knots.map((across) => ({ x: across * picture.width(), y: down * picture.height() })))
@@ -77,7 +78,13 @@ export const drawBackdrop = (brush: Brush, random: Random, frame: Size, backdrop
   const squaredUp = (Math.atan2(rightY - leftY, rightX - leftX) * 180) / Math.PI + random.pick([0, 90]) + random.around(5)
   brush.turned([frame.width / 2, frame.height / 2], random.chance(0.5) ? squaredUp : random.between(0, 180), () => {
     brush.canvas.concat(Skia.Matrix([1, 0, 0, 0, 1, 0, random.around(0.0003), random.around(0.0003), 1]))
-    BACKDROPS[backdrop](brush, random)
+    // A small patch, mirrored over and over, looks like a carpet.
+    const isPhoto =
+      backdrop !== "blank" &&
+      backdrop !== "lid" &&
+      (maybePhoto(brush, random, { chance: 0.42, span: [800, 3000] }) ||
+        maybePhoto(brush, random, { chance: 0.14, span: [120, 600] }))
+    if (!isPhoto) BACKDROPS[backdrop](brush, random)
   })
 }
 

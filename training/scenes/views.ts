@@ -40,6 +40,20 @@ export const framedView = (
   }
 }
 
+/** On a scanner's glass: square to it or nearly, and often pushed against one edge or into a corner. */
+export const flatbedView = (random: Random, sheet: Size, frame: Size): Placement => {
+  const scale = Math.min(frame.width / sheet.width, frame.height / sheet.height) * random.between(0.6, 1)
+  const [width, height] = [sheet.width * scale, sheet.height * scale]
+  const [left, top] = [frame.width - width, frame.height - height].map(
+    (room) => room * random.pick([0, 0.02, 1, random.between(0, 1), random.between(0, 1)]),
+  )
+  const skew = random.around(random.pick([0.01, 0.06]))
+  return (across, down) => [
+    left + width * across - skew * height * (down - 0.5),
+    top + height * down + skew * width * (across - 0.5),
+  ]
+}
+
 /** A scan, or a photo cropped to the sheet: exactly, a little into it, or with a sliver of what lay around it. */
 export const croppedView = (random: Random, frame: Size): Placement => {
   const [slack, skew] = [random.pick([0, 0, 0, 0.012, 0.03, 0.06]), random.pick([0, 0, 0.012])]
