@@ -41,8 +41,7 @@ const locatingWindow = ({ kind, pixels, corners }: TrainingScene): ViewFrame => 
   const [right, bottom] = limits.map((values) => 1 - trim(1 - Math.max(...values)))
   const box = inPixels(between(left, top, right, bottom), pixels)
   const [middleX, middleY] = meanOf(box)
-  const angle =
-    !KINDS[kind].backdrops?.some((name) => name === "lid" || name === "blank") && random.chance(0.2) ? random.around(0.9) : 0
+  const angle = !KINDS[kind].backdrops?.includes("blank") && random.chance(0.2) ? random.around(0.9) : 0
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)]
   const turned = box.map(([x, y]) => [
     middleX + (x - middleX) * cos - (y - middleY) * sin,

@@ -70,13 +70,9 @@ const whiteDesk: Painter = (brush, random) => {
   )
 }
 
-/** The page that a picture was placed on. */
+/** A scanner's lid, or the page that a picture was placed on. */
 const blank: Painter = (brush, random) => brush.fill(random.pick([WHITE, WHITE, BLACK, paperColor(random), greyColor(random)]))
 
-/** A flatbed scanner's lid. */
-const lid: Painter = (brush, random) =>
-  brush.fill(random.pick([WHITE, WHITE, blend(WHITE, greyColor(random), 0.1), paperColor(random)]))
-
-export const BACKDROPS = { ...SURFACES, bed, cloth, dark, jumble, whiteDesk, blank, lid }
+export const BACKDROPS = { ...SURFACES, bed, cloth, dark, jumble, whiteDesk, blank }
 
 export type BackdropName = keyof typeof BACKDROPS

@@ -51,8 +51,8 @@ const kinds = {
   },
   desk: { subject: "page", paper: 0.4, kit: 0.6, pens: 0.8, coverage: [0.05, 0.25], backdrops: ["whiteDesk"] },
   nothing: { subject: "nothing", shirt: 0.3, kit: 0.5, medal: 0.2 },
-  flatbed: { subject: "flatbed", backdrops: ["lid"] },
-  marginedScan: { subject: "crop", wideMargins: 1, backdrops: ["lid", "blank"] },
+  flatbed: { subject: "flatbed", backdrops: ["blank"] },
+  marginedScan: { subject: "crop", wideMargins: 1, backdrops: ["blank"] },
   draped: { isDraped: true, medal: 0.15, shirt: 0.15, hand: 0.15, wideMargins: 0.15, overhang: [-1, 0.08], coverage: [0.2, 0.9] },
 } satisfies Record<string, Kind>
 

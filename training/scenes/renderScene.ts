@@ -23,7 +23,7 @@ import { croppedView, flatbedView, framedView } from "./views"
 export const UNSEEN_SEED = 100000
 
 const ANY_BACKDROP: BackdropName[] = [
-  ...(Object.keys(BACKDROPS) as BackdropName[]).filter((name) => name !== "lid"),
+  ...(Object.keys(BACKDROPS) as BackdropName[]),
   "wood",
   "wood",
   "wood",
@@ -78,6 +78,7 @@ const drawPhoto = (brush: Brush, random: Random, kind: Kind, frame: Size, sheet:
   }
 
   drawBackdrop(brush, random, frame, backdrop, place)
+  if (subject === "flatbed" && random.chance(0.7)) brush.fill(blend(WHITE, BLACK, random.pick([0, 0, 0.04])))
   if (kind.bandOfSameColor === 1 && !isOnShirt) brush.box(0, 0, LONG_SIDE, LONG_SIDE, cloth, { alpha: 0.85 })
   inPlaneOf(brush, sheet, () => {
     if (isOnShirt) brush.turned([0, 0], random.around(6), () => paintShirt(brush, random, sheet, cloth, has("worn")))
@@ -105,7 +106,7 @@ const drawPhoto = (brush: Brush, random: Random, kind: Kind, frame: Size, sheet:
     )
   if (has("hand")) random.repeat(1, 2, () => addHand(brush, random, place))
   if (backdrop === "desk" || has("pens")) random.repeat(0, 3, () => addPen(brush, random, place))
-  if (backdrop === "blank" || backdrop === "lid") return
+  if (backdrop === "blank") return
   maybeShading(brush, random, 0.4, 0.35)
   if (random.chance(0.3)) addShadow(brush, random, place)
   if (random.chance(0.15)) addGlare(brush, random, place)

@@ -81,7 +81,6 @@ export const drawBackdrop = (brush: Brush, random: Random, frame: Size, backdrop
     // A small patch, mirrored over and over, looks like a carpet.
     const isPhoto =
       backdrop !== "blank" &&
-      backdrop !== "lid" &&
       (maybePhoto(brush, random, { chance: 0.42, span: [800, 3000] }) ||
         maybePhoto(brush, random, { chance: 0.14, span: [120, 600] }))
     if (!isPhoto) BACKDROPS[backdrop](brush, random)
