@@ -25,7 +25,7 @@ const TOO_LARGE = "It holds more than 4 GiB."
 const findManifest = (files: ZippedFile[]): ZippedFile => {
   const manifests = files.filter(({ path }) => path.split("/").pop() === MANIFEST_PATH)
   const topmost = manifests.find(({ path }) => path === MANIFEST_PATH)
-  if (manifests.length === 0) throw new Refusal(`It has no ${MANIFEST_PATH}, so it isn't a Bib Wall backup.`)
+  if (manifests.length === 0) throw new Refusal(`It has no ${MANIFEST_PATH}, so it is damaged or isn't a Bib Wall backup.`)
   if (!topmost && manifests.length > 1) throw new Refusal("It holds several backups. Zip each one on its own.")
   return topmost ?? manifests[0]
 }

@@ -1,8 +1,7 @@
 import { Inflate } from "pako/lib/inflate"
-import { unzipRaw, type ZipEntry } from "unzipit"
 import { crc32 } from "@/utils/crc32"
 import { quoted, Refusal } from "@/backup/refusal"
-import { salvageDirectory, STORED, type DirectoryEntry } from "@/backup/salvageDirectory"
+import { entriesIn, findDirectory, STORED, type DirectoryEntry } from "@/backup/zipDirectory"
 
 /** A file that can be read in pieces, in any order. */
 export interface ByteSource {
@@ -17,20 +16,16 @@ export interface ZippedFile {
   read: () => Promise<Uint8Array>
 }
 
-// unzipit reads the directory, but checks no CRC, and its inflater neither stops at the stated size nor ends on
-// damaged data. So entries are read here, from fields that it keeps to itself. Its version is pinned.
-type ListedEntry = ZipEntry & { compressionMethod: number; _rawEntry: { crc32: number; relativeOffsetOfLocalHeader: number } }
-
 const DEFLATED = 8
 const LOCAL_HEADER_BYTES = 30
 
 // More than any entry or directory within the limits needs.
 const LONGEST_READ = 2 ** 26
 // The directory of the largest backup fits in this.
-const SALVAGED_BYTES = 2 ** 23
+const TAIL_BYTES = 2 ** 23
 
 const readExactly = async (source: ByteSource, offset: number, length: number): Promise<Uint8Array> => {
-  if (offset < 0 || length > LONGEST_READ || offset + length > source.size)
+  if (length > LONGEST_READ || offset + length > source.size)
     throw new Refusal("The file is damaged: its list of contents is wrong.")
   return source.read(offset, length)
 }
@@ -61,26 +56,15 @@ const readEntry = async (source: ByteSource, entry: DirectoryEntry): Promise<Uin
   return bytes
 }
 
+/** Where the end record's figures don't add up, the entries are sought in all of the archive's tail. */
 const readDirectory = async (source: ByteSource): Promise<DirectoryEntry[]> => {
-  const { entries } = await unzipRaw({
-    getLength: async () => source.size,
-    read: (offset, length) => readExactly(source, offset, length),
-  })
-  return (entries as ListedEntry[]).map(({ name, encrypted, compressionMethod, compressedSize, size, _rawEntry }) => ({
-    name,
-    encrypted,
-    compressionMethod,
-    compressedSize,
-    size,
-    crc32: _rawEntry.crc32,
-    start: _rawEntry.relativeOffsetOfLocalHeader,
-  }))
-}
+  const tailStart = Math.max(0, source.size - TAIL_BYTES)
+  const tail = await source.read(tailStart, source.size - tailStart)
+  const place = findDirectory(tail)
+  if (place && place.start + place.length === tailStart + place.end)
+    return entriesIn(await readExactly(source, place.start, place.length))
 
-/** unzipit gives up on the whole directory where one entry is spoiled. */
-const salvage = async (source: ByteSource): Promise<DirectoryEntry[]> => {
-  const length = Math.min(source.size, SALVAGED_BYTES)
-  const entries = salvageDirectory(await source.read(source.size - length, length))
+  const entries = place ? entriesIn(tail) : []
   if (entries.length > 0) return entries
   const startsAsZip = String.fromCharCode(...(await source.read(0, Math.min(2, source.size)))) === "PK"
   throw new Refusal(startsAsZip ? "The file is damaged or was cut short." : "The file isn't a zip archive.")
@@ -88,7 +72,7 @@ const salvage = async (source: ByteSource): Promise<DirectoryEntry[]> => {
 
 /** Reads only the archive's directory. */
 export const listZip = async (source: ByteSource): Promise<ZippedFile[]> => {
-  const entries = await readDirectory(source).catch(() => salvage(source))
+  const entries = await readDirectory(source)
   return entries.map((entry) => ({
     // Some Windows tools write backslashes.
     path: entry.name.replace(/\\/g, "/"),
