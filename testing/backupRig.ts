@@ -1,19 +1,35 @@
 import JSZip from "jszip"
 import { createHash } from "node:crypto"
 import { readFileSync } from "node:fs"
+import { cleanImage } from "@/imaging/cleanImage"
 import { exportBackup } from "@/reducers/exportThunks"
 import { answerSamePerson, chooseBackup, closeImport, importBackup, importTheRest } from "@/reducers/importThunks"
 import { loadCollection } from "@/reducers/startupSlice"
 import { createAppStore } from "@/store/createAppStore"
-import { createTestDevice } from "@testing/device"
+import { wholeImage } from "@/utils/images/wholeImage"
+import { copyStorage, createTestDevice } from "@testing/device"
 import { seedCollection } from "@testing/seeder"
 
 const FILE_COLUMNS = ["fileName", "originalFileName", "thumbnailFileName"]
 
 export const sampleBackup = (path) => readFileSync(`testing/backups/${path}`)
 
-/** The real store on a device, as after a launch. */
-export const launch = async (device = createTestDevice()) => {
+const storageByPlan = new Map()
+
+/** Each plan is seeded once, and every device gets a copy. */
+const seededDevice = async (plan) => {
+  const key = JSON.stringify(plan)
+  if (!storageByPlan.has(key)) {
+    const device = createTestDevice()
+    await seedCollection(device, plan)
+    storageByPlan.set(key, device.storage)
+  }
+  return createTestDevice(copyStorage(storageByPlan.get(key)))
+}
+
+/** The real store on a device, as after a launch. With none given, on an empty one. */
+export const launch = async (givenDevice) => {
+  const device = givenDevice ?? (await seededDevice({ races: [] }))
   const store = createAppStore(device)
   // Loading waits its turn behind the sweep that follows a start or a change.
   const settle = () => store.services.collection.load().catch(() => undefined)
@@ -29,11 +45,14 @@ export const launch = async (device = createTestDevice()) => {
       const asked = {}
       device.picks.push(bytes)
       await store.dispatch(chooseBackup())
-      if (flow().stage === "damaged") asked.damagedPhotoCount = flow().backup.damagedRaceIds.length
+      if (flow().stage === "damaged") asked.damagedPhotoCount = flow().summary.damagedPhotoCount
       await store.dispatch(importTheRest())
       await store.dispatch(importBackup(mode))
-      if (flow().stage === "matching") asked.namesakes = flow().unanswered.map(({ incoming }) => incoming.name)
-      while (flow().stage === "matching") await store.dispatch(answerSamePerson(isSamePerson))
+      while (flow().stage === "matching") {
+        const [{ incoming, present }] = flow().unanswered
+        asked.matches = [...(asked.matches ?? []), `${incoming.name}: ${present.name}`]
+        await store.dispatch(answerSamePerson(isSamePerson))
+      }
       const last = flow()
       await store.dispatch(closeImport())
       await settle()
@@ -47,10 +66,17 @@ export const launch = async (device = createTestDevice()) => {
   }
 }
 
-export const launchWith = async (plan) => {
-  const device = createTestDevice()
-  await seedCollection(device, plan)
-  return launch(device)
+export const launchWith = async (plan) => launch(await seededDevice(plan))
+
+/** With photos of 64 px, for a test that has them cut or shrunk again hundreds of times. */
+export const launchWithSmallPhotos = async (plan) => {
+  const [{ bytes }] = await (await launchWith(plan)).exportFiles()
+  const small = await editedBackup(bytes, async (_, zip) => {
+    for (const file of zip.file(/^images/)) zip.file(file.name, cleanImage(wholeImage(await file.async("uint8array")), 64).bytes)
+  })
+  const app = await launch()
+  await app.importFile(small)
+  return app
 }
 
 /** Every row of a collection, with a hash of each file in place of its name, and the files that no row names. */

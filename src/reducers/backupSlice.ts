@@ -1,15 +1,15 @@
 import { createSlice, type Dispatch, type PayloadAction } from "@reduxjs/toolkit"
-import type { Namesakes } from "@/backup/mergeRunners"
+import type { RunnerMatch } from "@/backup/mergeRunners"
 import { pacedProgress, type Progress } from "@/backup/progress"
-import type { Backup } from "@/backup/readBackup"
+import type { BackupSummary } from "@/services/backup/backupSummary"
 import type { ImportReport } from "@/services/backup/storeBackup"
 import type { ExportedBackup } from "@/services/exportService"
 
-export type { ImportReport }
+export type { BackupSummary, ImportReport }
 
 export type BackupJob = "exporting" | "saving" | "checking" | "importing"
 
-/** The whole state of an export or an import. The services and the picker keep none. */
+/** How far an export or an import has come. The backup that is being imported stays in its service. */
 export type BackupState =
   | { stage: "idle" }
   /** The system's file or folder picker is open. */
@@ -17,9 +17,9 @@ export type BackupState =
   | { stage: "working"; job: BackupJob; fraction: number }
   /** The share sheet has closed, and only the person knows whether the backup went anywhere. */
   | { stage: "confirming"; exported: ExportedBackup }
-  | { stage: "damaged"; backup: Backup }
-  | { stage: "choosing"; backup: Backup }
-  | { stage: "matching"; backup: Backup; unanswered: Namesakes[]; samePeople: Namesakes[] }
+  | { stage: "damaged"; summary: BackupSummary }
+  | { stage: "choosing"; summary: BackupSummary }
+  | { stage: "matching"; unanswered: RunnerMatch[]; samePeople: RunnerMatch[] }
   | { stage: "imported"; report: ImportReport }
   | { stage: "failed"; title: string; reason: string }
 

@@ -1,15 +1,13 @@
-import { namesakesIn, type Namesakes } from "@/backup/mergeRunners"
-import type { Backup } from "@/backup/readBackup"
+import type { RunnerMatch } from "@/backup/mergeRunners"
 import { Refusal } from "@/backup/refusal"
 import { stageReached, startJob, type BackupState } from "@/reducers/backupSlice"
 import { collectionLoaded } from "@/reducers/collectionEvents"
 import type { Thunk } from "@/reducers/thunk"
 import { filterCleared } from "@/reducers/wallSlice"
 import type { ImportChoice } from "@/services/backup/storeBackup"
-import type { Bib, Runner } from "@/types"
 import { explainFailure } from "@/utils/failures"
 
-type ImportThunk = Thunk<Promise<void>, { backup: BackupState; bibs: Bib[]; runners: Runner[]; startup: { status: string } }>
+type ImportThunk = Thunk<Promise<void>, { backup: BackupState; startup: { status: string } }>
 
 const failure = (error: unknown): BackupState =>
   error instanceof Refusal
@@ -25,9 +23,8 @@ export const chooseBackup =
     try {
       const file = await importer.pick()
       if (!file) return void dispatch(stageReached({ stage: "idle" }))
-      // Already frozen, so that Immer doesn't walk every record to freeze it.
-      const backup = Object.freeze(await importer.check(file, startJob(dispatch, "checking")))
-      dispatch(stageReached({ stage: backup.damagedRaceIds.length > 0 ? "damaged" : "choosing", backup }))
+      const summary = await importer.check(file, startJob(dispatch, "checking"))
+      dispatch(stageReached({ stage: summary.damagedPhotoCount > 0 ? "damaged" : "choosing", summary }))
     } catch (error) {
       await importer.release()
       dispatch(stageReached(failure(error)))
@@ -40,11 +37,11 @@ export const importTheRest = (): ImportThunk => async (dispatch, getState) => {
 }
 
 const store =
-  (backup: Backup, choice: ImportChoice): ImportThunk =>
+  (choice: ImportChoice): ImportThunk =>
   async (dispatch, getState, { importer }) => {
     const progress = startJob(dispatch, "importing")
     const isDamaged = getState().startup.status === "failed"
-    const storing = isDamaged ? importer.restore(backup, progress) : importer.store(backup, choice, progress)
+    const storing = isDamaged ? importer.restore(progress) : importer.store(choice, progress)
     await storing.finally(importer.release).then(
       ({ report, collection }) => {
         if (choice.mode === "replace") dispatch(filterCleared())
@@ -56,21 +53,19 @@ const store =
   }
 
 const askOrMerge =
-  (backup: Backup, unanswered: Namesakes[], samePeople: Namesakes[]): ImportThunk =>
+  (unanswered: RunnerMatch[], samePeople: RunnerMatch[]): ImportThunk =>
   async (dispatch) => {
-    if (unanswered.length > 0) dispatch(stageReached({ stage: "matching", backup, unanswered, samePeople }))
-    else await dispatch(store(backup, { mode: "merge", samePeople }))
+    if (unanswered.length > 0) dispatch(stageReached({ stage: "matching", unanswered, samePeople }))
+    else await dispatch(store({ mode: "merge", samePeople }))
   }
 
-/** Merge first asks about each runner whose name the device has. */
+/** Merge first asks about each runner who may be on the device already. */
 export const importBackup =
   (mode: ImportChoice["mode"]): ImportThunk =>
   async (dispatch, getState) => {
-    const { backup: flow, bibs, runners } = getState()
+    const flow = getState().backup
     if (flow.stage !== "choosing") return
-    if (mode === "replace") return dispatch(store(flow.backup, { mode }))
-    const namesakes = namesakesIn(flow.backup, { runners, raceIds: new Set(bibs.map(({ id }) => id)) })
-    return dispatch(askOrMerge(flow.backup, namesakes, []))
+    return dispatch(mode === "replace" ? store({ mode }) : askOrMerge(flow.summary.matches, []))
   }
 
 export const answerSamePerson =
@@ -79,7 +74,9 @@ export const answerSamePerson =
     const flow = getState().backup
     if (flow.stage !== "matching") return
     const [answered, ...unanswered] = flow.unanswered
-    return dispatch(askOrMerge(flow.backup, unanswered, isSame ? [...flow.samePeople, answered] : flow.samePeople))
+    if (!isSame) return dispatch(askOrMerge(unanswered, flow.samePeople))
+    const aboutOthers = unanswered.filter(({ incoming }) => incoming.id !== answered.incoming.id)
+    return dispatch(askOrMerge(aboutOthers, [...flow.samePeople, answered]))
   }
 
 /** Cancels at a question, or dismisses the result. */

@@ -1,9 +1,10 @@
 import * as fc from "fast-check"
 import { gzipSync } from "node:zlib"
 import { crc32 } from "@/utils/crc32"
-import { withDistinctNames } from "@/backup/mergeRunners"
+import { mergeRunners } from "@/backup/mergeRunners"
 import { pacedProgress } from "@/backup/progress"
 import { writeZip } from "@/backup/zipWriter"
+import theme from "@/theme"
 
 test("the checksum is zlib's, at any length and offset", () => {
   fc.assert(
@@ -38,6 +39,13 @@ test("progress is reported once a tenth of a second has passed", async () => {
   expect(fractions).toEqual([0.3, 0.6, 0.9])
 })
 
+const merged = (present, incoming) => {
+  const runners = (list, side) =>
+    list.map((given, index) => ({ id: side + index, name: side + index, color: "#FFA500", ...given }))
+  const here = { runners: runners(present, "here"), runnerIdByRace: new Map() }
+  return mergeRunners({ runners: runners(incoming, "in"), races: [] }, here, []).runners
+}
+
 test.each([
   [["Me"], ["Me"], ["Me (2)"]],
   [["me"], ["ME", "Zoë"], ["ME (2)", "Zoë"]],
@@ -46,6 +54,23 @@ test.each([
   [[], ["Ann", "ann", "Ann"], ["Ann", "ann (2)", "Ann (3)"]],
   [["🏃".repeat(40)], ["🏃".repeat(40)], [`${"🏃".repeat(36)} (2)`]],
 ])("beside %j, incoming runners %j are named %j", (present, incoming, wanted) => {
-  const runners = (names, side) => names.map((name, index) => ({ id: `${side}${index}`, name, color: "#FFA500" }))
-  expect(withDistinctNames(runners(incoming, "in"), runners(present, "here")).map(({ name }) => name)).toEqual(wanted)
+  const named = (names) => names.map((name) => ({ name }))
+  expect(merged(named(present), named(incoming)).map(({ name }) => name)).toEqual(wanted)
+})
+
+const { Orange, Green, Pink, Blue } = theme.runnerColors
+
+test.each([
+  [[Orange], [Orange], [Green]],
+  [[Orange], ["#ffa500", Green], [Pink, Green]],
+  [
+    [Orange, Green],
+    [Green, Orange, "#123456"],
+    [Pink, Blue, "#123456"],
+  ],
+  [[], [Orange, Orange], [Orange, Orange]],
+  [Object.values(theme.runnerColors), [Pink], [Pink]],
+])("beside the colours %j, incoming %j become %j", (present, incoming, wanted) => {
+  const colored = (colors) => colors.map((color) => ({ color }))
+  expect(merged(colored(present), colored(incoming)).map(({ color }) => color)).toEqual(wanted)
 })

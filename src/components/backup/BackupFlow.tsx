@@ -34,11 +34,11 @@ const BackupFlow = (): ReactElement | null => {
     case "confirming":
       return <SavedQuestion />
     case "damaged":
-      return <DamageNotice backup={flow.backup} />
+      return <DamageNotice summary={flow.summary} />
     case "choosing":
-      return <ImportChoice backup={flow.backup} />
+      return <ImportChoice summary={flow.summary} />
     case "matching":
-      return <SamePersonQuestion key={flow.unanswered.length} backup={flow.backup} namesakes={flow.unanswered[0]} />
+      return <SamePersonQuestion key={flow.unanswered.length} match={flow.unanswered[0]} />
     case "imported":
       return <ImportResult title="Backup imported" lines={reportLines(flow.report)} />
     case "failed":

@@ -1,20 +1,13 @@
 import type { ReactElement } from "react"
-import type { Backup } from "@/backup/readBackup"
 import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch } from "@/hooks/storeHooks"
+import type { BackupSummary } from "@/reducers/backupSlice"
 import { closeImport, importTheRest } from "@/reducers/importThunks"
 import { countText } from "@/utils/numbers"
 
-const DamageNotice = ({
-  backup: {
-    damagedRaceIds: { length: damagedPhotoCount },
-    races,
-  },
-}: {
-  backup: Backup
-}): ReactElement => {
+const DamageNotice = ({ summary: { damagedPhotoCount, bibCount } }: { summary: BackupSummary }): ReactElement => {
   const dispatch = useAppDispatch()
   const cancel = (): void => void dispatch(closeImport())
   return (
@@ -28,7 +21,7 @@ const DamageNotice = ({
         </>
       }
     >
-      <AppText>{`The rest of this backup is sound, with the details of its ${countText(races.length, "race")}.`}</AppText>
+      <AppText>{`The rest of this backup is sound, with the details of its ${countText(bibCount, "race")}.`}</AppText>
       <AppText>
         A bib without its photo is cut again from the original, or keeps the photo on this device. Failing both, it becomes a
         Classic bib.

@@ -1,31 +1,28 @@
 import type { ReactElement } from "react"
-import type { Namesakes } from "@/backup/mergeRunners"
-import type { Backup } from "@/backup/readBackup"
+import type { RunnerMatch } from "@/backup/mergeRunners"
 import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { answerSamePerson, closeImport } from "@/reducers/importThunks"
 import { selectAllBibs } from "@/reducers/selectors"
-import type { Race, Runner } from "@/types"
 import { countText } from "@/utils/numbers"
 import { isolated } from "@/utils/textDirection"
 
-interface Props {
-  backup: Backup
-  namesakes: Namesakes
-}
-
-const racesText = (races: Race[], { id }: Runner): string =>
-  countText(races.filter(({ runnerId }) => runnerId === id).length, "race")
-
-const SamePersonQuestion = ({ backup, namesakes: { incoming, present } }: Props): ReactElement => {
+const SamePersonQuestion = ({
+  match: { incoming, present, isByName, incomingRaceCount },
+}: {
+  match: RunnerMatch
+}): ReactElement => {
   const dispatch = useAppDispatch()
   const bibs = useAppSelector(selectAllBibs)
+  const presentRaces = countText(bibs.filter(({ runnerId }) => runnerId === present.id).length, "race")
+  const incomingRaces = countText(incomingRaceCount, "race")
+  const [incomingName, presentName] = [incoming, present].map(({ name }) => `“${isolated(name)}”`)
   const cancel = (): void => void dispatch(closeImport())
   return (
     <Dialog
-      title={`Is “${isolated(incoming.name)}” the same person?`}
+      title={`Is ${incomingName} the same person${isByName ? "" : ` as ${presentName}`}?`}
       onDismiss={cancel}
       actions={
         <>
@@ -36,7 +33,9 @@ const SamePersonQuestion = ({ backup, namesakes: { incoming, present } }: Props)
       }
     >
       <AppText>
-        {`A runner of that name has ${racesText(bibs, present)} on this device, and one has ${racesText(backup.races, incoming)} in the backup.`}
+        {isByName
+          ? `A runner of that name has ${presentRaces} on this device, and one has ${incomingRaces} in the backup.`
+          : `${incomingName} has ${incomingRaces} in the backup. Those that are on this device already belong to ${presentName}.`}
       </AppText>
       <AppText>
         The same person gets all these races, with one set of bests. Someone else is added as a runner of their own.

@@ -1,13 +1,15 @@
+import { randomUUID } from "node:crypto"
 import { cutShort } from "@testing/backupImages"
-import { contentsOf, editedBackup, launch, launchWith, sampleBackup } from "@testing/backupRig"
+import { contentsOf, editedBackup, launch, launchWithSmallPhotos, sampleBackup, storedFiles } from "@testing/backupRig"
 import { copyStorage, createTestDevice } from "@testing/device"
 import { VARIED_RACES } from "@testing/variedRaces"
 
 const PLAIN = sampleBackup("same/plain.zip")
 
-let start, damagedBackup
+let start, lastBackup, damagedBackup
 beforeAll(async () => {
-  start = (await launchWith(VARIED_RACES)).device
+  start = (await launchWithSmallPhotos(VARIED_RACES)).device
+  lastBackup = (await launchCopy(start)).store.getState().lastBackup
   // Of the three photos one is cut again, one keeps the device's own, and one loses its original.
   damagedBackup = await editedBackup((await (await launchCopy(start)).exportFiles())[0].bytes, async ({ images }, zip) => {
     const [first, second, third] = images.filter(({ kind }) => kind === "PHOTO")
@@ -61,7 +63,7 @@ describe.each([{ kill: false }, { kill: true }])("a failure at each write (%j)",
       (app) => app.exportFiles(),
       (app, shared) => {
         if (shared) return expect(app.store.getState().banner.tone).toBe("success")
-        expect(app.store.getState().lastBackup).toEqual({ madeAt: null, changedCount: 4 })
+        expect(app.store.getState().lastBackup).toEqual(lastBackup)
         expect(app.device.shareFolders.backups.files.size).toBe(0)
         expect(app.store.getState()).toMatchObject({ banner: { tone: "failure" }, backup: { stage: "idle" } })
       },
@@ -86,7 +88,15 @@ describe("a full disk", () => {
     // Without the free pages that reserving the journal leaves, which would hold the whole import.
     database.exec("VACUUM")
     database.exec(`PRAGMA max_page_count = ${database.exec("PRAGMA page_count")[0].values[0][0] + 16}`)
-    expect((await app.importFile(sampleBackup("family.zip"), "replace")).reason).toBe("Not enough space")
+    // Each bib brings its thumbnail, so nothing has to be drawn.
+    const large = await editedBackup((await app.exportFiles())[0].bytes, (manifest) => {
+      const photo = manifest.images.find(({ kind }) => kind === "PHOTO")
+      manifest.races = Array.from({ length: 50 }, () => ({ ...manifest.races[0], id: randomUUID(), notes: "x".repeat(2000) }))
+      manifest.images = manifest.races.map(({ id }) => ({ ...photo, id, raceId: id }))
+    })
+    const write = jest.spyOn(storedFiles(app), "set")
+    expect((await app.importFile(large, "replace")).reason).toBe("Not enough space")
+    expect(new Set(write.mock.calls.map(([name]) => name)).size).toBe(150)
     expect(contentsOf(app.device)).toEqual(contentsOf(start))
   })
 })

@@ -1,5 +1,6 @@
 import { readdirSync } from "node:fs"
 import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
+import { editBib } from "@/reducers/bibsSlice"
 import { chooseBackup, closeImport, importBackup } from "@/reducers/importThunks"
 import { filterApplied, searchChanged } from "@/reducers/wallSlice"
 import { wholeImage } from "@/utils/images/wholeImage"
@@ -71,7 +72,10 @@ test("the counts come before any change, and cancelling drops the picker's copy"
   const { device, store } = await launch()
   device.picks.push(PLAIN)
   await store.dispatch(chooseBackup())
-  expect(store.getState().backup).toMatchObject({ stage: "choosing", backup: { races: { length: 7 }, runners: { length: 3 } } })
+  expect(store.getState().backup).toMatchObject({
+    stage: "choosing",
+    summary: { bibCount: 7, soundPhotoCount: 6, runnerCount: 3 },
+  })
   await store.dispatch(closeImport())
   await store.dispatch(importBackup("merge"))
   expect(contentsOf(device).races).toEqual([])
@@ -116,11 +120,52 @@ describe("Merge", () => {
     const app = await launchWith({ races: [{ name: "New phone 10K", finishSeconds: 1700 }] })
     const [me] = app.store.getState().runners
     const result = await app.importFile(PLAIN, "merge", { isSamePerson: true })
-    expect(result).toMatchObject({ namesakes: ["Me"], report: { addedBibs: 7, addedRunners: 2, renamed: [] } })
+    expect(result).toMatchObject({
+      matches: ["Me: Me"],
+      report: { addedBibs: 7, addedRunners: 2, skippedRunners: 0, renamed: [] },
+    })
     const { races, bests } = contentsOf(app.device)
     expect(races.filter(({ runnerId }) => runnerId === me.id)).toHaveLength(6)
     expect(bests.filter(({ distanceCategory }) => distanceCategory === "10K")).toMatchObject([{ finishSeconds: 1700 }])
     expect(await app.importFile(PLAIN)).toEqual({ stage: "imported", report: expect.objectContaining({ addedRunners: 0 }) })
+  })
+
+  describe("of a later backup, after Same person and a new name", () => {
+    const start = async () => {
+      const app = await launchWith({ count: 1 })
+      const earlier = await editedBackup(PLAIN, (manifest) => {
+        const { id } = manifest.races.pop()
+        manifest.images = manifest.images.filter(({ raceId }) => raceId !== id)
+      })
+      await app.importFile(earlier, "merge", { isSamePerson: true })
+      const me = app.store.getState().runners.find(({ name }) => name === "Me")
+      await app.store.services.runners.save({ ...me, name: "Anna" })
+      return { app, id: me.id, addMe: () => app.store.services.runners.save({ id: null, name: "Me", color: "#123456" }) }
+    }
+
+    test("asks about the runner who has the earlier races, and about no other once that is the one", async () => {
+      const { app, id, addMe } = await start()
+      await addMe()
+      const result = await app.importFile(PLAIN, "merge", { isSamePerson: true })
+      expect(result).toMatchObject({ matches: ["Me: Anna"], report: { addedBibs: 1, addedRunners: 0, skippedRunners: 2 } })
+      expect(app.store.getState().bibs.filter(({ runnerId }) => runnerId === id)).toHaveLength(6)
+    })
+
+    test("goes on to the runner of that name where it is someone else", async () => {
+      const { app, addMe } = await start()
+      await addMe()
+      const renamed = [{ from: "Me", to: "Me (2)" }]
+      expect(await app.importFile(PLAIN)).toMatchObject({ matches: ["Me: Anna", "Me: Me"], report: { renamed } })
+    })
+
+    test("doesn't ask where the earlier races are spread over several runners", async () => {
+      const { app, id } = await start()
+      const { bibs, runners } = app.store.getState()
+      const bib = bibs.find(({ name }) => name === "Castle Park 10K")
+      expect(bib.runnerId).toBe(id)
+      await app.store.dispatch(editBib(bib.id, { details: bib, runnerId: runners.find(({ name }) => name === "Zoë").id }))
+      expect(await app.importFile(PLAIN)).toEqual({ stage: "imported", report: expect.objectContaining({ addedRunners: 1 }) })
+    })
   })
 
   test("says who was renamed, and doesn't bring back a runner whose races were handed over", async () => {

@@ -3,7 +3,15 @@ import { randomUUID } from "node:crypto"
 import { readdirSync } from "node:fs"
 import { readBackup } from "@/backup/readBackup"
 import { wholeImage } from "@/utils/images/wholeImage"
-import { contentsOf, editedBackup, launch, launchWith, sampleBackup, storedFiles } from "@testing/backupRig"
+import {
+  contentsOf,
+  editedBackup,
+  launch,
+  launchWith,
+  launchWithSmallPhotos,
+  sampleBackup,
+  storedFiles,
+} from "@testing/backupRig"
 import { sourceOver } from "@testing/device"
 import { seededRandom } from "@testing/seededRandom"
 import { VARIED_RACES } from "@testing/variedRaces"
@@ -139,13 +147,13 @@ test("refuses a manifest that isn't JSON, and an archive of several backups", as
 test.each(["STORE", "DEFLATE"])(
   "a cut or corrupted archive (%s) ends in a refusal, the right data or a rescue that says what it lost",
   async (compression) => {
-    const source = await launchWith({ races: VARIED_RACES.races.slice(0, 2) })
+    const source = await launchWithSmallPhotos({ races: VARIED_RACES.races.slice(0, 2) })
     const [{ bytes: exported }] = await source.exportFiles()
     const whole = compression === "STORE" ? exported : await editedBackup(exported, () => undefined, compression)
     const rightData = contentsOf(source.device)
     const random = seededRandom(42195)
     const below = (end) => Math.floor(random() * end)
-    // Half of the damage lands in the headers and the directory, which are a sliver of the file.
+    // Half of the damage lands in the headers and the directory.
     const headers = [...whole.toString("latin1").matchAll(/PK[\x01\x03\x05]/g)].map(({ index }) => index)
     const place = () =>
       random() < 0.5 ? below(whole.length) : Math.min(headers[below(headers.length)] + below(90), whole.length - 1)
@@ -162,8 +170,9 @@ test.each(["STORE", "DEFLATE"])(
       images.filter(({ raceId }) => !lostIds.includes(raceId)).map(({ thumbnailFileName, ...image }) => image)
 
     const outcomes = { whole: 0, rescued: 0, refused: 0 }
+    // A refusal leaves the device empty, so it serves again.
+    let target = await launch()
     for (let round = 0; round < 400; round++) {
-      const target = await launch()
       const damaged = damages[round % damages.length](Buffer.from(whole), place())
       const { stage, title, report, damagedPhotoCount = 0 } = await target.importFile(damaged)
       const stored = contentsOf(target.device)
@@ -176,6 +185,7 @@ test.each(["STORE", "DEFLATE"])(
       expect(lostIds).toHaveLength(damagedPhotoCount)
       expect({ ...stored, images: imagesOf(stored, lostIds) }).toEqual({ ...rightData, images: imagesOf(rightData, lostIds) })
       expect([...storedFiles(target).values()].every(wholeImage)).toBe(true)
+      target = await launch()
     }
     expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(10)
   },

@@ -1,5 +1,6 @@
 import { deleteBib, editBib, replaceImage, setFavorite } from "@/reducers/bibsSlice"
 import { saveBackupToFolder } from "@/reducers/exportThunks"
+import { chooseBackup, closeImport } from "@/reducers/importThunks"
 import { selectIsBackupDue } from "@/reducers/lastBackupSlice"
 import { switchUnit } from "@/reducers/settingsSlice"
 import { addBib } from "@testing/addBib"
@@ -45,6 +46,20 @@ test("an imported backup is the last one only where it holds every bib", async (
   expect(lastBackupOf(app)).toEqual({ madeAt: null, changedCount: 9 })
   await app.importFile(PLAIN, "replace")
   expect(lastBackupOf(app)).toEqual({ madeAt: exportedAt, changedCount: 0 })
+})
+
+test("an import counts the bibs that neither it nor the last backup holds", async () => {
+  const app = await launchWith({ count: 2 })
+  const counts = []
+  const steps = [() => app.importFile(PLAIN), app.exportFiles, () => app.store.dispatch(addBib(ENTRY))]
+  for (const step of steps) {
+    await step()
+    app.device.picks.push(PLAIN)
+    await app.store.dispatch(chooseBackup())
+    counts.push(app.store.getState().backup.summary.unsavedBibCount)
+    await app.store.dispatch(closeImport())
+  }
+  expect(counts).toEqual([2, 0, 1])
 })
 
 test("the parts of one backup count as that backup", async () => {

@@ -22,7 +22,7 @@ test("nothing is imported before the damage has been accepted", async () => {
   const { device, store } = await launch()
   device.picks.push(sampleBackup("rescued/damaged-photo.zip"))
   for (const step of [chooseBackup(), importBackup("replace")]) await store.dispatch(step)
-  expect(store.getState().backup.stage).toBe("damaged")
+  expect(store.getState().backup).toMatchObject({ stage: "damaged", summary: { damagedPhotoCount: 1, soundPhotoCount: 5 } })
   await store.dispatch(closeImport())
   expect([contentsOf(device).races, device.backupPicker.copies]).toEqual([[], []])
 })

@@ -1,20 +1,22 @@
-import { mergeRunners, type Namesakes } from "@/backup/mergeRunners"
+import { mergeRunners, NOTHING_PRESENT, type RunnerMatch } from "@/backup/mergeRunners"
 import { mapInTurn, stretchOf, type Progress } from "@/backup/progress"
 import type { Backup } from "@/backup/readBackup"
-import { deleteCollection, selectIds } from "@/database/backupQueries"
+import { deleteCollection, selectImageIds } from "@/database/backupQueries"
 import { recomputeBests } from "@/database/bestTable"
 import { inTransaction } from "@/database/connection"
+import { deleteOrphanedDrafts } from "@/database/draftTable"
 import { putImages } from "@/database/imageTable"
 import { putLastBackup, selectLastBackup } from "@/database/lastBackupTable"
 import { putRaces } from "@/database/raceTable"
-import { putRunners, selectRunners } from "@/database/runnerTable"
+import { putRunners } from "@/database/runnerTable"
 import { readCollection, readSettings, type Collection } from "@/services/collectionService"
 import type { Device } from "@/services/device"
+import { readPresent } from "@/services/backup/backupSummary"
 import { importedImage, type Rescue } from "@/services/backup/importedImages"
 import { requireSpace, writeNewFiles, type NewFile, type CollectionFiles } from "@/services/storage/collectionFiles"
 import type { BibImage, Race } from "@/types"
 
-export type ImportChoice = { mode: "merge"; samePeople: Namesakes[] } | { mode: "replace" }
+export type ImportChoice = { mode: "merge"; samePeople: RunnerMatch[] } | { mode: "replace" }
 
 export interface RescuedBib {
   race: Race
@@ -89,14 +91,15 @@ export const storeBackup = async (
 ): Promise<StoredBackup> => {
   const { sql } = collection
   const isMerge = choice.mode === "merge"
-  const keptIds = async (table: "races" | "images"): Promise<Set<string>> => (isMerge ? selectIds(sql, table) : new Set())
-  const present = { runners: isMerge ? await selectRunners(sql) : [], raceIds: await keptIds("races") }
-  const { runners, races } = mergeRunners(backup, present, isMerge ? choice.samePeople : [])
+  const present = isMerge ? await readPresent(sql) : NOTHING_PRESENT
+  const samePeople = isMerge ? choice.samePeople : []
+  const takenImageIds = isMerge ? await selectImageIds(sql) : new Set<string>()
+  const { runners, races } = mergeRunners(backup, present, samePeople)
   const writing = stretchOf(progress, 0, FILES_FRACTION)
-  const { images, rescued } = await writeFiles(device, collection, backup, races, await keptIds("images"), writing)
+  const { images, rescued } = await writeFiles(device, collection, backup, races, takenImageIds, writing)
 
   // Where every bib comes from this backup, or from another of its parts, it is the collection's last backup.
-  const isLastBackup = present.raceIds.size === 0 || (await selectLastBackup(sql)).madeAt === backup.exportedAt
+  const isLastBackup = present.runnerIdByRace.size === 0 || (await selectLastBackup(sql)).madeAt === backup.exportedAt
   const rescuedIds = new Set(rescued.map(({ race }) => race.id))
   const soundIds = races.map(({ id }) => id).filter((id) => !rescuedIds.has(id))
 
@@ -105,6 +108,7 @@ export const storeBackup = async (
     () => putRunners(sql, runners),
     () => putRaces(sql, races),
     () => putImages(sql, images),
+    () => deleteOrphanedDrafts(sql),
     () => recomputeBests(sql),
     async () => isLastBackup && putLastBackup(sql, backup.exportedAt, soundIds),
   ]
@@ -118,12 +122,12 @@ export const storeBackup = async (
     addedBibs: races.length,
     skippedBibs: backup.races.length - races.length,
     addedRunners: runners.length,
-    skippedRunners: backup.runners.length - runners.length,
+    skippedRunners: backup.runners.length - runners.length - samePeople.length,
     renamed: runners
       .map(({ id, name }) => ({ from: givenNames.get(id) ?? name, to: name }))
       .filter(({ from, to }) => from !== to),
     rescued,
-    skippedDamaged: backup.races.filter(({ id }) => damagedIds.has(id) && present.raceIds.has(id)),
+    skippedDamaged: backup.races.filter(({ id }) => damagedIds.has(id) && present.runnerIdByRace.has(id)),
   }
   return { report, collection: stored }
 }
