@@ -4,9 +4,9 @@ const { launchOptions } = require("./testing/chromium")
 module.exports = defineConfig({
   testDir: "e2e",
   tsconfig: "tsconfig.json",
-  globalSetup: "./e2e/support/forgetSeeds.ts",
   fullyParallel: true,
-  workers: 2,
+  // A test waits for animations about as long as it computes.
+  workers: "100%",
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

@@ -46,7 +46,7 @@ for (const [timezoneId, locale, typed, picked, shown] of [
   ["Pacific/Kiritimati", "de-DE", "31. Dezember 2006", ["2006", "Dez", "31"], "31.12.2006"],
 ]) {
   test.describe(`in ${timezoneId}`, () => {
-    test.use({ timezoneId, locale })
+    test.use({ timezoneId, locale, hasOwnProfile: true })
     test(`${typed} is picked in three taps, and stays in its year`, async ({ app, page }) => {
       await page.clock.setSystemTime("2027-06-15")
       await openForm(app)

@@ -1,12 +1,12 @@
 // Reads and writes what the web build stores, from a blank page of the same origin.
 import { execFileSync } from "node:child_process"
 import { createHash } from "node:crypto"
-import { existsSync, mkdirSync, readFileSync } from "node:fs"
+import { existsSync, mkdirSync, readdirSync, readFileSync } from "node:fs"
 import { dirname, resolve } from "node:path"
 import { deserialize } from "node:v8"
 import loadSqlJs from "sql.js"
 
-export const SEED_CACHE = ".cache/seeds"
+const SEED_CACHE = ".cache/seeds"
 const COLLECTION = "bibwall-1"
 
 // expo-sqlite keeps each database in a file with a random name, behind a header that holds its real one.
@@ -18,14 +18,28 @@ const findDatabase = `async (collection) => {
 }`
 const HEADER_BYTES = 4096
 
-export const leaveApp = async (page) => {
-  await page.goto(new URL("/metadata.json", page.url()).href)
+export const leaveApp = async (page, origin = page.url()) => {
+  await page.goto(new URL("/metadata.json", origin).href)
   await page.evaluate(() => navigator.locks.request("bibwall", () => undefined))
+}
+
+const versions = new Map()
+
+/** A seed is kept between runs, until the code that could have made it changes. */
+const versionOf = (project) => {
+  if (!versions.has(project)) {
+    const hash = createHash("sha1").update(readFileSync(resolve(project, "package-lock.json")))
+    for (const folder of ["src", "testing"].map((name) => resolve(project, name)))
+      for (const file of readdirSync(folder, { recursive: true }).sort())
+        if (/\.(ts|js)$/.test(file)) hash.update(readFileSync(resolve(folder, file)))
+    versions.set(project, hash.digest("hex"))
+  }
+  return versions.get(project)
 }
 
 /** See seedCollection for the plan. The code in the `project` folder stores it, so that an older release can open it. */
 export const seeded = (plan, project = ".") => {
-  const file = resolve(project, SEED_CACHE, createHash("sha1").update(JSON.stringify(plan)).digest("hex"))
+  const file = resolve(project, SEED_CACHE, versionOf(project), createHash("sha1").update(JSON.stringify(plan)).digest("hex"))
   mkdirSync(dirname(file), { recursive: true })
   if (!existsSync(file))
     execFileSync(process.execPath, ["scripts/run.mjs", "testing/seedToFile.ts", JSON.stringify(plan), file], {
@@ -35,7 +49,7 @@ export const seeded = (plan, project = ".") => {
   return deserialize(readFileSync(file))
 }
 
-/** The app must have started once. */
+/** In place of the one that is there. */
 export const writeDatabase = (page, bytes) =>
   page.evaluate(
     async ([finder, collection, position, base64]) => {
@@ -77,9 +91,34 @@ export const writeImages = async (page, images) => {
   }
 }
 
-/** Replaces the collection of an app that has started once. The page is left outside the app. */
-export const plant = async (page, { database, images }) => {
-  await leaveApp(page)
+const readPoolHeaders = async (size) => {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite")
+  return Array.fromAsync(pool.values(), async (handle) =>
+    String.fromCharCode(...new Uint8Array(await (await handle.getFile()).slice(0, size).arrayBuffer())),
+  )
+}
+
+const createMissingPool = async (headers) => {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite", { create: true })
+  if (!(await pool.keys().next()).done) return
+  for (const [index, header] of headers.entries()) {
+    const stream = await (await pool.getFileHandle(`planted-${index}`, { create: true })).createWritable()
+    await stream.write(Uint8Array.from(header, (character) => character.charCodeAt(0)))
+    await stream.close()
+  }
+}
+
+let poolHeaders
+
+/**
+ * Stores a collection where the app will find it, and leaves the page outside the app. `launch` is called once in a process,
+ * to learn how expo-sqlite lays out its files.
+ */
+export const plant = async (page, origin, { database, images }, launch) => {
+  if (!poolHeaders) await launch()
+  await leaveApp(page, origin)
+  poolHeaders ??= await page.evaluate(readPoolHeaders, HEADER_BYTES)
+  await page.evaluate(createMissingPool, poolHeaders)
   await writeDatabase(page, database)
   await writeImages(page, images)
 }

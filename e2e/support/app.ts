@@ -1,6 +1,6 @@
-import { test as base, expect } from "@playwright/test"
+import { expect } from "@playwright/test"
 import { plant, seeded } from "@testing/browserStorage"
-import { serveBuild } from "@testing/webServer"
+import { test as base } from "./warmBrowser"
 
 // react-native-web says this once for any library that asks for the phones' animation driver.
 const HARMLESS = /useNativeDriver` is not supported/
@@ -23,8 +23,7 @@ export const driverFor = (page, origin) => {
     },
     /** Starts with a collection. See seedCollection for the plan. */
     startWith: async (plan, project) => {
-      await app.start()
-      await plant(page, seeded(plan, project))
+      await plant(page, origin, seeded(plan, project), app.start)
       await app.start()
       await app.tiles.first().waitFor()
     },
@@ -63,17 +62,6 @@ export const driverFor = (page, origin) => {
 
 /** Every test also fails on a console error or warning, and on any request that leaves the app's own origin. */
 export const test = base.extend({
-  build: [undefined, { option: true, scope: "worker" }],
-
-  origin: [
-    async ({ build }, provide) => {
-      const server = await serveBuild(build)
-      await provide(server.origin)
-      server.close()
-    },
-    { scope: "worker" },
-  ],
-
   complaints: async ({ page, origin }, provide) => {
     const complaints = []
     page.on("pageerror", (error) => complaints.push(String(error)))
