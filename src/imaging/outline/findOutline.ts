@@ -1,5 +1,6 @@
 import type { Corners, Point } from "@/types"
 import { areaOf, clampToPhoto, scalePoint } from "@/utils/shape/geometry"
+import { SMALLEST_AREA } from "@/utils/shape/outline"
 import { searchEdge, type FoundEdge } from "./edgeSearch"
 import { finishEdge, normalised } from "./finishEdge"
 import { standoutOval, type Overview } from "./overview"
@@ -18,8 +19,8 @@ const SHRINKING_COST = 0.6
 const GROWING_COST = 0.1
 /** Areas that differ by less than this fraction are one outline. */
 const SAME_AREA = 0.02
-/** Of the photo's area. Anything smaller is more often a digit or a logo. */
-const SMALLEST_AREA = 0.03
+/** Of the photo's area. No smaller guess grows into an outline that is large enough. */
+const SMALLEST_GUESS = 0.6 * SMALLEST_AREA
 
 export const sizeOfBib = (points: Point[]): number => Math.sqrt(areaOf(points))
 
@@ -30,12 +31,12 @@ function* widened(overview: Overview, points: Point[]): Generator<void, Point[]>
   return joined(yield* searchFrom(overview, points, "wide")).points
 }
 
-/** The bib's outline from 0 to 1, clockwise, or null when unsure. `corners` are the corner detector's. */
+/** The bib's outline from 0 to 1, clockwise, or null when unsure or too small. `corners` are the corner detector's. */
 export function* findOutline(overview: Overview, corners: Corners | null): Generator<void, Point[] | null> {
   const quad = corners?.map((corner) => scalePoint(clampToPhoto(corner), overview))
   let best = { points: [] as Point[], score: 0, support: 0 }
   function* tryGuess(guess: Point[]): Generator<void, void> {
-    if (areaOf(guess) < SMALLEST_AREA * overview.width * overview.height) return
+    if (areaOf(guess) < SMALLEST_GUESS * overview.width * overview.height) return
     const edge = yield* searchFrom(overview, guess, "near")
     const { points } = joined(edge)
     const growth = quad ? areaOf(points) / areaOf(quad) - 1 : Infinity
@@ -57,5 +58,7 @@ export function* findOutline(overview: Overview, corners: Corners | null): Gener
   // Rays from an outline meet a notch or a tip more squarely than those from a guess did.
   if (!isSettled()) yield* tryGuess(best.points)
   const { points } = best
-  return normalised(yield* finishEdge(overview, { points, isClosed: true }, REACHES.near * sizeOfBib(points)), true, overview)
+  const finished = yield* finishEdge(overview, { points, isClosed: true }, REACHES.near * sizeOfBib(points))
+  const outline = normalised(finished, true, overview)
+  return areaOf(outline) < SMALLEST_AREA ? null : outline
 }

@@ -1,10 +1,9 @@
 import { BlendMode, Skia } from "@shopify/react-native-skia"
 import * as fc from "fast-check"
 import { drawOffscreen, encodeImage, withSkia } from "@/imaging/canvas"
-import { distanceToSegment } from "@/imaging/outline/curves"
 import { analysePhoto } from "@/imaging/photoAnalysis"
 import type { EncodedImage, ImageExtension, Point, Size } from "@/types"
-import { distanceBetween, isOnPhoto, normalisePoint, scalePoint } from "@/utils/shape/geometry"
+import { distanceBetween, distanceToSegment, isOnPhoto, normalisePoint, scalePoint } from "@/utils/shape/geometry"
 import { spreadEvenly } from "@/utils/shape/outline"
 import { DIE_CUTS, type DieCutName } from "@training/outlines/dieCuts"
 import { FINGERTIP, heartAt, unsteadyFinger } from "@training/outlines/fingers"
@@ -62,6 +61,19 @@ describe("outline", () => {
 
   it("takes in a white margin", async () => {
     expect(strayPercent(await analyse(marginedBib).outline(), onPhoto(CORNERS))).toBeLessThan(0.5)
+  })
+
+  it.each([
+    [4.7, false],
+    [5.3, true],
+  ])("for a bib that covers %d%% of the photo, is offered: %s", async (percent, isOffered) => {
+    const height = (percent / 100) * PHOTO.height * (PHOTO.width / 180)
+    const small = paint((brush) => {
+      brush.fill(TABLE)
+      brush.box(310, 230, 180, height, WHITE)
+      brush.text("418", 400, 320, 70, BLACK)
+    })
+    expect((await analyse(small).outline()) !== null).toBe(isOffered)
   })
 
   it.each([
