@@ -2,12 +2,12 @@
 import { readFileSync } from "node:fs"
 import { deserialize } from "node:v8"
 import { findCorners } from "@/imaging/detect/findCorners"
-import { runAtOnce } from "@/imaging/stages"
 import { findCutOutOutline } from "@/imaging/outline/cutOutOutline"
 import { findOutline } from "@/imaging/outline/findOutline"
 import { surveyPhoto } from "@/imaging/outline/overview"
 import { snapPath } from "@/imaging/outline/snapPath"
 import type { Point } from "@/types"
+import { runAtOnce } from "@testing/runAtOnce"
 import { FINGERTIP } from "@training/outlines/fingers"
 import type { Task } from "./withoutJit"
 

@@ -2,10 +2,10 @@ import { existsSync, readFileSync } from "node:fs"
 import { basename, dirname, join } from "node:path"
 import { decodeImage, withSkia } from "@/imaging/canvas"
 import type { Pixels } from "@/imaging/pixels"
-import { runAtOnce } from "@/imaging/stages"
-import { workingPixels } from "@/imaging/detectCorners"
 import { pyramidOf, type Pyramid } from "@/imaging/outline/pyramid"
 import type { Point } from "@/types"
+import { runAtOnce } from "@testing/runAtOnce"
+import { workingPixels } from "@testing/workingPixels"
 import { runWithoutJit } from "../cornersWithoutJit"
 
 export interface Task {

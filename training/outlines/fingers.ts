@@ -1,6 +1,7 @@
-import { blur, resample } from "@/imaging/outline/curves"
+import { resample } from "@/imaging/outline/curves"
 import type { Point, Size } from "@/types"
 import { meanOf, scalePoint } from "@/utils/shape/geometry"
+import { blur } from "@/utils/shape/smoothing"
 import type { Random } from "@training/scenes/random"
 
 /** Half of a 44-point touch target, on a photo shown about 440 points long. */

@@ -1,6 +1,7 @@
+import { blur, pointAt, type Curve } from "@/utils/shape/smoothing"
 import { sampleBand, type Band, type Ray } from "./band"
 import { candidatesOn, CONTEXT_CELLS, slopesOf, type Candidate } from "./candidates"
-import { blur, directionBetween, curveLength, pointAt, resample, type Curve } from "./curves"
+import { directionBetween, curveLength, resample } from "./curves"
 import { describer } from "./features"
 import { addNeighbours } from "./neighbours"
 import { logOdds, probabilitiesOf, type Network } from "./network"

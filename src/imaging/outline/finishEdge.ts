@@ -1,7 +1,7 @@
 import type { Point, Size } from "@/types"
 import { clampToPhoto, normalisePoint } from "@/utils/shape/geometry"
 import { closePath } from "@/utils/shape/outline"
-import type { Curve } from "./curves"
+import type { Curve } from "@/utils/shape/smoothing"
 import { searchEdge, SEARCHES } from "./edgeSearch"
 import type { Overview } from "./overview"
 import { scissorLine } from "./scissors"

@@ -1,7 +1,8 @@
 import type { Point } from "@/types"
 import { clamp } from "@/utils/numbers"
-import { distanceBetween, pointBetween } from "@/utils/shape/geometry"
-import { blur, directionBetween, distanceToSegment, pointAt, resample, simplify, smooth, type Curve } from "./curves"
+import { distanceBetween, distanceToSegment, pointBetween } from "@/utils/shape/geometry"
+import { blur, pointAt, type Curve } from "@/utils/shape/smoothing"
+import { directionBetween, resample, simplify, smooth } from "./curves"
 import { cornerBetween } from "./stretches"
 
 /** All in steps of the resampled curve. A corner's tip is left out of its arms, since sampling has blunted it. */

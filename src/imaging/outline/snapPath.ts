@@ -1,6 +1,7 @@
 import type { Point } from "@/types"
 import { scalePoint } from "@/utils/shape/geometry"
-import { isClockwise, curveLength, reversed, type Curve } from "./curves"
+import type { Curve } from "@/utils/shape/smoothing"
+import { isClockwise, curveLength, reversed } from "./curves"
 import { searchEdge } from "./edgeSearch"
 import { sizeOfBib } from "./findOutline"
 import { finishEdge, normalised } from "./finishEdge"

@@ -1,7 +1,8 @@
 import type { Point } from "@/types"
-import { distanceBetween, pointBetween } from "@/utils/shape/geometry"
+import { distanceBetween, distanceToSegment, pointBetween } from "@/utils/shape/geometry"
+import { pointAt, type Curve } from "@/utils/shape/smoothing"
 import type { Candidate } from "./candidates"
-import { directionBetween, distanceToSegment, pointAt, type Curve } from "./curves"
+import { directionBetween } from "./curves"
 import type { FoundEdge } from "./edgeSearch"
 
 /** A guide that strays less than this fraction of the reach from a bridge was only unsteady. */

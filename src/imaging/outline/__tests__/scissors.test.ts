@@ -1,8 +1,8 @@
 import * as fc from "fast-check"
-import { distanceToSegment, resample } from "@/imaging/outline/curves"
+import { resample } from "@/imaging/outline/curves"
 import { scissorLine } from "@/imaging/outline/scissors"
 import type { Point } from "@/types"
-import { distanceBetween } from "@/utils/shape/geometry"
+import { distanceBetween, distanceToSegment } from "@/utils/shape/geometry"
 import { randomFrom } from "@training/scenes/random"
 
 const NOISE = 0.5
