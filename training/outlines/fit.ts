@@ -1,10 +1,9 @@
-// Usage: node scripts/run.mjs training/outlines/fit.ts [SCENES]
+// Usage: node scripts/run.mjs training/outlines/fit.ts [PHOTO_FOLDER [SCENES]]
 // Fits the edge finder's networks to rendered scenes, and writes src/imaging/outline/networks.json.
 import { writeFileSync } from "node:fs"
 import { decodeImage, withSkia } from "@/imaging/canvas"
-import { runAtOnce } from "@/imaging/stages"
 import type { Candidate } from "@/imaging/outline/candidates"
-import { directionBetween, distanceToSegment, reversed, simplify, type Curve } from "@/imaging/outline/curves"
+import { directionBetween, reversed, simplify } from "@/imaging/outline/curves"
 import { NETWORKS, probe, searchEdge, shortlist, type Probe, type SearchKind } from "@/imaging/outline/edgeSearch"
 import { REACHES, sizeOfBib } from "@/imaging/outline/findOutline"
 import { FINE_REACH } from "@/imaging/outline/finishEdge"
@@ -12,13 +11,27 @@ import { standoutOval, surveyPhoto, type Overview } from "@/imaging/outline/over
 import { pyramidOf } from "@/imaging/outline/pyramid"
 import { joined } from "@/imaging/outline/stretches"
 import type { Point } from "@/types"
-import { areaOf, boundsOf, distanceBetween, fromBox, meanOf, pointBetween, scalePoint } from "@/utils/shape/geometry"
+import {
+  areaOf,
+  boundsOf,
+  distanceBetween,
+  distanceToSegment,
+  fromBox,
+  meanOf,
+  pointBetween,
+  scalePoint,
+} from "@/utils/shape/geometry"
+import type { Curve } from "@/utils/shape/smoothing"
+import { runAtOnce } from "@testing/runAtOnce"
 import { heartAt, unsteadyFinger } from "@training/outlines/fingers"
+import { readPhotos } from "@training/scenes/photos"
 import { randomFrom, type Random } from "@training/scenes/random"
 import { fitNetwork, type Example } from "./descent"
 import { cachedScene, retouched } from "./scenes"
 
-const SCENES = Number(process.argv[2] ?? 600)
+const [folder, count = 1000] = process.argv.slice(2)
+const SCENES = Number(count)
+const photos = folder ? readPhotos(folder) : []
 const RAYS_PER_GUIDE = 90
 /** A candidate this many cells from the true outline is on it. */
 const TOLERANCE = 1.4
@@ -154,7 +167,7 @@ const examplesOf = (lesson: Lesson, kind: SearchKind, stage: Stage): Example[] =
 
 const lessonOf = (seed: number): Lesson =>
   withSkia((hold) => {
-    const { photo, outline } = cachedScene(seed)
+    const { photo, outline } = cachedScene(seed, photos)
     const random = randomFrom(-seed)
     const pyramid = retouched(runAtOnce(pyramidOf(decodeImage(photo.bytes, hold), hold)), random)
     return { overview: runAtOnce(surveyPhoto(pyramid)), random, outline }

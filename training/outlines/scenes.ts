@@ -1,17 +1,19 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { deserialize, serialize } from "node:v8"
+import type { SkImage } from "@shopify/react-native-skia"
 import type { Pyramid } from "@/imaging/outline/pyramid"
 import { renderShapedScene, type ShapedScene } from "@training/outlines/shapedScene"
 import type { Random } from "@training/scenes/random"
 
 const FOLDER = ".cache/shaped-scenes"
 
-/** Rendering is the slow part of fitting. Delete the folder after changing the renderer. */
-export const cachedScene = (seed: number): ShapedScene => {
+/** Rendering is the slow part of fitting. Delete the folder after changing the renderer or the photos. */
+export const cachedScene = (seed: number, photos: SkImage[]): ShapedScene => {
   const path = `${FOLDER}/${seed}`
   if (!existsSync(path)) {
     mkdirSync(FOLDER, { recursive: true })
-    writeFileSync(path, serialize(renderShapedScene(seed)))
+    // Photos replace most backdrops, and plain surfaces have to stay common.
+    writeFileSync(path, serialize(renderShapedScene(seed, { photos: seed % 3 === 0 ? [] : photos })))
   }
   return deserialize(readFileSync(path))
 }

@@ -7,22 +7,25 @@ import { brushFor } from "@training/scenes/brush"
 import { paintShirt } from "@training/scenes/cloth"
 import { anyColor, BLACK, blend, clothColor, paperColor } from "@training/scenes/colors"
 import { paintFasteners, paintMedal, paintShoe } from "@training/scenes/kit"
+import { maybeShading } from "@training/scenes/photos"
 import { addGlare, addHand, addShadow } from "@training/scenes/props"
 import { paintRaceBib } from "@training/scenes/raceBib"
 import { randomFrom } from "@training/scenes/random"
 import { paintBib } from "@training/scenes/sheets"
 import { drawBackdrop, drawLighting, inPlaneOf } from "@training/scenes/staging"
 import { framedView } from "@training/scenes/views"
+import { drawCarpet } from "./carpet"
 import { bowed, DIE_CUTS, type DieCutName } from "./dieCuts"
 
 /** The edge finder's networks are fitted only to seeds below this. */
 export const UNSEEN_SEED = 20000
 
 /** On "ownColor", the bib lies on a shirt that has nearly the colour of one of its bands. */
-export type Setting = BackdropName | "shirt" | "ownColor"
+export type Setting = BackdropName | "carpet" | "shirt" | "ownColor"
 
 const SETTINGS: Setting[] = [
   ...(Object.keys(BACKDROPS) as BackdropName[]),
+  ...Array<Setting>(9).fill("carpet"),
   "pale",
   "pale",
   "speckled",
@@ -47,6 +50,8 @@ interface Options {
   setting?: Setting
   /** Wholly in the frame, with nothing lying on it. */
   isClear?: boolean
+  /** Everyday photos, for surfaces and artwork. */
+  photos?: SkImage[]
 }
 
 /** Half a pixel there and back blurs as a slightly missed focus does. */
@@ -64,7 +69,7 @@ const softened = (image: SkImage, hold: Hold): SkImage =>
 export const renderShapedScene = (seed: number, options: Options = {}): ShapedScene =>
   withSkia((hold) => {
     const random = randomFrom(seed)
-    const { dieCut = random.pick(DIE_CUT_NAMES), setting = SETTINGS[seed % SETTINGS.length], isClear = false } = options
+    const { dieCut = random.pick(DIE_CUT_NAMES), setting = SETTINGS[seed % SETTINGS.length], isClear = false, photos } = options
     const has = (probability: number): boolean => !isClear && random.chance(probability)
     const isOnShirt = setting === "shirt" || setting === "ownColor"
     const frame = random.chance(0.5) ? { width: 1000, height: 750 } : { width: 750, height: 1000 }
@@ -75,7 +80,7 @@ export const renderShapedScene = (seed: number, options: Options = {}): ShapedSc
     const cloth = clothColor(random)
 
     const print = drawOffscreen(size, hold, (canvas) => {
-      const brush = brushFor(canvas, random, hold)
+      const brush = brushFor(canvas, random, hold, photos)
       const paper = paperColor(random)
       brush.fill(setting === "ownColor" ? cloth : paper)
       canvas.save()
@@ -83,12 +88,14 @@ export const renderShapedScene = (seed: number, options: Options = {}): ShapedSc
       else random.pick([paintRaceBib, paintBib])(brush, random, size)
       canvas.restore()
       if (setting !== "ownColor" && random.chance(0.15)) brush.stroke([...cut, cut[0]], random.between(8, 36), paper)
+      maybeShading(brush, random, 0.5, 0.6)
       brush.mottle(random.between(5, 14), random.between(5, 14), random.between(0, 0.1))
     })
 
     const image = drawOffscreen(frame, hold, (canvas) => {
-      const brush = brushFor(canvas, random, hold)
-      drawBackdrop(brush, random, frame, isOnShirt ? random.pick(["wood", "plain"] as const) : setting, place)
+      const brush = brushFor(canvas, random, hold, photos)
+      if (setting === "carpet") drawCarpet(brush, random, hold)
+      else drawBackdrop(brush, random, frame, isOnShirt ? random.pick(["wood", "plain"] as const) : setting, place)
       inPlaneOf(brush, { ...size, place, paint: () => {}, resolution: 1 }, () => {
         if (isOnShirt) paintShirt(brush, random, size, cloth, false)
         canvas.save()
@@ -108,7 +115,8 @@ export const renderShapedScene = (seed: number, options: Options = {}): ShapedSc
         const angle = random.between(0, 2 * Math.PI)
         const rim: Point = [0.62 * size.width * Math.cos(angle), 0.62 * size.height * Math.sin(angle)]
         if (has(isOnShirt ? 0.7 : 0.12)) paintFasteners(brush, random, size)
-        if (has(0.14)) brush.turned(rim, (angle * 180) / Math.PI + 90 + random.around(60), () => paintMedal(brush, random))
+        if (has(0.22))
+          brush.turned(rim, (angle * 180) / Math.PI + 90 + random.around(120), () => paintMedal(brush, random, has(0.3)))
         else if (isOnShirt && has(0.2))
           brush.turned([1.3 * rim[0], 1.3 * rim[1]], (angle * 180) / Math.PI, () => paintShoe(brush, random))
       })
