@@ -26,6 +26,8 @@ const ROTA: KindName[] = [
   "draped",
   "draped",
   "held",
+  "close",
+  "joints",
   "page",
 ]
 

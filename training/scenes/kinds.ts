@@ -3,7 +3,7 @@ import type { Framing } from "./views"
 
 /** One kind of photo. Each number is how often that thing is in it. */
 export interface Kind extends Partial<Framing> {
-  subject?: "bib" | "page" | "crop" | "flatbed" | "nothing"
+  subject?: "bib" | "page" | "close" | "crop" | "flatbed" | "nothing"
   backdrops?: BackdropName[]
   shirt?: number
   worn?: number
@@ -15,6 +15,7 @@ export interface Kind extends Partial<Framing> {
   paper?: number
   hand?: number
   pens?: number
+  hasJoints?: boolean
   bicycle?: number
   dieCut?: number
   wideMargins?: number
@@ -54,6 +55,8 @@ const kinds = {
   flatbed: { subject: "flatbed", backdrops: ["blank"] },
   marginedScan: { subject: "crop", wideMargins: 1, backdrops: ["blank"] },
   draped: { isDraped: true, medal: 0.15, shirt: 0.15, hand: 0.15, wideMargins: 0.15, overhang: [-1, 0.08], coverage: [0.2, 0.9] },
+  close: { subject: "close", wideMargins: 0.15, medal: 0.3, hand: 0.05 },
+  joints: { hasJoints: true, medal: 0.5, wideMargins: 0.15, backdrops: ["tiles", "tiles", "pale", "slats", "speckled"] },
 } satisfies Record<string, Kind>
 
 export type KindName = keyof typeof kinds

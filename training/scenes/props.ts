@@ -45,6 +45,19 @@ export const addPen = (brush: Brush, random: Random, place: Placement): void =>
     )
   })
 
+/** A tile's joint or a table's edge that passes one corner and slowly parts from the side there. */
+export const addJoint = (brush: Brush, random: Random, place: Placement): void => {
+  const corners = cornersOf(place)
+  const start = random.pick([0, 1, 2, 3])
+  const [[x, y], [towardsX, towardsY]] = [corners[start], corners[(start + random.pick([1, 3])) % 4]]
+  const angle = (Math.atan2(towardsY - y, towardsX - x) * 180) / Math.PI + random.pick([-1, 1]) * random.between(3, 20)
+  brush.turned([x + random.around(25), y + random.around(25)], angle, () =>
+    brush.box(-1500, 0, 3000, random.pick([3, 5, 9, 1500]), random.pick([BLACK, BLACK, WHITE]), {
+      alpha: random.between(0.25, 0.7),
+    }),
+  )
+}
+
 /** Other sheets, askew under the one on top. */
 export const addPile = (brush: Brush, random: Random, place: Placement): void => {
   const [middleX, middleY] = place(0.5, 0.5)

@@ -6,18 +6,18 @@ import { areaOf } from "@/utils/shape/geometry"
 import { DIE_CUTS } from "@training/outlines/dieCuts"
 import { BACKDROPS, type BackdropName } from "./backdrops"
 import { brushFor, type Brush } from "./brush"
-import { cornersOf, normalised } from "./camera"
+import { cornersOf, normalised, type Placement } from "./camera"
 import { paintShirt } from "./cloth"
 import { BLACK, blend, clothColor, vividColor, WHITE, type Rgb } from "./colors"
 import { KINDS, type Kind, type KindName } from "./kinds"
 import { KIT, paintBicycle, paintFasteners, paintMedal, paintShoe, paintWatch } from "./kit"
 import { maybePhoto, maybeShading } from "./photos"
-import { addGlare, addHand, addPen, addPile, addShadow } from "./props"
+import { addGlare, addHand, addJoint, addPen, addPile, addShadow } from "./props"
 import { paintCard, paintMarginedBib, paintRaceBib } from "./raceBib"
 import { randomFrom, type Random } from "./random"
 import { paintBib, paintPage } from "./sheets"
 import { drawBackdrop, drawContactShadow, drawLighting, drawSheet, inPlaneOf, type Sheet } from "./staging"
-import { croppedView, flatbedView, framedView } from "./views"
+import { closeView, croppedView, flatbedView, framedView } from "./views"
 
 /** The detector is trained only on seeds below this. */
 export const UNSEEN_SEED = 100000
@@ -43,6 +43,17 @@ export interface Scene {
 }
 
 const frameOf = (aspect: number): Size => ({ width: LONG_SIDE * Math.min(1, aspect), height: LONG_SIDE / Math.max(1, aspect) })
+
+const viewFor = (random: Random, kind: Kind, size: Size, aspect: number): { frame: Size; place: Placement } => {
+  const { subject, coverage = [0.1, 0.8], overhang = [-1, -0.002], bend = 0 } = kind
+  const fillsFrame = subject === "crop" || subject === "close"
+  const frame = frameOf(fillsFrame ? aspect : random.pick(subject === "flatbed" ? FLATBED_ASPECTS : FRAME_ASPECTS))
+  const liftDepth = kind.liftDepth ?? random.pick([0, 12, 35])
+  if (subject === "crop") return { frame, place: croppedView(random, frame) }
+  if (subject === "close") return { frame, place: closeView(random, frame) }
+  if (subject === "flatbed") return { frame, place: flatbedView(random, size, frame) }
+  return { frame, place: framedView(random, size, frame, { coverage, overhang, liftDepth, bend: bend * random.between(0.3, 1) }) }
+}
 
 /** A spot on the sheet's edge, moved outwards by `gap`, and the angle in degrees that points away from the sheet. */
 const spotBeside = (random: Random, { width, height }: Size, gap: number): [Point, number] => {
@@ -79,6 +90,7 @@ const drawPhoto = (brush: Brush, random: Random, kind: Kind, frame: Size, sheet:
 
   drawBackdrop(brush, random, frame, backdrop, place)
   if (subject === "flatbed" && random.chance(0.7)) brush.fill(blend(WHITE, BLACK, random.pick([0, 0, 0.04])))
+  if (kind.hasJoints) random.repeat(1, 2, () => addJoint(brush, random, place))
   if (kind.bandOfSameColor === 1 && !isOnShirt) brush.box(0, 0, LONG_SIDE, LONG_SIDE, cloth, { alpha: 0.85 })
   inPlaneOf(brush, sheet, () => {
     if (isOnShirt) brush.turned([0, 0], random.around(6), () => paintShirt(brush, random, sheet, cloth, has("worn")))
@@ -123,20 +135,13 @@ export const drawScene = (
 ): { image: SkImage; corners: Corners | null } => {
   const random = randomFrom(seed)
   const kind = KINDS[name]
-  const { subject = "bib", coverage = [0.1, 0.8], overhang = [-1, -0.002], bend = 0 } = kind
+  const { subject = "bib" } = kind
   const aspect =
     subject === "page"
       ? random.pick([random.between(0.6, 0.8), random.between(0.45, 2.3)])
       : random.between(1, 1.5) + random.pick([0, 0, 0, random.between(-0.2, 0.45)])
   const size = { width: BIB_WIDTH, height: BIB_WIDTH / aspect }
-  const frame = frameOf(subject === "crop" ? aspect : random.pick(subject === "flatbed" ? FLATBED_ASPECTS : FRAME_ASPECTS))
-  const liftDepth = kind.liftDepth ?? random.pick([0, 12, 35])
-  const place =
-    subject === "crop"
-      ? croppedView(random, frame)
-      : subject === "flatbed"
-        ? flatbedView(random, size, frame)
-        : framedView(random, size, frame, { coverage, overhang, liftDepth, bend: bend * random.between(0.3, 1) })
+  const { frame, place } = viewFor(random, kind, size, aspect)
 
   const cloth = clothColor(random)
   // Ink never quite matches dye.

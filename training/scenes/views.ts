@@ -1,5 +1,6 @@
 import type { Point, Size } from "@/types"
-import { areaOf } from "@/utils/shape/geometry"
+import { areaOf, cornersOf as cornersOfBox, mapCorners, scalePoint } from "@/utils/shape/geometry"
+import { rectangleToCorners, transformPoint } from "@/utils/shape/homography"
 import { cornersOf, normalised, randomLift, viewOf, type Placement } from "./camera"
 import type { Random } from "./random"
 
@@ -52,6 +53,18 @@ export const flatbedView = (random: Random, sheet: Size, frame: Size): Placement
     left + width * across - skew * height * (down - 0.5),
     top + height * down + skew * width * (across - 0.5),
   ]
+}
+
+/** From straight above and so close that only a rim of the surface shows. */
+export const closeView = (random: Random, frame: Size): Placement => {
+  const [rim, slip] = [random.between(0.02, 0.11), random.pick([0.005, 0.02, 0.05])]
+  const [left, top, right, bottom] = [0, 0, 0, 0].map(() => rim * random.between(0.4, 1.3))
+  const corners = cornersOfBox({ left, top, width: 1 - left - right, height: 1 - top - bottom })
+  const toPhoto = rectangleToCorners(
+    { width: 1, height: 1 },
+    mapCorners(corners, ([x, y]) => scalePoint([x + random.around(slip), y + random.around(slip)], frame)),
+  )
+  return (across, down) => transformPoint(toPhoto, [across, down])
 }
 
 /** A scan, or a photo cropped to the sheet: exactly, a little into it, or with a sliver of what lay around it. */
