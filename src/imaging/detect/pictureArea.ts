@@ -47,6 +47,10 @@ const runBetweenBars = (blanks: number[], leastBlank: number): [start: number, e
   return isLetterbox ? [start > 0 ? start + 1 : 0, end < blanks.length ? end - 1 : end] : null
 }
 
+/** A picture between bars reaches both edges of the image. A bib on a scanner's blank lid doesn't. */
+const reachesBothEdges = (blanksAcross: number[], length: number): boolean =>
+  [blanksAcross[1], blanksAcross[blanksAcross.length - 2]].every((blank) => 1 - blank > length / 4)
+
 /** The part of an image, from 0 to 1, that a camera took: all of it, unless it is a screenshot or has bars added. */
 export const findPictureArea = (pixels: Pixels): Box => {
   const { width, height } = pixels
@@ -58,6 +62,7 @@ export const findPictureArea = (pixels: Pixels): Box => {
       const run = runBetweenBars(blanks, isScreen ? BLANK_ON_SCREEN : BLANK_ELSEWHERE)
       if (!run) continue
       const [start, length] = [run[0] / blanks.length, (run[1] - run[0]) / blanks.length]
+      if (!isScreen && !reachesBothEdges(blankFractions(pixels, !isByRow, canvas), length)) continue
       return isByRow ? { ...WHOLE_FRAME, top: start, height: length } : { ...WHOLE_FRAME, left: start, width: length }
     }
   }

@@ -76,6 +76,12 @@ describe("findPictureArea", () => {
     expect(area).toEqual({ top: 0, height: 1, left: expect.closeTo(0.25, 2), width: expect.closeTo(0.495, 2) })
   })
 
+  it.each([0, 10, 20])("doesn't take a scanner's lid for bars, with the bib %d pixels from its edge", (left) => {
+    const isBib = (x: number, y: number) => x >= left && x < left + 172 && y < 120
+    const page = pixelsOf({ width: 192, height: 256 }, (x, y) => (isBib(x, y) ? picture(x, y) : [255, 255, 255]))
+    expect(findPictureArea(page)).toEqual(WHOLE_FRAME)
+  })
+
   it("doesn't take a black table for bars", () => {
     const isBib = (x: number, y: number) => Math.abs(x - 128) < 70 && Math.abs(y - 96) < 50
     expect(findPictureArea(pixelsOf(SIZE, (x, y) => (isBib(x, y) ? picture(x, y) : [0, 0, 0])))).toEqual(WHOLE_FRAME)
