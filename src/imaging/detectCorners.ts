@@ -1,6 +1,6 @@
 import type { SkImage } from "@shopify/react-native-skia"
 import type { Corners, Point, Size } from "@/types"
-import { decodeImage, drawOffscreen, drawScaled, readRgba, sizeOf, withSkia } from "./canvas"
+import { drawOffscreen, drawScaled, readRgba, sizeOf, withSkia } from "./canvas"
 import { findCorners, workingSize } from "./detect/findCorners"
 import type { Pixels } from "@/imaging/pixels"
 
@@ -12,17 +12,10 @@ export const scaledPixels = (image: SkImage, size: Size): Pixels =>
     return { ...size, rgba: readRgba(drawOffscreen(size, hold, (canvas) => drawScaled(canvas, larger, size))) }
   })
 
-const pixelsOf = (image: SkImage): Pixels | null => {
-  const size = workingSize(sizeOf(image))
-  return size && scaledPixels(image, size)
-}
-
 /** `findCorners` for a decoded photo, which is read only before the first pause. */
 export function* cornersIn(image: SkImage, around?: Point): Generator<void, Corners | null> {
-  const pixels = pixelsOf(image)
+  const size = workingSize(sizeOf(image))
+  const pixels = size && scaledPixels(image, size)
   yield
   return pixels && (yield* findCorners(pixels, around))
 }
-
-/** What the detector sees of a photo, or null for one that is too small. Throws if the bytes are no image. */
-export const workingPixels = (bytes: Uint8Array): Pixels | null => withSkia((hold) => pixelsOf(decodeImage(bytes, hold)))

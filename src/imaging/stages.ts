@@ -1,13 +1,6 @@
 /** About one frame. */
 const TURN_MS = 12
 
-export const runAtOnce = <T>(stages: Generator<void, T>): T => {
-  for (;;) {
-    const stage = stages.next()
-    if (stage.done) return stage.value
-  }
-}
-
 /** Lets touches and renders through between stages. That takes a timer: a resolved promise would run before them. */
 export const runInTurns = async <T>(stages: Generator<void, T>): Promise<T> => {
   for (;;) {
