@@ -13,7 +13,7 @@ import { countText } from "@/utils/numbers"
 const SET_ASIDE = "The damaged database and its photos are set aside, and nothing is deleted."
 
 const unsavedText = (count: number): string =>
-  count > 0 ? ` ${countText(count, "bib")} here ${count === 1 ? "is" : "are"} in no backup, or changed since the last.` : ""
+  count > 0 ? ` ${countText(count, "bib")} here ${count === 1 ? "is" : "are"} in no backup, or changed since the last one.` : ""
 
 const ImportChoice = ({ summary }: { summary: BackupSummary }): ReactElement => {
   const { exportedAt, bibCount, soundPhotoCount, runnerCount, unsavedBibCount } = summary
