@@ -1,10 +1,11 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated"
-import { zoomedFrame, type Zoom } from "@/components/shape/stageFrame"
+import { zoomedFrame } from "@/components/shape/stageFrame"
 import TurnedPhoto from "@/components/shape/TurnedPhoto"
 import theme from "@/theme"
 import type { Box, Point } from "@/types"
+import type { Zoom } from "@/utils/images/zoom"
 import { fromBox } from "@/utils/shape/geometry"
 
 const DIAMETER = 116

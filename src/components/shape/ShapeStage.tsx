@@ -59,8 +59,8 @@ const ShapeStage = ({
   const frame = useDerivedValue(() => zoomedFrame(rest, zoom.get()))
   useEffect(() => zoom.set(NO_ZOOM), [zoom, zoomResets, quarterTurns, stage, rest.width])
   const zoomed = useAnimatedStyle(() => {
-    const { left, top } = frame.get()
-    return { transform: [{ translateX: left - rest.left }, { translateY: top - rest.top }, { scale: zoom.get().scale }] }
+    const { scale, x, y } = zoom.get()
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] }
   })
 
   const aim = useSharedValue<Aim | null>(null)
@@ -104,7 +104,7 @@ const ShapeStage = ({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
-  photo: { position: "absolute", transformOrigin: "top left" },
+  photo: { position: "absolute" },
 })
 
 export default ShapeStage

@@ -1,5 +1,5 @@
 import type { Box, Corners, Point, Size } from "@/types"
-import { clamp } from "@/utils/numbers"
+import { rescaled, withinLimits, type Pinch, type Zoom } from "@/utils/images/zoom"
 import { fitInside, fromBox } from "@/utils/shape/geometry"
 
 /** On screen: how near a finger has to be to a handle, a side or the bib's edge. */
@@ -14,19 +14,7 @@ const HANDLE_MARGIN = 14
 const ROOM_STEP = 0.05
 const MOST_ZOOM = 6
 
-/** The stage's content is scaled from its top left corner, and then shifted. */
-export interface Zoom {
-  scale: number
-  shift: Point
-}
-
-export const NO_ZOOM: Zoom = { scale: 1, shift: [0, 0] }
-
-/** The middle of two fingers, and the distance between them. */
-export interface Pinch {
-  centre: Point
-  span: number
-}
+export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
 
 /** Where the photo lies on the stage before any zoom. It shrinks to show handles that lie outside it. */
 export const frameOnStage = (photo: Size, stage: Size, handles: Corners | null): Box => {
@@ -45,18 +33,17 @@ export const frameOnStage = (photo: Size, stage: Size, handles: Corners | null):
   return frames.find(showsHandles) ?? frames[3]
 }
 
-export const zoomedFrame = ({ left, top, width, height }: Box, { scale, shift }: Zoom): Box => {
+export const zoomedFrame = ({ left, top, width, height }: Box, { scale, x, y }: Zoom): Box => {
   "worklet"
-  return { left: shift[0] + scale * left, top: shift[1] + scale * top, width: scale * width, height: scale * height }
+  const growth = (scale - 1) / 2
+  return { left: left + x - growth * width, top: top + y - growth * height, width: scale * width, height: scale * height }
 }
 
-/** What was between the fingers stays between them, as far as the stage stays covered. */
+/** The whole stage zooms, and not just the photo in its middle, so that handles outside the photo stay within reach. */
 export const zoomAfter = (zoom: Zoom, from: Pinch, to: Pinch, stage: Size): Zoom => {
   "worklet"
-  const scale = clamp((zoom.scale * to.span) / from.span, 1, MOST_ZOOM)
-  const shifted = (axis: number, length: number): number =>
-    clamp(to.centre[axis] - ((from.centre[axis] - zoom.shift[axis]) * scale) / zoom.scale, length * (1 - scale), 0)
-  return { scale, shift: [shifted(0, stage.width), shifted(1, stage.height)] }
+  const layout = { picture: { ...stage, left: 0, top: 0 }, frame: stage, maxScale: MOST_ZOOM }
+  return withinLimits(rescaled(zoom, layout, (zoom.scale * to.span) / from.span, from.focus, to.focus), layout, to.focus)
 }
 
 export const svgLine = (points: Point[], frame: Box): string => {

@@ -1,8 +1,9 @@
 import { useMemo } from "react"
 import { Gesture, type PanGesture } from "react-native-gesture-handler"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
-import { zoomAfter, type Pinch, type Zoom } from "@/components/shape/stageFrame"
+import { zoomAfter } from "@/components/shape/stageFrame"
 import type { Box, Point, Size } from "@/types"
+import type { Pinch, Zoom } from "@/utils/images/zoom"
 import { distanceBetween, pointBetween, withinBox } from "@/utils/shape/geometry"
 
 /** A finger that stays this close to where it came down has tapped. */
@@ -47,7 +48,7 @@ export const useStageGesture = (
         touch.set({ start, hasLeftStart, panFrom: panFrom && [x, y] })
         if (!panFrom) return move(withinBox([x, y], frame.get()))
         if (hasLeftStart && !current.hasLeftStart) end("pinch")
-        zoom.set(zoomAfter(zoom.get(), { centre: panFrom, span: 1 }, { centre: [x, y], span: 1 }, stage))
+        zoom.set(zoomAfter(zoom.get(), { focus: panFrom, span: 1 }, { focus: [x, y], span: 1 }, stage))
       })
       .onTouchesDown(({ numberOfTouches }) => {
         "worklet"
@@ -61,7 +62,7 @@ export const useStageGesture = (
         if (allTouches.length !== 2) return pinch.set(null)
         const [one, other] = allTouches.map(({ x, y }): Point => [x, y])
         const before = pinch.get()
-        const now = { centre: pointBetween(one, other, 0.5), span: Math.max(1, distanceBetween(one, other)) }
+        const now = { focus: pointBetween(one, other, 0.5), span: Math.max(1, distanceBetween(one, other)) }
         if (before) zoom.set(zoomAfter(zoom.get(), before, now, stage))
         pinch.set(now)
       })
