@@ -7,7 +7,9 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkPaint,
 } from "@shopify/react-native-skia"
+import { withPixels } from "@/imaging/withPixels"
 import type { EncodedImage, ImageExtension, Size } from "@/types"
 import { PlainError } from "@/utils/failures"
 import { JPEG_QUALITY } from "@/utils/images/imageLimits"
@@ -35,9 +37,10 @@ export const withSkia = <T>(work: (hold: Hold) => T): T => {
 export const decodeImage = (bytes: Uint8Array, hold: Hold): SkImage => {
   // On phones Skia reads the whole buffer behind a view, so a partial view is copied.
   const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes)
-  const image = Skia.Image.MakeImageFromEncoded(hold(Skia.Data.fromBytes(whole)))
+  const encoded = Skia.Image.MakeImageFromEncoded(hold(Skia.Data.fromBytes(whole)))
+  const image = encoded && withPixels(hold(encoded), hold)
   if (!image) throw new PlainError("This image can't be read.")
-  return hold(image)
+  return image
 }
 
 export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() })
@@ -67,11 +70,11 @@ export const encodeImage = (image: SkImage, extension: ImageExtension): EncodedI
 }
 
 /** Draws the whole image into a box, with mipmaps so that shrinking doesn't alias. */
-export const drawScaled = (canvas: SkCanvas, image: SkImage, box: Size & { x?: number; y?: number }): void => {
+export const drawScaled = (canvas: SkCanvas, image: SkImage, box: Size & { x?: number; y?: number }, paint?: SkPaint): void => {
   canvas.save()
   canvas.translate(box.x ?? 0, box.y ?? 0)
   canvas.scale(box.width / image.width(), box.height / image.height())
   // Not drawImageRectOptions: on phones it asks for a strict source, which turns mipmaps off.
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear)
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint)
   canvas.restore()
 }
