@@ -1,9 +1,9 @@
 import type { Box, Corners, Point } from "@/types"
-import { areSoundCorners, isWithinCorners } from "@/utils/shape/corners"
+import { areSoundCorners, isWithinCorners, WHOLE_PHOTO } from "@/utils/shape/corners"
 import { canStraighten } from "@/utils/shape/cutPlan"
 import { areaOf, boundsOf, cornersOf, fromBox, longEdgeOf, mapCorners, meanOf, withinBox } from "@/utils/shape/geometry"
 import { roundPoint } from "@/utils/shape/outline"
-import { printAngle, type Sample } from "@/utils/shape/printAngle"
+import { printAngle, printWithin, squarenessOf, type Print, type Sample } from "@/utils/shape/print"
 import { seenFrom, straightSides, type Side } from "@/utils/shape/straightSides"
 import { USUAL_FOCAL_LENGTH } from "@/utils/shape/trueAspect"
 
@@ -17,6 +17,8 @@ const DEGREE = Math.PI / 180
 const MOST_TILT = 42 * DEGREE
 const MOST_LEVELLING = 25 * DEGREE
 const MOST_CONVERGENCE = 40 * DEGREE
+/** Print that slopes more than this in the photo has no squareness to lose. */
+const NEARLY_LEVEL = 10 * DEGREE
 /** The cosine of a corner that still counts as square. */
 const MOST_SKEW = 0.15
 const FOCAL_RANGE = [0.7, 1, 1.5, 2.5]
@@ -24,6 +26,8 @@ const FILLS_CORNERS = 0.88
 /** An outline with less of the corners' area than this is a shape drawn on the bib, whose own sides say nothing. */
 const DRAWN_ON_BIB = 0.7
 const LEVEL_SIDE = 0.7
+/** How much squarer print has to come out to overrule a likelier way. Creases blur that measure, so straight sides count for more. */
+const SQUARER = { thanSides: 1.3, thanOthers: 1.05 }
 
 /** What straightening needs to know of a photo. */
 export interface Scene {
@@ -101,6 +105,15 @@ const levelled = (outline: Point[], angle: number | undefined): Corners | null =
 const isUprightEnough = ([a, b, c, d]: Corners): boolean =>
   Math.abs(tiltOf(Math.atan2(b[1] - a[1] + c[1] - d[1], b[0] - a[0] + c[0] - d[0]))) < MOST_TILT
 
+/** The likelier of two ways to straighten, unless the other leaves the print squarer by the margin. */
+const squarerOf = (print: Print, likelier: Corners | null, other: Corners | null, margin = SQUARER.thanOthers): Corners | null =>
+  likelier && !(other && squarenessOf(print, other) > margin * squarenessOf(print, likelier)) ? likelier : other
+
+const unlessItSkews = (print: Print, corners: Corners | null): Corners | null => {
+  const isSquarerAsItIs = corners && squarerOf(print, corners, WHOLE_PHOTO) !== corners
+  return isSquarerAsItIs && Math.abs(printAngle(print) ?? Infinity) < NEARLY_LEVEL ? null : corners
+}
+
 /**
  * The four points that should become an upright rectangle for the outline to hang straight, or null where that isn't plain.
  * `knownCorners` are the bib's own, as they were found or placed.
@@ -114,26 +127,25 @@ export const straighteningCorners = (
   const [width, height] = [frame.width / longEdgeOf(frame), frame.height / longEdgeOf(frame)]
   const aroundAxis: Box = { left: -width / 2, top: -height / 2, width, height }
   const centred = outline.map((point) => fromBox(withinBox(point, picture), aroundAxis))
+  const ifSound = (corners: Corners | null): Corners | null =>
+    corners && areSoundCorners(corners) && canStraighten(outline, corners) ? corners : null
   const onPhoto = (corners: Corners | null): Corners | null =>
     corners && isUprightEnough(corners)
-      ? mapCorners(corners, (corner) => roundPoint(fromBox(withinBox(corner, aroundAxis), picture)))
+      ? ifSound(mapCorners(corners, (corner) => roundPoint(fromBox(withinBox(corner, aroundAxis), picture))))
       : null
 
   const sides = straightSides(centred)
-  const known = knownCorners && isWithinCorners(knownCorners, meanOf(outline)) ? knownCorners : null
+  const print = printWithin(sample, outline)
+  const known = knownCorners && isWithinCorners(knownCorners, meanOf(outline)) ? ifSound(knownCorners) : null
+  const bySides =
+    onPhoto(fromFourSides(sides.slice(0, 4), centred)) ??
+    (known && areaOf(outline) < DRAWN_ON_BIB * areaOf(known) ? known : onPhoto(fromThreeSides(sides.slice(0, 3), centred)))
   const longSide = sides.find(
     ({ length, isSolid, angle }) => isSolid && length > LEVEL_SIDE && Math.abs(tiltOf(angle)) < MOST_LEVELLING,
   )
-  const ways = [
-    () => onPhoto(fromFourSides(sides.slice(0, 4), centred)),
-    () => (known && areaOf(outline) < DRAWN_ON_BIB * areaOf(known) ? known : null),
-    () => onPhoto(fromThreeSides(sides.slice(0, 3), centred)),
-    () => known,
-    () => onPhoto(levelled(centred, printAngle(sample, outline) ?? longSide?.angle)),
-  ]
-  for (const way of ways) {
-    const corners = way()
-    if (corners && areSoundCorners(corners) && canStraighten(outline, corners)) return corners
-  }
-  return null
+  // A medal or a ribbon can bend a side, so the print has the last word. It leads only without sides, as it may be set aslant.
+  return (
+    unlessItSkews(print, bySides && squarerOf(print, bySides, known, SQUARER.thanSides)) ??
+    unlessItSkews(print, squarerOf(print, known, onPhoto(levelled(centred, printAngle(print) ?? longSide?.angle))))
+  )
 }

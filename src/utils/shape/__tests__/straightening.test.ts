@@ -1,6 +1,7 @@
 import * as fc from "fast-check"
 import { planCut } from "@/utils/shape/cutPlan"
 import { WHOLE_FRAME } from "@/utils/shape/geometry"
+import { invertMatrix, rectangleToCorners, transformPoint } from "@/utils/shape/homography"
 import { spreadAround } from "@/utils/shape/outline"
 import { straighteningCorners } from "@/utils/shape/straightening"
 
@@ -64,6 +65,36 @@ test("an oval is levelled by its print, and left alone without any", () => {
   const [from, to] = straighteningCorners(outline, null, banded)
   expect(Math.atan2((to[1] - from[1]) * PHOTO.height, (to[0] - from[0]) * PHOTO.width)).toBeCloseTo(roll, 1)
   expect(straighteningCorners(outline, null, BLANK)).toBeNull()
+})
+
+describe("a bib with bands of print", () => {
+  const bandedAt = (roll) => sceneWith((x, y) => (Math.sin((y * Math.cos(roll) - x * Math.sin(roll)) / 4) > 0 ? 220 : 40))
+  /** In degrees: how far the bib's worst side is from level or upright once it is cut. */
+  const skewOf = (outline, known, view) => {
+    const corners = straighteningCorners(outline, known, bandedAt(view.roll))
+    const cut = planCut({ mode: "TRACE", outline, straightening: corners && { isOn: true, corners } }, PHOTO, WHOLE_FRAME)
+    const toCut = invertMatrix(rectangleToCorners(cut.size, cut.corners))
+    const bib = photographed(RECTANGLE, view).map((corner) => transformPoint(toCut, corner))
+    const slants = bib.map(([x, y], index) => Math.atan2(bib[(index + 1) % 4][1] - y, bib[(index + 1) % 4][0] - x))
+    return Math.max(...slants.map((slant) => Math.abs(Math.asin(Math.sin(2 * slant))) / 2 / DEGREE))
+  }
+
+  test.each([0, 1, 8])("rolled by %d° isn't skewed by a medal that bends a side", (degrees) => {
+    const view = { roll: degrees * DEGREE, lean: 0 }
+    const withMedal = photographed([...RECTANGLE.slice(0, 2), [0.65, 0.5], [-0.6, 0.68], RECTANGLE[3]], view)
+    expect(skewOf(withMedal, photographed(RECTANGLE, view), view)).toBeLessThan(1)
+    expect(skewOf(withMedal, null, view)).toBeLessThan(Math.max(1, degrees))
+  })
+
+  test("that is oval is levelled by them where the corners that were found are askew", () => {
+    const view = { roll: 5 * DEGREE, lean: 0 }
+    expect(skewOf(photographed(OVAL, view), photographed(RECTANGLE, { roll: 9 * DEGREE, lean: 0 }), view)).toBeLessThan(1)
+  })
+
+  test("that are set aslant hangs by its sides", () => {
+    const outline = photographed(RECTANGLE, { roll: 0.1, lean: 0 })
+    expect(straighteningCorners(outline, null, bandedAt(0.4))).toEqual(straighteningCorners(outline, null, BLANK))
+  })
 })
 
 test("a shape drawn on a bib takes the bib's corners, and a diamond isn't made a square", () => {
