@@ -1,6 +1,6 @@
 import type { Pixels } from "@/imaging/pixels"
 import type { Point } from "@/types"
-import { areaOf } from "@/utils/shape/geometry"
+import { areaOf, boundsOf, longEdgeOf } from "@/utils/shape/geometry"
 import { isClockwise } from "./curves"
 import { normalised } from "./finishEdge"
 import { scissorLine } from "./scissors"
@@ -10,6 +10,8 @@ const LEAST_ALPHA = 128
 const SCANNED_ROWS = 200
 /** A piece under this fraction of the largest is a stray speck. */
 const SPECK = 0.001
+const SPANS_PHOTO = 0.98
+const FILLS_BOUNDS = 0.999
 /** Right, down, left and up. */
 const STEP_X = [1, 0, -1, 0]
 const STEP_Y = [0, 1, 0, -1]
@@ -71,14 +73,20 @@ const boxAround = (points: Point[]): Point[] => {
   ]
 }
 
+/** Cropping or stitching can leave transparent strips along a photo, or through it. They are no surround. */
+const isPhotoWithStrips = (outline: Point[]): boolean => {
+  const bounds = boundsOf(outline)
+  return longEdgeOf(bounds) > SPANS_PHOTO && areaOf(outline) > FILLS_BOUNDS * bounds.width * bounds.height
+}
+
 /** From 0 to 1, or null unless the image has a transparent surround. One in several pieces gets a box round them all. */
 export function* findCutOutOutline(pixels: Pixels): Generator<void, Point[] | null> {
   const found = (yield* findPieces(pixels)).map((points) => ({ points, area: areaOf(points) }))
   const largest = found.reduce((most, { area }) => Math.max(most, area), 0)
-  // Walking round a whole image cuts an eighth of a pixel off each corner.
-  if (largest === 0 || largest >= pixels.width * pixels.height - 1) return null
+  if (largest === 0) return null
   const pieces = found.filter(({ area }) => area > SPECK * largest).map(({ points }) => points)
   yield
   const outline = pieces.length > 1 ? boxAround(pieces.flat()) : scissorLine({ points: pieces[0], isClosed: true }, 2, 0.4)
-  return normalised(outline, true, pixels)
+  const onPhoto = normalised(outline, true, pixels)
+  return isPhotoWithStrips(onPhoto) ? null : onPhoto
 }
