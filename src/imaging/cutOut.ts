@@ -5,6 +5,7 @@ import {
   StrokeJoin,
   TileMode,
   type SkCanvas,
+  type SkColorFilter,
   type SkImage,
   type SkPaint,
   type SkPath,
@@ -12,13 +13,11 @@ import {
 import { drawScaled, type Hold } from "@/imaging/canvas"
 import { drawInSrgb } from "@/imaging/drawInSrgb"
 import { filledPatch } from "@/imaging/edgeFill"
-import { withoutSlivers } from "@/imaging/edgeTrim"
-import { rectifyingPaint } from "@/imaging/rectify"
+import { pathOf, rectifyingPaint } from "@/imaging/rectify"
 import theme from "@/theme"
-import type { Point } from "@/types"
-import { IMAGE_EDGE } from "@/utils/images/imageLimits"
-import { partOf, type Cut, type Patch } from "@/utils/shape/cutPlan"
-import { longEdgeOf, scalePoint, shrinkToEdge } from "@/utils/shape/geometry"
+import type { Point, Size } from "@/types"
+import type { Cut, Patch } from "@/utils/shape/cutPlan"
+import { longEdgeOf } from "@/utils/shape/geometry"
 
 /** Less of an overhang than this is a rounding error. */
 const SLACK = 1e-4
@@ -32,16 +31,24 @@ const DIAGONALS: Point[] = [
   [-1, 1],
 ]
 
-const cutRectangle = (photo: SkImage, handles: Patch, hold: Hold): SkImage => {
-  const patch = partOf(handles, withoutSlivers(photo, handles))
-  const size = shrinkToEdge(patch.size, IMAGE_EDGE)
+/** How a cut is drawn. */
+export interface Finish {
+  size: Size
+  /** Whether the photo is a cut-out. */
+  isTransparent: boolean
+  colorFilter: SkColorFilter | null
+}
+
+const cutRectangle = (photo: SkImage, patch: Patch, { size, colorFilter }: Finish, hold: Hold): SkImage => {
   const overhangs = patch.corners.flat().some((value) => value < -SLACK || value > 1 + SLACK)
   const fill = overhangs ? filledPatch(photo, patch, hold) : null
+  const paint = rectifyingPaint(photo, patch.corners, size, hold, fill ? TileMode.Decal : TileMode.Clamp)
+  paint.setColorFilter(colorFilter)
   return drawInSrgb(size, hold, (canvas) => {
     // Transparent pixels would turn black in a JPEG.
     canvas.drawColor(Skia.Color(theme.colors.paper))
-    if (fill) drawScaled(canvas, fill, size)
-    canvas.drawPaint(rectifyingPaint(photo, patch.corners, size, hold, fill ? TileMode.Decal : TileMode.Clamp))
+    if (fill) drawScaled(canvas, fill, size, paint)
+    canvas.drawPaint(paint)
   })
 }
 
@@ -62,12 +69,12 @@ const repaintRim = (canvas: SkCanvas, path: SkPath, paint: SkPaint, width: numbe
 }
 
 /** The bib as it is saved: a rectangle, or what the mask keeps on a transparent background. */
-export const cutOut = (photo: SkImage, cut: Cut, isTransparent: boolean, hold: Hold): SkImage => {
-  if (!cut.mask) return cutRectangle(photo, cut, hold)
-  const size = shrinkToEdge(cut.size, IMAGE_EDGE)
-  const points = cut.mask.map((point) => scalePoint(point, size)).map(([x, y]) => ({ x, y }))
-  const path = hold(hold(Skia.PathBuilder.Make()).addPoly(points, true).build())
+export const cutOut = (photo: SkImage, cut: Cut, finish: Finish, hold: Hold): SkImage => {
+  if (!cut.mask) return cutRectangle(photo, cut, finish, hold)
+  const { size, isTransparent, colorFilter } = finish
+  const path = pathOf(cut.mask, size, hold)
   const paint = rectifyingPaint(photo, cut.corners, size, hold)
+  paint.setColorFilter(colorFilter)
   return drawInSrgb(size, hold, (canvas) => {
     canvas.drawPath(path, paint)
     // A cut-out has no table to hide.

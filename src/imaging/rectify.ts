@@ -1,7 +1,7 @@
-import { FilterMode, MipmapMode, Skia, TileMode, type SkImage, type SkPaint } from "@shopify/react-native-skia"
+import { FilterMode, MipmapMode, Skia, TileMode, type SkImage, type SkPaint, type SkPath } from "@shopify/react-native-skia"
 import { readRgba, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
 import { drawInSrgb } from "@/imaging/drawInSrgb"
-import type { Corners, Size } from "@/types"
+import type { Corners, Point, Size } from "@/types"
 import { mapCorners, scalePoint } from "@/utils/shape/geometry"
 import { invertMatrix, rectangleToCorners } from "@/utils/shape/homography"
 
@@ -22,3 +22,9 @@ export const rectifiedPixels = (photo: SkImage, corners: Corners, size: Size, ou
   withSkia((hold) =>
     readRgba(drawInSrgb(size, hold, (canvas) => canvas.drawPaint(rectifyingPaint(photo, corners, size, hold, outside)))),
   )
+
+/** A polygon that is given from 0 to 1 across that rectangle. */
+export const pathOf = (polygon: Point[], size: Size, hold: Hold): SkPath => {
+  const points = polygon.map((point) => scalePoint(point, size)).map(([x, y]) => ({ x, y }))
+  return hold(hold(Skia.PathBuilder.Make()).addPoly(points, true).build())
+}

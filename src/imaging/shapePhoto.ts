@@ -1,19 +1,22 @@
 import { TileMode, type SkImage } from "@shopify/react-native-skia"
+import { brightening } from "@/imaging/brightening"
 import { decodeImage, encodeImage, sizeOf, withSkia, type Hold } from "@/imaging/canvas"
 import { cutOut } from "@/imaging/cutOut"
 import { findPictureArea } from "@/imaging/detect/pictureArea"
 import { drawInSrgb } from "@/imaging/drawInSrgb"
+import { withoutSlivers } from "@/imaging/edgeTrim"
 import { rectifiedPixels, rectifyingPaint } from "@/imaging/rectify"
 import { thumbnailOf } from "@/imaging/thumbnail"
 import type { Box, Corners, EncodedImage, ImageExtension, Shape, ShapeChoice, ShapedPhoto } from "@/types"
 import { IMAGE_EDGE, THUMBNAIL_EDGE } from "@/utils/images/imageLimits"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
-import { planCut, planOriginal, shapeOnPart, type Cut } from "@/utils/shape/cutPlan"
+import { partOf, planCut, planOriginal, savedSize, shapeOnPart, type Cut } from "@/utils/shape/cutPlan"
 import { boxWithin, cornersOf, mapCorners, shrinkToEdge, turnSize, WHOLE_FRAME } from "@/utils/shape/geometry"
 import type { Scene } from "@/utils/shape/straightening"
 import { turnBox, turnPoint } from "@/utils/shape/turns"
 
 const SAMPLE_EDGE = 256
+const LARGEST_PREVIEW = 1200
 
 const sceneOf = (photo: SkImage, placeInFrame: Box | null): Scene => {
   const size = shrinkToEdge(sizeOf(photo), SAMPLE_EDGE)
@@ -31,15 +34,21 @@ const hasTransparency = ({ sample: { rgba } }: Scene): boolean => {
 const unturned = (corners: Corners, quarterTurns: number): Corners =>
   mapCorners(corners, (corner) => turnPoint(corner, -quarterTurns))
 
-const cutBib = (
-  photo: SkImage,
-  { quarterTurns, shape }: ShapeChoice,
-  scene: Scene,
-  hold: Hold,
-  wantedEdge = 0,
-): { bib: SkImage; cut: Cut } => {
-  const cut = planCut(shape, turnSize(sizeOf(photo), quarterTurns), turnBox(scene.picture, quarterTurns), wantedEdge)
-  return { cut, bib: cutOut(photo, { ...cut, corners: unturned(cut.corners, quarterTurns) }, hasTransparency(scene), hold) }
+/** The cut on the unturned photo, less any line of table along a rectangle's sides. */
+const cutFor = (photo: SkImage, { quarterTurns, shape }: ShapeChoice, scene: Scene): Cut => {
+  const planned = planCut(shape, turnSize(sizeOf(photo), quarterTurns), turnBox(scene.picture, quarterTurns))
+  const cut = { ...planned, corners: unturned(planned.corners, quarterTurns) }
+  return cut.mask ? cut : { ...cut, ...partOf(cut, withoutSlivers(photo, cut)) }
+}
+
+const cutBib = (photo: SkImage, choice: ShapeChoice, scene: Scene, hold: Hold, wantedEdge = 0): { bib: SkImage; cut: Cut } => {
+  const cut = cutFor(photo, choice, scene)
+  const finish = {
+    size: savedSize(cut, wantedEdge),
+    isTransparent: hasTransparency(scene),
+    colorFilter: choice.isBrightened ? brightening(photo, cut, hold) : null,
+  }
+  return { cut, bib: cutOut(photo, cut, finish, hold) }
 }
 
 const extensionFor = (shape: Shape): ImageExtension => (shape.mode === "CORNERS" ? "jpg" : "png")
@@ -58,8 +67,12 @@ export const makePreviewPhoto = (photo: EncodedImage, placeInFrame: Box | null):
     return { copy: encodeImage(copy, photo.extension), scene: sceneOf(copy, placeInFrame) }
   })
 
-export const previewShape = ({ copy, scene }: PreviewPhoto, choice: ShapeChoice): EncodedImage =>
-  withSkia((hold) => encodeImage(cutBib(decodeImage(copy.bytes, hold), choice, scene, hold).bib, extensionFor(choice.shape)))
+/** `source` is the preview's copy, or the photo itself for a closer look. */
+export const previewShape = (source: EncodedImage, scene: Scene, choice: ShapeChoice): EncodedImage =>
+  withSkia((hold) => {
+    const { bib } = cutBib(decodeImage(source.bytes, hold), choice, scene, hold)
+    return thumbnailOf(bib, extensionFor(choice.shape), hold, LARGEST_PREVIEW)
+  })
 
 /**
  * Makes a bib's three images. The bib is cut from the photo at its full size, and the original may be only the part around

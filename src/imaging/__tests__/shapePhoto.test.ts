@@ -184,6 +184,35 @@ test("a slanted bib whose original had to be shrunk keeps most of its size when 
   expect(again(first.image.width).width / first.image.width).toBeGreaterThan(0.9)
 })
 
+test.each([
+  { mode: "CORNERS", corners: SLANTED },
+  {
+    mode: "TRACE",
+    outline: SLANTED.map(([x, y]) => [x, 0.9 * y + 0.05]).map(([x, y]) => [0.95 * x + 0.025, y]),
+    straightening: { isOn: true, corners: SLANTED },
+  },
+])("a bib in $mode keeps a steady size, however often it is cut again", (shape) => {
+  const photo = photoOfCard(SLANTED, { width: 500, height: 400 })
+  const widthFor = (wantedEdge) => shapePhoto(photo, { quarterTurns: 0, shape }, null, wantedEdge).image.width
+  const saved = widthFor(0) + 20
+  expect([widthFor(saved), widthFor(widthFor(saved))]).toEqual([saved, saved])
+  expect(widthFor(2000)).toBeLessThanOrEqual(0.58 * 500 + 1)
+})
+
+// CanvasKit decodes at once, which phones don't, so this checks that nothing is drawn from the undecoded image.
+test("a photo is decoded once for its three images", () => {
+  const photo = photoOfCard(SLANTED, { width: 200, height: 150 })
+  const undecoded = withSkia((hold) => {
+    const pixels = decodeImage(photo.bytes, hold)
+    const image = { makeNonTextureImage: jest.fn(() => pixels.makeNonTextureImage()) }
+    const open = jest.spyOn(Skia.Image, "MakeImageFromEncoded").mockReturnValue(image)
+    shapePhoto(photo, { ...cornered(SLANTED, 1), isBrightened: true })
+    open.mockRestore()
+    return image
+  })
+  expect(undecoded.makeNonTextureImage).toHaveBeenCalledTimes(1)
+})
+
 test("a large photo is cut before it is shrunk, and adjusting again changes neither size nor proportions", () => {
   const offCentre = [
     [0.7, 0.2],

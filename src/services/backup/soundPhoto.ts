@@ -6,6 +6,7 @@ import type { BibImage, EncodedImage } from "@/types"
 import { PlainError } from "@/utils/failures"
 import { IMAGE_EDGE } from "@/utils/images/imageLimits"
 import { wholeImage } from "@/utils/images/wholeImage"
+import { longEdgeOf } from "@/utils/shape/geometry"
 import { fromStoredShape } from "@/utils/shape/storedShape"
 
 /** Null where there is no such file. */
@@ -29,7 +30,7 @@ const soundImage = async (fileName: string | null, read: ReadFile): Promise<Enco
 /** Where no shape was kept, the whole original is the nearest thing to the bib. */
 const cutAgain = (original: EncodedImage, image: BibImage): EncodedImage | null => {
   const choice = fromStoredShape(image)
-  return choice ? unlessUndrawable(() => shapePhoto(original, choice, image.placeInFrame).image) : original
+  return choice ? unlessUndrawable(() => shapePhoto(original, choice, image.placeInFrame, longEdgeOf(image)).image) : original
 }
 
 /** What is sound of a bib's files, upright and free of metadata. Null where it has no shaped image and none can be cut. */

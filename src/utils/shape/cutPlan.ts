@@ -10,6 +10,7 @@ import {
   longEdgeOf,
   mapCorners,
   scalePoint,
+  shrinkToEdge,
   turnOf,
   boxWithin,
   withinBox,
@@ -29,6 +30,8 @@ export interface Patch {
 export interface Cut extends Patch {
   /** From 0 to 1 across the patch. Null keeps all of it. */
   mask: Point[] | null
+  /** How many times its size a slanted patch can be drawn before it is enlarged in both directions. */
+  leeway: number
 }
 
 const UNIT: Size = { width: 1, height: 1 }
@@ -61,15 +64,15 @@ export const canStraighten = (outline: Point[], corners: Corners): boolean => {
   )
 }
 
-/** In its true proportions, and as large as the photo's pixels allow in both directions, or in one to reach `wantedEdge`. */
-const patchBetween = (handles: Corners, photo: Size, picture: Box, wantedEdge: number): Patch => {
+/** In its true proportions, and as large as the photo's pixels allow in both directions. */
+const cutBetween = (handles: Corners, photo: Size, picture: Box): Cut => {
   const corners = fromTopLeft(handles, photo)
   const aspect = trueAspect(corners, photo, picture)
   const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) => scalePoint(corner, photo))
   const widest = Math.max(distanceBetween(topLeft, topRight), distanceBetween(bottomLeft, bottomRight))
   const tallest = Math.max(distanceBetween(topLeft, bottomLeft), distanceBetween(topRight, bottomRight))
-  const width = clamp(wantedEdge * Math.min(1, aspect), Math.min(widest, tallest * aspect), Math.max(widest, tallest * aspect))
-  return { corners, size: { width, height: width / aspect } }
+  const width = Math.min(widest, tallest * aspect)
+  return { corners, size: { width, height: width / aspect }, mask: null, leeway: Math.max(widest, tallest * aspect) / width }
 }
 
 /** The smallest box of whole pixels round the points, which are in pixels too. */
@@ -88,20 +91,26 @@ const wholePixelsAround = (points: Point[]): Box => {
 const inFractions = (pixels: Box, photo: Size): Box => boxWithin(pixels, { ...photo, left: 0, top: 0 })
 
 /** `picture` is the camera's frame, from 0 to 1 across the photo. */
-export const planCut = (shape: Shape, photo: Size, picture: Box, wantedEdge = 0): Cut => {
-  if (shape.mode === "CORNERS") return { ...patchBetween(shape.corners, photo, picture, wantedEdge), mask: null }
+export const planCut = (shape: Shape, photo: Size, picture: Box): Cut => {
+  if (shape.mode === "CORNERS") return cutBetween(shape.corners, photo, picture)
 
   const { outline, straightening } = shape
   if (straightening?.isOn && canStraighten(outline, straightening.corners)) {
-    const patch = patchBetween(straightening.corners, photo, picture, wantedEdge)
+    const patch = cutBetween(straightening.corners, photo, picture)
     const flat = flatten(outline, patch.corners)
     const bounds = boundsOf(flat)
-    return { ...partOf(patch, bounds), mask: flat.map((point) => withinBox(point, bounds)) }
+    return { ...patch, ...partOf(patch, bounds), mask: flat.map((point) => withinBox(point, bounds)) }
   }
   // On whole pixels, so that they are copied and not resampled.
   const pixels = wholePixelsAround(outline.map((point) => scalePoint(point, photo)))
   const bounds = inFractions(pixels, photo)
-  return { corners: cornersOf(bounds), size: pixels, mask: outline.map((point) => withinBox(point, bounds)) }
+  return { corners: cornersOf(bounds), size: pixels, mask: outline.map((point) => withinBox(point, bounds)), leeway: 1 }
+}
+
+/** In whole pixels. A bib that is cut again keeps the long edge that it had, as far as the cut's leeway goes. */
+export const savedSize = ({ size, leeway }: Cut, wantedEdge: number): Size => {
+  const scale = clamp(wantedEdge / longEdgeOf(size), 1, leeway)
+  return shrinkToEdge({ width: scale * size.width, height: scale * size.height }, IMAGE_EDGE)
 }
 
 /** The part of the photo to keep as the original, from 0 to 1: as much as fits without leaving the bib softer than its cut. */
