@@ -70,6 +70,9 @@ test("the handles find the bib and turn with the photo, and Reset takes back Who
   await expectHandles(page, nearCorners(0))
   await app.tap("Reset")
   await expectHandles(page, turned, 6)
+  await app.tap("Turn left")
+  await expectHandles(page, BIB_01, 6)
+  await app.tap("Undo")
   await app.tap("Undo")
   await expectHandles(page, nearCorners(0))
   await app.tap("Undo")
@@ -99,7 +102,10 @@ test("Adjust shape reopens the original with its corners, then its outline, as t
   await adjust()
   await expectHandles(page, [[0.3, 0.25], ...nearCorners(0.1).slice(1)])
   await app.tap("Trace")
-  await finger.drag(ring(0.4).map(await onPhoto(page)), 1)
+  await finger.drag(ring(0.4, 0, 15).map(await onPhoto(page)), 1)
+  await app.tap("Save")
+  await app.tap("Keep drawing")
+  await finger.drag(ring(0.4, 15, 24).map(await onPhoto(page)), 1)
   await app.tap("Save")
   await app.button("Edit").waitFor()
   const [traced] = await readRows(page, "SELECT * FROM images")
@@ -213,6 +219,32 @@ test("Trace opens on the bib's outline and hangs it straight, and a short stroke
   await app.tap("Save")
   await expect.poll(async () => (await storedImage()).straightening.isOn).toBe(false)
   expect(areaOf((await storedImage()).outline) - areaOf(found.outline)).toBeCloseTo(0.02, 2)
+})
+
+test("Brighten shows in the enlarged result, and Adjust shape takes it back", async ({ app, page }) => {
+  const inShade = (context, width, height) => {
+    context.fillStyle = "rgb(157, 186, 205)"
+    context.fillRect(0, 0, width, height)
+  }
+  const redOf = async (bytes) => (await lookAt(page, bytes, [[0.5, 0.5]])).pixels[0][0]
+  const savedRed = async () => redOf(await readImage(page, (await readRows(page, "SELECT fileName FROM images"))[0].fileName))
+  const brighten = page.getByRole("switch", { name: "Brighten" })
+
+  await app.pickPhoto(await drawnPhoto(page, { width: 400, height: 300 }, inShade))
+  await expect(brighten).toBeChecked()
+  await app.tap("Enlarge the result")
+  const enlarged = page.getByRole("dialog", { name: "The result" })
+  await expect.poll(async () => redOf(await enlarged.screenshot())).toBeGreaterThan(230)
+  await app.tap("Close")
+  await app.saveRace({ "Race name": "City 10K", Date: "2023-04-02" })
+  expect(await savedRed()).toBeGreaterThan(230)
+
+  await app.tap("Adjust shape")
+  await brighten.tap()
+  await expect(brighten).not.toBeChecked()
+  await app.tap("Save")
+  await app.button("Edit").waitFor()
+  expect(await savedRed()).toBeLessThan(162)
 })
 
 test("a cut-out opens in Trace and stays transparent, its original too", async ({ app, page }) => {

@@ -44,13 +44,13 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row" },
   column: { width: "100%", maxWidth: theme.contentWidth, alignSelf: "center", paddingHorizontal: theme.gap },
   modes: { paddingTop: 2, paddingBottom: 6 },
-  tools: { gap: 8, paddingTop: 6 },
+  tools: { gap: 2, paddingTop: 6 },
   bottomPanel: { maxHeight: "55%" },
   // Otherwise the photo would move whenever a hint took another line.
   fixedPanel: { height: "48%" },
   sidePanel: { width: "40%", minWidth: 300 },
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 8 },
-  footer: { paddingTop: 8, paddingBottom: 12 },
+  footer: { paddingTop: 6, paddingBottom: 12 },
   mainAction: { flexGrow: 1, flexBasis: 88 },
 })
 

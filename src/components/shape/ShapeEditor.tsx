@@ -2,31 +2,26 @@ import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type R
 import { StyleSheet, View } from "react-native"
 import { editorHint, TOO_SMALL } from "@/components/shape/editorHint"
 import EditorLayout from "@/components/shape/EditorLayout"
+import EditorToolbar from "@/components/shape/EditorToolbar"
 import OptionButton from "@/components/shape/OptionButton"
 import ResultPreview from "@/components/shape/ResultPreview"
 import ShapeStage from "@/components/shape/ShapeStage"
 import { usePhotoShown } from "@/components/shape/usePhotoShown"
 import { usePreviewPhoto } from "@/components/shape/usePreviewPhoto"
-import { useShapeEditing } from "@/components/shape/useShapeEditing"
+import { useShapeEditing, type Subject } from "@/components/shape/useShapeEditing"
 import AppText from "@/components/ui/AppText"
-import ButtonRow from "@/components/ui/ButtonRow"
+import ConfirmDialog from "@/components/ui/ConfirmDialog"
 import Segments from "@/components/ui/Segments"
 import TextButton from "@/components/ui/TextButton"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
 import theme from "@/theme"
-import { SHAPE_MODES, type Box, type Corners, type Photo, type ShapeChoice } from "@/types"
+import { SHAPE_MODES, type Box, type ShapeChoice } from "@/types"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
-import { canUndo, choiceOf, isAtStart, isSearching, type Edit, type Editing } from "@/utils/shape/shapeEditing"
+import { choiceOf, isSearching, shownTrace, type Edit, type Editing } from "@/utils/shape/shapeEditing"
 
 const MODE_LABELS = { CORNERS: "Corners", TRACE: "Trace" }
 
-/** `photo`, `start` and `foundCorners` are read once, so each photo needs an editor with a key of its own. */
-interface Props {
-  photo: Photo
-  /** The shape to open on, for a photo that has been shaped before. */
-  start: ShapeChoice | null
-  /** Corners that were searched for ahead of time: null where none were found, absent where no search was made. */
-  foundCorners?: Corners | null
+interface Props extends Subject {
   /** Where the photo lay in the camera's frame, if it is only a part of that. */
   placeInFrame?: Box | null
   /** Buttons of the flow that the editor is a part of. */
@@ -36,15 +31,17 @@ interface Props {
   onSave: (choice: ShapeChoice) => Promise<void>
 }
 
-const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions, onChange, onSave }: Props): ReactElement => {
+const ShapeEditor = ({ placeInFrame = null, actions, onChange, onSave, ...subject }: Props): ReactElement => {
+  const { photo } = subject
   const [photoShown, onPhotoLoaded] = usePhotoShown()
-  const { editing, tapSearch, edit, lookAround, draw, settle } = useShapeEditing(photo, photoShown, start, foundCorners)
+  const { editing, tapSearch, edit, lookAround, draw, settle } = useShapeEditing(subject, photoShown)
   const [isSnapped, setSnapped] = useState(true)
   const [refused, setRefused] = useState<Editing>()
+  const [unfinished, setUnfinished] = useState<ShapeChoice>()
   const [zoomResets, setZoomResets] = useState(0)
   const [isSaving, runSave] = useOneAtATime()
 
-  const isWaiting = isSearching(editing) && isAtStart(editing)
+  const isWaiting = isSearching(editing)
   const { previewPhoto, sceneNow } = usePreviewPhoto(photo, placeInFrame, isWaiting ? null : photoShown)
   const scene = previewPhoto?.scene
   // By value, so that a finding which changes nothing on screen is neither drawn again nor reported.
@@ -58,10 +55,15 @@ const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions,
     runSave(async () => {
       const settled = await settle()
       const finished = choiceOf(settled, settled.mode === "TRACE" ? sceneNow() : undefined)
+      if (finished && settled.mode === "TRACE" && shownTrace(settled).isUnfinished) return setUnfinished(finished)
       if (finished) return onSave(finished)
       setRefused(settled)
       edit({ type: "refuse" })
     })
+  const saveAnyway = (confirmed: ShapeChoice): void => {
+    setUnfinished(undefined)
+    void runSave(() => onSave(confirmed))
+  }
   const editAndZoomOut = (change: Edit): void => {
     edit(change)
     setZoomResets(zoomResets + 1)
@@ -96,7 +98,7 @@ const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions,
       mainAction={<TextButton label="Save" isBusy={isSaving} onPress={save} />}
     >
       <View style={styles.result}>
-        <ResultPreview photo={previewPhoto} choice={choice} isBusy={isWaiting || tapSearch === "searching"} />
+        <ResultPreview photo={photo} preview={previewPhoto} choice={choice} isBusy={isWaiting || tapSearch === "searching"} />
         <View style={styles.guidance}>
           <AppText
             aria-live="polite"
@@ -126,11 +128,17 @@ const ShapeEditor = ({ photo, start, foundCorners, placeInFrame = null, actions,
           </View>
         </View>
       </View>
-      <ButtonRow>
-        <TextButton look="outline" label="Rotate" onPress={() => edit({ type: "rotate" })} />
-        <TextButton look="outline" label="Undo" isDisabled={!canUndo(editing)} onPress={() => edit({ type: "undo" })} />
-        <TextButton look="outline" label="Reset" onPress={() => editAndZoomOut({ type: "reset" })} />
-      </ButtonRow>
+      <EditorToolbar editing={editing} onEdit={edit} onReset={() => editAndZoomOut({ type: "reset" })} />
+      {unfinished && (
+        <ConfirmDialog
+          title="The outline isn't finished"
+          message="A straight line would close it, and cut off whatever lies beyond."
+          cancelLabel="Keep drawing"
+          confirmLabel="Save anyway"
+          onConfirm={() => saveAnyway(unfinished)}
+          onCancel={() => setUnfinished(undefined)}
+        />
+      )}
     </EditorLayout>
   )
 }

@@ -9,7 +9,7 @@ export const editorHint = (editing: Editing, tapSearch: TapSearch | undefined, i
     if (isSearching(editing) || tapSearch === "searching") return "Looking for the bib…"
     if (tapSearch === "missed") return "No bib found there. Drag the handles, or take the whole photo"
     if (tapSearch === "unchanged") return "It finds the same corners. Drag any that are off"
-    if (!editing.corners && !editing.startCorners) return "No bib found. Tap it, drag the handles, or take the whole photo"
+    if (!editing.corners && !editing.foundCorners) return "No bib found. Tap it, drag the handles, or take the whole photo"
     return "Drag the handles, or tap the bib to find it"
   }
   const { openStrokes, isTooSmall } = shownTrace(editing)

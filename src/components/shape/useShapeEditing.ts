@@ -5,7 +5,7 @@ import { createJobQueue } from "@/utils/jobQueue"
 import {
   applyEdit,
   applyFinding,
-  isAtStart,
+  isSearching,
   shownTrace,
   startEditing,
   type Edit,
@@ -21,6 +21,17 @@ export interface Stroke {
   /** A fingertip, as a fraction of the photo's long edge. */
   reach: number
   isSnapped: boolean
+}
+
+/** What is being shaped. It is read once, so each photo needs an editor with a key of its own. */
+export interface Subject {
+  photo: Photo
+  /** The shape to open on, for a photo that has been shaped before. */
+  start: ShapeChoice | null
+  /** Corners that were searched for ahead of time: null where none were found, absent where no search was made. */
+  foundCorners?: Corners | null
+  /** Whether the photo is a saved bib's own. */
+  isSaved?: boolean
 }
 
 interface ShapeEditing {
@@ -47,13 +58,8 @@ const orUnsure = <T>(answer: Promise<T> | undefined): Promise<T | null> =>
   })
 
 /** The editor's state and the photo's analysis. Edits wait their turn behind a stroke that is still being snapped. */
-export const useShapeEditing = (
-  photo: Photo,
-  photoShown: Promise<void>,
-  start: ShapeChoice | null,
-  foundCorners?: Corners | null,
-): ShapeEditing => {
-  const [editing, setEditing] = useState(() => startEditing(start, foundCorners))
+export const useShapeEditing = ({ photo, start, foundCorners, isSaved }: Subject, photoShown: Promise<void>): ShapeEditing => {
+  const [editing, setEditing] = useState(() => startEditing(start, foundCorners, isSaved))
   const [tapSearch, setTapSearch] = useState<TapSearch>()
   const [enqueue] = useState(createJobQueue)
   const latest = useRef(editing)
@@ -62,18 +68,16 @@ export const useShapeEditing = (
 
   const search = useEffectEvent((signal: AbortSignal): Searches => {
     const analysis = analysePhoto(photo, signal)
-    const { startCorners, startTrace } = latest.current
     const report = (finding: Finding): void => void (signal.aborted || update(applyFinding(latest.current, finding)))
 
     const findCorners = async (): Promise<void> => {
       await photoShown
-      const outline = !startTrace && photo.extension === "png" && (await orUnsure(analysis.cutOutOutline()))
-      if (outline) report({ type: "foundOutline", outline, isCutOut: !start })
-      if (startCorners === undefined) report({ type: "foundCorners", corners: await orUnsure(analysis.corners()) })
+      const outline = photo.extension === "png" && (await orUnsure(analysis.cutOutOutline()))
+      if (outline) report({ type: "foundCutOut", outline, isNew: !start })
+      if (foundCorners === undefined) report({ type: "foundCorners", corners: await orUnsure(analysis.corners()) })
     }
     const findOutline = async (): Promise<void> => {
-      if (!latest.current.startTrace)
-        report({ type: "foundOutline", outline: await orUnsure(analysis.outline()), isCutOut: false })
+      if (!latest.current.foundTrace) report({ type: "foundOutline", outline: await orUnsure(analysis.outline()) })
     }
     const CORNERS = findCorners()
     return { analysis, CORNERS, TRACE: CORNERS.then(findOutline) }
@@ -107,12 +111,13 @@ export const useShapeEditing = (
       enqueue(async () => {
         const earlier = shownTrace(latest.current)
         const snap = isSnapped ? searches.current?.analysis.snap : undefined
-        const trace = await orUnsure(addStroke(earlier, path, { photo, reach, snap }))
-        apply({ type: "trace", trace: trace ?? (await addStroke(earlier, path, { photo, reach })) })
+        const settings = { photo, reach, whole: latest.current.cutOutBounds }
+        const trace = await orUnsure(addStroke(earlier, path, { ...settings, snap }))
+        apply({ type: "trace", trace: trace ?? (await addStroke(earlier, path, settings)) })
       }),
     settle: () =>
       enqueue(async () => {
-        if (isAtStart(latest.current)) await searches.current?.[latest.current.mode]
+        if (isSearching(latest.current)) await searches.current?.[latest.current.mode]
         return latest.current
       }),
   }

@@ -3,8 +3,8 @@ import { Gesture, type PanGesture } from "react-native-gesture-handler"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
 import { zoomAfter } from "@/components/shape/stageFrame"
 import type { Box, Point, Size } from "@/types"
-import type { Pinch, Zoom } from "@/utils/images/zoom"
-import { distanceBetween, pointBetween, withinBox } from "@/utils/shape/geometry"
+import { pinchOf, type Pinch, type Zoom } from "@/utils/images/zoom"
+import { distanceBetween, withinBox } from "@/utils/shape/geometry"
 
 /** A finger that stays this close to where it came down has tapped. */
 const TAP_SLOP = 8
@@ -60,9 +60,8 @@ export const useStageGesture = (
       .onTouchesMove(({ allTouches }) => {
         "worklet"
         if (allTouches.length !== 2) return pinch.set(null)
-        const [one, other] = allTouches.map(({ x, y }): Point => [x, y])
         const before = pinch.get()
-        const now = { focus: pointBetween(one, other, 0.5), span: Math.max(1, distanceBetween(one, other)) }
+        const now = pinchOf(allTouches)
         if (before) zoom.set(zoomAfter(zoom.get(), before, now, stage))
         pinch.set(now)
       })

@@ -1,5 +1,5 @@
-import type { Point } from "@/types"
-import { areaOf, clampToPhoto, distanceBetween, pointBetween } from "@/utils/shape/geometry"
+import type { Point, Size } from "@/types"
+import { areaOf, clampToPhoto, distanceBetween, pointBetween, WHOLE_FRAME } from "@/utils/shape/geometry"
 import { outerEdge } from "@/utils/shape/outerEdge"
 
 const FEWEST_POINTS = 8
@@ -38,5 +38,6 @@ export const closePath = (path: Point[]): Point[] => {
   return ring.length < 3 ? [] : outerEdge(ring).map((point) => roundPoint(clampToPhoto(point)))
 }
 
-export const isOutlineTooSmall = (pointCount: number, outline: Point[]): boolean =>
-  pointCount < FEWEST_POINTS || areaOf(outline) < SMALLEST_AREA
+/** `whole` is the part of the photo to measure against. */
+export const isOutlineTooSmall = (pointCount: number, outline: Point[], whole: Size = WHOLE_FRAME): boolean =>
+  pointCount < FEWEST_POINTS || areaOf(outline) < SMALLEST_AREA * whole.width * whole.height

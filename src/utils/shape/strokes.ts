@@ -25,10 +25,10 @@ export const turnsAround = (path: Point[], [centreX, centreY]: Point): number =>
   return Math.abs(steps.reduce((sum, step) => sum + step - Math.round(step), 0))
 }
 
-/** Joins strokes into one path, the two nearest ends first. `widestGap` includes the one that closes the path. */
-export const joinStrokes = (strokes: Point[][]): { path: Point[]; widestGap: number } => {
+/** Joins strokes into one path, the two nearest ends first. The last of the `gaps` is the one that closes the path. */
+export const joinStrokes = (strokes: Point[][]): { path: Point[]; gaps: number[] } => {
   let paths = strokes
-  let widestGap = 0
+  const gaps: number[] = []
   while (paths.length > 1) {
     const ends = paths.flatMap((path) => endsOf(path).map((point, side) => ({ path, point, isStart: side === 0 })))
     const { from, to, gap } = ends
@@ -37,9 +37,9 @@ export const joinStrokes = (strokes: Point[][]): { path: Point[]; widestGap: num
       .reduce((nearest, pair) => (pair.gap < nearest.gap ? pair : nearest))
     const joined = [...(from.isStart ? [...from.path].reverse() : from.path), ...(to.isStart ? to.path : [...to.path].reverse())]
     paths = [...paths.filter((path) => path !== from.path && path !== to.path), joined]
-    widestGap = Math.max(widestGap, gap)
+    gaps.push(gap)
   }
-  return { path: paths[0], widestGap: Math.max(widestGap, distanceBetween(...endsOf(paths[0]))) }
+  return { path: paths[0], gaps: [...gaps, distanceBetween(...endsOf(paths[0]))] }
 }
 
 /** A place on an outline: `at` lies on the segment that starts at `index`. */

@@ -26,10 +26,11 @@ const found = { type: "foundCorners", corners: FOUND }
 const place = { type: "placeCorners", corners: WHOLE_PHOTO }
 const draw = { type: "trace", trace: closedTrace(ELSEWHERE) }
 const [toTrace, toCorners] = ["TRACE", "CORNERS"].map((mode) => ({ type: "chooseMode", mode }))
-const [rotate, undo, reset] = ["rotate", "undo", "reset"].map((type) => ({ type }))
+const [undo, reset] = ["undo", "reset"].map((type) => ({ type }))
+const [rotate, turnLeft] = [1, -1].map((by) => ({ type: "rotate", by }))
 const after = (events, start = null) =>
   events.reduce(
-    (editing, event) => (["foundCorners", "foundOutline"].includes(event.type) ? applyFinding : applyEdit)(editing, event),
+    (editing, event) => (/^found(Corners|Outline|CutOut)/.test(event.type) ? applyFinding : applyEdit)(editing, event),
     startEditing(start),
   )
 
@@ -47,14 +48,64 @@ test("corners that are found after a turn are turned too", () =>
   expect(choiceOf(after([rotate, found]))).toEqual({
     quarterTurns: 1,
     shape: { mode: "CORNERS", corners: turnCorners(FOUND, 1) },
+    isBrightened: true,
   }))
 
-test("Reset in Trace brings back a saved outline, and keeps the turn and the corners", () => {
-  const editing = after([toCorners, place, toTrace, rotate, draw, reset], {
+test("one turn to the left is three to the right, and one Undo takes it back", () => {
+  expect(choiceOf(after([found, turnLeft]))).toEqual(choiceOf(after([found, rotate, rotate, rotate])))
+  expect(after([turnLeft, undo]).quarterTurns).toBe(0)
+})
+
+describe("a shape that was made before", () => {
+  const foundOutline = { type: "foundOutline", outline: FOUND }
+  const traced = {
     quarterTurns: 0,
-    shape: { mode: "TRACE", outline: FOUND },
+    shape: { mode: "TRACE", outline: ELSEWHERE, straightening: { isOn: true, corners: WHOLE_PHOTO } },
+  }
+  const cornered = { quarterTurns: 0, shape: { mode: "CORNERS", corners: ELSEWHERE } }
+
+  test.each([traced, cornered])(
+    "in $shape.mode stays until Reset brings what the app finds, and Undo brings it back",
+    (start) => {
+      const shapeAfter = (...edits) => choiceOf(after([found, foundOutline, ...edits], start), SCENE).shape
+      const fresh = after([found, foundOutline, { type: "chooseMode", mode: start.shape.mode }])
+      expect([shapeAfter(), shapeAfter(reset), shapeAfter(reset, undo)]).toEqual([
+        start.shape,
+        choiceOf(fresh, SCENE).shape,
+        start.shape,
+      ])
+    },
+  )
+
+  test("waits for the search only after Reset", () =>
+    expect([[], [reset], [reset, found]].map((events) => isSearching(after(events, cornered)))).toEqual([false, true, false]))
+
+  test("keeps the turn and the corners through Reset in Trace", () => {
+    const editing = after([foundOutline, toCorners, place, toTrace, rotate, reset], traced)
+    expect([shownTrace(editing).outline, editing.quarterTurns, shownCorners(editing)]).toEqual([FOUND, 1, WHOLE_PHOTO])
   })
-  expect([shownTrace(editing).outline, editing.quarterTurns, shownCorners(editing)]).toEqual([FOUND, 1, WHOLE_PHOTO])
+})
+
+test("Brighten is on for a new photo, and off for a bib that was saved without it, even one that kept no shape", () => {
+  const saved = { quarterTurns: 0, shape: { mode: "CORNERS", corners: FOUND } }
+  const starts = [
+    startEditing(null),
+    startEditing(saved),
+    startEditing(null, null, true),
+    after([{ type: "brighten", isOn: false }]),
+  ]
+  expect(starts.map((editing) => choiceOf(editing).isBrightened)).toEqual([true, false, false, false])
+})
+
+test("an outline under 5% of the photo is offered only where it is a cut-out's", () => {
+  const outline = FOUND.map(([x, y]) => [x, 0.38 * y])
+  expect(choiceOf(after([{ type: "foundOutline", outline }, toTrace]), SCENE)).toBeNull()
+  expect(choiceOf(after([{ type: "foundCutOut", outline, isNew: true }]), SCENE).shape.outline).toEqual(outline)
+})
+
+test("a stroke that was ignored adds no step", () => {
+  const editing = after([{ type: "foundOutline", outline: FOUND }, toTrace])
+  expect(applyEdit(editing, { type: "trace", trace: shownTrace(editing) })).toBe(editing)
 })
 
 test("Undo takes back only what shows", () => {
@@ -97,9 +148,9 @@ test("a trace is straightened by handles that were all placed, not by ones that 
 })
 
 test("a cut-out opens in Trace, as it is", () =>
-  expect(choiceOf(after([{ type: "foundOutline", outline: FOUND, isCutOut: true }]), SCENE).shape).toMatchObject({
-    outline: FOUND,
-    straightening: { isOn: false },
+  expect(choiceOf(after([{ type: "foundCutOut", outline: FOUND, isNew: true }]), SCENE)).toMatchObject({
+    shape: { outline: FOUND, straightening: { isOn: false } },
+    isBrightened: false,
   }))
 
 test.each([
@@ -108,5 +159,7 @@ test.each([
   { quarterTurns: 1, shape: { mode: "TRACE", outline: FOUND, straightening: { isOn: true, corners: WHOLE_PHOTO } } },
   { quarterTurns: 0, shape: { mode: "TRACE", outline: FOUND, straightening: { isOn: false, corners: WHOLE_PHOTO } } },
 ])("a $shape.mode shape with $quarterTurns turns reopens as it was left", (choice) =>
-  expect(choiceOf(after([], choice), SCENE)).toEqual(choice),
+  [true, false].forEach((isBrightened) =>
+    expect(choiceOf(after([], { ...choice, isBrightened }), SCENE)).toEqual({ ...choice, isBrightened }),
+  ),
 )

@@ -80,6 +80,34 @@ describe("any other stroke starts an outline, which further strokes carry on", (
   })
 })
 
+test("a stray stroke beside a sound outline is ignored, wherever it goes", () => {
+  const middle = fc.integer({ min: 32, max: 68 }).map((hundredths) => hundredths / 100)
+  const step = fc.integer({ min: -3, max: 3 }).map((hundredths) => hundredths / 100)
+  return fc.assert(
+    fc.asyncProperty(middle, middle, step, step, async (x, y, right, down) => {
+      expect(await after([line([x, y], [x + right, y + down])], SQUARE)).toBe(SQUARE)
+    }),
+    { numRuns: 40, seed: 4 },
+  )
+})
+
+test.each([
+  ["60% of a ring", [arc(0.3, 0, 0.6)], true],
+  ["70% of a ring", [arc(0.3, 0, 0.7)], true],
+  ["80% of a ring", [arc(0.3, 0, 0.8)], false],
+  ["two opposite sides", [line(A, B), line(C, D)], true],
+  ["60% of a ring, and then most of the rest", [arc(0.3, 0, 0.6), arc(0.3, 0.61, 0.85)], false],
+])("an outline is unfinished where over a quarter is undrawn: %s", async (_, strokes, isUnfinished) =>
+  expect(await after(strokes)).toMatchObject({ isTooSmall: false, isUnfinished }),
+)
+
+test("a small cut-out can be mended, since it is measured against its own bounds", async () => {
+  const small = closedTrace([A, [0.4, 0.2], [0.4, 0.4], [0.2, 0.4]])
+  const mended = (whole) => after([line([0.2, 0.26], [0.26, 0.2])], small, { ...SETTINGS, whole })
+  expect((await mended({ width: 0.2, height: 0.2 })).isTooSmall).toBe(false)
+  expect((await mended(undefined)).isTooSmall).toBe(true)
+})
+
 test("the snapped path is the outline, however few points it has, but the finger's points are what counts", async () => {
   const settings = { ...SETTINGS, snap: async () => [A, B, C, D] }
   expect(await after([arc(0.3)], BLANK_TRACE, settings)).toEqual(closedTrace([D, A, B, C]))

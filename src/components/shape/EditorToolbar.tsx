@@ -1,0 +1,38 @@
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import ToolbarButton from "@/components/ui/ToolbarButton"
+import theme from "@/theme"
+import { canUndo, type Edit, type Editing } from "@/utils/shape/shapeEditing"
+
+interface Props {
+  editing: Editing
+  onEdit: (edit: Edit) => void
+  onReset: () => void
+}
+
+/** The tools of both modes. */
+const EditorToolbar = ({ editing, onEdit, onReset }: Props): ReactElement => {
+  const { isBrightened } = editing
+  return (
+    <View style={styles.bar}>
+      <ToolbarButton
+        role="switch"
+        aria-checked={isBrightened}
+        icon={isBrightened ? "toggle-switch" : "toggle-switch-off-outline"}
+        color={isBrightened ? theme.colors.gold : undefined}
+        label="Brighten"
+        onPress={() => onEdit({ type: "brighten", isOn: !isBrightened })}
+      />
+      <ToolbarButton icon="rotate-left" label="Turn left" onPress={() => onEdit({ type: "rotate", by: -1 })} />
+      <ToolbarButton icon="rotate-right" label="Rotate" onPress={() => onEdit({ type: "rotate", by: 1 })} />
+      <ToolbarButton icon="undo-variant" label="Undo" disabled={!canUndo(editing)} onPress={() => onEdit({ type: "undo" })} />
+      <ToolbarButton icon="auto-fix" label="Reset" onPress={onReset} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -10 },
+})
+
+export default EditorToolbar
