@@ -1,5 +1,5 @@
 import { findCutOutOutline } from "@/imaging/outline/cutOutOutline"
-import { runAtOnce } from "@/imaging/stages"
+import { runAtOnce } from "@testing/runAtOnce"
 
 const SIZE = { width: 240, height: 180 }
 
