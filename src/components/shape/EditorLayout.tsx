@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row" },
   column: { width: "100%", maxWidth: theme.contentWidth, alignSelf: "center", paddingHorizontal: theme.gap },
   modes: { paddingTop: 2, paddingBottom: 6 },
-  tools: { gap: 2, paddingTop: 6 },
+  tools: { gap: 8, paddingTop: 6 },
   bottomPanel: { maxHeight: "55%" },
   // Otherwise the photo would move whenever a hint took another line.
   fixedPanel: { height: "48%" },

@@ -132,7 +132,7 @@ const ShapeEditor = ({ placeInFrame = null, actions, onChange, onSave, ...subjec
       {unfinished && (
         <ConfirmDialog
           title="The outline isn't finished"
-          message="A straight line would close it, and cut off whatever lies beyond."
+          message="Saving now cuts off whatever lies beyond the dotted line."
           cancelLabel="Keep drawing"
           confirmLabel="Save anyway"
           onConfirm={() => saveAnyway(unfinished)}
