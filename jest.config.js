@@ -31,6 +31,7 @@ const shared = {
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: "100%",
   projects: [
     {
       ...shared,

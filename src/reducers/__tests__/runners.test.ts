@@ -1,11 +1,13 @@
 import * as fc from "fast-check"
 import { deleteBib, editBib } from "@/reducers/bibsSlice"
+import { bibStored } from "@/reducers/collectionEvents"
 import { deleteRunner, saveRunner } from "@/reducers/runnersSlice"
 import { filterApplied } from "@/reducers/wallSlice"
 import theme from "@/theme"
 import { freshColor } from "@/utils/race/runners"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
 import { addBib } from "@testing/addBib"
+import { inventBibImage } from "@testing/bibImages"
 import { raceDetails } from "@testing/races"
 import { restart, startWith } from "@testing/startedApp"
 
@@ -102,6 +104,7 @@ const bestsFromScratch = (races) => {
 }
 
 test("after any run of adds, edits, deletes and reassignments the stored bests equal those worked out from scratch", async () => {
+  const image = inventBibImage()
   const distances = [{ distanceCategory: "10K" }, ...[9949, 9950, 10000, 10049].map((distanceMeters) => ({ distanceMeters }))]
   const step = fc.record({
     kind: fc.constantFrom("add", "add", "add", "edit", "delete", "reassign"),
@@ -118,7 +121,9 @@ test("after any run of adds, edits, deletes and reassignments the stored bests e
       fc.array(step, { minLength: 10, maxLength: 40, size: "max" }),
       fc.boolean(),
       async (steps, isClockStopped) => {
-        const { device, dispatch, getState } = await startWith({ races: ["Me", "Zoë", "Ann"].map((runner) => ({ runner })) })
+        const { device, dispatch, getState, services } = await startWith({
+          races: ["Me", "Zoë", "Ann"].map((runner) => ({ runner })),
+        })
         if (isClockStopped) device.now = () => "2026-12-02T00:00:00.000Z"
 
         for (const [index, { kind, first, second, distance, ...rest }] of steps.entries()) {
@@ -129,7 +134,7 @@ test("after any run of adds, edits, deletes and reassignments the stored bests e
           if (kind === "reassign") {
             await dispatch(deleteRunner(runnerId, runners[(first + 1) % 3].id))
             await dispatch(newRunner(`Runner ${index}`))
-          } else if (kind === "add" || !bib) await dispatch(addBib(entry))
+          } else if (kind === "add" || !bib) dispatch(bibStored(await services.bibs.add(entry, image)))
           else await dispatch(kind === "edit" ? editBib(bib.id, entry) : deleteBib(bib.id))
           expect(getState().banner).toBeNull()
           expect(getState().bestIds).toEqual(bestsFromScratch(getState().bibs))
