@@ -6,6 +6,7 @@ import { checkScreens } from "./walk/checks"
 import { CORE_COMMANDS } from "./walk/coreCommands"
 import { LATER_COMMANDS } from "./walk/laterCommands"
 import { Model, raceIdeas, recordOf } from "./walk/model"
+import { QUESTION_COMMANDS } from "./walk/questionCommands"
 
 const SEED = Number(process.env.WALK_SEED ?? 1)
 const ROUNDS = Number(process.env.WALK_ROUNDS ?? 1)
@@ -14,7 +15,7 @@ const START_SIZES = (process.env.WALK_SIZES ?? "7").split(",").map(Number)
 
 // A round is every command in a random order, so that even a short walk leaves none out.
 const round = fc
-  .tuple(...CORE_COMMANDS, ...LATER_COMMANDS)
+  .tuple(...CORE_COMMANDS, ...LATER_COMMANDS, ...QUESTION_COMMANDS)
   .chain((commands) => fc.shuffledSubarray(commands, { minLength: commands.length }))
 
 for (const size of START_SIZES) {

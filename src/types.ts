@@ -77,7 +77,7 @@ export interface RaceEntry {
   details: RaceDetails
   /** Null only while there are no runners. */
   runnerId: string | null
-  /** The unit in which a custom distance was typed. */
+  /** The unit that was chosen for a custom distance. */
   distanceUnit?: Unit
 }
 
@@ -127,7 +127,7 @@ export interface Bib extends Race {
 export interface Settings {
   unit: Unit
   lastRunnerId: string | null
-  /** The unit in which a custom distance was last typed. */
+  /** The unit that was last chosen for a custom distance. */
   lastDistanceUnit: Unit | null
 }
 

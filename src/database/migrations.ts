@@ -174,6 +174,11 @@ const NO_UNCHECKED_RECORDS = `
   DROP TABLE uncheckedRecords;
 `
 
+// 1.1.0 also remembered a unit that only came with a race's name.
+const CHOSEN_UNIT_ONLY = `
+  UPDATE settings SET lastDistanceUnit = NULL;
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
 const STEPS = [
   VERSION_1,
@@ -187,6 +192,7 @@ const STEPS = [
   NEW_LETTERING,
   BRIGHTEN,
   NO_UNCHECKED_RECORDS,
+  CHOSEN_UNIT_ONLY,
 ]
 
 const SCHEMA_VERSION = STEPS.length
