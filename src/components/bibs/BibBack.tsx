@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { Pressable, StyleSheet, View } from "react-native"
 import { openResults } from "@/components/bibs/openResults"
 import AppText from "@/components/ui/AppText"
+import { ignoreSecondTap } from "@/components/ui/doubleTap"
 import Icon from "@/components/ui/Icon"
 import RecordBadge from "@/components/ui/RecordBadge"
 import Tappable from "@/components/ui/Tappable"
@@ -28,6 +29,12 @@ const BibBack = ({ bib, testID, onPress }: Props): ReactElement => {
   const runner = useAppSelector(selectAllRunners).find(({ id }) => id === bib.runnerId)
   const { textScale } = useWindowClass()
   const { notes, resultsUrl } = bib
+
+  // The browser takes a moment to cover the link.
+  const openLink = (link: string): void => {
+    ignoreSecondTap()
+    void dispatch(reportingFailure(() => openResults(link)))
+  }
 
   return (
     <Pressable testID={testID} accessible={false} tabIndex={-1} onPress={onPress} style={styles.card}>
@@ -56,7 +63,7 @@ const BibBack = ({ bib, testID, onPress }: Props): ReactElement => {
         </View>
       ) : null}
       {resultsUrl ? (
-        <Tappable role="link" onPress={() => dispatch(reportingFailure(() => openResults(resultsUrl)))} style={styles.link}>
+        <Tappable role="link" onPress={() => openLink(resultsUrl)} style={styles.link}>
           <View style={styles.grow}>
             <AppText variant="strong" color={theme.colors.link}>
               Official results
