@@ -15,8 +15,8 @@ const splitEightDigits = (digits: string, order: DateOrder): string[] => {
 
 const orderThreeNumbers = ([first, second, third]: string[], order: DateOrder): Parts | undefined => {
   if (first.length === 4 || (order === "YMD" && third.length < 4)) return [first, second, third]
-  // A number over 12 can only be the day, whatever the locale.
-  if (Number(first) > 12) return [third, second, first]
+  // A number over 12 can only be the day, whatever the locale. But "23-04-02" may start with its year.
+  if (Number(first) > 12) return order === "DMY" || third.length === 4 ? [third, second, first] : undefined
   if (Number(second) > 12 || first === second) return [third, first, second]
   if (order === "YMD") return undefined
   return order === "DMY" ? [third, second, first] : [third, first, second]
