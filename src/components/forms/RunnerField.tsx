@@ -12,12 +12,15 @@ import theme from "@/theme"
 import type { Runner } from "@/types"
 import { FIRST_RUNNER_NAME } from "@/utils/race/recordSchemas"
 
+const FIRST_RUNNER = { id: null, name: FIRST_RUNNER_NAME, color: theme.runnerColors.Orange }
+
 /** The runners, starting with the one whom the form opened on or who was just added. One line, so that the name stays in sight. */
 const RunnerField = ({ race: { form, change } }: { race: RaceFormState }): ReactElement => {
   const runners = useAppSelector(selectAllRunners)
   const runnerId = useWatch({ control: form.control, name: "runnerId" })
   const [firstId, setFirstId] = useState(runnerId)
   const [isAdding, setAdding] = useState(false)
+  const unsaved = runners.length === 0 ? FIRST_RUNNER : undefined
   const ordered = [...runners].sort((one, other) => Number(other.id === firstId) - Number(one.id === firstId))
 
   const takeAdded = ({ id }: Runner): void => {
@@ -26,31 +29,35 @@ const RunnerField = ({ race: { form, change } }: { race: RaceFormState }): React
   }
 
   return (
-    <View role="group" aria-label="Runner" style={styles.field}>
+    <View role="group" aria-label="Runner" style={styles.line}>
       <AppText variant="label">Runner</AppText>
-      <View style={styles.line}>
-        <ScrollView key={firstId} horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
-          {runners.length === 0 && <ChoiceChip label={FIRST_RUNNER_NAME} isChosen onPress={Keyboard.dismiss} />}
-          {ordered.map(({ id, name, color }) => (
-            <ChoiceChip
-              key={id}
-              label={name}
-              dotColor={color}
-              isChosen={id === runnerId}
-              onPress={() => change({ runnerId: id })}
-            />
-          ))}
-        </ScrollView>
-        <IconButton icon="account-plus-outline" label="Add runner" color={theme.colors.link} onPress={() => setAdding(true)} />
-      </View>
-      {isAdding && <RunnerDialog onSaved={takeAdded} onClose={() => setAdding(false)} />}
+      <ScrollView
+        key={firstId}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        {unsaved && <ChoiceChip label={unsaved.name} isChosen onPress={Keyboard.dismiss} />}
+        {ordered.map(({ id, name, color }) => (
+          <ChoiceChip
+            key={id}
+            label={name}
+            dotColor={color}
+            isChosen={id === (runnerId ?? runners[0].id)}
+            onPress={() => change({ runnerId: id })}
+          />
+        ))}
+      </ScrollView>
+      <IconButton icon="account-plus-outline" label="Add runner" color={theme.colors.link} onPress={() => setAdding(true)} />
+      {isAdding && <RunnerDialog unsaved={unsaved} onSaved={takeAdded} onClose={() => setAdding(false)} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6, paddingBottom: 12 },
-  line: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
+  line: { flexDirection: "row", alignItems: "center", gap: 8, paddingBottom: 4 },
+  scroller: { flex: 1 },
   chips: { gap: 8 },
 })
 

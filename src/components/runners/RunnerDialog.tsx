@@ -15,14 +15,17 @@ import { freshColor, readRunnerName, type RunnerEntry } from "@/utils/race/runne
 interface Props {
   /** Absent for a new runner. */
   runner?: Runner
+  /** A runner who shows already but isn't stored yet, and is saved along with the new one. */
+  unsaved?: RunnerEntry
   onDelete?: () => void
   onSaved?: (runner: Runner) => void
   onClose: () => void
 }
 
-const RunnerDialog = ({ runner, onDelete, onSaved, onClose }: Props): ReactElement => {
+const RunnerDialog = ({ runner, unsaved, onDelete, onSaved, onClose }: Props): ReactElement => {
   const dispatch = useAppDispatch()
-  const runners = useAppSelector(selectAllRunners)
+  const stored = useAppSelector(selectAllRunners)
+  const runners = unsaved ? [unsaved, ...stored] : stored
   const [start] = useState<RunnerEntry>(
     () => runner ?? { id: null, name: "", color: freshColor(Object.values(theme.runnerColors), runners) },
   )
@@ -39,6 +42,7 @@ const RunnerDialog = ({ runner, onDelete, onSaved, onClose }: Props): ReactEleme
     const reading = readRunnerName(entry, runners)
     if (reading.problem) return setProblem(reading.problem)
     void run(async () => {
+      if (unsaved && !(await dispatch(saveRunner(unsaved)))) return
       const saved = await dispatch(saveRunner(entry))
       if (!saved) return
       onSaved?.(saved)

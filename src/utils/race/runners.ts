@@ -19,15 +19,15 @@ export const runnerNameKey = (name: string): string =>
     .toLowerCase()
     .toUpperCase()
 
-export const readRunnerName = ({ id, name }: Pick<RunnerEntry, "id" | "name">, runners: Runner[]): Reading<string> => {
+export const readRunnerName = ({ id, name }: Pick<RunnerEntry, "id" | "name">, runners: RunnerEntry[]): Reading<string> => {
   const { value, problem } = checked(readText(tidyName(name)), runnerNameSchema)
   if (value === undefined) return { problem }
-  const namesake = runners.find((runner) => runner.id !== id && runnerNameKey(runner.name) === runnerNameKey(value))
+  const namesake = runners.find((runner) => (!id || runner.id !== id) && runnerNameKey(runner.name) === runnerNameKey(value))
   return namesake ? { problem: `There is already a runner called ${namesake.name}. Choose another name.` } : { value }
 }
 
 /** The first of the colours that the fewest runners have. */
-export const freshColor = (palette: readonly string[], runners: Runner[]): string => {
+export const freshColor = (palette: readonly string[], runners: RunnerEntry[]): string => {
   const uses = palette.map((color) => runners.filter((runner) => runner.color.toUpperCase() === color).length)
   return palette[uses.indexOf(Math.min(...uses))]
 }
