@@ -80,11 +80,17 @@ const FORM_PARTS = {
   runner: (app, { runner }) => app.tap(runner),
 }
 
-/** From the open form to the race's detail. */
-export const saveForm = async ({ app, page }, race, parts = Object.keys(FORM_PARTS)) => {
+export const fillForm = async ({ app, page }, race, parts) => {
   await page.getByRole("heading", { name: /^(Race details|Edit race)$/ }).waitFor()
   for (const part of parts) await FORM_PARTS[part](app, race)
+}
+
+/** From the open form to the race's detail. A new race that isn't given its distance takes an earlier one's from Save's question. */
+export const saveForm = async ({ app, page }, race, parts = Object.keys(FORM_PARTS)) => {
+  await fillForm({ app, page }, race, parts)
+  const isNew = await heading(page, "Race details").isVisible()
   await app.tap("Save")
+  if (isNew && !parts.includes("distance")) await app.tap(new RegExp(`^${race.distance.replace("Custom", "10 mi")}, as in`))
   await expect(heading(page, race.name)).toBeVisible()
 }
 

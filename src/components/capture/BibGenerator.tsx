@@ -1,7 +1,8 @@
-import { router, useIsFocused } from "expo-router"
+import { router } from "expo-router"
 import { useEffect, useEffectEvent, type ReactElement } from "react"
 import { STYLE_LABELS } from "@/components/bibs/styleLabels"
 import { useDraftExit } from "@/components/capture/useDraftExit"
+import { useDraftTyping } from "@/components/capture/useDraftTyping"
 import DateField from "@/components/forms/DateField"
 import DistanceFields from "@/components/forms/DistanceFields"
 import FormScreen from "@/components/forms/FormScreen"
@@ -20,25 +21,26 @@ import type { Draft } from "@/utils/drafts/draft"
 const BibGenerator = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
   const { id } = draft
-  const race = useRaceForm(draft.typed, undefined, (typed) => void dispatch(editDraft(id, { typed, step: "image" })))
+  const typing = useDraftTyping(id, "image")
+  const race = useRaceForm(draft.typed, undefined, typing.put)
   const style = draft.style ?? "CLASSIC"
   const exit = useDraftExit(draft)
 
-  // The race form works on the same draft, so this takes up its changes on the way back.
-  const isFocused = useIsFocused()
-  const catchUp = useEffectEvent(() => race.form.reset({ ...race.form.getValues(), ...draft.typed }))
-  useEffect(() => {
-    if (isFocused) catchUp()
-  }, [isFocused])
+  // The race form works on the same draft while it covers this screen, and may write its last keys only as it leaves.
+  const catchUp = useEffectEvent(() => {
+    if (draft.typed !== typing.latest()) race.form.reset({ ...race.form.getValues(), ...draft.typed })
+  })
+  useEffect(() => catchUp(), [draft.typed])
 
   // Whatever is missing or wrong is asked for on the race form, which gets the text as typed.
   const goOn = (): void => {
+    typing.flush()
     void dispatch(changeDraft(id, { step: "form" }))
     router.navigate("/new-race")
   }
 
   return (
-    <FormScreen title="Generate a bib" submitLabel="Continue" onSubmit={goOn}>
+    <FormScreen title="Generate a bib" submitLabel="Continue" onSubmit={goOn} scroll={race.scroll}>
       <LiveGeneratedBib race={race} style={style} />
       <Segments
         options={BIB_STYLES}

@@ -1,19 +1,19 @@
-import { Image } from "expo-image"
 import { router } from "expo-router"
 import { usePreventRemove } from "expo-router/react-navigation"
-import { useCallback, useMemo, useState, type ReactElement } from "react"
+import { useCallback, useState, type ReactElement } from "react"
+import { useDraftTyping } from "@/components/capture/useDraftTyping"
 import { useLookAhead } from "@/components/capture/useLookAhead"
-import PreviewFrame from "@/components/forms/PreviewFrame"
+import CutPicture from "@/components/forms/CutPicture"
 import RaceForm from "@/components/forms/RaceForm"
+import type { FormPhoto } from "@/components/forms/ZoomedPhoto"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useBrowserExits } from "@/hooks/useBrowserExits"
 import { useLoaded } from "@/hooks/useLoaded"
 import { useServices } from "@/hooks/useServices"
-import { editDraft, saveAsBib } from "@/reducers/draftThunks"
+import { saveAsBib } from "@/reducers/draftThunks"
 import { bibToShow } from "@/reducers/wallSlice"
 import type { Bib, RaceEntry } from "@/types"
 import type { Draft } from "@/utils/drafts/draft"
-import { dataUriOf } from "@/utils/images/dataUri"
 
 /** The race form, on a draft. Back loses nothing: it leads to the draft's first screen. */
 const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
@@ -25,16 +25,13 @@ const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
   usePreventRemove(isSaving, () => undefined)
   useBrowserExits(isSaving || !areStored, areStored)
   useLookAhead()
+  const typing = useDraftTyping(id, "form")
 
   const { value: cut } = useLoaded(useCallback(() => (photo ? photos.cut({ photo, shape }) : undefined), [photos, photo, shape]))
-  const picture = useMemo(() => {
-    const source = cut && { uri: dataUriOf(cut.thumbnail) }
-    return (
-      <PreviewFrame of={cut?.thumbnail ?? photo ?? { width: 1, height: 1 }}>
-        {(size) => <Image source={source} accessibilityLabel="" cachePolicy="none" style={size} />}
-      </PreviewFrame>
-    )
-  }, [cut, photo])
+  const picture: FormPhoto = {
+    size: cut?.image ?? photo ?? { width: 1, height: 1 },
+    draw: (size, isZoomable) => cut && <CutPicture image={isZoomable ? cut.image : cut.thumbnail} size={size} />,
+  }
 
   const save = async (entry: RaceEntry): Promise<Bib | undefined> => {
     setSaving(true)
@@ -53,7 +50,7 @@ const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
       title="Race details"
       preview={style ?? picture}
       typed={draft.typed}
-      onChange={(typed) => void dispatch(editDraft(id, { typed, step: "form" }))}
+      onChange={typing.put}
       onSave={save}
       onSaved={showBib}
       onReshape={router.back}

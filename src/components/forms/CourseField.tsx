@@ -6,7 +6,13 @@ import ChoiceChip from "@/components/ui/ChoiceChip"
 import { COURSE_TYPES, type CourseType } from "@/types"
 import { COURSE_LABELS } from "@/utils/race/courses"
 
-const CourseField = ({ race: { form, change }, onChosen }: { race: RaceFormState; onChosen: () => void }): ReactElement => {
+const CourseField = ({
+  race: { form, change, scroll },
+  onChosen,
+}: {
+  race: RaceFormState
+  onChosen: () => void
+}): ReactElement => {
   const chosen = useWatch({ control: form.control, name: "courseType" })
 
   const choose = (courseType: CourseType): void => {
@@ -15,7 +21,7 @@ const CourseField = ({ race: { form, change }, onChosen }: { race: RaceFormState
   }
 
   return (
-    <ChipGroup label="Course">
+    <ChipGroup ref={scroll.mark("courseType")} label="Course">
       {COURSE_TYPES.map((option) => (
         <ChoiceChip key={option} label={COURSE_LABELS[option]} isChosen={option === chosen} onPress={() => choose(option)} />
       ))}

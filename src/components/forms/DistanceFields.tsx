@@ -16,7 +16,7 @@ interface Props {
 }
 
 const DistanceFields = ({ race, next, onPresetChosen }: Props): ReactElement => {
-  const { form, context, change } = race
+  const { form, context, change, scroll } = race
   const { stored } = context
   const meters = useReadings(race, DISTANCE_VALUES).distanceMeters.value
   const values = form.getValues()
@@ -31,12 +31,12 @@ const DistanceFields = ({ race, next, onPresetChosen }: Props): ReactElement => 
     const distanceMeters = showsStoredDistance(values, stored)
       ? editableDistance(stored.distanceMeters, distanceUnit)
       : values.distanceMeters
-    change({ distanceUnit, distanceMeters, isDistancePicked: true })
+    change({ distanceUnit, distanceMeters, isDistancePicked: true, isUnitPicked: true })
   }
 
   return (
     <>
-      <ChipGroup label="Distance">
+      <ChipGroup ref={scroll.mark("distanceCategory")} label="Distance">
         {DISTANCE_CATEGORIES.map((option) => (
           <ChoiceChip
             key={option}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react"
 import BibPicture from "@/components/bibs/BibPicture"
-import PreviewFrame from "@/components/forms/PreviewFrame"
 import RaceForm from "@/components/forms/RaceForm"
+import type { FormPhoto } from "@/components/forms/ZoomedPhoto"
 import { goBack } from "@/components/ui/goBack"
 import LeaveDialog from "@/components/ui/LeaveDialog"
 import { useAppDispatch } from "@/hooks/storeHooks"
@@ -28,14 +28,15 @@ const EditRace = ({ bib }: { bib: Bib }): ReactElement => {
     guard.finish(goBack)
   }
 
-  const picture = (
-    <PreviewFrame of={bib.front}>{(size) => <BibPicture bib={bib} box={{ left: 0, top: 0, ...size }} />}</PreviewFrame>
-  )
+  const photo: FormPhoto = {
+    size: bib.front,
+    draw: (size, isZoomable) => <BibPicture bib={bib} box={{ left: 0, top: 0, ...size }} isZoomable={isZoomable} />,
+  }
   return (
     <>
       <RaceForm
         title="Edit race"
-        preview={bib.front.style ?? picture}
+        preview={bib.front.style ?? photo}
         stored={bib}
         onChange={(_, differs) => setChanged(differs)}
         onSave={save}

@@ -42,7 +42,7 @@ const NameField = ({ race, next }: { race: RaceFormState; next: FieldName }): Re
             <Tappable
               key={suggestion}
               aria-label={suggestion}
-              accessibilityHint="Fills in this earlier race's name, distance, course and location"
+              accessibilityHint="Fills in this earlier race's name, course and location"
               onPress={() => choose(suggestion)}
               style={styles.suggestion}
             >

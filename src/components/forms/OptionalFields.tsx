@@ -22,7 +22,12 @@ const OptionalFields = ({ race, onSubmit }: { race: RaceFormState; onSubmit: () 
           <RaceField race={race} name="fieldSize" next="location" />
         </View>
       </View>
-      <RaceField race={race} name="location" next="bibNumber" />
+      <RaceField
+        race={race}
+        name="location"
+        next="bibNumber"
+        onChangeText={(location) => race.change({ location, suggestedLocation: null })}
+      />
       <RaceField race={race} name="bibNumber" next="notes" />
       <RaceField race={race} name="notes" />
       <RaceField race={race} name="resultsUrl" returnKeyType="done" onSubmitEditing={onSubmit} />

@@ -6,18 +6,18 @@ import type { RaceFormState } from "@/components/forms/useRaceForm"
 
 const NOT_WORDS = { autoCapitalize: "none", autoCorrect: false } as const
 
+// The keypads that have digits along with "/", "-" and ".".
+const DIGITS_AND_SIGNS = {
+  keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" } as const),
+  ...NOT_WORDS,
+} as const
+
 const FIELDS = {
   name: { label: "Race name", isRequired: true, autoCapitalize: "words" },
-  // The keypads that have digits along with "/", "-" and ".".
-  date: {
-    label: "Date",
-    isRequired: true,
-    keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "phone-pad" }),
-    ...NOT_WORDS,
-  },
+  date: { label: "Date", isRequired: true, ...DIGITS_AND_SIGNS },
   distanceMeters: { label: "Custom distance", keyboardType: "decimal-pad" },
   finishSeconds: { label: "Finish time", placeholder: "H:MM:SS", keyboardType: "decimal-pad" },
-  placement: { label: "Placement", keyboardType: "number-pad" },
+  placement: { label: "Placement", ...DIGITS_AND_SIGNS },
   fieldSize: { label: "Field size", keyboardType: "number-pad" },
   location: { label: "Location", autoCapitalize: "words" },
   bibNumber: { label: "Bib number", autoCapitalize: "characters", autoCorrect: false },
@@ -34,19 +34,17 @@ interface Props extends Omit<TextFieldProps, "label"> {
   next?: FieldName
 }
 
-const RaceField = ({ race: { form, change, inputs, setActiveField }, name, next, ...rest }: Props): ReactElement => {
+const RaceField = ({ race: { form, change, inputs, setActiveField, scroll }, name, next, ...rest }: Props): ReactElement => {
   const {
-    field: { ref, value, onBlur },
+    field: { value, onBlur },
     fieldState,
   } = useController({ control: form.control, name })
   return (
     <TextField
       {...FIELDS[name]}
       {...(next && { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => inputs.get(next)?.focus() })}
-      ref={(input) => {
-        ref(input)
-        inputs.set(name, input)
-      }}
+      ref={(input) => void inputs.set(name, input)}
+      frameRef={scroll.mark(name)}
       autoComplete="off"
       value={value}
       onChangeText={(text) => change({ [name]: text })}

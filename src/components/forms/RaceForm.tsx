@@ -6,13 +6,16 @@ import DateField from "@/components/forms/DateField"
 import DistanceFields from "@/components/forms/DistanceFields"
 import FinishField from "@/components/forms/FinishField"
 import FormScreen from "@/components/forms/FormScreen"
+import GuessButton from "@/components/forms/GuessButton"
 import LiveGeneratedBib from "@/components/forms/LiveGeneratedBib"
 import NameField from "@/components/forms/NameField"
 import OptionalFields from "@/components/forms/OptionalFields"
+import PhotoButton from "@/components/forms/PhotoButton"
 import RunnerField from "@/components/forms/RunnerField"
 import SaveQuestionDialog from "@/components/forms/SaveQuestionDialog"
 import { useRaceForm, type RaceFormListener } from "@/components/forms/useRaceForm"
 import { useRaceSave } from "@/components/forms/useRaceSave"
+import type { FormPhoto } from "@/components/forms/ZoomedPhoto"
 import Panel from "@/components/ui/Panel"
 import TextButton from "@/components/ui/TextButton"
 import type { Bib, BibStyle, RaceEntry } from "@/types"
@@ -20,8 +23,8 @@ import type { RaceFormValues } from "@/utils/race/raceForm"
 
 interface Props {
   title: string
-  /** A photo's picture, or the style of a bib that is drawn from the form. */
-  preview: ReactElement | BibStyle
+  /** A photo, or the style of a bib that is drawn from the form. */
+  preview: FormPhoto | BibStyle
   stored?: Bib
   typed?: Partial<RaceFormValues>
   onChange?: RaceFormListener
@@ -36,7 +39,7 @@ interface Props {
 const RaceForm = ({ title, preview, stored, typed, onChange, onSave, onSaved, onReshape }: Props): ReactElement => {
   const race = useRaceForm(typed, stored, onChange)
   const saving = useRaceSave(race, onSave, onSaved)
-  const { form, inputs, activeField } = race
+  const { form, inputs, activeField, scroll } = race
   const lacksCustomDistance = useWatch({
     control: form.control,
     compute: ({ distanceCategory, distanceMeters }: RaceFormValues) => distanceCategory === "CUSTOM" && !distanceMeters,
@@ -51,8 +54,16 @@ const RaceForm = ({ title, preview, stored, typed, onChange, onSave, onSaved, on
   }
 
   return (
-    <FormScreen title={title} submitLabel="Save" isBusy={saving.isSaving} onSubmit={() => saving.save()}>
-      {isGenerated ? <LiveGeneratedBib race={race} style={preview} /> : preview}
+    <FormScreen
+      title={title}
+      submitLabel="Save"
+      isBusy={saving.isSaving}
+      onSubmit={() => saving.save()}
+      scroll={scroll}
+      picture={!isGenerated && <PhotoButton race={race} photo={preview} isSmall />}
+      remark={<GuessButton race={race} />}
+    >
+      {isGenerated ? <LiveGeneratedBib race={race} style={preview} /> : <PhotoButton race={race} photo={preview} />}
       {onReshape && (
         <TextButton
           look="quiet"

@@ -6,32 +6,44 @@ import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
 import Tappable from "@/components/ui/Tappable"
 import TextButton from "@/components/ui/TextButton"
+import { useAppSelector } from "@/hooks/storeHooks"
+import { selectUnit } from "@/reducers/selectors"
 import theme from "@/theme"
-import { DISTANCE_CATEGORIES, type DistanceCategory } from "@/types"
+import type { Distance, Race } from "@/types"
+import { afterNextPaint } from "@/utils/afterNextPaint"
+import { yearOf } from "@/utils/race/days"
 import { CATEGORY_LABELS } from "@/utils/race/distances"
 import { durationText, durationWords } from "@/utils/race/durations"
+import { distanceLabel, distanceValues } from "@/utils/race/followName"
+import { longDateText } from "@/utils/race/raceDates"
+import type { RaceFormValues } from "@/utils/race/raceForm"
+import type { Answers, DistanceQuestion } from "@/utils/race/saveQuestions"
+
+const TITLES = { time: "Which time did you run?", distance: "Which distance was it?", twin: "Save this race twice?" }
 
 interface Props {
   race: RaceFormState
   saving: RaceSave
 }
 
-/** Asks for what the form won't assume. The answer finishes the save. */
+/** Asks for what the form won't assume. The answer carries on with the save. */
 const SaveQuestionDialog = ({ race, saving: { question, closeQuestion, save } }: Props): ReactElement | null => {
+  const unit = useAppSelector(selectUnit)
   if (!question) return null
 
-  const chooseDistance = (distanceCategory: DistanceCategory): void => {
+  const goOn = (changes: Partial<RaceFormValues>, answers?: Answers): void => {
     closeQuestion()
-    race.change({ distanceCategory, isDistancePicked: true })
-    if (distanceCategory !== "CUSTOM") return save()
-    // The field can take the focus only once the dialog has gone.
-    requestAnimationFrame(() => race.inputs.get("distanceMeters")?.focus())
+    race.change(changes)
+    save(answers)
   }
 
-  const chooseTime = (seconds: number): void => {
+  // The field can take the focus only once the dialog has gone.
+  const typeDistance = async (): Promise<void> => {
     closeQuestion()
-    race.change({ finishSeconds: durationText(seconds) })
-    save({ isTimeChosen: true })
+    race.change({ distanceCategory: "CUSTOM", distanceMeters: "", isDistancePicked: true })
+    await afterNextPaint()
+    race.scroll.reveal("distanceMeters")
+    race.inputs.get("distanceMeters")?.focus()
   }
 
   const answer = (label: string, onPress: () => void, inWords?: string): ReactElement => (
@@ -41,19 +53,55 @@ const SaveQuestionDialog = ({ race, saving: { question, closeQuestion, save } }:
     </Tappable>
   )
 
+  const labelOf = (distance: Distance): string => distanceLabel(distanceValues(distance, unit))
+
+  const offer = (distance: Distance | Race): ReactElement =>
+    answer(labelOf(distance) + ("date" in distance ? `, as in ${yearOf(distance.date)}` : ""), () =>
+      goOn({ ...distanceValues(distance, unit), isDistancePicked: true }),
+    )
+
+  const doubt = ({ named, tooFast }: DistanceQuestion): ReactElement | undefined =>
+    named && (
+      <AppText>
+        The name says {labelOf(named)}, but{" "}
+        {tooFast ? `${durationText(tooFast)} is very fast for that` : "an earlier race of this name had another distance"}.
+      </AppText>
+    )
+
   return (
     <Dialog
-      title={question.about === "distance" ? "Which distance was it?" : "Which time did you run?"}
+      title={TITLES[question.about]}
       onDismiss={closeQuestion}
-      actions={<TextButton look="link" label="Cancel" onPress={closeQuestion} />}
-    >
-      {question.about === "distance" ? (
-        DISTANCE_CATEGORIES.map((option) => answer(CATEGORY_LABELS[option], () => chooseDistance(option)))
-      ) : (
+      actions={
         <>
-          <AppText>That is very slow for this distance. Its last two digits may be hundredths, which round up.</AppText>
-          {question.seconds.map((seconds) => answer(durationText(seconds), () => chooseTime(seconds), durationWords(seconds)))}
+          <TextButton look="link" label="Cancel" onPress={closeQuestion} />
+          {question.about === "twin" && <TextButton label="Save anyway" onPress={() => goOn({}, { twinId: question.twin.id })} />}
         </>
+      }
+    >
+      {question.about === "time" && (
+        <>
+          <AppText>{question.reason}</AppText>
+          {question.choices.map((seconds) =>
+            answer(
+              durationText(seconds),
+              () => goOn({ finishSeconds: durationText(seconds) }, { seconds }),
+              durationWords(seconds),
+            ),
+          )}
+        </>
+      )}
+      {question.about === "distance" && (
+        <>
+          {doubt(question)}
+          {question.offers.map(offer)}
+          {answer(CATEGORY_LABELS.CUSTOM, typeDistance)}
+        </>
+      )}
+      {question.about === "twin" && (
+        <AppText>
+          This runner already has a bib for {question.twin.name} ({labelOf(question.twin)}, {longDateText(question.twin)}).
+        </AppText>
       )}
     </Dialog>
   )

@@ -2,6 +2,7 @@ import { useState } from "react"
 import { useForm, type FieldErrors, type ResolverResult, type UseFormReturn } from "react-hook-form"
 import type { TextInput } from "react-native"
 import { shallowEqual } from "react-redux"
+import { useFormScroll, type FormScroll } from "@/components/forms/useFormScroll"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { selectAllBibs, selectAllRunners } from "@/reducers/selectors"
 import type { Race } from "@/types"
@@ -23,6 +24,7 @@ export interface RaceFormState {
   /** The text field that has the focus, or had it last. */
   activeField: ValueName | undefined
   setActiveField: (field: ValueName) => void
+  scroll: FormScroll
 }
 
 const validate = (values: RaceFormValues, context: RaceFormContext): ResolverResult<RaceFormValues> => {
@@ -44,14 +46,21 @@ export const useRaceForm = (typed?: Partial<RaceFormValues>, stored?: Race, onCh
 
   const [defaultValues] = useState(() => {
     const values = { ...raceFormValues(stored, usualUnit, lastRunnerId), ...typed }
-    // A draft may name a runner who has since been deleted.
+    // A draft may name a runner who has since been deleted, or none where it showed the first one.
     const runnerIds = runners.map(({ id }) => id)
-    const runnerId = [values.runnerId, lastRunnerId, runnerIds[0]].find((id) => id && runnerIds.includes(id)) ?? null
+    const runnerId =
+      [values.runnerId ?? runnerIds[0], lastRunnerId, runnerIds[0]].find((id) => id && runnerIds.includes(id)) ?? null
     return follow({ ...values, runnerId })
   })
-  const form = useForm<RaceFormValues>({ defaultValues, mode: "onBlur", resolver: (values) => validate(values, context) })
+  const form = useForm<RaceFormValues>({
+    defaultValues,
+    mode: "onBlur",
+    shouldFocusError: false,
+    resolver: (values) => validate(values, context),
+  })
   const [inputs] = useState<RaceFormState["inputs"]>(() => new Map())
   const [activeField, setActiveField] = useState<ValueName>()
+  const scroll = useFormScroll()
 
   const change = (changes: Partial<RaceFormValues>): void => {
     const before = { ...form.getValues() }
@@ -71,5 +80,5 @@ export const useRaceForm = (typed?: Partial<RaceFormValues>, stored?: Race, onCh
     onChange?.(values, !shallowEqual(values, defaultValues))
   }
 
-  return { form, context, change, inputs, activeField, setActiveField }
+  return { form, context, change, inputs, activeField, setActiveField, scroll }
 }

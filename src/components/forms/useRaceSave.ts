@@ -1,37 +1,38 @@
 import { useRef, useState } from "react"
 import { Keyboard } from "react-native"
 import type { RaceFormState } from "@/components/forms/useRaceForm"
+import { useAppSelector } from "@/hooks/storeHooks"
 import { useOneAtATime } from "@/hooks/useOneAtATime"
+import { selectAllBibs } from "@/reducers/selectors"
 import type { Bib, RaceEntry } from "@/types"
-import { entryOf, readRaceFields, type RaceFormValues } from "@/utils/race/raceForm"
-
-/** What Save has to ask before it can go on. */
-export type SaveQuestion = { about: "distance" } | { about: "time"; seconds: [withHundredths: number, asTyped: number] }
+import { afterNextPaint } from "@/utils/afterNextPaint"
+import { entryOf, type RaceFormValues } from "@/utils/race/raceForm"
+import { nextQuestion, type Answers, type SaveQuestion } from "@/utils/race/saveQuestions"
 
 export interface RaceSave {
   isSaving: boolean
-  /** A time that the person has just chosen isn't asked about again. */
-  save: (options?: { isTimeChosen: boolean }) => void
+  /** Saves, or asks the next question. What has been answered isn't asked again. */
+  save: (answer?: Answers) => void
   question: SaveQuestion | undefined
   closeQuestion: () => void
 }
 
 export const useRaceSave = (
-  { form, context }: RaceFormState,
+  { form, context, inputs, scroll }: RaceFormState,
   onSave: (entry: RaceEntry) => Promise<Bib | undefined>,
   onSaved: (bib: Bib) => void,
 ): RaceSave => {
+  const races = useAppSelector(selectAllBibs)
   const [question, setQuestion] = useState<SaveQuestion>()
   const [isSaving, run] = useOneAtATime()
+  const answers = useRef<Answers>({})
   const isSaved = useRef(false)
 
-  const saveValues = async (values: RaceFormValues, isTimeChosen: boolean): Promise<void> => {
+  const saveValues = async (values: RaceFormValues): Promise<void> => {
     Keyboard.dismiss()
-    // The values are valid, so only the distance can be missing.
     const entry = entryOf(values, context)
-    if (!entry) return setQuestion({ about: "distance" })
-    const { value, withHundredths } = readRaceFields(values, context).finishSeconds
-    if (value && withHundredths && !isTimeChosen) return setQuestion({ about: "time", seconds: [withHundredths, value] })
+    const next = nextQuestion(values, context, races, answers.current)
+    if (next || !entry) return setQuestion(next)
 
     const bib = await onSave(entry)
     if (!bib) return
@@ -39,8 +40,17 @@ export const useRaceSave = (
     onSaved(bib)
   }
 
-  const save: RaceSave["save"] = (options) => {
-    if (!isSaved.current) void run(form.handleSubmit((values) => saveValues(values, Boolean(options?.isTimeChosen))))
+  // The problems come in the order of the fields. Their messages take room, so they are drawn first.
+  const showProblem = async (problems: object): Promise<void> => {
+    const [first] = Object.keys(problems) as (keyof RaceFormValues)[]
+    await afterNextPaint()
+    scroll.reveal(first)
+    inputs.get(first)?.focus()
+  }
+
+  const save: RaceSave["save"] = (answer) => {
+    answers.current = { ...answers.current, ...answer }
+    if (!isSaved.current) void run(form.handleSubmit(saveValues, (problems) => void showProblem(problems)))
   }
 
   return { isSaving, save, question, closeQuestion: () => setQuestion(undefined) }

@@ -1,10 +1,16 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement, ReactNode, Ref } from "react"
 import { StyleSheet, View } from "react-native"
 import AppText from "@/components/ui/AppText"
 
+interface Props {
+  label: string
+  ref?: Ref<View>
+  children: ReactNode
+}
+
 /** Chips under a label, wrapping onto as many lines as they need. */
-const ChipGroup = ({ label, children }: { label: string; children: ReactNode }): ReactElement => (
-  <View role="group" style={styles.group}>
+const ChipGroup = ({ label, ref, children }: Props): ReactElement => (
+  <View ref={ref} collapsable={false} role="group" style={styles.group}>
     <AppText variant="label">{label}</AppText>
     <View style={styles.chips}>{children}</View>
   </View>

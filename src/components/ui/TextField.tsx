@@ -14,11 +14,23 @@ export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" |
   /** A control to the right of the box. */
   beside?: ReactNode
   ref?: Ref<NativeTextInput>
+  /** The view around the label, the box and the note. */
+  frameRef?: Ref<View>
 }
 
 /** A labelled box, for a card or a dialog. The line below it is always there, so nothing jumps when a problem appears. */
-const TextField = ({ label, isRequired, problem, note, beside, ref, multiline, ...rest }: TextFieldProps): ReactElement => (
-  <View style={styles.field}>
+const TextField = ({
+  label,
+  isRequired,
+  problem,
+  note,
+  beside,
+  ref,
+  frameRef,
+  multiline,
+  ...rest
+}: TextFieldProps): ReactElement => (
+  <View ref={frameRef} collapsable={false} style={styles.field}>
     <AppText variant="label" aria-hidden>
       {label}
       {isRequired ? (

@@ -1,7 +1,7 @@
 import type { CourseType, Distance } from "@/types"
 import { DISTANCE_UNIT_WORDS, readDistance } from "@/utils/parse/typedDistance"
 import { tidyTyped } from "@/utils/parse/typedText"
-import { MOST_METERS, PRESET_METERS } from "@/utils/race/distances"
+import { MOST_METERS, PRESET_METERS, PRESETS } from "@/utils/race/distances"
 
 // These match tidied text, which has no capitals or accents. A name that leaves any doubt gives no distance.
 const MARATHON = "marat(?:h?on[ae]?|o)"
@@ -20,18 +20,16 @@ const NOT_ONE_RUN =
 const NOT_THE_MARATHON =
   /ultra|\b(?:mini|quart(?:er|o)?|cuarto|drittel|viertel|kwart|double|super|kids?|junior|semi|weekend|festival|county|training|fun run)\b/
 
+// "Track" says nothing, since clubs and shops are called so.
 const COURSE_WORDS: [CourseType, RegExp][] = [
   ["VIRTUAL", /\bvirtu[ae]l/],
   ["CROSS_COUNTRY", /\b(?:cross[ -]?country|xc|crosslauf)\b/],
   ["TRAIL", /\b(?:ultra)?trail(?:s|run|lauf)?\b/],
-  ["TRACK", /\btrack\b/],
 ]
 
 // 13.1 miles is a half marathon, and 21 km is one only where the name says both.
 const ROUNDED_PRESET = 0.003
 const SAME_RACE = 0.01
-
-const PRESETS = Object.entries(PRESET_METERS) as [keyof typeof PRESET_METERS, number][]
 
 const isNear = (meters: number, other: number, tolerance: number): boolean => Math.abs(meters / other - 1) <= tolerance
 
@@ -53,8 +51,8 @@ export const distanceInName = (name: string): Distance | undefined => {
   const [meters, ...others] = text.includes("ultra") ? lengths.filter((length) => length > PRESET_METERS.MARATHON) : lengths
   if (!(meters > 0 && meters <= MOST_METERS) || !others.every((other) => isNear(other, meters, SAME_RACE))) return undefined
 
-  const preset = PRESETS.find(([, presetMeters]) => isNear(meters, presetMeters, ROUNDED_PRESET))
-  return { distanceCategory: preset?.[0] ?? "CUSTOM", distanceMeters: preset?.[1] ?? meters }
+  const preset = PRESETS.find(({ distanceMeters }) => isNear(meters, distanceMeters, ROUNDED_PRESET))
+  return preset ?? { distanceCategory: "CUSTOM", distanceMeters: meters }
 }
 
 export const courseInName = (name: string): CourseType | undefined => {

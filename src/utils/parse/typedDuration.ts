@@ -1,9 +1,9 @@
 import { tidyTyped, type Reading } from "@/utils/parse/typedText"
-import { durationText } from "@/utils/race/durations"
+import { PRESET_METERS } from "@/utils/race/distances"
+import { durationText, FASTEST_RUN, paceOf } from "@/utils/race/durations"
 
 // Paces, in seconds per km.
 const FASTEST_SPRINT = 90
-const FASTEST_RUN = 120
 const SLOWEST_WALK = 1800
 
 // Each has the groups hours, minutes, seconds and fraction, in that order. Units are h, m and s by now.
@@ -33,13 +33,22 @@ const withUnitLetters = (text: string): string =>
     .replace(/ ?(?:m(?:in(?:ute)?s?|n)?\.?|') ?/g, "m")
     .replace(/ ?: ?/g, ":")
 
-export type DurationReading = Reading<number> & {
-  /** The seconds that were more likely meant, if the last two digits are hundredths. */
-  withHundredths?: number
+/** Why a time may not be meant as it stands, and the seconds to offer, the likeliest first. */
+export interface TimeDoubt {
+  reason: string
+  choices: number[]
 }
 
-/** Seconds. The distance, where known, shows up a time that lacks its seconds or ends in hundredths. */
-export const readDuration = (typed: string, meters: number | undefined): DurationReading => {
+const TOO_FAST = "That is very fast for this distance. It may be hours and minutes."
+const TOO_SLOW = "That is very slow for this distance. Its last two digits may be hundredths, which round up."
+
+export type DurationReading = Reading<number> & { doubt?: TimeDoubt }
+
+/**
+ * Seconds. The distance, where known, shows up a time that lacks its seconds or ends in hundredths.
+ * Where it is a guess, the race may have been one of the event's shorter ones.
+ */
+export const readDuration = (typed: string, meters = NaN, isGuess = false): DurationReading => {
   const text = withUnitLetters(tidyTyped(typed))
   const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean)
   if (!match) return { problem: "Enter the time in digits as H:MM:SS, such as 1:45:07" }
@@ -51,14 +60,21 @@ export const readDuration = (typed: string, meters: number | undefined): Duratio
   // Road results round any fraction up.
   const value = hours * 3600 + minutes * 60 + seconds + Math.sign(fraction)
   const withHundredths = hours * 60 + minutes + Math.sign(seconds)
-  const paceOf = (time: number): number => (meters ? (time * 1000) / meters : NaN)
-  const hundredthsFit = hasMinutes && paceOf(withHundredths) >= FASTEST_SPRINT && paceOf(withHundredths) <= SLOWEST_WALK
+  const fits = (time: number, fastest: number, shortest = meters): boolean =>
+    hasMinutes && paceOf(time, shortest) >= fastest && paceOf(time, meters) <= SLOWEST_WALK
+  const hundredthsFit = fits(withHundredths, FASTEST_SPRINT)
 
   if (seconds > 59 && (hasHours || hasMinutes)) {
     return hundredthsFit ? { value: withHundredths } : { problem: "Seconds go up to 59" }
   }
-  if (!hasHours && value > 0 && paceOf(value) < FASTEST_RUN) {
-    return { problem: `${durationText(value)} is too fast for this distance. Enter it with hours, as H:MM:SS` }
+  if (!hasHours && value > 0 && paceOf(value, meters) < FASTEST_RUN) {
+    const shortest = isGuess ? Math.min(meters, PRESET_METERS["5K"]) : meters
+    const choices = [value, ...(fraction ? [] : [value * 60])].filter((time) => fits(time, FASTEST_RUN, shortest))
+    if (choices.length === 0)
+      return { problem: `${durationText(value)} is too fast for this distance. Enter it with hours, as H:MM:SS` }
+    return choices.includes(value * 60) ? { value: choices[0], doubt: { reason: TOO_FAST, choices } } : { value }
   }
-  return hundredthsFit && paceOf(value) > SLOWEST_WALK ? { value, withHundredths } : { value }
+  return hundredthsFit && paceOf(value, meters) > SLOWEST_WALK
+    ? { value, doubt: { reason: TOO_SLOW, choices: [withHundredths, value] } }
+    : { value }
 }

@@ -5,6 +5,9 @@ export const METERS_PER: Record<Unit, number> = { KM: 1000, MI: 1609.344 }
 export const UNIT_LABELS: Record<Unit, string> = { KM: "km", MI: "mi" }
 export const MOST_METERS = 500_000
 export const PRESET_METERS = { "5K": 5000, "10K": 10000, HALF: 21097.5, MARATHON: 42195 } as const
+export const PRESETS = Object.entries(PRESET_METERS).map(
+  ([distanceCategory, distanceMeters]) => ({ distanceCategory, distanceMeters }) as Distance,
+)
 
 export const CATEGORY_LABELS: Record<DistanceCategory, string> = {
   "5K": "5K",

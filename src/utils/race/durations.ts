@@ -1,6 +1,12 @@
 import type { Unit } from "@/types"
 import { METERS_PER, UNIT_LABELS } from "@/utils/race/distances"
 
+/** Nobody runs a race at a faster pace, sprints aside. */
+export const FASTEST_RUN = 120
+
+/** Seconds per km. */
+export const paceOf = (seconds: number, meters: number): number => (seconds * 1000) / meters
+
 const twoDigits = (value: number): string => String(value).padStart(2, "0")
 
 /** "0:48:10". The hours never wrap. */

@@ -1,13 +1,13 @@
 import { lruMemoize } from "@reduxjs/toolkit"
 import type { Race } from "@/types"
+import { bareName, lastingName, withEditionOf } from "@/utils/parse/edition"
 import { tidyTyped } from "@/utils/parse/typedText"
+import { yearOf } from "@/utils/race/days"
 
 const MOST_SUGGESTIONS = 5
 
-const YEAR_AT_AN_END = /^(?:19|20)\d\d | (?:19|20)\d\d$/g
-
-/** "Harbour Run 2019" and "harbour run" are one race. */
-const nameKey = (name: string): string => tidyTyped(name).replace(YEAR_AT_AN_END, "")
+/** "12th Harbour Run 2019" and "harbour run" are one race. */
+const nameKey = (name: string): string => bareName(tidyTyped(name))
 
 // Names repeat, and tidying one is a call into the system on phones.
 const racesByName = lruMemoize((races: Race[]): Map<string, Race[]> => {
@@ -22,10 +22,16 @@ const racesByName = lruMemoize((races: Race[]): Map<string, Race[]> => {
   return groups
 })
 
-/** Of races that come newest first, the latest with that name. The runner's own comes before anyone else's. */
-export const earlierRaceNamed = (name: string, runnerId: string | null, races: Race[]): Race | undefined => {
-  const namesakes = name ? racesByName(races).get(nameKey(name)) : undefined
-  return namesakes?.find((race) => race.runnerId === runnerId) ?? namesakes?.[0]
+/** Of races that come newest first, those with that name. The runner's own come before anyone else's. */
+export const racesNamed = (name: string, runnerId: string | null, races: Race[]): Race[] =>
+  [...(racesByName(races).get(nameKey(name)) ?? [])].sort(
+    (one, other) => Number(other.runnerId === runnerId) - Number(one.runnerId === runnerId),
+  )
+
+/** Whether the name holds that of a race at that location, as it does while a year is being typed after it. */
+export const namesRaceAt = (name: string, location: string, races: Race[]): boolean => {
+  const text = nameKey(name)
+  return [...racesByName(races)].some(([key, group]) => text.includes(key) && group.some((race) => race.location === location))
 }
 
 /** Earlier names in which every typed word occurs. Those that start with the text come first, then the most often run. */
@@ -34,8 +40,6 @@ export const suggestNames = (typed: string, races: Race[]): string[] => {
   if (!text) return []
   // Scripts without spaces have no start of a word to match.
   const parts = text.split(" ").map((word) => (/^[a-z\d]/.test(word) ? ` ${word}` : word))
-  // An earlier race's year isn't this one's.
-  const typedYear = typed.trim().match(YEAR_AT_AN_END)?.[0].trim().padStart(5) ?? ""
   return [...racesByName(races)]
     .filter(([key]) => parts.every((part) => ` ${key} ${key.replace(/[-'(]/g, " ")}`.includes(part)))
     .sort(
@@ -43,5 +47,5 @@ export const suggestNames = (typed: string, races: Race[]): string[] => {
         Number(other.startsWith(text)) - Number(one.startsWith(text)) || others.length - ones.length,
     )
     .slice(0, MOST_SUGGESTIONS)
-    .map(([, [latest]]) => latest.name.replace(YEAR_AT_AN_END, "") + typedYear)
+    .map(([, [latest]]) => withEditionOf(typed, lastingName(latest.name, yearOf(latest.date))))
 }

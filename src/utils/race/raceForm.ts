@@ -27,6 +27,8 @@ export interface RaceFormValues {
   /** Until they are picked, the distance and the course follow the name. */
   isDistancePicked: boolean
   isCoursePicked: boolean
+  /** A unit that only came with a name isn't remembered for the next race. */
+  isUnitPicked: boolean
   finishSeconds: string
   placement: string
   fieldSize: string
@@ -36,7 +38,7 @@ export interface RaceFormValues {
 }
 
 export type RaceReadings = { [Field in keyof RaceDetails]: Reading<RaceDetails[Field]> } & {
-  finishSeconds: Pick<DurationReading, "withHundredths">
+  finishSeconds: Pick<DurationReading, "doubt">
 }
 
 export interface RaceFormContext {
@@ -57,6 +59,7 @@ export const raceFormValues = (race: Race | undefined, unit: Unit, lastRunnerId:
   courseType: race?.courseType ?? "ROAD",
   isDistancePicked: Boolean(race),
   isCoursePicked: Boolean(race),
+  isUnitPicked: false,
   finishSeconds: race?.finishSeconds ? durationText(race.finishSeconds) : "",
   placement: String(race?.placement ?? ""),
   fieldSize: String(race?.fieldSize ?? ""),
@@ -86,9 +89,13 @@ const readRaceDate = (typed: string, { today, stored }: RaceFormContext): Readin
   return stored && typed === editableDate(stored) ? { value: stored } : readDate(typed, today)
 }
 
-const readFinish = (typed: string, meters: number | undefined, stored: Race | undefined): RaceReadings["finishSeconds"] => {
+const readFinish = (
+  values: RaceFormValues,
+  meters: number | undefined,
+  stored: Race | undefined,
+): RaceReadings["finishSeconds"] => {
   const reading = checked(
-    optional<number>(typed, (text) => readDuration(text, meters)),
+    optional<number>(values.finishSeconds, (text) => readDuration(text, meters, !values.isDistancePicked)),
     schemas.finishSeconds,
   )
   // A time that was saved for this distance isn't questioned again.
@@ -122,7 +129,7 @@ export const readRaceFields = (values: RaceFormValues, context: RaceFormContext)
     distanceCategory: values.distanceCategory ? { value: values.distanceCategory } : NO_DISTANCE,
     distanceMeters,
     courseType: { value: values.courseType },
-    finishSeconds: readFinish(values.finishSeconds, distanceMeters.value, context.stored),
+    finishSeconds: readFinish(values, distanceMeters.value, context.stored),
     ...readPlacing(values),
     location: checked(optional(values.location, readText), schemas.location),
     bibNumber: checked(optional(values.bibNumber, readText), schemas.bibNumber),
@@ -139,6 +146,6 @@ export const entryOf = (values: RaceFormValues, context: RaceFormContext): RaceE
   return {
     details: Object.fromEntries(fields.map(([field, reading]) => [field, reading.value])) as unknown as RaceDetails,
     runnerId: values.runnerId,
-    ...(hasNewCustomDistance && { distanceUnit: values.distanceUnit }),
+    ...(hasNewCustomDistance && values.isUnitPicked && { distanceUnit: values.distanceUnit }),
   }
 }

@@ -60,5 +60,6 @@ test.each([
   ["Ridge Trail 50K", "TRAIL"],
   ["County Cross-Country", "CROSS_COUNTRY"],
   ["Virtual 10K", "VIRTUAL"],
+  ["Valley Track Club 10K", undefined],
   ["Trailer Park Run", undefined],
 ])("%j is on %s", (name, course) => expect(courseInName(name)).toBe(course))

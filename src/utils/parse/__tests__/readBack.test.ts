@@ -40,7 +40,7 @@ test.each(LOCALES)("distances and counts in %s", (locale) => {
     fc.property(fc.integer({ min: 1, max: 99_999_999 }), fc.constantFrom("KM", "MI"), (count, unit) => {
       expect(readCount(count.toLocaleString(locale))).toEqual({ value: count })
       const meters = ((count % 300_000) / 1000) * METERS_PER[unit]
-      expect(readDistance(editableDistance(meters, unit, 3, locale), unit).value).toBeCloseTo(meters, 5)
+      expect(readDistance(editableDistance(meters, unit, 3, locale), unit, locale).value).toBeCloseTo(meters, 5)
     }),
     { seed: 1, numRuns: 30 },
   )

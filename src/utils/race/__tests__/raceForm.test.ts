@@ -1,6 +1,8 @@
 import * as fc from "fast-check"
+import { readDistance } from "@/utils/parse/typedDistance"
 import { editableDistance } from "@/utils/race/distances"
 import { entryOf, raceFormValues, readRaceFields } from "@/utils/race/raceForm"
+import { typedSchema } from "@/utils/race/typedSchema"
 import { raceDetails } from "@testing/races"
 
 const context = { today: "2027-01-06" }
@@ -9,6 +11,7 @@ const valuesOf = (typed) => ({
   name: "Run",
   date: "2023-04-02",
   distanceCategory: "10K",
+  isDistancePicked: true,
   ...typed,
 })
 const read = (typed) => readRaceFields(valuesOf(typed), context)
@@ -26,8 +29,17 @@ test("a year is stored on its first day", () => {
   expect(entry({ date: "2009" }).details).toMatchObject({ date: "2009-01-01", datePrecision: "YEAR" })
 })
 
-test("a custom distance brings its unit, to start the next one in", () => {
-  expect(entry({ distanceCategory: "CUSTOM", distanceMeters: "10", distanceUnit: "MI" }).distanceUnit).toBe("MI")
+test("only a unit that was chosen is kept for the next custom distance", () => {
+  const custom = { distanceCategory: "CUSTOM", distanceMeters: "10", distanceUnit: "MI" }
+  expect(entry({ ...custom, isUnitPicked: true }).distanceUnit).toBe("MI")
+  expect(entry(custom).distanceUnit).toBeUndefined()
+})
+
+test("a stored draft keeps its sound values, whatever else it holds", () => {
+  expect(typedSchema.parse(valuesOf({}))).toEqual(valuesOf({}))
+  const stored = { name: "Run", runnerId: null, date: 7, notes: null, courseType: "SAND", title: "Renamed" }
+  expect(typedSchema.parse(stored)).toStrictEqual({ name: "Run", runnerId: null })
+  for (const other of [undefined, null, "Run", []]) expect(typedSchema.parse(other)).toEqual({})
 })
 
 test("one problem withholds the whole race", () => {
@@ -94,18 +106,21 @@ describe("finish time", () => {
     ["1h45.5", /H:MM:SS/],
     ["1.45 h", /H:MM:SS/],
     ["45", /too fast/],
-    ["1:05", /too fast/],
+    ["0:15", /too fast/],
+    ["15:00", /too fast/],
+    ["1:05.5", /too fast/],
   ])("%j is refused", (finishSeconds, cause) => expect(read({ finishSeconds }).finishSeconds.problem).toMatch(cause))
 
+  const slow = (choices) => ({ reason: expect.stringContaining("hundredths"), choices })
   const over = (distanceMeters, finishSeconds) =>
     read({ distanceCategory: "CUSTOM", distanceMeters, finishSeconds }).finishSeconds
 
   test.each([
-    ["400 m", "59.32", { value: 3572, withHundredths: 60 }],
-    ["400 m", "5932", { value: 3572, withHundredths: 60 }],
-    ["800 m", "2.05.32", { value: 7532, withHundredths: 126 }],
-    ["100 m", "10.45", { value: 645, withHundredths: 11 }],
-    ["5", "17:45:00", { value: 63900, withHundredths: 1065 }],
+    ["400 m", "59.32", { value: 3572, doubt: slow([60, 3572]) }],
+    ["400 m", "5932", { value: 3572, doubt: slow([60, 3572]) }],
+    ["800 m", "2.05.32", { value: 7532, doubt: slow([126, 7532]) }],
+    ["100 m", "10.45", { value: 645, doubt: slow([11, 645]) }],
+    ["5", "17:45:00", { value: 63900, doubt: slow([1065, 63900]) }],
     ["5", "17.45,32", { value: 1066 }],
     ["400 m", "59.72", { value: 60 }],
     ["400 m", "59.3", { value: 60 }],
@@ -125,9 +140,9 @@ describe("finish time", () => {
           const seconds = Math.ceil((meters * pace) / 1000)
           const two = (part) => String(part).padStart(2, "0")
           const whole = seconds < 60 ? seconds : `${Math.floor(seconds / 60)}${first}${two(seconds % 60)}`
-          const { value, withHundredths, problem } = over(`${meters} metres`, `${whole}${second}${two(hundredths)}`)
+          const { value, doubt, problem } = over(`${meters} metres`, `${whole}${second}${two(hundredths)}`)
           expect(problem).toBeUndefined()
-          expect(withHundredths ?? value).toBe(seconds + Math.sign(hundredths))
+          expect(doubt?.choices[0] ?? value).toBe(seconds + Math.sign(hundredths))
         },
       ),
       { seed: 1, numRuns: 500 },
@@ -140,7 +155,7 @@ describe("finish time", () => {
   })
 
   test("3:45 is no marathon, but is a fine 1500 m", () => {
-    expect(read({ finishSeconds: "3:45", distanceCategory: "MARATHON" }).finishSeconds.problem).toMatch(/H:MM:SS/)
+    expect(read({ finishSeconds: "3:45", distanceCategory: "MARATHON" }).finishSeconds.doubt.choices).toEqual([13500])
     expect(read({ finishSeconds: "3:45", distanceCategory: "CUSTOM", distanceMeters: "1.5" }).finishSeconds.value).toBe(225)
   })
 })
@@ -154,6 +169,9 @@ describe("custom distance", () => {
     ["21.1", "KM", 21100],
     [" 42,195 ", "KM", 42195],
     ["10", "MI", 16093.44],
+    ["1,500", "KM", 1500],
+    ["1.500", "MI", 2414.016],
+    ["13,1", "MI", 21082.4064],
     [".4", "KM", 400],
     ["500", "KM", 500000],
     ["10 mi", "KM", 16093.44],
@@ -173,10 +191,16 @@ describe("custom distance", () => {
     ["10M", /Metres or miles/],
     ["100M", /Metres or miles/],
     ["13.1 m", /Metres or miles/],
+    ["1,500 mi", /thousands or a fraction. Enter 1.5,/],
     ["1e3", /plain number/],
     ["", /plain number/],
     ["1.2.3", /plain number/],
   ])("%j is refused", (typed, cause) => expect(meters(typed).problem).toMatch(cause))
+
+  test("miles that are written like the region's thousands are refused", () => {
+    expect(meters("1,500", "MI").problem).toMatch(/thousands/)
+    expect(readDistance("1.500", "MI", "de").problem).toMatch(/Enter 1,5,/)
+  })
 })
 
 describe("placement and field size", () => {
