@@ -17,7 +17,7 @@ export const selectBestIdSet = createSelector([(state: RootState) => state.bestI
 const NARROWING = { memoize: lruMemoize, devModeChecks: { identityFunctionCheck: "never" } } as const
 
 /** The bibs that the search finds, before the filter. */
-export const selectFoundBibs = createSelector([selectAllBibs, selectSearch, selectAllRunners], searchBibs, NARROWING)
+export const selectFoundBibs = createSelector([selectAllBibs, selectSearch, selectAllRunners, selectUnit], searchBibs, NARROWING)
 
 /** The bibs on the wall, newest first: those that its search and its filter let through. */
 export const selectShownBibs = createSelector([selectFoundBibs, selectFilter, selectBestIdSet], filterBibs, NARROWING)

@@ -10,7 +10,8 @@ const NoMatches = ({ onAdd }: { onAdd: () => void }): ReactElement => {
   const dispatch = useAppDispatch()
   const { hasLargeText } = useWindowClass()
   const reason = useAppSelector((state) => {
-    if (selectFoundBibs(state).length === 0) return "Search looks in race names, places, notes, bib numbers, years and runners."
+    if (selectFoundBibs(state).length === 0)
+      return "Search looks in race names, places, notes, bib numbers, months, years, distances, courses and runners."
     return selectSearch(state).trim() ? "Your filters hide what the search found." : "No race fits all of these filters at once."
   })
   return (

@@ -6,7 +6,7 @@ import IconButton from "@/components/ui/IconButton"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
-import { selectAllBibs, selectSearch } from "@/reducers/selectors"
+import { selectAllBibs, selectSearch, selectUnit } from "@/reducers/selectors"
 import { searchChanged } from "@/reducers/wallSlice"
 import theme from "@/theme"
 import { searchTextOf } from "@/utils/wall/search"
@@ -18,15 +18,16 @@ const SearchBox = (): ReactElement => {
   const dispatch = useAppDispatch()
   const search = useAppSelector(selectSearch)
   const bibs = useAppSelector(selectAllBibs)
+  const unit = useAppSelector(selectUnit)
   const { hasLargeText } = useWindowClass()
   const close = (): unknown => dispatch(searchChanged(null))
   useAndroidBack(close, useIsFocused())
 
   // While the keyboard rises, so that the first key is as quick as the rest.
   useEffect(() => {
-    const timer = setTimeout(() => bibs.forEach(searchTextOf))
+    const timer = setTimeout(() => bibs.forEach((bib) => searchTextOf(bib, unit)))
     return () => clearTimeout(timer)
-  }, [bibs])
+  }, [bibs, unit])
 
   return (
     <View style={styles.box}>
