@@ -13,6 +13,8 @@ const StoredImage = ({ fileName, box, isZoomable, onLoad, onFail }: StoredImageP
       contentFit="contain"
       cachePolicy={isZoomable ? "none" : "memory"}
       allowDownscaling={!isZoomable}
+      // Otherwise iOS decodes and caches the whole image, and only then shrinks it.
+      enforceEarlyResizing={!isZoomable}
       onLoad={onLoad}
       onError={onFail}
       style={{ position: "absolute", ...box }}
