@@ -96,6 +96,18 @@ test("leafing keeps to the filter, and a bib that drops out of it stays until it
   await detail.shows("Amsterdam")
 })
 
+test("a bib that is edited out of the filter's year keeps its place in the run", async ({ app, page }) => {
+  await app.startWith({ races: RACES.map((race, index) => ({ ...race, date: `2023-0${9 - index}-01`, datePrecision: "DAY" })) })
+  for (const name of ["Filters", "2023", "Apply"]) await app.tap(name)
+  const detail = await open(page, "Berlin")
+  await app.tap("Edit")
+  await app.fill({ Date: "2010-05-05" })
+  await app.tap("Save")
+  await detail.shows("Berlin")
+  await detail.swipe()
+  await detail.shows("Chicago")
+})
+
 test("Back shows the last bib seen", async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 })
   await app.startWith({ races: [...RACES, { name: "Eindhoven", date: "2019-10-13" }] })

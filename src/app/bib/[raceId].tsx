@@ -9,12 +9,12 @@ const OPTIONS = { fullScreenGestureEnabled: false }
 
 const BibRoute = (): ReactElement => {
   const bib = useRouteBib()
-  const { added } = useLocalSearchParams<{ added?: string }>()
+  const { added, alone } = useLocalSearchParams<{ added?: string; alone?: string }>()
   if (!bib) return <BackToWall />
   return (
     <>
       <Stack.Screen options={OPTIONS} />
-      <BibDetail opened={bib} isJustAdded={Boolean(added)} />
+      <BibDetail opened={bib} isJustAdded={Boolean(added)} isAlone={Boolean(alone)} />
     </>
   )
 }

@@ -22,13 +22,20 @@ import type { Bib } from "@/types"
 
 const SIDEBAR_WIDTH = 260
 
+interface Props {
+  opened: Bib
+  isJustAdded: boolean
+  /** It was opened from elsewhere than the wall. */
+  isAlone: boolean
+}
+
 /** Only the first values of its props count: from there on it leafs by itself. */
-const BibDetail = ({ opened, isJustAdded }: { opened: Bib; isJustAdded: boolean }): ReactElement => {
+const BibDetail = ({ opened, isJustAdded, isAlone }: Props): ReactElement => {
   const dispatch = useAppDispatch()
   const { isShort, hasLargeText } = useWindowClass()
   const [frame, measureFrame] = useFrameSize()
   const [addedId] = useState(isJustAdded ? opened.id : null)
-  const bibPages = useBibPages(opened)
+  const bibPages = useBibPages(opened, isAlone)
   const pager = usePager(bibPages)
   const flip = useFlip()
   useArrowKeys(pager.turn)

@@ -2,10 +2,11 @@ import { router } from "expo-router"
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import RestyleSheet from "@/components/bibs/RestyleSheet"
-import ToolbarButton from "@/components/bibs/ToolbarButton"
 import SourceSheet from "@/components/capture/SourceSheet"
 import { useAdjustShape } from "@/components/capture/useAdjustShape"
 import ConfirmDialog from "@/components/ui/ConfirmDialog"
+import ToolbarButton from "@/components/ui/ToolbarButton"
+import { useWindowClass } from "@/hooks/useWindowClass"
 import theme from "@/theme"
 import type { Bib } from "@/types"
 
@@ -23,6 +24,8 @@ const BibToolbar = ({ bib, suggestsPhoto, onChangePicture, onDelete }: Props): R
   const [overlay, setOverlay] = useState<"replace" | "restyle" | "delete">()
   const adjustShape = useAdjustShape()
   const isGenerated = bib.front.kind === "GENERATED"
+  const isPhotoMain = isGenerated && suggestsPhoto
+  const style = useWindowClass().isShort && styles.half
   const close = (): void => setOverlay(undefined)
 
   const onPicture = (action: () => unknown) => (): void => {
@@ -36,19 +39,25 @@ const BibToolbar = ({ bib, suggestsPhoto, onChangePicture, onDelete }: Props): R
 
   return (
     <View style={styles.bar}>
-      <ToolbarButton icon="pencil-outline" label="Edit" onPress={() => router.navigate(`/edit/${bib.id}`)} />
+      <ToolbarButton icon="pencil-outline" label="Edit" style={style} onPress={() => router.navigate(`/edit/${bib.id}`)} />
       {isGenerated ? (
-        <ToolbarButton icon="palette-outline" label="Change style" onPress={onPicture(() => setOverlay("restyle"))} />
+        <ToolbarButton
+          icon="palette-outline"
+          label="Change style"
+          style={style}
+          onPress={onPicture(() => setOverlay("restyle"))}
+        />
       ) : (
-        <ToolbarButton icon="vector-square" label="Adjust shape" onPress={onPicture(() => adjustShape(bib.id))} />
+        <ToolbarButton icon="vector-square" label="Adjust shape" style={style} onPress={onPicture(() => adjustShape(bib.id))} />
       )}
       <ToolbarButton
         icon="camera-outline"
         label="Replace photo"
-        isMain={isGenerated && suggestsPhoto}
+        color={isPhotoMain ? theme.colors.text : undefined}
+        style={[style, isPhotoMain && styles.main]}
         onPress={onPicture(() => setOverlay("replace"))}
       />
-      <ToolbarButton icon="trash-can-outline" label="Delete" onPress={() => setOverlay("delete")} />
+      <ToolbarButton icon="trash-can-outline" label="Delete" style={style} onPress={() => setOverlay("delete")} />
 
       {overlay === "replace" && <SourceSheet bib={bib} onClose={close} />}
       {overlay === "restyle" && <RestyleSheet bib={bib} onClose={close} />}
@@ -73,6 +82,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: theme.colors.backgroundRaised,
   },
+  half: { minWidth: "50%" },
+  main: { backgroundColor: theme.colors.action },
 })
 
 export default BibToolbar

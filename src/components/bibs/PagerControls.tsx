@@ -34,7 +34,7 @@ const PagerControls = ({ bibPages: { page, firstPage, lastPage }, flip, onTurn }
         />
       )}
       <Tappable aria-label={label} onPress={flip.toggle} style={styles.flip}>
-        <Icon name="rotate-3d-variant" size={20} color={color} />
+        {!hasLargeText && <Icon name="rotate-3d-variant" size={20} color={color} />}
         <AppText variant="small" color={color} style={styles.label}>
           {hasLargeText ? (flip.showsBack ? "Bib" : "Details") : label}
         </AppText>

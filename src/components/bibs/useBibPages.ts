@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router"
 import type { NavigationProp } from "expo-router/react-navigation"
-import { useMemo, useState } from "react"
+import { useEffect, useMemo, useState } from "react"
 import { AccessibilityInfo, Platform } from "react-native"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useKept } from "@/hooks/useKept"
@@ -24,14 +24,15 @@ export interface BibPages {
   restOn: (page: number) => void
 }
 
-const including = (bibs: Bib[], bib: Bib | undefined): Bib[] =>
-  !bib || bibs.some(({ id }) => id === bib.id) ? bibs : [...bibs, bib].sort(newestFirst)
+/** `listed` is the bib as the wall last had it, which gives its place once it has left. */
+const including = (bibs: Bib[], listed: Bib | undefined): Bib[] =>
+  !listed || bibs.some(({ id }) => id === listed.id) ? bibs : [...bibs, listed].sort(newestFirst)
 
 /**
  * The way through the wall's bibs from the one that was opened. A bib that the wall doesn't show stands alone.
  * One that leaves the wall while in view, as by losing its star, keeps its place until it has slid away.
  */
-export const useBibPages = (opened: Bib): BibPages => {
+export const useBibPages = (opened: Bib, isAlone: boolean): BibPages => {
   const dispatch = useAppDispatch()
   const navigation = useNavigation<NavigationProp<{ bib: { raceId: string; added?: string } }>>()
   const [current, setCurrent] = useState({ raceId: opened.id, page: 0 })
@@ -40,14 +41,20 @@ export const useBibPages = (opened: Bib): BibPages => {
   const restingBib = useAppSelector((state) => selectBibById(state, resting.raceId))
   const shown = useAppSelector(selectShownBibs)
 
-  const [wasShown, setWasShown] = useState(false)
-  if (!wasShown && shown.includes(bib)) setWasShown(true)
-  const bibs = useMemo(
-    () => (wasShown ? including(including(shown, bib), restingBib) : [bib]),
-    [wasShown, shown, bib, restingBib],
-  )
+  const listed = useKept(isAlone ? undefined : shown.find(({ id }) => id === current.raceId))
+  const restingListed = useKept(shown.find(({ id }) => id === resting.raceId))
+  const bibs = useMemo(() => {
+    if (!listed) return [bib]
+    return including(including(shown, listed), restingListed).map(
+      (one) => [bib, restingBib].find((now) => now?.id === one.id) ?? one,
+    )
+  }, [shown, listed, restingListed, bib, restingBib])
   const firstPage = current.page - bibs.indexOf(bib)
   const bibOn = (page: number): Bib | undefined => bibs[page - firstPage]
+
+  useEffect(() => {
+    if (!isAlone) dispatch(bibToShow({ raceId: current.raceId, reason: "viewed" }))
+  }, [dispatch, isAlone, current.raceId])
 
   return {
     bib,
@@ -61,7 +68,6 @@ export const useBibPages = (opened: Bib): BibPages => {
       const next = bibOn(page)
       if (!next) return
       setCurrent({ raceId: next.id, page })
-      dispatch(bibToShow({ raceId: next.id, reason: "viewed" }))
       // Elsewhere the title is a live region.
       if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(next.name)
     },

@@ -25,7 +25,7 @@ const BestRow = ({ race, distanceName, unit }: { race: TimedRace; distanceName: 
       title={title.join("\n")}
       detail={detail.map(isolated).join("\n")}
       label={[...title, ...detail, ...(hasRoomBeside ? [time, pace] : [])].join(", ")}
-      onPress={() => router.navigate(`/bib/${race.id}`)}
+      onPress={() => router.navigate(`/bib/${race.id}?alone=1`)}
       trailing={
         hasRoomBeside && (
           <View style={styles.result}>
