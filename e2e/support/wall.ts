@@ -1,5 +1,8 @@
+import { pinch } from "@testing/touch"
 import { isWallDrawn, landingError } from "@testing/wallProbes"
 import { expect } from "./app"
+
+export const FAMILY = { count: 300, years: 23, runners: ["Me", "Zoë", "Łukasz"] }
 
 export const expectAtTop = async (page, year) => {
   await page.waitForFunction(isWallDrawn, String(year))
@@ -10,6 +13,12 @@ export const expectAtTop = async (page, year) => {
 export const tapYear = async (page, year) => {
   await page.getByTestId(`year-jump-${year}`).tap()
   await expectAtTop(page, year)
+}
+
+/** Two fingers, one above the other, make the tiles larger by that many steps, or smaller. */
+export const pinchWall = (page, steps, [x, y]) => {
+  const [near, apart] = [20, 20 * 1.45 ** Math.abs(steps)].map((reach) => [-reach, reach].map((offset) => [x, y + offset]))
+  return steps > 0 ? pinch(page, near, apart) : pinch(page, apart, near)
 }
 
 export const applyFilter = async (app, ...choices) => {

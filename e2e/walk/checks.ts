@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test"
 import { isWallDrawn } from "@testing/wallProbes"
-import { clockText, dateText, DISTANCES, metersOf, yearOf } from "./model"
+import { clockText, dateText, distanceName, DISTANCES, metersOf, yearOf } from "./model"
 
 /** The labels of the tiles that are in view, row by row. */
 export const rowsInView = (page) =>
@@ -20,8 +20,6 @@ const expectStartOf = (expected, seen) => expect(seen).toEqual(expected.slice(0,
 
 const kmText = (races) =>
   `${(races.reduce((sum, race) => sum + metersOf(race), 0) / 1000).toLocaleString("en-US", { minimumFractionDigits: 1, maximumFractionDigits: 1 })} km`
-
-const groupName = (distance) => (distance === "Custom" ? "16.1 km" : distance)
 
 export const checkWall = async (model, { app, page }) => {
   await app
@@ -43,6 +41,10 @@ export const checkWall = async (model, { app, page }) => {
       rows.findIndex((row) => row.includes(seen[0]?.[0])),
     )
     expect(seen).toEqual(rows.slice(first, first + Math.max(seen.length, 1)))
+    const captions = await app.tiles.evaluateAll((tiles) =>
+      tiles.map((tile) => [tile.ariaLabel, tile.querySelector("[data-testid=bib-caption]")?.textContent ?? null]),
+    )
+    expect(captions).toEqual(captions.map(([label]) => [label, model.captionOf(label)]))
     if (rows.length) expect(await page.evaluate(isWallDrawn), "the wall is drawn without gaps").toBe(true)
   })
 }
@@ -52,7 +54,7 @@ export const bestRows = (page) => page.getByTestId("bests").getByRole("button", 
 const checkBests = async (model, { app, page }) => {
   await app.tab("Bests")
   const expected = model.bests.map((race) =>
-    [`${groupName(race.distance)} · ${race.course}`, race.name, dateText(race, "short"), clockText(race.seconds)].join(", "),
+    [`${distanceName(race)} · ${race.course}`, race.name, dateText(race, "short"), clockText(race.seconds)].join(", "),
   )
   if (expected.length === 0) await expect(app.text("No bests yet")).toBeVisible()
   await eventually(async () => {
@@ -71,7 +73,7 @@ const finishTimesOf = (races) =>
     times.sort((one, other) => one - other)
     const average = times.reduce((sum, time) => sum + time) / times.length
     const median = (times[(times.length - 1) >> 1] + times[times.length >> 1]) / 2
-    return [[groupName(distance), ...[times[0], average, median].map(clockText)]]
+    return [[distanceName({ distance }), ...[times[0], average, median].map(clockText)]]
   })
 
 const checkStats = async (model, { app, page }) => {

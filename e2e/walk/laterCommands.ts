@@ -1,10 +1,24 @@
-// What came after release 1.0.0: search, leafing, zoom, suggestions, vague dates and drafts.
+// What came after release 1.0.0: search, the pinch, leafing, zoom, suggestions, vague dates and drafts.
 import { expect } from "@playwright/test"
 import * as fc from "fast-check"
+import { centreOf } from "@testing/touch"
 import { detailOn } from "../support/detail"
+import { pinchWall } from "../support/wall"
 import { checkWall, rowsInView } from "./checks"
-import { pickFrom, raceIdeas, yearOf } from "./model"
-import { backToWall, command, hasBibs, heading, openBib, picks, saveForm, smallPhoto, startBib, tapAll } from "./steps"
+import { dateText, distanceName, pickFrom, raceIdeas, yearOf } from "./model"
+import {
+  backToWall,
+  command,
+  hasBibs,
+  heading,
+  openBib,
+  picks,
+  saveForm,
+  showSomeBibs,
+  smallPhoto,
+  startBib,
+  tapAll,
+} from "./steps"
 
 const expectInView = (model, page, race) =>
   expect.poll(async () => (await rowsInView(page)).flat()).toContain(model.tileLabel(race))
@@ -19,17 +33,25 @@ const findSavedBib = async (model, real, race) => {
   await expectInView(model, real.page, race)
 }
 
-const search = command(
-  "search",
-  { pick: picks },
-  async (model, { app }, { pick }) => {
-    const race = pickFrom(model.races, pick)
-    if (!(await app.field("Search bibs").isVisible())) await app.tap("Search")
-    model.search = pickFrom([race.name.slice(0, 4), "ZURICH", `${yearOf(race)} run`, race.runner, "nowhere"], pick)
-    await app.field("Search bibs").fill(model.search)
-  },
-  hasBibs,
-)
+const search = (isByName) =>
+  command(
+    `search by ${isByName ? "name" : "distance, course or month"}`,
+    { pick: picks },
+    async (model, { app }, { pick }) => {
+      const race = pickFrom(model.races, pick)
+      if (!(await app.field("Search bibs").isVisible())) await app.tap("Search")
+      const byName = [race.name.slice(0, 4), "ZURICH", "st johns", "john’s, run", `${yearOf(race)} run`, race.runner, "nowhere"]
+      const byFacts = [
+        `${distanceName(race)} ${yearOf(race)}`,
+        race.course,
+        dateText({ ...race, precision: "MONTH" }, "long"),
+        "161",
+      ]
+      model.search = pickFrom(isByName ? byName : byFacts, pick)
+      await app.field("Search bibs").fill(model.search)
+    },
+    hasBibs,
+  )
 
 const closeSearch = command(
   "close the search",
@@ -39,6 +61,23 @@ const closeSearch = command(
     model.search = ""
   },
   (model) => model.search !== "",
+)
+
+const pinch = command(
+  "pinch the wall",
+  { steps: fc.constantFrom(-2, -1, 1, 2), pick: picks },
+  async (model, real, { steps, pick }) => {
+    await showSomeBibs(model, real)
+    // The middle row is clear of the pinned header, and the first two columns of the "+".
+    const rows = await rowsInView(real.page)
+    const label = pickFrom(rows[(rows.length - 1) >> 1].slice(0, 2), pick)
+    await real.app.button(label).tap({ trial: true })
+    await pinchWall(real.page, steps, await centreOf(real.app.button(label)))
+    model.pinched = { step: Math.min(3, Math.max(0, model.step - steps)), under: model.narrowing }
+    await checkWall(model, real)
+    expect((await rowsInView(real.page)).flat()).toContain(label)
+  },
+  hasBibs,
 )
 
 const leaf = command(
@@ -138,4 +177,14 @@ const discardDrafts = command(
 
 const draftThenContinue = fc.tuple(pickSeveral, continueDraft)
 
-export const LATER_COMMANDS = [search, closeSearch, leaf, addAgain, draftThenContinue, continueDraft, discardDrafts]
+export const LATER_COMMANDS = [
+  search(true),
+  search(false),
+  closeSearch,
+  pinch,
+  leaf,
+  addAgain,
+  draftThenContinue,
+  continueDraft,
+  discardDrafts,
+]

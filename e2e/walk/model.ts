@@ -9,7 +9,7 @@ export const DISTANCES = {
   Custom: { distanceCategory: "CUSTOM", distanceMeters: 16093.44 },
 }
 const COURSES = ["Road", "Trail"]
-const PLACES = ["Harbour", "Zürich", "Quarry", "Old Town"]
+const PLACES = ["Harbour", "Zürich", "Quarry", "St. John's"]
 
 export const WINDOWS = {
   phone: { width: 390, height: 844 },
@@ -37,6 +37,8 @@ export const yearOf = ({ date }) => Number(date.slice(0, 4))
 
 export const metersOf = ({ distance }) => DISTANCES[distance].distanceMeters
 
+export const distanceName = ({ distance }) => (distance === "Custom" ? "16.1 km" : distance)
+
 export const clockText = (seconds) => new Date(Math.round(seconds) * 1000).toISOString().slice(12, 19)
 
 export const dateText = ({ date, precision }, month) =>
@@ -53,6 +55,8 @@ export class Model {
   filter = NO_FILTER
   search = ""
   window = "phone"
+  /** The step that a pinch chose, with the filter and search under which it did. */
+  pinched = null
   /** For each waiting draft, the name that was typed for it. */
   waiting = []
   namesGiven = 0
@@ -86,6 +90,7 @@ export class Model {
   clearFilters() {
     this.filter = NO_FILTER
     this.search = ""
+    this.pinched = null
   }
 
   /** A filter lets go of a runner, year or distance that the collection no longer has. */
@@ -98,6 +103,16 @@ export class Model {
       year: this.races.some((race) => yearOf(race) === year) ? year : null,
       distance: this.races.some((race) => race.distance === distance) ? distance : null,
     }
+    if (this.pinched?.under !== this.narrowing) this.pinched = null
+  }
+
+  get narrowing() {
+    return JSON.stringify([this.filter, this.search])
+  }
+
+  /** From 0, for the largest tiles, to 3. */
+  get step() {
+    return this.pinched?.step ?? [6, 24, 60].filter((most) => this.shown.length > most).length
   }
 
   isBest(race) {
@@ -115,8 +130,14 @@ export class Model {
 
   get shown() {
     const { year, distance, favorites, records } = this.filter
-    const plain = (text) => text.toLowerCase().replace("ü", "u")
-    const hasWord = (race, word) => plain(`${race.name} ${yearOf(race)} ${race.runner}`).includes(word)
+    const plain = (text) =>
+      text
+        .toLowerCase()
+        .replace("ü", "u")
+        .replace(/[’',]|\.(?!\d)/g, "")
+    const month = (race) => dateText({ ...race, precision: race.precision === "YEAR" ? "YEAR" : "MONTH" }, "long")
+    const hasWord = (race, word) =>
+      plain([race.name, month(race), distanceName(race), race.course, race.runner].join(" ")).includes(word)
     return this.races
       .filter((race) => this.scope.includes(race.runner) && (!year || yearOf(race) === year))
       .filter(
@@ -151,10 +172,15 @@ export class Model {
     return [race.name, dateText(race, "long"), ...marks.filter(Boolean)].join(", ")
   }
 
+  captionOf(label) {
+    const race = this.races.find((other) => this.tileLabel(other) === label)
+    return this.step > 1 ? null : race.name + (race.seconds ? clockText(race.seconds) : distanceName(race))
+  }
+
   /** The wall's tiles, row by row. */
   get rows() {
     const { shown } = this
-    const columns = 2 + [6, 24, 60].filter((most) => shown.length > most).length + (this.window === "tablet" ? 2 : 0)
+    const columns = 2 + this.step + (this.window === "tablet" ? 2 : 0)
     const rows = []
     for (const race of shown) {
       const row = rows.at(-1)

@@ -5,7 +5,7 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from "expo-i
 import { openSettings, openURL } from "expo-linking"
 import { renderRouter } from "expo-router/testing-library"
 import { openBrowserAsync } from "expo-web-browser"
-import { AccessibilityInfo, processColor, StyleSheet } from "react-native"
+import { AccessibilityInfo, processColor, ScrollView, StyleSheet } from "react-native"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { rememberTap } from "@/components/ui/doubleTap"
 import KeepAwake from "@/components/shell/KeepAwake"
@@ -77,9 +77,13 @@ test("a screen reader steps through the years, and the wall draws that year's th
 
   fireEvent(strip, "accessibilityAction", { nativeEvent: { actionName: "decrement" } })
   expect(strip).toHaveAccessibilityValue({ text: "2025, 100 races" })
+  // The native view reports its scroll. The stand-in's rows are not as high as the layout's, as on Android.
+  const [contentOffset] = ScrollView.prototype.scrollTo.mock.lastCall
+  const sizes = { layoutMeasurement: { width: 332, height: 660 }, contentSize: { width: 332, height: 8600 } }
+  fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), { nativeEvent: { contentOffset, ...sizes } })
   const { thumbnailFileName } = mockStore.getState().bibs[100].front
   const images = screen.UNSAFE_getAllByProps({ recyclingKey: thumbnailFileName })
-  expect(images[0].props.source).toEqual({ uri: `memory:${thumbnailFileName}` })
+  expect(images[0].props).toMatchObject({ source: { uri: `memory:${thumbnailFileName}` }, enforceEarlyResizing: true })
 })
 
 test("the screen stays on during a backup or a batch, and no longer", async () => {

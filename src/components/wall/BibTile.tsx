@@ -3,6 +3,7 @@ import { memo, useEffect, useState, type ReactElement } from "react"
 import { Pressable, StyleSheet } from "react-native"
 import NamePlate from "@/components/bibs/NamePlate"
 import StoredImage from "@/components/bibs/StoredImage"
+import TileCaption from "@/components/wall/TileCaption"
 import TileMarks from "@/components/wall/TileMarks"
 import { useAppDispatch } from "@/hooks/storeHooks"
 import { repairThumbnail } from "@/reducers/imagesSlice"
@@ -11,6 +12,7 @@ import type { Bib, Runner } from "@/types"
 import { longDateText } from "@/utils/race/raceDates"
 import { fitInside } from "@/utils/shape/geometry"
 import { clamp } from "@/utils/numbers"
+import type { Caption } from "@/utils/wall/wallLayout"
 
 interface Props {
   bib: Bib
@@ -19,9 +21,10 @@ interface Props {
   runner: Runner | undefined
   width: number
   height: number
+  caption: Caption | undefined
 }
 
-const BibTile = ({ bib, isBest, runner, width, height }: Props): ReactElement => {
+const BibTile = ({ bib, isBest, runner, width, height, caption }: Props): ReactElement => {
   const dispatch = useAppDispatch()
   // By name, because a recycled tile keeps its state.
   const [failedName, setFailedName] = useState<string>()
@@ -33,8 +36,9 @@ const BibTile = ({ bib, isBest, runner, width, height }: Props): ReactElement =>
   }, [dispatch, thumbnail, bib])
 
   const gap = clamp(Math.round(width / 11), 5, 14)
-  const size = fitInside(bib.front, { width: width - gap, height: height - gap })
-  const box = { ...size, left: (width - size.width) / 2, top: (height - size.height) / 2 }
+  const pictureHeight = height - (caption?.height ?? 0)
+  const size = fitInside(bib.front, { width: width - gap, height: pictureHeight - gap })
+  const box = { ...size, left: (width - size.width) / 2, top: (pictureHeight - size.height) / 2 }
   const label = [bib.name, longDateText(bib), runner?.name, isBest && "PR, personal record", bib.isFavorite && "favorite"]
     .filter(Boolean)
     .join(", ")
@@ -53,6 +57,7 @@ const BibTile = ({ bib, isBest, runner, width, height }: Props): ReactElement =>
         <NamePlate name={bib.name} box={box} />
       )}
       <TileMarks box={box} tileWidth={width} isBest={isBest} isFavorite={bib.isFavorite} runnerColor={runner?.color} />
+      {caption && <TileCaption race={bib} caption={caption} />}
     </Pressable>
   )
 }

@@ -1,32 +1,34 @@
 import { useIsFocused, useScrollToTop } from "expo-router"
 import { useCallback, useEffect, useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { GestureDetector } from "react-native-gesture-handler"
 import PlusButton, { PLUS_BUTTON_ROOM } from "@/components/ui/PlusButton"
+import NoMatches from "@/components/wall/NoMatches"
 import { stripMetrics } from "@/components/wall/stripMetrics"
-import { useLandingThumbnails } from "@/components/wall/useLandingThumbnails"
+import { useWallPinch } from "@/components/wall/useWallPinch"
 import { useWallPosition } from "@/components/wall/useWallPosition"
 import WallList from "@/components/wall/WallList"
 import YearStrip from "@/components/wall/YearStrip"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useWindowClass } from "@/hooks/useWindowClass"
-import { selectFilter, selectHiddenBib, selectSearch } from "@/reducers/selectors"
-import { bibShown } from "@/reducers/wallSlice"
-import type { Bib, Size } from "@/types"
+import { selectHiddenBib, selectShownBibs } from "@/reducers/selectors"
+import { bibShown, wallPinched } from "@/reducers/wallSlice"
+import type { Size } from "@/types"
 import { layOutWall } from "@/utils/wall/wallLayout"
 
 const LEFT_MARGIN = 10
 const FEWEST_LABELS = 4
 
 interface Props {
-  /** At least one. */
-  bibs: Bib[]
   frame: Size
   onAdd: () => void
 }
 
 /** The year sections, the "+" over them and the strip beside them, in a frame of known size. */
-const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
+const BibWall = ({ frame, onAdd }: Props): ReactElement => {
   const dispatch = useAppDispatch()
+  const bibs = useAppSelector(selectShownBibs)
+  const pinchedStep = useAppSelector((state) => state.wall.pinchedStep)
   const hiddenId = useAppSelector((state) => selectHiddenBib(state)?.id)
   const raceIdToShow = useAppSelector((state) => state.wall.toShowId)
   const { isTablet, isShort, textScale } = useWindowClass()
@@ -41,17 +43,21 @@ const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
   const coveredWidth = PLUS_BUTTON_ROOM + plusClearance - strip.width
   const layout = useMemo(
     () =>
-      layOutWall(bibs, { width, height, isTablet, textScale, coveredCorner: { width: coveredWidth, height: PLUS_BUTTON_ROOM } }),
-    [bibs, width, height, isTablet, textScale, coveredWidth],
+      layOutWall(
+        bibs,
+        { width, height, isTablet, textScale, coveredCorner: { width: coveredWidth, height: PLUS_BUTTON_ROOM } },
+        pinchedStep,
+      ),
+    [bibs, width, height, isTablet, textScale, coveredWidth, pinchedStep],
   )
-  const { list, section, onScrolled, scrollTo, reveal } = useWallPosition(
-    layout,
-    useAppSelector(selectFilter),
-    useAppSelector(selectSearch),
-  )
+  const { list, section, onScrolled, scrollTo, reveal, holdBibAt } = useWallPosition(layout)
   const goToYear = useCallback((index: number) => scrollTo(layout.sections[index].top), [scrollTo, layout])
+  const stepBy = useCallback(
+    (change: number) => void dispatch(wallPinched({ from: layout.step, change })),
+    [dispatch, layout.step],
+  )
+  const pinch = useWallPinch(holdBibAt, stepBy)
 
-  useLandingThumbnails(layout)
   useScrollToTop(useMemo(() => ({ current: { scrollToTop: () => scrollTo(0) } }), [scrollTo]))
 
   useEffect(() => {
@@ -60,11 +66,14 @@ const BibWall = ({ bibs, frame, onAdd }: Props): ReactElement => {
     dispatch(bibShown(hiddenId))
   }, [dispatch, hiddenId, isFocused, raceIdToShow, reveal])
 
+  if (bibs.length === 0) return <NoMatches onAdd={onAdd} />
   return (
     <View style={styles.wall}>
-      <View testID="wall" style={styles.list}>
-        <WallList ref={list} layout={layout} section={section} onScrolled={onScrolled} />
-      </View>
+      <GestureDetector gesture={pinch} touchAction="pan-y">
+        <View testID="wall" collapsable={false} style={styles.list}>
+          <WallList ref={list} layout={layout} onScrolled={onScrolled} />
+        </View>
+      </GestureDetector>
       <PlusButton label="Add Bib" onPress={onAdd} clearance={plusClearance} />
       <YearStrip
         sections={layout.sections}

@@ -32,7 +32,9 @@ const FilterBar = ({ onOpen }: { onOpen: () => void }): ReactElement => {
           onPress={() => dispatch(searchChanged(""))}
         />
       )}
-      {hasChips && <ActiveFilters chips={chips} style={isSearching && !isShort && !isTablet && styles.ownLine} />}
+      {hasChips && (
+        <ActiveFilters chips={chips} style={isSearching && !isTablet && (!isShort || hasLargeText) && styles.ownLine} />
+      )}
     </View>
   )
 }

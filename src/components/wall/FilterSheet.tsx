@@ -13,6 +13,7 @@ import {
   selectBestIdSet,
   selectFilter,
   selectFoundBibs,
+  selectSearch,
   selectYears,
 } from "@/reducers/selectors"
 import { filterApplied } from "@/reducers/wallSlice"
@@ -33,7 +34,9 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
     () => DISTANCE_CATEGORIES.filter((category) => bibs.some((bib) => bib.distanceCategory === category)),
     [bibs],
   )
-  const matches = filterBibs(useAppSelector(selectFoundBibs), filter, bestIds).length
+  const search = useAppSelector(selectSearch).trim()
+  const found = useAppSelector(selectFoundBibs)
+  const matches = filterBibs(found, filter, bestIds).length
 
   const apply = (): void => {
     dispatch(filterApplied(filter))
@@ -51,11 +54,9 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
 
   const footer = (
     <View style={styles.footer}>
-      <AppText
-        variant="strong"
-        aria-live="polite"
-        style={styles.matches}
-      >{`${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}</AppText>
+      <AppText variant="strong" aria-live="polite" numberOfLines={1} style={styles.matches}>
+        {found.length === 0 ? `0 bibs match “${search}”` : `${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}
+      </AppText>
       <View style={styles.buttons}>
         <ButtonRow>
           <TextButton look="link" label="Reset" isDisabled={!isFiltering(filter)} onPress={() => setFilter(NO_FILTER)} />
@@ -92,7 +93,7 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
-  matches: { flexGrow: 1 },
+  matches: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexGrow: 1 },
 })
 

@@ -6,7 +6,7 @@ import { selectAllRunners, selectBestIdSet } from "@/reducers/selectors"
 import type { BibRow } from "@/utils/wall/wallLayout"
 
 /** Tiles are keyed by column, so that a recycled row reuses them. */
-const TileRow = ({ row: { bibs, cellWidth, height } }: { row: BibRow }): ReactElement => {
+const TileRow = ({ row: { bibs, cellWidth, height, caption } }: { row: BibRow }): ReactElement => {
   const bestIds = useAppSelector(selectBestIdSet)
   const runners = useAppSelector(selectAllRunners)
   return (
@@ -19,6 +19,7 @@ const TileRow = ({ row: { bibs, cellWidth, height } }: { row: BibRow }): ReactEl
           runner={runners.length > 1 ? runners.find(({ id }) => id === bib.runnerId) : undefined}
           width={cellWidth}
           height={height}
+          caption={caption}
         />
       ))}
     </View>

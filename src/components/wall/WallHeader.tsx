@@ -13,7 +13,8 @@ import theme from "@/theme"
 const TITLE = "Bib Wall"
 
 const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean; onFilter: () => void }): ReactElement => {
-  const { isShort } = useWindowClass()
+  const { isShort, hasLargeText } = useWindowClass()
+  const isSearching = useAppSelector((state) => state.wall.search !== null)
   const isBackupDue = useAppSelector(selectIsBackupDue)
   const share = hasBibs && <IconButton icon="share-variant-outline" label="Share" onPress={() => router.navigate("/share")} />
   const settings = (
@@ -27,13 +28,15 @@ const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean; onFilter: () => v
   )
   const filters = hasBibs && <FilterBar onOpen={onFilter} />
 
-  // A phone on its side has no height to spare for a second line.
+  // A phone on its side has no height to spare for a second line, and with large text no width for both the title and a search.
   if (isShort && hasBibs) {
     return (
       <View style={styles.oneLine}>
-        <AppText role="heading" variant="heading" color={theme.colors.gold}>
-          {TITLE}
-        </AppText>
+        {!(isSearching && hasLargeText) && (
+          <AppText role="heading" variant="heading" color={theme.colors.gold} style={styles.title}>
+            {TITLE}
+          </AppText>
+        )}
         <View style={styles.filters}>{filters}</View>
         {share}
         {settings}
@@ -50,7 +53,8 @@ const WallHeader = ({ hasBibs, onFilter }: { hasBibs: boolean; onFilter: () => v
 
 const styles = StyleSheet.create({
   twoLines: { paddingBottom: 4 },
-  oneLine: { flexDirection: "row", alignItems: "center", paddingLeft: 14, paddingRight: 4, paddingTop: 4 },
+  oneLine: { flexDirection: "row", alignItems: "center", paddingRight: 4, paddingTop: 4 },
+  title: { paddingLeft: 14 },
   filters: { flex: 1 },
 })
 

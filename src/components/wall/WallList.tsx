@@ -1,79 +1,88 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { memo, useCallback, useImperativeHandle, useMemo, useState, type ReactElement } from "react"
-import { Keyboard, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native"
-import { useAnimatedRef, useScrollOffset } from "react-native-reanimated"
-import PinnedHeader from "@/components/wall/PinnedHeader"
-import SliceCell from "@/components/wall/SliceCell"
-import SliceContent from "@/components/wall/SliceContent"
-import { DrawnSlices, useFillIn } from "@/components/wall/useFillIn"
-import { useJumps } from "@/components/wall/useJumps"
-import type { WallListProps } from "@/components/wall/wallListProps"
-import { isDrawnWhole, overhangOf, sliceAt, sliceWall, type WallSlice } from "@/utils/wall/wallSlices"
+import { FlashList, type ListRenderItem } from "@shopify/flash-list"
+import { memo, useImperativeHandle, useMemo, type ReactElement, type Ref } from "react"
+import { Keyboard, StyleSheet, View } from "react-native"
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
+import TileRow from "@/components/wall/TileRow"
+import { useListAnchor } from "@/components/wall/useListAnchor"
+import YearHeader from "@/components/wall/YearHeader"
+import type { WallItem, WallLayout } from "@/utils/wall/wallLayout"
 
 const DRAW_DISTANCE = 250
-const SPARE_SLICES = 2
 // useWallPosition keeps the place.
 const NO_POSITION_KEEPING = { disabled: true }
 
-const keyOf = ({ index }: WallSlice): string => String(index)
-const renderSlice = ({ item }: { item: WallSlice }): ReactElement => <SliceContent slice={item} />
+export interface WallListHandle {
+  /** At once, and exactly. */
+  jumpTo: (offset: number) => void
+}
 
-const WallList = ({ ref, layout, section, onScrolled }: WallListProps): ReactElement => {
-  const list = useAnimatedRef<FlashListRef<WallSlice>>()
-  const scrollOffset = useScrollOffset(list)
-  const [topSlice, setTopSlice] = useState(0)
-  const { isJumping, jumpTo, handleJumpScroll, repeatJump, cancelJump } = useJumps(list)
-  const { sections, window, contentHeight } = layout
-  const isWhole = isDrawnWhole(layout)
-  // A jump draws only what shows. Twice the overhang, since FlashList draws less far behind a scroll than ahead of it.
-  const drawDistance = isWhole ? Number.MAX_SAFE_INTEGER : Math.max(2 * overhangOf(layout), isJumping ? 0 : DRAW_DISTANCE)
+interface Props {
+  ref: Ref<WallListHandle>
+  /** Of one bib at least. */
+  layout: WallLayout
+  /** Called when the user has moved the wall. */
+  onScrolled: (offset: number) => void
+}
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      jumpTo: (offset) => {
-        setTopSlice(sliceAt(offset))
-        jumpTo(offset, isWhole)
-      },
-    }),
-    [isWhole, jumpTo],
-  )
+/** The room below the oldest year is an item, since scrollToIndex doesn't count a footer. */
+type ListItem = WallItem | { type: "room"; key: string; height: number }
 
-  const onScroll = useCallback(
-    ({ nativeEvent: { contentOffset, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      // A frame that changes its size may push the wall before the new layout is there.
-      if (handleJumpScroll(contentOffset.y) || Math.abs(layoutMeasurement.height - window.height) > 1) return
-      setTopSlice(sliceAt(contentOffset.y))
-      onScrolled(contentOffset.y)
-    },
-    [handleJumpScroll, onScrolled, window.height],
-  )
-  const inBrowser = { onWheel: cancelJump }
+const keyOf = ({ key }: ListItem): string => key
+const typeOf = ({ type }: ListItem): string => type
+
+const renderItem: ListRenderItem<ListItem> = ({ item, target }) => {
+  if (target === "StickyHeader") {
+    return (
+      <View aria-hidden style={styles.pinned}>
+        {item.type === "header" && <YearHeader section={item} />}
+      </View>
+    )
+  }
+  if (item.type === "room") return <View style={{ height: item.height }} />
+  return item.type === "header" ? <YearHeader section={item} /> : <TileRow row={item} />
+}
+
+const WallList = ({ ref, layout, onScrolled }: Props): ReactElement => {
+  const { items, sections, rowsHeight, contentHeight } = layout
+  const { jumpTo, listProps } = useListAnchor<ListItem>(layout, onScrolled)
+  useImperativeHandle(ref, () => ({ jumpTo }), [jumpTo])
+
+  // FlashList pins the header outside its scroll view, where a drag would move nothing. So that header lets touches
+  // through, to a cover inside the scroll view which keeps them from the tiles beneath.
+  const offset = useSharedValue(0)
+  const following = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+  const cover = <Animated.View style={[{ height: sections[0].height }, following]} />
 
   return (
-    <DrawnSlices value={useFillIn(layout, topSlice)}>
-      <FlashList
-        ref={list}
-        data={useMemo(() => sliceWall(layout), [layout])}
-        renderItem={renderSlice}
-        keyExtractor={keyOf}
-        CellRendererComponent={SliceCell}
-        contentContainerStyle={useMemo(() => ({ height: contentHeight, overflow: "hidden" as const }), [contentHeight])}
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        drawDistance={drawDistance}
-        maxItemsInRecyclePool={SPARE_SLICES}
-        showsVerticalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={1}
-        onScroll={onScroll}
-        onScrollBeginDrag={Keyboard.dismiss}
-        onContentSizeChange={repeatJump}
-        onTouchStart={cancelJump}
-        {...inBrowser}
-      />
-      <PinnedHeader section={sections[section]} next={sections.at(section + 1)} scrollOffset={scrollOffset} />
-    </DrawnSlices>
+    <FlashList
+      {...listProps}
+      data={useMemo<ListItem[]>(
+        () => [...items, { type: "room", key: "room", height: contentHeight - rowsHeight }],
+        [items, contentHeight, rowsHeight],
+      )}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      stickyHeaderIndices={useMemo(() => items.flatMap(({ type }, index) => (type === "header" ? index : [])), [items])}
+      ListHeaderComponent={cover}
+      ListHeaderComponentStyle={styles.overRows}
+      maintainVisibleContentPosition={NO_POSITION_KEEPING}
+      drawDistance={DRAW_DISTANCE}
+      showsVerticalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={1}
+      onScroll={(event) => {
+        offset.set(event.nativeEvent.contentOffset.y)
+        listProps.onScroll?.(event)
+      }}
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
   )
 }
+
+const styles = StyleSheet.create({
+  pinned: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
+  overRows: { position: "absolute", inset: 0, zIndex: 1, overflow: "hidden", pointerEvents: "box-none" },
+})
 
 export default memo(WallList)

@@ -8,15 +8,13 @@ import BibWall from "@/components/wall/BibWall"
 import EmptyWall from "@/components/wall/EmptyWall"
 import FilterSheet from "@/components/wall/FilterSheet"
 import HiddenBibNotice from "@/components/wall/HiddenBibNotice"
-import NoMatches from "@/components/wall/NoMatches"
 import WallHeader from "@/components/wall/WallHeader"
 import { useAppSelector } from "@/hooks/storeHooks"
 import { useFrameSize } from "@/hooks/useFrameSize"
-import { selectShownBibs } from "@/reducers/selectors"
 
 const WallScreen = (): ReactElement => {
   const hasBibs = useAppSelector((state) => state.bibs.length > 0)
-  const bibs = useAppSelector(selectShownBibs)
+  const importCount = useAppSelector((state) => state.wall.importCount)
   const [sheet, setSheet] = useState<"add" | "filter">()
   const [frame, measureFrame] = useFrameSize()
   const closeSheet = (): void => setSheet(undefined)
@@ -28,10 +26,9 @@ const WallScreen = (): ReactElement => {
       <WaitingDrafts />
       <View style={styles.frame} onLayout={measureFrame}>
         {!hasBibs && <EmptyWall onAdd={add} />}
-        {hasBibs && bibs.length === 0 && <NoMatches onAdd={add} />}
-        {bibs.length > 0 && frame && (
+        {hasBibs && frame && (
           <FreezeWhileCovered>
-            <BibWall bibs={bibs} frame={frame} onAdd={add} />
+            <BibWall key={importCount} frame={frame} onAdd={add} />
           </FreezeWhileCovered>
         )}
       </View>

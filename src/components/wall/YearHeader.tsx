@@ -6,10 +6,10 @@ import { selectUnit } from "@/reducers/selectors"
 import theme from "@/theme"
 import { countText } from "@/utils/numbers"
 import { distanceText } from "@/utils/race/distances"
-import { summarySize, type YearSection } from "@/utils/wall/wallLayout"
+import { fittedSize, type YearSection } from "@/utils/wall/wallLayout"
 
 const YearHeader = ({ section }: { section: YearSection }): ReactElement => {
-  const { year, count, meters, height, isStacked } = section
+  const { year, count, meters, height, isStacked, summarySize, summaryWidth } = section
   const summary = `${countText(count, "race")} · ${distanceText(meters, useAppSelector(selectUnit))}`
   return (
     <View
@@ -26,7 +26,7 @@ const YearHeader = ({ section }: { section: YearSection }): ReactElement => {
         color={theme.colors.onBackgroundMuted}
         numberOfLines={1}
         allowFontScaling={false}
-        style={[!isStacked && styles.summary, { fontSize: summarySize(section, summary) }]}
+        style={[!isStacked && styles.summary, { fontSize: fittedSize(summarySize, summaryWidth, summary) }]}
       >
         {summary}
       </AppText>

@@ -1,6 +1,6 @@
 import { deleteBib } from "@/reducers/bibsSlice"
 import { selectHiddenBib, selectShownBibs } from "@/reducers/selectors"
-import { bibShown, bibToShow, filterApplied, filterCleared, searchChanged } from "@/reducers/wallSlice"
+import { bibShown, bibToShow, filterApplied, filterCleared, searchChanged, wallPinched } from "@/reducers/wallSlice"
 import { NO_FILTER } from "@/utils/wall/wallFilter"
 import { startWith } from "@testing/startedApp"
 
@@ -32,6 +32,19 @@ test("a saved bib counts as hidden while a filter hides it, and one that was onl
   dispatch(bibShown())
   dispatch(bibToShow({ raceId: saved.id, reason: "viewed" }))
   expect(selectHiddenBib(getState())).toBeUndefined()
+})
+
+test("a pinch keeps to the four steps, and lasts until the filter or the search's text changes", async () => {
+  const { dispatch, getState } = await startWith({ races })
+  const stepAfter = (action) => {
+    dispatch(wallPinched({ from: 0, change: 9 }))
+    dispatch(action)
+    return getState().wall.pinchedStep
+  }
+  const keeping = [filterApplied(NO_FILTER), searchChanged(""), searchChanged(null), wallPinched({ from: 0, change: -1 })]
+  expect(keeping.map(stepAfter)).toEqual([3, 3, 3, 2])
+  const ending = [searchChanged("oslo"), searchChanged(null), filterApplied({ ...NO_FILTER, year: 2023 }), filterCleared()]
+  expect(ending.map(stepAfter)).toEqual([null, null, null, null])
 })
 
 test("no search outlasts the last bib", async () => {

@@ -1,12 +1,10 @@
 import type { Bib, Size } from "@/types"
 import { yearOf } from "@/utils/race/days"
 
-const COLUMN_STEPS = [
-  { upTo: 6, columns: 2 },
-  { upTo: 24, columns: 3 },
-  { upTo: 60, columns: 4 },
-]
-const MOST_PHONE_COLUMNS = 5
+/** The most bibs at each step but the last. The first step has the largest tiles, and each further one adds a column. */
+const STEP_LIMITS = [6, 24, 60]
+export const LAST_STEP = STEP_LIMITS.length
+const FEWEST_COLUMNS = 2
 const TABLET_EXTRA_COLUMNS = 2
 
 // Most bibs are a little wider than tall, so this cell wastes least. A cell is never too small for a thumb.
@@ -20,7 +18,13 @@ const HEADER_LINE_WIDTH = 240
 const YEAR_WIDTH = 80
 const SUMMARY_SIZE = 14
 // As a fraction of the font size, with a little to spare.
-const LETTER_WIDTH = 0.54
+const LETTER_WIDTH = 0.56
+const STEPS_WITH_CAPTIONS = 2
+// Smaller letters in a narrow cell, so that more of the name fits.
+const CAPTION_SIZES = { usual: 14, narrow: 12 }
+const NARROW_CELL_WIDTH = 130
+const CAPTION_LINE_RATIO = 1.3
+const CAPTION_MARGIN = 8
 
 export interface WallWindow extends Size {
   isTablet: boolean
@@ -43,12 +47,19 @@ export interface YearSection extends Placed {
   /** Large text puts the summary below the year. */
   isStacked: boolean
   summaryWidth: number
-  textScale: number
+  summarySize: number
+}
+
+/** The two lines at the foot of a cell. */
+export interface Caption extends Size {
+  fontSize: number
+  lineHeight: number
 }
 
 export interface BibRow extends Placed {
   type: "row"
   cellWidth: number
+  caption: Caption | undefined
   bibs: Bib[]
 }
 
@@ -57,27 +68,39 @@ export type WallItem = YearSection | BibRow
 export interface WallLayout {
   window: WallWindow
   bibCount: number
-  columns: number
+  step: number
   cell: Size
   items: WallItem[]
   sections: YearSection[]
+  rowsHeight: number
   /** With room below the oldest year, so that its header too can reach the top. */
   contentHeight: number
 }
 
-export const columnsFor = (bibCount: number, isTablet: boolean): number =>
-  (COLUMN_STEPS.find(({ upTo }) => bibCount <= upTo)?.columns ?? MOST_PHONE_COLUMNS) + (isTablet ? TABLET_EXTRA_COLUMNS : 0)
+const captionAt = (step: number, cellWidth: number, textScale: number, tallestCell: number): Caption | undefined => {
+  if (step >= STEPS_WITH_CAPTIONS) return undefined
+  const fontSize = CAPTION_SIZES[cellWidth < NARROW_CELL_WIDTH ? "narrow" : "usual"] * textScale
+  const lineHeight = Math.round(fontSize * CAPTION_LINE_RATIO)
+  const height = 2 * lineHeight + CAPTION_MARGIN
+  // Where large text in a low window would leave no room for the bib, the bib comes first.
+  return height + SMALLEST_CELL_HEIGHT <= tallestCell
+    ? { width: cellWidth - CAPTION_MARGIN, height, fontSize, lineHeight }
+    : undefined
+}
 
 /** The exact place of every header and row. `bibs` run newest first. Heights are whole, so that no rounding adds up. */
-export const layOutWall = (bibs: Bib[], window: WallWindow): WallLayout => {
-  const columns = columnsFor(bibs.length, window.isTablet)
+export const layOutWall = (bibs: Bib[], window: WallWindow, pinchedStep: number | null = null): WallLayout => {
+  const step = pinchedStep ?? STEP_LIMITS.filter((most) => bibs.length > most).length
+  const columns = FEWEST_COLUMNS + step + (window.isTablet ? TABLET_EXTRA_COLUMNS : 0)
   const isHeaderStacked = window.width < HEADER_LINE_WIDTH * window.textScale
   const headerText = YEAR_LINE_HEIGHT + (isHeaderStacked ? SUMMARY_LINE_HEIGHT : 0)
   const headerHeight = Math.round(headerText * window.textScale + HEADER_PADDING)
   const width = Math.floor(window.width / columns)
   // On a phone on its side, a whole row still fits below the pinned header.
   const tallest = Math.floor(window.height - headerHeight)
-  const cell = { width, height: Math.max(SMALLEST_CELL_HEIGHT, Math.min(Math.round(width * CELL_HEIGHT_RATIO), tallest)) }
+  const caption = captionAt(step, width, window.textScale, tallest)
+  const wantedHeight = Math.max(SMALLEST_CELL_HEIGHT, Math.round(width * CELL_HEIGHT_RATIO)) + (caption?.height ?? 0)
+  const cell = { width, height: Math.max(SMALLEST_CELL_HEIGHT, Math.min(wantedHeight, tallest)) }
 
   const items: WallItem[] = []
   const sections: YearSection[] = []
@@ -97,14 +120,22 @@ export const layOutWall = (bibs: Bib[], window: WallWindow): WallLayout => {
         meters: 0,
         isStacked: isHeaderStacked,
         summaryWidth: window.width - (isHeaderStacked ? 0 : YEAR_WIDTH * window.textScale),
-        textScale: window.textScale,
+        summarySize: SUMMARY_SIZE * window.textScale,
       }
       items.push(section)
       sections.push(section)
       top += headerHeight
     }
     if (!row || section.count % columns === 0) {
-      row = { type: "row", key: `${year}-${section.count / columns}`, top, height: cell.height, cellWidth: width, bibs: [] }
+      row = {
+        type: "row",
+        key: `${year}-${section.count / columns}`,
+        top,
+        height: cell.height,
+        cellWidth: width,
+        caption,
+        bibs: [],
+      }
       items.push(row)
       top += cell.height
     }
@@ -116,14 +147,15 @@ export const layOutWall = (bibs: Bib[], window: WallWindow): WallLayout => {
   return {
     window,
     bibCount: bibs.length,
-    columns,
+    step,
     cell,
     items,
     sections,
+    rowsHeight: top,
     contentHeight: Math.max(top + window.coveredCorner.height, (section?.top ?? 0) + Math.ceil(window.height)),
   }
 }
 
-/** The font size of a year's summary: as large as the user wants text, as far as it then fits its line. */
-export const summarySize = ({ summaryWidth, textScale }: YearSection, summary: string): number =>
-  Math.min(SUMMARY_SIZE * textScale, summaryWidth / (summary.length * LETTER_WIDTH))
+/** The font size for a text that must be read whole: the wanted one, as far as it then fits its line. */
+export const fittedSize = (fontSize: number, width: number, text: string): number =>
+  Math.min(fontSize, width / (text.length * LETTER_WIDTH))

@@ -1,4 +1,4 @@
-import type { Bib } from "@/types"
+import type { Bib, Point } from "@/types"
 import { newestFirst } from "@/utils/race/bibOrder"
 import { clamp } from "@/utils/numbers"
 import type { WallLayout } from "@/utils/wall/wallLayout"
@@ -6,8 +6,11 @@ import type { WallLayout } from "@/utils/wall/wallLayout"
 // Phones round a scroll offset to their own pixels.
 const SLACK = 1
 
-/** What is at the top of the wall, in terms that outlast a change of layout. `fraction` is how far it has scrolled out. */
-export type WallPlace = { year: number; fraction: number } | { bib: Bib; fraction: number }
+/**
+ * What is at the top of the wall, in terms that outlast a change of layout. `fraction` is how far it has scrolled out.
+ * With `depth`, it lies that far below the top.
+ */
+export type WallPlace = ({ year: number } | { bib: Bib }) & { fraction: number; depth?: number }
 
 /** The index of the last of the parts that starts at or above the offset. */
 export const indexAtOffset = (parts: { top: number }[], offset: number): number => {
@@ -27,13 +30,22 @@ export const placeAt = ({ items }: WallLayout, offset: number): WallPlace => {
   return item.type === "header" ? { year: item.year, fraction } : { bib: item.bibs[0], fraction }
 }
 
+/** The bib nearest to a point of the wall's frame. */
+export const placeUnder = ({ items, cell }: WallLayout, offset: number, [x, y]: Point): WallPlace & { bib: Bib } => {
+  const rows = items.filter((item) => item.type === "row")
+  const { top, height, bibs } = rows[indexAtOffset(rows, offset + y)]
+  const fraction = clamp((offset + y - top) / height, 0, 1)
+  return { bib: bibs[clamp(Math.floor(x / cell.width), 0, bibs.length - 1)], fraction, depth: top + fraction * height - offset }
+}
+
 /** The offset that shows the place again. Where its bib or year has gone, the next older one stands in. */
 export const offsetOfPlace = ({ items, sections, contentHeight, window }: WallLayout, place: WallPlace): number => {
   const item =
     "year" in place
       ? sections.find(({ year }) => year <= place.year)
       : items.find((other) => other.type === "row" && newestFirst(other.bibs[other.bibs.length - 1], place.bib) >= 0)
-  return Math.min(item ? Math.round(item.top + place.fraction * item.height) : Infinity, contentHeight - window.height)
+  const offset = item ? Math.round(item.top + place.fraction * item.height - (place.depth ?? 0)) : Infinity
+  return clamp(offset, 0, contentHeight - window.height)
 }
 
 /** The offset nearest to the given one at which a bib is clear of the pinned header and of the "+". */
@@ -47,9 +59,3 @@ export const offsetShowing = ({ items, sections, cell, window }: WallLayout, rac
   }
   return offset
 }
-
-/** The bibs that show after a jump to some year. */
-export const landingBibs = ({ items, sections, window }: WallLayout): Bib[] =>
-  items.flatMap((item) =>
-    item.type === "row" && item.top < sections[indexAtOffset(sections, item.top)].top + window.height ? item.bibs : [],
-  )

@@ -2,9 +2,9 @@ import * as fc from "fast-check"
 import { newestFirst } from "@/utils/race/bibOrder"
 import { chipsOf } from "@/utils/wall/filterChips"
 import { filterBibs, isNoStricterThan, NO_FILTER } from "@/utils/wall/wallFilter"
-import { columnsFor, layOutWall } from "@/utils/wall/wallLayout"
-import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt } from "@/utils/wall/wallPlace"
-import { sliceAt, slicesInView, sliceWall } from "@/utils/wall/wallSlices"
+import { layOutWall } from "@/utils/wall/wallLayout"
+import { indexAtOffset, offsetOfPlace, offsetShowing, placeAt, placeUnder } from "@/utils/wall/wallPlace"
+import { positionAfter, positionAt } from "@/utils/wall/wallPosition"
 import { stripLabels, stripScale, touchedYearIndex, yearIndexAt } from "@/utils/wall/yearStrip"
 import { inventRaces } from "@testing/races"
 
@@ -16,6 +16,7 @@ const collections = fc
   .record({ count: fc.integer({ min: 1, max: 300 }), years: fc.integer({ min: 1, max: 45 }), seed: fc.nat() })
   .map(bibsOf)
 const CORNER = { width: 40, height: 88 }
+const PHONE = { width: 330, height: 600, isTablet: false, textScale: 1, coveredCorner: CORNER }
 const windows = fc.record({
   width: fc.integer({ min: 220, max: 1300 }),
   height: fc.integer({ min: 200, max: 1200 }),
@@ -33,14 +34,17 @@ test.each([
   [60, 4],
   [61, 5],
   [5000, 5],
-])("%d bibs hang %d to a row, and 2 more on a tablet", (count, columns) => {
-  expect([columnsFor(count, false), columnsFor(count, true)]).toEqual([columns, columns + 2])
+])("%d bibs hang %d to a row, and 2 more on a tablet, with captions at the two largest steps", (count, columns) => {
+  const [phone, tablet] = [false, true].map((isTablet) => layOutWall(bibsOf({ count, years: 1 }), { ...PHONE, isTablet }))
+  expect([phone, tablet].map(({ cell }) => Math.floor(PHONE.width / cell.width))).toEqual([columns, columns + 2])
+  expect([phone, tablet].map(({ items }) => Boolean(items[1].caption))).toEqual([columns <= 3, columns <= 3])
 })
 
 test("every bib hangs once, in order, under its own year, in rows that fit and leave no gaps", () => {
   fc.assert(
     fc.property(collections, windows, (bibs, window) => {
-      const { items, sections, columns, cell, contentHeight } = layOutWall(bibs, window)
+      const { items, sections, step, cell, contentHeight } = layOutWall(bibs, window)
+      const columns = step + (window.isTablet ? 4 : 2)
       expect(items.flatMap((item) => item.bibs ?? [])).toEqual(bibs)
       expect(new Set(items.map(({ key }) => key)).size).toBe(items.length)
       expect(items.map(({ top }) => top)).toEqual([0, ...items.slice(0, -1).map(({ top, height }) => top + height)])
@@ -72,12 +76,11 @@ test("a change of window keeps the same bib or year at the top, as far as the wa
 })
 
 test("when the year at the top is deleted, the next older one takes its place", () => {
-  const window = { width: 330, height: 600, isTablet: false, textScale: 1, coveredCorner: CORNER }
   const bibs = bibsOf({ count: 100 })
-  const before = layOutWall(bibs, window)
+  const before = layOutWall(bibs, PHONE)
   const after = layOutWall(
     bibs.filter(({ date }) => !date.startsWith("2020")),
-    window,
+    PHONE,
   )
   const topOf = (layout, wanted) => layout.sections.find(({ year }) => year === wanted).top
   expect(offsetOfPlace(after, placeAt(before, topOf(before, 2020)))).toBe(topOf(after, 2019))
@@ -101,24 +104,64 @@ test("any bib can be brought into full view, clear of the pinned header, by no l
 
 test("only a bib in the column of the plus button is lifted above it", () => {
   const bibs = bibsOf({ count: 100, years: 1 })
-  const layout = layOutWall(bibs, { width: 330, height: 600, isTablet: false, textScale: 1, coveredCorner: CORNER })
+  const layout = layOutWall(bibs, PHONE)
   const bottom = layout.contentHeight - CORNER.height
   expect(bibs.slice(-2).map(({ id }) => bottom - offsetShowing(layout, id, 0))).toEqual([600, 600 - CORNER.height])
 })
 
-test("the slices hold every header and row once, and those in view hold all that shows", () => {
-  fc.assert(
-    fc.property(collections, windows, fc.nat(), (bibs, window, pick) => {
-      const layout = layOutWall(bibs, window)
-      const slices = sliceWall(layout)
-      expect(slices.flatMap(({ items }) => items)).toEqual(layout.items)
-      const offset = pick % layout.contentHeight
-      const inView = slicesInView(layout, sliceAt(offset)).flatMap((index) => slices[index]?.items ?? [])
-      const showing = layout.items.filter(({ top, height }) => top + height > offset && top < offset + window.height)
-      expect(showing.filter((item) => !inView.includes(item))).toEqual([])
-    }),
-    { numRuns: 40 },
+test("captions grow with the text, and leave the picture its size", () => {
+  const [usual, large] = [1, 2].map((textScale) => layOutWall(bibsOf({ count: 5 }), { ...PHONE, textScale }).items[1])
+  expect(large.caption.fontSize).toBe(2 * usual.caption.fontSize)
+  expect(large.height - large.caption.height).toBe(usual.height - usual.caption.height)
+})
+
+describe("the wall's position", () => {
+  const bibs = bibsOf({ count: 100 })
+  const viewOf = (shown, search = null, filter = NO_FILTER) => ({ layout: layOutWall(shown, PHONE), filter, search })
+  const whole = viewOf(bibs)
+  const topOf = (wanted) => whole.layout.sections.find(({ year }) => year === wanted).top
+  const offsetAfter = (offset, ...views) =>
+    views
+      .slice(1)
+      .reduce((position, view, index) => positionAfter(position, views[index], view), positionAt(views[0].layout, offset)).offset
+  const found = viewOf(
+    bibs.filter(({ date }) => date.startsWith("2008")),
+    "x",
   )
+
+  test.each([
+    ["that is opened", [viewOf(bibs, "")], 2015],
+    ["that is closed on what it found", [found, whole], 2008],
+    ["that is closed on nothing", [found, viewOf([], "xy"), whole], 2015],
+    ["that is erased", [found, viewOf([], "xy"), found, viewOf(bibs, "")], 2015],
+  ])("from 2015, after a search %s", (_, views, year) => expect(offsetAfter(topOf(2015), whole, ...views)).toBe(topOf(year)))
+
+  test("a filter that nothing passes gives the place back", () => {
+    expect(offsetAfter(topOf(2015), whole, viewOf([], null, { ...NO_FILTER, year: 1999 }), whole)).toBe(topOf(2015))
+  })
+
+  test("when the oldest five of nine go, the four that remain are in view", () => {
+    const nine = bibsOf({ count: 9, years: 5 })
+    const [before, after] = [viewOf(nine), viewOf(nine.slice(0, 4))]
+    expect(after.layout.rowsHeight).toBeLessThan(PHONE.height)
+    expect(offsetAfter(before.layout.sections.at(-1).top, before, after)).toBe(0)
+  })
+
+  test("through a pinch, the bib under the fingers stays in full view", () => {
+    const fraction = fc.double({ min: 0, max: 1, noNaN: true })
+    fc.assert(
+      fc.property(collections, windows, fc.nat(3), fraction, fraction, fraction, (all, window, step, scrolled, x, y) => {
+        const [before, after] = [null, step].map((one) => ({ ...whole, layout: layOutWall(all, window, one) }))
+        const offset = Math.round(scrolled * (before.layout.contentHeight - window.height))
+        const place = placeUnder(before.layout, offset, [x * window.width, y * window.height])
+        const position = positionAfter({ offset, place, raceId: place.bib.id }, before, after)
+        const row = after.layout.items.find((item) => item.bibs?.includes(place.bib))
+        expect(row.top - position.offset).toBeGreaterThanOrEqual(after.layout.sections[0].height)
+        expect(row.top + row.height - position.offset).toBeLessThanOrEqual(window.height)
+      }),
+      { seed: 1 },
+    )
+  })
 })
 
 test("the strip's labels never touch, keep both ends and the current year, and every year can be reached", () => {
