@@ -2,14 +2,21 @@ import type { Sql } from "@/database/connection"
 
 const RESERVE_BYTES = 256 * 1024
 
-/** The journal file stays between transactions, so that one that fits in it needs no free space. */
+/** Deleted rows are overwritten. The journal file stays between transactions, so that one that fits in it needs no free space. */
 export const keepJournal = (sql: Sql): Promise<void> =>
-  sql.execAsync(`PRAGMA journal_mode = PERSIST; PRAGMA journal_size_limit = ${2 * RESERVE_BYTES}`)
+  sql.execAsync(`PRAGMA secure_delete = ON; PRAGMA journal_mode = PERSIST; PRAGMA journal_size_limit = ${RESERVE_BYTES}`)
+
+/** The journal holds the pages as they were before a change. This fills all of it with the reserve's empty ones. */
+export const wipeJournal = (sql: Sql): Promise<void> =>
+  sql
+    .execAsync(`BEGIN; UPDATE reserve SET bytes = randomblob(${RESERVE_BYTES})`)
+    .finally(() => sql.execAsync("ROLLBACK").catch(() => undefined))
 
 /** Grows the journal past what deleting a bib or a draft takes. Otherwise nothing could be freed on a full disk. */
-export const reserveJournal = (sql: Sql): Promise<void> =>
-  // Each statement commits by itself: only pages that were there before a transaction go into its journal.
-  sql.execAsync(`
-    CREATE TABLE IF NOT EXISTS reserve AS SELECT zeroblob(${RESERVE_BYTES}) AS bytes;
-    UPDATE reserve SET bytes = randomblob(${RESERVE_BYTES});
-    DROP TABLE reserve`)
+export const reserveJournal = async (sql: Sql): Promise<void> => {
+  await sql.execAsync(`DROP TABLE IF EXISTS reserve; CREATE TABLE reserve AS SELECT zeroblob(${RESERVE_BYTES}) AS bytes`)
+  await wipeJournal(sql)
+}
+
+/** Writes the file anew. SQLite overwrites a deleted row, but not the copies that it left when it moved between pages. */
+export const rewriteDatabase = (sql: Sql): Promise<void> => sql.execAsync("PRAGMA temp_store = MEMORY; VACUUM")

@@ -1,10 +1,8 @@
 import type { Disk, Folder } from "@/files/contracts"
 import { findImageAddress } from "@/files/imageAddresses.web"
 import { nullIfMissing, openOriginFolder } from "@/files/originFiles.web"
-import { saysDiskIsFull, StartupError } from "@/utils/failures"
+import { saysDiskIsFull } from "@/utils/failures"
 
-// A reloaded page waits this long for its former self to let go.
-const LOCK_WAIT_MS = 1500
 const SWEEP_DELAY_MS = 800
 
 const SWAP_FILE = /(\.\d+)?\.crswap$/
@@ -43,22 +41,18 @@ const openFolder = async (folderName: string): Promise<Folder> => {
   }
 }
 
-let isClaimed = false
+let claiming: Promise<void> | undefined
 
 /** Only one tab can hold the database. The lock is kept until the page closes. */
 const claim = (): Promise<void> =>
-  new Promise((resolve, reject) => {
-    if (isClaimed) return resolve()
+  (claiming ??= new Promise((resolve, reject) => {
     const holdLock = (): Promise<never> => {
-      isClaimed = true
       void navigator.storage.persist()
       resolve()
       return new Promise(() => undefined)
     }
-    navigator.locks
-      .request("bibwall", { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdLock)
-      .catch(() => reject(new StartupError("open elsewhere")))
-  })
+    navigator.locks.request("bibwall", holdLock).catch(reject)
+  }))
 
 const PROBE_BYTES = 2 ** 20
 

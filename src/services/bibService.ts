@@ -113,7 +113,7 @@ export const createBibService = (device: Device, storage: CollectionStorage): Bi
       }),
 
     remove: (raceId) =>
-      storage.change(({ sql }) =>
+      storage.erase(({ sql }) =>
         inTransaction(sql, async () => {
           await deleteRace(sql, raceId)
           await deleteOrphanedDrafts(sql)

@@ -39,9 +39,11 @@ export const readCollection = async (sql: Sql): Promise<Collection> => ({
 })
 
 export interface CollectionService {
+  claim: CollectionStorage["claim"]
   load: () => Promise<Collection>
 }
 
 export const createCollectionService = (storage: CollectionStorage): CollectionService => ({
+  claim: storage.claim,
   load: () => storage.read(({ sql }) => readCollection(sql)),
 })

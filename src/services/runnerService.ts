@@ -29,7 +29,7 @@ export const createRunnerService = (device: Device, storage: CollectionStorage):
     }),
 
   remove: (runnerId, heirId) =>
-    storage.change(({ sql }) =>
+    storage.erase(({ sql }) =>
       inTransaction(sql, async () => {
         if (await hasRaces(sql, runnerId)) {
           const heir = (await selectRunners(sql)).find(({ id }) => id === heirId && id !== runnerId)

@@ -19,7 +19,7 @@ export type StartupCause = "damaged" | "newer" | "open elsewhere"
 const STARTUP_EXPLANATIONS: Record<StartupCause, string> = {
   damaged: "The database that lists your bibs is damaged. It and your photos have been left exactly as they are.",
   newer: "Your bibs were saved by a newer version of Bib Wall. Update the app to open them. Nothing has been changed.",
-  "open elsewhere": "Bib Wall is open in another tab or window. Close that one, then try again.",
+  "open elsewhere": "Bib Wall seems to be open in another tab or window. It opens here as soon as that one has closed.",
 }
 
 /** The stored collection can't be opened. It is left exactly as it is. */

@@ -10,14 +10,15 @@ import theme from "@/theme"
 
 const StartupProblem = ({ failure }: { failure: StartupFailure }): ReactElement => {
   const retry = useRetryStartup()
+  const isWaiting = failure.cause === "open elsewhere"
   return (
     <Screen>
       <EmptyState
-        picture={<Icon name="alert-circle-outline" size={56} color={theme.colors.gold} />}
-        title="Your bibs can't be opened"
+        picture={<Icon name={isWaiting ? "timer-sand" : "alert-circle-outline"} size={56} color={theme.colors.gold} />}
+        title={isWaiting ? "Waiting for your bibs" : "Your bibs can't be opened"}
         message={failure.explanation}
       >
-        <TextButton label="Try again" onPress={retry} />
+        {!isWaiting && <TextButton label="Try again" onPress={retry} />}
         {failure.cause === "damaged" && <ImportButton />}
       </EmptyState>
     </Screen>

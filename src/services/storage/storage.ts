@@ -1,5 +1,6 @@
+import { rewriteDatabase, wipeJournal } from "@/database/reserveJournal"
 import type { Device } from "@/services/device"
-import { openCollectionFiles, sweepFiles, type CollectionFiles } from "@/services/storage/collectionFiles"
+import { openCollectionFiles, requireSpace, sweepFiles, type CollectionFiles } from "@/services/storage/collectionFiles"
 import { currentCollectionNumber, makeCurrent, collectionName } from "@/services/storage/collectionMarkers"
 import { settleReplacedImages } from "@/services/storage/replacedImages"
 import { NOT_ENOUGH_SPACE, PlainError, saysDiskIsFull, StartupError } from "@/utils/failures"
@@ -10,13 +11,21 @@ const DAMAGED_DATABASE = /malformed|not a database|SQLITE_CORRUPT|SQLITE_NOTADB/
 // A write that fails with less than this free failed for lack of space, whatever language its message is in.
 const NEARLY_FULL_BYTES = 16 * 2 ** 20
 
+// What an upgrade may add to the database and its journal.
+const UPGRADE_BYTES = 2e6
+
 type Job<T> = (collection: CollectionFiles) => Promise<T>
 
 /** The one door to the stored collection. Jobs run one at a time, in order. */
 export interface CollectionStorage {
+  /** Resolves when this is the only running copy of the app. Jobs wait for that. */
+  claim: () => Promise<void>
+  /** For a job that neither writes nor releases a file. */
   read: <T>(job: Job<T>) => Promise<T>
   /** Afterwards, whether the job succeeded or not, the files that it left unclaimed or released are deleted. */
   change: <T>(job: Job<T>) => Promise<T>
+  /** A change that deletes what a person wrote, which must not stay readable in the database or its journal. */
+  erase: <T>(job: Job<T>) => Promise<T>
   /**
    * Runs the job on the next collection, which takes the current one's place only once the job has succeeded.
    * The collection that is set aside isn't touched. The next one may hold what an interrupted job left.
@@ -28,26 +37,37 @@ export interface CollectionStorage {
 export const createStorage = (device: Device): CollectionStorage => {
   let collection: CollectionFiles | undefined
   const enqueue = createJobQueue()
+  let clearing: Promise<unknown> | undefined
 
-  // A failed sweep loses nothing: its names stay recorded for the next one.
-  const sweep = (): Promise<void> => enqueue(async () => collection && sweepFiles(collection)).catch(() => undefined)
+  // A failure loses nothing: a later call makes up for it, and a sweep's names stay recorded.
+  const tidy = (job: Job<void>): void => void enqueue(async () => collection && job(collection)).catch(() => undefined)
+  const sweep = (): void => tidy(sweepFiles)
+  const wipe = (): void => tidy(({ sql }) => wipeJournal(sql))
 
-  const open = async (): Promise<CollectionFiles> => {
-    await device.disk.claim()
-    collection = await openCollectionFiles(device, collectionName(await currentCollectionNumber(device.disk)))
-    // Where this fails, as on a full disk, both photos stay for the next start.
-    await settleReplacedImages(collection).catch(() => undefined)
-    void sweep()
-    // Archives from an earlier run, which can be as large as the whole collection.
-    void enqueue(() => Promise.allSettled([device.shareFolders.backups.clear(), device.backupPicker.clear()]))
-    return collection
-  }
+  const isNearlyFull = async (): Promise<boolean> => (await device.disk.freeBytes()) < NEARLY_FULL_BYTES
 
   const nameTheCause = async (error: unknown): Promise<unknown> => {
     if (error instanceof PlainError) return error
     if (DAMAGED_DATABASE.test(String(error))) return new StartupError("damaged")
-    const isFull = saysDiskIsFull(error) || (await device.disk.freeBytes()) < NEARLY_FULL_BYTES
+    const isFull = saysDiskIsFull(error) || (await isNearlyFull())
     return isFull ? new PlainError(NOT_ENOUGH_SPACE) : error
+  }
+
+  const open = async (): Promise<CollectionFiles> => {
+    await device.disk.claim()
+    // Archives from an earlier run can be as large as the whole collection. Only once, since a later one is this run's.
+    await (clearing ??= Promise.allSettled([device.shareFolders.backups.clear(), device.backupPicker.clear()]))
+    try {
+      collection = await openCollectionFiles(device, collectionName(await currentCollectionNumber(device.disk)))
+    } catch (error) {
+      if (!((await nameTheCause(error)) instanceof StartupError)) await requireSpace(device.disk, UPGRADE_BYTES)
+      throw error
+    }
+    // Where this fails, as on a full disk, both photos stay for the next start.
+    await settleReplacedImages(collection).catch(() => undefined)
+    sweep()
+    wipe()
+    return collection
   }
 
   const explained = <T>(step: () => Promise<T>): Promise<T> =>
@@ -58,6 +78,12 @@ export const createStorage = (device: Device): CollectionStorage => {
     )
 
   const read = <T>(job: Job<T>): Promise<T> => explained(async () => job(collection ?? (await open())))
+
+  const change = <T>(job: Job<T>): Promise<T> => {
+    const result = read(job)
+    sweep()
+    return result
+  }
 
   const fillCollection = async <T>(number: number, job: Job<T>): Promise<T> => {
     const next = await openCollectionFiles(device, collectionName(number)).catch(async (error: unknown) => {
@@ -82,10 +108,13 @@ export const createStorage = (device: Device): CollectionStorage => {
   }
 
   return {
+    claim: device.disk.claim,
     read,
-    change: (job) => {
-      const result = read(job)
-      void sweep()
+    change,
+    erase: (job) => {
+      const result = change(job)
+      tidy(async ({ sql }) => ((await isNearlyFull()) ? undefined : rewriteDatabase(sql)))
+      wipe()
       return result
     },
     replaceCollection: (job) => explained(async () => fillCollection((await currentCollectionNumber(device.disk)) + 1, job)),
