@@ -1,4 +1,5 @@
 import { listImages, readImage, readRows } from "@testing/browserStorage"
+import { pngWithOrientation, SMALL_TIFF, webpWithOrientation } from "@testing/photoFormats"
 import { centreOf, fingerOn } from "@testing/touch"
 import { expect, test } from "./support/app"
 import { drawnPhoto, fourQuarters, lookAt, nearCorners, onPhoto, ring, withExif } from "./support/photos"
@@ -123,7 +124,7 @@ test("12. Camera denied", async ({ app, page, context }) => {
   await expect(page.getByTestId("corner-handle-0")).toBeVisible()
 })
 
-test("a photo comes out upright and without metadata under each EXIF orientation", async ({ app, page }) => {
+test("a JPEG, a WebP and a PNG come out upright and without metadata under each EXIF orientation", async ({ app, page }) => {
   const UPRIGHT = [
     "red lime blue yellow",
     "lime red yellow blue",
@@ -135,21 +136,29 @@ test("a photo comes out upright and without metadata under each EXIF orientation
     "lime blue yellow red",
   ]
   await app.start()
-  const photo = await drawnPhoto(page, { width: 600, height: 400 }, fourQuarters)
-  for (const [index, expected] of UPRIGHT.entries()) {
-    if (index === 0) await app.tap("Add Bib")
-    await app.chooseFile(index === 0 ? "Photo library" : "Add another", withExif(photo, index + 1))
-    await page.getByTestId("shape-photo").waitFor()
-    await app.saveRace({ "Race name": `Turn ${index + 1}`, Date: "2023-04-02" })
+  const size = { width: 120, height: 80 }
+  const [jpeg, webp, png] = await Promise.all(
+    ["jpeg", "webp", "png"].map((type) => drawnPhoto(page, { ...size, mimeType: `image/${type}` }, fourQuarters)),
+  )
+  const photos = UPRIGHT.flatMap((_, index) => [
+    withExif(jpeg, index + 1),
+    { ...webp, buffer: webpWithOrientation(webp.buffer, size, index + 1) },
+    { ...png, buffer: pngWithOrientation(png.buffer, index + 1) },
+  ])
+  await app.tap("Add Bib")
+  await app.pickPhoto(photos)
+  await page.getByRole("progressbar", { name: "Preparing the other photos" }).waitFor({ state: "detached" })
+  await app.saveRace(CITY_10K)
 
-    const [{ originalFileName }] = await readRows(page, "SELECT * FROM images ORDER BY rowid DESC")
-    const original = await readImage(page, originalFileName)
-    const { width, colors } = await lookAt(page, original, nearCorners(0.2))
-    expect([width, colors.join(" ")]).toEqual([index < 4 ? 600 : 400, expected])
-    expect(original.toString("latin1")).not.toMatch(/Exif|GPS secret/)
+  const waiting = await readRows(page, "SELECT fileName FROM drafts ORDER BY rowid")
+  const seen = []
+  for (const fileName of [(await storedImage(page)).originalFileName, ...waiting.map((draft) => draft.fileName)]) {
+    const image = await readImage(page, fileName)
+    const { width, colors } = await lookAt(page, image, nearCorners(0.2))
+    seen.push([width, colors.join(" ")])
+    expect(image.toString("latin1")).not.toMatch(/Exif|GPS secret/i)
   }
-  await app.tap("Back")
-  await expect(app.tiles).toHaveCount(8)
+  expect(seen).toEqual(UPRIGHT.flatMap((colors, index) => Array(3).fill([index < 4 ? 120 : 80, colors])))
 })
 
 for (const [what, photo, kept] of [
@@ -176,6 +185,7 @@ test("a file is judged by its content: a refusal names it and the cause, and the
   for (const [name, buffer, cause] of [
     ["notes.jpg", Buffer.from("Not a picture"), "This file isn't a photo"],
     ["huge.png", huge, "This photo has over 250 megapixels"],
+    ["scan.tif", SMALL_TIFF, "This TIFF file can't be read here"],
     ["broken.png", png.buffer.subarray(0, 40), "This photo can't be read"],
   ]) {
     await app.chooseFile("Photo library", { name, mimeType: "image/jpeg", buffer })

@@ -20,10 +20,10 @@ test("a sitting of several photos goes on through a skip, an unreadable file and
   await app.tap("Save")
   await app.fill(RACE)
   await app.tap("Save")
-  await expect(app.text("2 of 5")).toBeVisible()
+  await expect(app.text("2 of 4")).toBeVisible()
   await app.tap("Next bib")
   await app.tap("Skip")
-  await expect(heading(page, "Bib 3 of 5")).toBeVisible()
+  await expect(heading(page, "Bib 3 of 4")).toBeVisible()
   await app.tap("Save")
   await app.fill({ "Race name": "Harbour Half", Notes: "Windy" })
   await expect
@@ -38,7 +38,7 @@ test("a sitting of several photos goes on through a skip, an unreadable file and
   await expect(app.field("Notes")).toHaveValue("Windy")
   await app.fill({ Date: "2022-05-01" })
   await app.tap("Save")
-  await expect(app.text("5 of 5")).toBeVisible()
+  await expect(app.text("4 of 4")).toBeVisible()
   await app.tap("Back")
   await app.tap("Discard waiting bibs")
   await app.tap("Discard")
@@ -123,7 +123,7 @@ test("closing the sheet calls off a photo that is being prepared", async ({ app,
   await page.waitForFunction(() => globalThis.sendPhoto)
   await page.evaluate(() => globalThis.sendPhoto())
   await page.getByTestId("shape-photo").waitFor()
-  expect(await storedDrafts(page)).toMatchObject([{ photo: { width: 300 } }])
+  await expect.poll(() => storedDrafts(page)).toMatchObject([{ photo: { width: 300 } }])
 })
 
 test("a replacement that was killed continues as a replacement", async ({ app, page }) => {

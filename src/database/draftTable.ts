@@ -1,16 +1,20 @@
 import type { Sql } from "@/database/connection"
-import { putRows, selectJson } from "@/database/jsonRows"
-import type { Draft, PhotoPurpose } from "@/utils/drafts/draft"
+import { jsonFields, putRows, selectJson } from "@/database/jsonRows"
+import type { Draft } from "@/utils/drafts/draft"
+import { readDraft, type DraftRow } from "@/utils/drafts/storedDraft"
+
+const PLAIN_COLUMNS = ["id", "replacesRaceId", "fileName", "previewFileName"] as const
+const ROW_JSON = `json_object(${jsonFields("drafts", PLAIN_COLUMNS)}, 'draft', json(iif(json_valid(draft), draft, NULL)))`
 
 /** Oldest first. */
-export const selectDrafts = (sql: Sql): Promise<Draft[]> =>
-  selectJson(sql, "SELECT json_group_array(json(draft)) FROM (SELECT draft FROM drafts ORDER BY rowid)")
+export const selectDrafts = async (sql: Sql): Promise<Draft[]> =>
+  (await selectJson<DraftRow[]>(sql, `SELECT json_group_array(${ROW_JSON} ORDER BY rowid) FROM drafts`)).map(readDraft)
 
 export const putDrafts = (sql: Sql, drafts: Draft[]): Promise<void> =>
   putRows(
     sql,
     "drafts",
-    ["id", "replacesRaceId", "fileName", "previewFileName", "draft"],
+    [...PLAIN_COLUMNS, "draft"],
     drafts.map((draft) => ({
       id: draft.id,
       replacesRaceId: draft.replacesRaceId,
@@ -27,8 +31,3 @@ export const deleteDrafts = async (sql: Sql, ids: string[]): Promise<void> => {
 /** Those that were to replace the photo of a race that is gone. */
 export const deleteOrphanedDrafts = (sql: Sql): Promise<void> =>
   sql.execAsync("DELETE FROM drafts WHERE replacesRaceId IS NOT NULL AND replacesRaceId NOT IN (SELECT id FROM races)")
-
-export const selectLastPick = (sql: Sql): Promise<PhotoPurpose | null> => selectJson(sql, "SELECT purpose FROM lastPick")
-
-export const putLastPick = (sql: Sql, purpose: PhotoPurpose): Promise<void> =>
-  putRows(sql, "lastPick", ["id", "purpose"], [{ id: 1, purpose }])

@@ -83,6 +83,6 @@ export interface PhotoIntake {
   prepare: (source: PhotoSource) => Promise<PreparedPhoto>
   /** Removes the camera's or the picker's copy, which still carries its GPS position. Never the person's own file. */
   release: (source: PhotoSource) => void
-  /** Removes the copies that an earlier run left. */
-  clear: () => void
+  /** Removes the other copies that an earlier run left, and returns those of these addresses that are still there. */
+  keepOnly: (uris: string[]) => string[]
 }

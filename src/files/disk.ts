@@ -1,21 +1,14 @@
 import { Directory, File, Paths } from "expo-file-system"
 import { getFreeDiskStorageAsync } from "expo-file-system/legacy"
 import type { Disk, Folder } from "@/files/contracts"
-import { removeIfPresent, startFile } from "@/files/fileWriter"
+import { removeIfPresent, writeFile } from "@/files/fileWriter"
 
 const openFolder = async (folderName: string): Promise<Folder> => {
   const directory = new Directory(Paths.document, folderName)
   directory.create({ idempotent: true })
   const directoryUri = directory.uri.replace(/\/?$/, "/")
   return {
-    write: async (name, bytes) => {
-      const writer = startFile(new File(directory, name))
-      try {
-        writer.write(bytes)
-      } finally {
-        writer.close()
-      }
-    },
+    write: async (name, bytes) => writeFile(new File(directory, name), bytes),
     read: async (name) => {
       const file = new File(directory, name)
       return file.exists ? file.bytes() : null

@@ -21,6 +21,15 @@ export const startFile = (file: File): FileWriter => {
   }
 }
 
+export const writeFile = (file: File, bytes: Uint8Array): void => {
+  const writer = startFile(file)
+  try {
+    writer.write(bytes)
+  } finally {
+    writer.close()
+  }
+}
+
 export const removeIfPresent = (entry: { exists: boolean; delete: () => void }): void => {
   if (entry.exists) entry.delete()
 }

@@ -1,40 +1,40 @@
 // A worker that prepares photos, so that the editor and the form stay responsive while a batch is prepared behind them.
 // It uses the browser's own scaler: expo-image-manipulator's browser version resamples every pixel in JavaScript.
 import type { PreparedPhoto } from "@/files/contracts"
-import type { EncodedImage, ImageExtension } from "@/types"
+import { preparePhoto, type Decode } from "@/files/preparePhoto"
+import type { EncodedImage, ImageExtension, Size } from "@/types"
 import { PlainError } from "@/utils/failures"
-import { DRAFT_EDGE, IMAGE_EDGE, JPEG_QUALITY } from "@/utils/images/imageLimits"
-import { DAMAGED_PHOTO, inspectPhoto } from "@/utils/images/inspectPhoto"
-import { shrinkToEdge } from "@/utils/shape/geometry"
+import { JPEG_QUALITY } from "@/utils/images/imageLimits"
+import type { Turn } from "@/utils/images/photoTurn"
+import { turnSize } from "@/utils/shape/geometry"
 
 export type WorkerAnswer = { photo: PreparedPhoto } | { problem: string; isPlain: boolean }
 
-const NO_HEIC = "This browser can't read HEIC photos. Save it as a JPEG first."
-
-const encode = async (bitmap: ImageBitmap, edge: number, extension: ImageExtension): Promise<EncodedImage> => {
-  const { width, height } = shrinkToEdge(bitmap, edge)
-  const canvas = new OffscreenCanvas(width, height)
+const encode = async (bitmap: ImageBitmap, turn: Turn, size: Size, extension: ImageExtension): Promise<EncodedImage> => {
+  const canvas = new OffscreenCanvas(size.width, size.height)
   const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D
   context.imageSmoothingQuality = "medium"
-  context.drawImage(bitmap, 0, 0, width, height)
+  context.translate(size.width / 2, size.height / 2)
+  context.rotate((turn.quarterTurns * Math.PI) / 2)
+  context.scale(turn.isMirrored ? -1 : 1, 1)
+  const { width, height } = turnSize(size, turn.quarterTurns)
+  context.drawImage(bitmap, -width / 2, -height / 2, width, height)
   const blob = await canvas.convertToBlob({ type: extension === "png" ? "image/png" : "image/jpeg", quality: JPEG_QUALITY })
   // Frees the pixels now, not at some later garbage collection.
   canvas.transferToImageBitmap().close()
-  return { width, height, extension, bytes: new Uint8Array(await blob.arrayBuffer()) }
+  return { ...size, extension, bytes: new Uint8Array(await blob.arrayBuffer()) }
 }
 
 const prepare = async (uri: string): Promise<PreparedPhoto> => {
-  const file = await (await fetch(uri)).blob()
-  const { extension, isHeic } = inspectPhoto(new Uint8Array(await file.arrayBuffer()))
-  const upright = await createImageBitmap(file).catch(() => {
-    throw new PlainError(isHeic ? NO_HEIC : DAMAGED_PHOTO)
-  })
-  try {
-    const full = await encode(upright, DRAFT_EDGE, extension)
-    return { full, preview: Math.max(full.width, full.height) > IMAGE_EDGE ? await encode(upright, IMAGE_EDGE, extension) : full }
-  } finally {
-    upright.close()
+  const file = new Uint8Array(await (await fetch(uri)).arrayBuffer())
+  let held: ImageBitmap | undefined
+  const decode: Decode = async (bytes, turn) => {
+    const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>])).catch(() => null)
+    if (!bitmap) return null
+    held = bitmap
+    return { ...turnSize(bitmap, turn.quarterTurns), encode: (size, extension) => encode(bitmap, turn, size, extension) }
   }
+  return preparePhoto(file, 0, decode).finally(() => held?.close())
 }
 
 self.onmessage = async ({ data: uri, ports: [reply] }: MessageEvent<string>) => {

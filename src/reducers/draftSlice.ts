@@ -1,12 +1,16 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import { bibRemoved, collectionLoaded } from "@/reducers/collectionEvents"
-import { isUnprepared, nextDraft, type Draft, type DraftSource } from "@/utils/drafts/draft"
+import { isUnprepared, type Draft, type DraftSource } from "@/utils/drafts/draft"
 
 export interface DraftState {
   /** Oldest first. Their photos are files; no bytes are held here. */
   list: Draft[]
   /** The one that the editor, the generator and the form work on. */
   openId: string | null
+  /** Stored while the photo picker is open, so that it is among the lost ones if the app is closed behind the picker. */
+  openPick: Draft | null
+  /** Picked photos that never arrived. They stay stored until the person has dismissed their names. */
+  lost: Draft[]
   /** What Add another and Next bib go by. */
   lastSaved: { source: DraftSource; batchId?: string }
   /** False while the storage refuses them, and they live in memory alone. */
@@ -14,7 +18,15 @@ export interface DraftState {
   isLoaded: boolean
 }
 
-const initialState: DraftState = { list: [], openId: null, lastSaved: { source: "library" }, areStored: true, isLoaded: false }
+const initialState: DraftState = {
+  list: [],
+  openId: null,
+  openPick: null,
+  lost: [],
+  lastSaved: { source: "library" },
+  areStored: true,
+  isLoaded: false,
+}
 
 const keepOnly = (drafts: DraftState, isKept: (draft: Draft) => boolean): void => {
   if (!drafts.list.every(isKept)) drafts.list = drafts.list.filter(isKept)
@@ -36,6 +48,12 @@ const draftSlice = createSlice({
     draftOpened: (drafts, { payload }: PayloadAction<string | null>) => {
       drafts.openId = payload
     },
+    pickNoted: (drafts, { payload }: PayloadAction<Draft | null>) => {
+      drafts.openPick = payload
+    },
+    lostChanged: (drafts, { payload }: PayloadAction<Draft[]>) => {
+      drafts.lost = payload
+    },
     draftsRemoved: (drafts, { payload }: PayloadAction<string[]>) => keepOnly(drafts, ({ id }) => !payload.includes(id)),
     draftSaved: (drafts, { payload }: PayloadAction<Draft>) => {
       keepOnly(drafts, ({ id }) => id !== payload.id)
@@ -53,8 +71,17 @@ const draftSlice = createSlice({
       ),
 })
 
-export const { loadingStarted, draftsAdded, draftChanged, draftOpened, draftsRemoved, draftSaved, storingEnded } =
-  draftSlice.actions
+export const {
+  loadingStarted,
+  draftsAdded,
+  draftChanged,
+  draftOpened,
+  pickNoted,
+  lostChanged,
+  draftsRemoved,
+  draftSaved,
+  storingEnded,
+} = draftSlice.actions
 
 export interface WithDrafts {
   drafts: DraftState
@@ -73,9 +100,15 @@ export const selectWaitingDrafts = createSelector(
   (list, openId) => list.filter(({ id }) => id !== openId),
 )
 
-/** The draft that follows the open one, or else the bib that was saved last. */
-export const selectNextDraft = (state: WithDrafts): Draft | undefined =>
-  nextDraft(selectWaitingDrafts(state), selectOpenDraft(state)?.batch?.id ?? state.drafts.lastSaved.batchId)
+export const selectWaitingNewBibs = (state: WithDrafts): Draft[] =>
+  selectWaitingDrafts(state).filter(({ replacesRaceId }) => !replacesRaceId)
+
+/** The new bib that follows the open one, or else the one saved last. Its batch comes before whatever has waited longer. */
+export const selectNextDraft = (state: WithDrafts): Draft | undefined => {
+  const waiting = selectWaitingNewBibs(state)
+  const batchId = selectOpenDraft(state)?.batch?.id ?? state.drafts.lastSaved.batchId
+  return waiting.find(({ batch }) => batch && batch.id === batchId) ?? waiting[0]
+}
 
 export const selectUnpreparedCount = ({ drafts }: WithDrafts): number => drafts.list.filter(isUnprepared).length
 

@@ -1,5 +1,5 @@
 import { nanoid } from "@reduxjs/toolkit"
-import { bannerShown, reportingFailure } from "@/reducers/bannerSlice"
+import { reportingFailure } from "@/reducers/bannerSlice"
 import { bibStored } from "@/reducers/collectionEvents"
 import {
   draftChanged,
@@ -7,7 +7,6 @@ import {
   draftsAdded,
   draftSaved,
   draftsRemoved,
-  loadingStarted,
   selectDraft,
   selectDraftsFor,
   selectWaitingDrafts,
@@ -16,27 +15,11 @@ import {
 } from "@/reducers/draftSlice"
 import type { Thunk } from "@/reducers/thunk"
 import type { StoredBib } from "@/services/bibService"
-import type { DraftService } from "@/services/draftService"
-import type { Bib, RaceEntry } from "@/types"
-import { isWorthKeeping, newDraft, type Draft, type PhotoPurpose } from "@/utils/drafts/draft"
-import { namesText } from "@/utils/drafts/draftTexts"
+import type { CutSource, DraftService } from "@/services/draftService"
+import type { Bib, RaceEntry, ShapedPhoto } from "@/types"
+import { isWorthKeeping, newDraft, type Draft, type DraftPhoto } from "@/utils/drafts/draft"
 
 export type DraftThunk<Result = void> = Thunk<Promise<Result>, WithDrafts>
-
-/** Resolves to what the photo picker was last opened for. */
-export const loadDrafts = (): DraftThunk<PhotoPurpose | undefined> =>
-  reportingFailure(async (dispatch, getState: () => WithDrafts, services) => {
-    // A wall that is mounted again must not take this run's photos for an earlier run's.
-    if (getState().drafts.isLoaded) return undefined
-    dispatch(loadingStarted())
-    const { drafts, unprepared, lastPick } = await services.drafts.load()
-    dispatch(draftsAdded(drafts))
-    if (unprepared.length > 0) {
-      const names = namesText(unprepared.map(({ label }) => label))
-      dispatch(bannerShown({ tone: "warning", text: `Bib Wall was closed before it had prepared ${names}. Pick them again.` }))
-    }
-    return lastPick
-  })
 
 /** Resolves to false where they stay in memory alone. That needs no banner: Save says so if it fails too. */
 export const storeDrafts =
@@ -50,14 +33,18 @@ export const storeDrafts =
     return areStored
   }
 
+export const changeDrafts =
+  (changed: Draft[]): DraftThunk<boolean> =>
+  (dispatch) => {
+    for (const draft of changed) dispatch(draftChanged(draft))
+    return dispatch(storeDrafts(changed))
+  }
+
 export const changeDraft =
   (draftId: string, changes: Partial<Draft>): DraftThunk<boolean> =>
   async (dispatch, getState) => {
     const draft = selectDraft(getState(), draftId)
-    if (!draft) return false
-    const changed = { ...draft, ...changes }
-    dispatch(draftChanged(changed))
-    return dispatch(storeDrafts([changed]))
+    return draft ? dispatch(changeDrafts([{ ...draft, ...changes }])) : false
   }
 
 /** A change that the person made. */
@@ -103,6 +90,24 @@ export const skipDraft =
     return dispatch(discardDrafts([draft]))
   }
 
+export const handOverDrafts =
+  (runnerId: string, heirId: string): DraftThunk<boolean> =>
+  (dispatch, getState) => {
+    const theirs = getState().drafts.list.filter(({ typed }) => typed.runnerId === runnerId)
+    return dispatch(changeDrafts(theirs.map((draft) => ({ ...draft, typed: { ...draft.typed, runnerId: heirId } }))))
+  }
+
+/** If it fails, the photo's editor looks for the corners itself. */
+export const lookAhead =
+  (photo: DraftPhoto, signal: AbortSignal): Thunk =>
+  (_, __, { photos }) =>
+    photos.lookAhead(photo, signal).catch(() => undefined)
+
+export const cutDraft =
+  (draft: CutSource): Thunk<Promise<ShapedPhoto>> =>
+  (_, __, { drafts }) =>
+    drafts.cut(draft)
+
 /** Resolves to the stored bib, or to undefined after the banner has said why not. */
 const saving = (draftId: string, save: (drafts: DraftService, draft: Draft) => Promise<StoredBib>): DraftThunk<Bib | undefined> =>
   reportingFailure(async (dispatch, getState: () => WithDrafts, { drafts }) => {
@@ -111,8 +116,8 @@ const saving = (draftId: string, save: (drafts: DraftService, draft: Draft) => P
     const stored = await save(drafts, draft)
     dispatch(bibStored(stored))
     dispatch(draftSaved(draft))
-    // They were begun on an image that the bib no longer has.
-    const outdated = selectDraftsFor(getState(), stored.bib.id)
+    // An adjustment was begun on an image that the bib no longer has. A new photo waits on.
+    const outdated = selectDraftsFor(getState(), stored.bib.id).filter(({ source }) => source === "stored")
     if (outdated.length > 0) await dispatch(discardDrafts(outdated))
     return stored.bib
   })

@@ -1,73 +1,18 @@
 import { nanoid } from "@reduxjs/toolkit"
 import type { PhotoSource } from "@/files/contracts"
 import { attemptStarted, bannerShown } from "@/reducers/bannerSlice"
+import { preparePhoto, prepareTheRest, type Picked } from "@/reducers/draftBatchThunks"
 import { draftOpened, selectDraft } from "@/reducers/draftSlice"
-import { changeDraft, discardDrafts, skipDraft, startDrafts, storeDrafts, type DraftThunk } from "@/reducers/draftThunks"
-import type { Thunk } from "@/reducers/thunk"
-import { newDraft, type Draft, type DraftPhoto, type PhotoPurpose } from "@/utils/drafts/draft"
-import { namesText } from "@/utils/drafts/draftTexts"
-import { explainFailure, NOT_ENOUGH_SPACE } from "@/utils/failures"
+import { changeDraft, discardDrafts, startDrafts, storeDrafts, type DraftThunk } from "@/reducers/draftThunks"
+import { newDraft, renumbered, type Draft, type DraftPhoto, type PhotoPurpose } from "@/utils/drafts/draft"
+import type { LeftOut } from "@/utils/drafts/draftTexts"
 import { MOST_PHOTOS_AT_ONCE } from "@/utils/images/imageLimits"
-import { countText } from "@/utils/numbers"
-
-// The first photo's editor has the processor to itself for this long.
-const HEAD_START_MS = 500
 
 export interface NewPhotos {
   source: "camera" | "library"
   files: PhotoSource[]
   purpose: PhotoPurpose
 }
-
-interface Picked {
-  file: PhotoSource
-  draft: Draft
-}
-
-/** Resolves to null for a photo that can't be read. The banner names it, with those of its batch in `unreadable`. */
-const preparePhoto =
-  ({ file, draft }: Picked, unreadable: string[]): Thunk<Promise<DraftPhoto | null>> =>
-  (dispatch, _, { photos }) =>
-    photos.prepare(file).catch((error: unknown) => {
-      unreadable.push(draft.label)
-      const cause = explainFailure(error)
-      if (!draft.batch) dispatch(bannerShown({ tone: "failure", text: draft.label ? `${draft.label}: ${cause}` : cause }))
-      else
-        dispatch(
-          bannerShown({
-            tone: "warning",
-            text: `Left out ${namesText(unreadable)}. ${unreadable.length > 1 ? "They can't be read." : cause}`,
-          }),
-        )
-      return null
-    })
-
-const prepareTheRest =
-  (queue: Picked[], unreadable: string[]): DraftThunk =>
-  async (dispatch, getState, { photos }) => {
-    const current = ({ draft }: Picked): Draft | undefined => selectDraft(getState(), draft.id)
-    await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))
-
-    for (const [index, picked] of queue.entries()) {
-      if (!current(picked)) {
-        photos.release([picked.file])
-        continue
-      }
-      const photo = await dispatch(preparePhoto(picked, unreadable))
-      if (!current(picked)) photos.drop(photo)
-      else if (!photo) await dispatch(skipDraft(picked.draft))
-      else if (!(await dispatch(changeDraft(picked.draft.id, { photo })))) {
-        // Memory can stand in for the disk for a photo or two, not for a hundred.
-        const rest = queue.slice(index + 1)
-        const waiting = rest.flatMap((other) => current(other) ?? [])
-        photos.release(rest.map(({ file }) => file))
-        if (waiting.length === 0) return
-        await dispatch(discardDrafts(waiting))
-        const text = `${NOT_ENOUGH_SPACE} for the last ${countText(waiting.length, "photo")}. Free some, then pick them again.`
-        return void dispatch(bannerShown({ tone: "warning", text }))
-      }
-    }
-  }
 
 const retake =
   (draftId: string, { source, label }: Draft, photo: DraftPhoto): DraftThunk =>
@@ -98,10 +43,11 @@ export const addPhotos =
       const label = file.fileName ?? (batch ? `photo ${batch.number}` : "")
       return { file, draft: newDraft(nanoid(), source, { label, batch, replacesRaceId: replacesRaceId ?? null }) }
     })
-    const unreadable: string[] = []
+    const leftOut: LeftOut[] = []
 
     for (let first = queue.shift(); first; first = queue.shift()) {
-      const photo = await dispatch(preparePhoto(first, unreadable))
+      const photo = await dispatch(preparePhoto(first, leftOut))
+      photos.release([first.file])
       if (signal?.aborted) {
         photos.drop(photo)
         photos.release(queue.map(({ file }) => file))
@@ -113,7 +59,11 @@ export const addPhotos =
         return true
       }
 
-      const started = [{ ...first.draft, photo }, ...queue.map(({ draft }) => draft)]
+      const waiting = queue.map(({ draft, file: { uri, fileSize } }) => ({ ...draft, picked: { uri, fileSize } }))
+      const started = renumbered(
+        [{ ...first.draft, photo }, ...waiting],
+        leftOut.map(({ draft }) => draft),
+      )
       await dispatch(storeDrafts(started))
       if (signal?.aborted) {
         photos.release(queue.map(({ file }) => file))
@@ -121,7 +71,7 @@ export const addPhotos =
         return false
       }
       dispatch(startDrafts(started))
-      if (queue.length > 0) void dispatch(prepareTheRest(queue, unreadable))
+      if (queue.length > 0) void dispatch(prepareTheRest(queue, leftOut))
       return true
     }
     return false

@@ -1,6 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit"
 import { reportingFailure } from "@/reducers/bannerSlice"
 import { carriesOverview, collectionLoaded, runnerStored } from "@/reducers/collectionEvents"
+import { handOverDrafts, type DraftThunk } from "@/reducers/draftThunks"
 import { keepIfSame } from "@/reducers/keepIfSame"
 import type { Thunk } from "@/reducers/thunk"
 import type { Runner } from "@/types"
@@ -22,9 +23,10 @@ export const saveRunner = (entry: RunnerEntry): Thunk<Promise<Runner | undefined
     return runner
   })
 
-export const deleteRunner = (runnerId: string, heirId: string | null): Thunk<Promise<true | undefined>> =>
+export const deleteRunner = (runnerId: string, heirId: string | null): DraftThunk<true | undefined> =>
   reportingFailure(async (dispatch, _, services) => {
     dispatch(collectionLoaded(await services.runners.remove(runnerId, heirId)))
+    if (heirId) await dispatch(handOverDrafts(runnerId, heirId))
     return true as const
   })
 

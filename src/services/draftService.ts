@@ -1,22 +1,28 @@
-import { deleteDrafts, deleteOrphanedDrafts, putDrafts, putLastPick, selectDrafts, selectLastPick } from "@/database/draftTable"
+import { deleteDrafts, deleteOrphanedDrafts, putDrafts, selectDrafts } from "@/database/draftTable"
 import type { BibService, StoredBib } from "@/services/bibService"
 import type { Device } from "@/services/device"
 import type { DraftFiles } from "@/services/drafts/draftFiles"
 import type { PhotoService } from "@/services/photoService"
 import type { CollectionStorage } from "@/services/storage/storage"
-import type { NewBibImage, RaceEntry } from "@/types"
-import { isUnprepared, type Draft, type PhotoPurpose } from "@/utils/drafts/draft"
+import type { NewBibImage, RaceEntry, ShapedPhoto } from "@/types"
+import type { Draft } from "@/utils/drafts/draft"
+
+export type CutSource = Pick<Draft, "id" | "photo" | "shape">
 
 export interface DraftService {
-  /** What an earlier run left. `unprepared` are the picked photos that it never got to, which are dropped. */
-  load: () => Promise<{ drafts: Draft[]; unprepared: Draft[]; lastPick: PhotoPurpose }>
+  /** What an earlier run left. `picked` is null where the picker's copy is gone, and copies that no draft needs are removed. */
+  load: () => Promise<Draft[]>
   /** Stores the drafts as they now stand. Where that fails they stay in memory, and each later call tries them again. */
   put: (drafts: Draft[]) => Promise<void>
   discard: (drafts: Draft[]) => Promise<void>
+  /**
+   * This service owns the open draft's cut. The editor's Save asks for it, the form shows it and saving stores it, so it is
+   * kept until another photo or shape is cut, or its draft ends.
+   */
+  cut: (draft: CutSource) => Promise<ShapedPhoto>
   /** Each of these two stores the bib and ends the draft in one transaction. */
   saveAsBib: (draft: Draft, entry: RaceEntry) => Promise<StoredBib>
   saveAsReplacement: (draft: Draft, raceId: string) => Promise<StoredBib>
-  notePick: (purpose: PhotoPurpose) => Promise<void>
 }
 
 export const createDraftService = (
@@ -28,6 +34,7 @@ export const createDraftService = (
   const unwritten = new Map<string, Draft>()
   // A write that is still in the queue must not bring back a draft that has been saved or discarded.
   const ended = new Set<string>()
+  let kept: { draftId: string; madeOf: string; cut: ShapedPhoto } | undefined
 
   const end = async <T>(drafts: Draft[], job: () => Promise<T>): Promise<T> => {
     drafts.forEach(({ id }) => ended.add(id))
@@ -36,6 +43,7 @@ export const createDraftService = (
       for (const { id, photo } of drafts) {
         files.forget(photo)
         unwritten.delete(id)
+        if (kept?.draftId === id) kept = undefined
       }
       photos.forget(drafts)
       return result
@@ -45,8 +53,14 @@ export const createDraftService = (
     }
   }
 
+  const cut: DraftService["cut"] = async (draft) => {
+    const madeOf = JSON.stringify([draft.photo?.fileName, draft.shape])
+    if (kept?.madeOf !== madeOf) kept = { draftId: draft.id, madeOf, cut: await photos.cut(draft) }
+    return kept.cut
+  }
+
   const imageOf = async (draft: Draft): Promise<NewBibImage> =>
-    draft.style ? { kind: "GENERATED", style: draft.style } : { kind: "PHOTO", photo: await photos.cut(draft) }
+    draft.style ? { kind: "GENERATED", style: draft.style } : { kind: "PHOTO", photo: await cut(draft) }
 
   const save = async (draft: Draft, store: (image: NewBibImage) => Promise<StoredBib>): Promise<StoredBib> => {
     const image = await imageOf(draft)
@@ -56,23 +70,22 @@ export const createDraftService = (
   return {
     load: () =>
       storage.change(async ({ sql }) => {
-        device.photoIntake.clear()
         await deleteOrphanedDrafts(sql)
         const stored = await selectDrafts(sql)
-        const unprepared = stored.filter(isUnprepared)
-        await deleteDrafts(
-          sql,
-          unprepared.map(({ id }) => id),
-        )
-        return { drafts: stored.filter((draft) => !isUnprepared(draft)), unprepared, lastPick: (await selectLastPick(sql)) ?? {} }
+        const surviving = device.photoIntake.keepOnly(stored.flatMap(({ picked }) => picked?.uri ?? []))
+        return stored.map((draft) => (draft.picked && surviving.includes(draft.picked.uri) ? draft : { ...draft, picked: null }))
       }),
 
     put: (drafts) => {
       for (const draft of drafts) unwritten.set(draft.id, draft)
-      return storage.change(async (collection) => {
+      // Only a new photo can leave files to sweep.
+      const bringsPhoto = [...unwritten.values()].some(({ photo }) => photo && files.isHeld(photo))
+      return (bringsPhoto ? storage.change : storage.read)(async (collection) => {
         const newest = [...unwritten.values()].filter(({ id }) => !ended.has(id))
         for (const { photo } of newest) if (photo) await files.write(collection, photo)
         await putDrafts(collection.sql, newest)
+        // A race may have gone while its draft waited for space.
+        if (bringsPhoto) await deleteOrphanedDrafts(collection.sql)
         for (const draft of newest) {
           files.forget(draft.photo)
           if (unwritten.get(draft.id) === draft) unwritten.delete(draft.id)
@@ -80,9 +93,10 @@ export const createDraftService = (
       })
     },
 
+    // An untouched draft holds nothing that was written.
     discard: (drafts) =>
       end(drafts, () =>
-        storage.change(({ sql }) =>
+        (drafts.some(({ isEdited }) => isEdited) ? storage.erase : storage.change)(({ sql }) =>
           deleteDrafts(
             sql,
             drafts.map(({ id }) => id),
@@ -90,10 +104,8 @@ export const createDraftService = (
         ),
       ),
 
+    cut,
     saveAsBib: (draft, entry) => save(draft, (image) => bibs.add(entry, image, draft.id)),
     saveAsReplacement: (draft, raceId) => save(draft, (image) => bibs.replaceImage(raceId, image, draft.id)),
-
-    // Without it, an interrupted pick only starts a new bib. That is no reason to hold up the picker.
-    notePick: (purpose) => storage.change(({ sql }) => putLastPick(sql, purpose)).catch(() => undefined),
   }
 }

@@ -24,9 +24,9 @@ export interface EditorPhoto {
 
 /** A draft's photo, from the camera or the picker to the finished cut. */
 export interface PhotoService {
-  /** One photo at a time, so that memory holds one. The source is released afterwards. */
+  /** One photo at a time, so that memory holds one. */
   prepare: (source: PhotoSource) => Promise<DraftPhoto>
-  /** For sources that won't be prepared after all. */
+  /** For sources whose drafts are stored, or that won't be prepared after all. */
   release: (sources: PhotoSource[]) => void
   /** For a prepared photo that no draft will take. */
   drop: (photo: DraftPhoto | null) => void
@@ -35,7 +35,6 @@ export interface PhotoService {
   open: (photo: DraftPhoto) => Promise<EditorPhoto>
   /** Reads the photo and finds its corners, so that the editor can open on them. */
   lookAhead: (photo: DraftPhoto, signal: AbortSignal) => Promise<void>
-  /** The last cut is remembered, since the editor, the form and Save each ask for it. */
   cut: (draft: Pick<Draft, "photo" | "shape">) => Promise<ShapedPhoto>
   forget: (drafts: Draft[]) => void
 }
@@ -43,7 +42,6 @@ export interface PhotoService {
 export const createPhotoService = (device: Device, storage: CollectionStorage, files: DraftFiles): PhotoService => {
   const inTurn = createJobQueue()
   let ahead: { fileName: string; opened: EditorPhoto } | undefined
-  let lastCut: { fileName: string; shape: string; shaped: ShapedPhoto } | undefined
 
   const open: PhotoService["open"] = async (photo) => {
     if (ahead?.fileName === photo.fileName) return ahead.opened
@@ -57,7 +55,7 @@ export const createPhotoService = (device: Device, storage: CollectionStorage, f
         if ((source.fileSize ?? 0) > LARGEST_PHOTO_MEGABYTES * 1e6)
           throw new PlainError(`This photo is over ${LARGEST_PHOTO_MEGABYTES} MB. Choose a smaller one.`)
         return files.hold(await device.photoIntake.prepare(source))
-      }).finally(() => device.photoIntake.release(source)),
+      }),
 
     release: (sources) => sources.forEach(device.photoIntake.release),
 
@@ -96,20 +94,11 @@ export const createPhotoService = (device: Device, storage: CollectionStorage, f
 
     cut: async ({ photo, shape }) => {
       if (!photo || !shape) throw new PlainError("Shape the photo first.")
-      const { fileName, placeInFrame, cutEdge } = photo
-      if (lastCut?.fileName === fileName && lastCut.shape === JSON.stringify(shape)) return lastCut.shaped
-      lastCut = {
-        fileName,
-        shape: JSON.stringify(shape),
-        shaped: shapePhoto(await files.read(fileName), shape, placeInFrame, cutEdge),
-      }
-      return lastCut.shaped
+      return shapePhoto(await files.read(photo.fileName), shape, photo.placeInFrame, photo.cutEdge)
     },
 
     forget: (drafts) => {
-      const isGone = (fileName?: string): boolean => drafts.some(({ photo }) => photo?.fileName === fileName)
-      if (isGone(ahead?.fileName)) ahead = undefined
-      if (isGone(lastCut?.fileName)) lastCut = undefined
+      if (drafts.some(({ photo }) => photo?.fileName === ahead?.fileName)) ahead = undefined
     },
   }
 }

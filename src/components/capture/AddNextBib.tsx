@@ -10,37 +10,36 @@ import AppText from "@/components/ui/AppText"
 import IconButton from "@/components/ui/IconButton"
 import TextButton from "@/components/ui/TextButton"
 import { useAppSelector } from "@/hooks/storeHooks"
-import theme from "@/theme"
-import { nextDraft } from "@/utils/drafts/draft"
-import { placeText, waitingText } from "@/utils/drafts/draftTexts"
 import { useKept } from "@/hooks/useKept"
+import { selectNextDraft, selectOpenDraft, selectWaitingNewBibs } from "@/reducers/draftSlice"
+import theme from "@/theme"
+import { placeText, waitingText } from "@/utils/drafts/draftTexts"
 
 /** After a save: on to the next draft, or else straight to the source that was used last. */
 const AddNextBib = ({ look = "main" }: { look?: "main" | "outline" }): ReactElement => {
   const isFocused = useIsFocused()
-  // As it stood when the next screen opened, so that the button doesn't change while this one slides away.
-  const drafts = useKept(useAppSelector((state) => (isFocused ? state.drafts : null)))
+  // As it stood before the next draft or screen opened, so that the button doesn't change while this one slides away.
+  const drafts = useKept(useAppSelector((state) => (isFocused && !selectOpenDraft(state) ? state.drafts : null)))
   const [isChoosing, setChoosing] = useState(false)
   const close = (): void => setChoosing(false)
   const sources = usePhotoSources({}, close)
   const continueDraft = useContinueDraft()
   useLookAhead()
 
-  const { list = [], openId, lastSaved } = drafts ?? {}
-  const waiting = list.filter(({ id, batch, replacesRaceId }) => !replacesRaceId && (batch || id !== openId))
-  const next = nextDraft(waiting, lastSaved?.batchId)
+  const next = drafts && selectNextDraft({ drafts })
   if (next) {
     return (
       <View style={styles.row}>
         <TextButton label="Next bib" onPress={() => continueDraft(next)} style={styles.button} />
         <AppText variant="strong" color={theme.colors.onBackground} style={styles.place}>
-          {next.batch ? placeText(next.batch) : waitingText(waiting.length)}
+          {next.batch ? placeText(next.batch) : waitingText(selectWaitingNewBibs({ drafts }).length)}
         </AppText>
       </View>
     )
   }
 
-  const source = lastSaved?.source === "camera" || lastSaved?.source === "generated" ? lastSaved.source : "library"
+  const lastSource = drafts?.lastSaved.source
+  const source = lastSource === "camera" || lastSource === "generated" ? lastSource : "library"
   return (
     <View style={styles.row}>
       <TextButton look={look} icon={SOURCE_ICONS[source]} label="Add another" onPress={sources[source]} style={styles.button} />

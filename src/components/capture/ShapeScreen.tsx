@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useLoaded } from "@/hooks/useLoaded"
 import { useServices } from "@/hooks/useServices"
 import { reportingFailure } from "@/reducers/bannerSlice"
-import { editDraft, saveAsReplacement } from "@/reducers/draftThunks"
+import { cutDraft, editDraft, saveAsReplacement } from "@/reducers/draftThunks"
 import theme from "@/theme"
 import type { ShapeChoice } from "@/types"
 import { isWorthKeeping, type Draft } from "@/utils/drafts/draft"
@@ -40,7 +40,7 @@ const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
     setSaving(true)
     if (replacesRaceId) {
       if (await dispatch(saveAsReplacement(id, replacesRaceId))) return exit.finish(goBack)
-    } else if (await dispatch(reportingFailure(() => photos.cut({ ...draft, shape })))) {
+    } else if (await dispatch(reportingFailure(cutDraft({ id, photo, shape })))) {
       void dispatch(editDraft(id, { step: "form" }))
       router.navigate("/new-race")
     }
@@ -57,6 +57,7 @@ const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
           {...opened}
           placeInFrame={photo?.placeInFrame}
           start={draft.shape}
+          isSaved={draft.source === "stored"}
           actions={actions}
           onChange={(shape) => void dispatch(editDraft(id, { shape, step: "image" }))}
           onSave={save}

@@ -1,4 +1,4 @@
-import { getMediaLibraryPermissionsAsync, getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker"
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from "expo-image-picker"
 import type { NewPhotos } from "@/reducers/photoThunks"
 
 /** The picker copies every photo before it answers, and fails as a whole where one can't be had. */
@@ -8,12 +8,6 @@ export const PICKER_COPIES_FIRST: boolean = true
 export const pickPhotos = async (most: number): Promise<NewPhotos["files"]> => {
   const options = { allowsMultipleSelection: most > 1, selectionLimit: most, orderedSelection: true }
   return (await launchImageLibraryAsync({ mediaTypes: "images", quality: 1, ...options })).assets ?? []
-}
-
-/** Android may close the app behind the picker. These are the photos that were picked meanwhile. */
-export const interruptedPick = async (): Promise<NewPhotos["files"]> => {
-  const result = await getPendingResultAsync()
-  return result && "assets" in result ? (result.assets ?? []) : []
 }
 
 export const isLibraryRestricted = async (): Promise<boolean> => {

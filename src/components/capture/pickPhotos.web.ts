@@ -9,6 +9,4 @@ export const pickPhotos = async (most: number): Promise<NewPhotos["files"]> => {
   return (assets ?? []).map(({ uri, name, size }) => ({ uri, fileName: name, fileSize: size }))
 }
 
-export const interruptedPick = async (): Promise<NewPhotos["files"]> => []
-
 export const isLibraryRestricted = async (): Promise<boolean> => false

@@ -1,17 +1,17 @@
 import { useEffect } from "react"
-import { useAppSelector } from "@/hooks/storeHooks"
-import { useServices } from "@/hooks/useServices"
+import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { selectNextDraft } from "@/reducers/draftSlice"
+import { lookAhead } from "@/reducers/draftThunks"
 
-/** Finds the next draft's corners while the person is busy with something else. If that fails, its editor looks itself. */
+/** Finds the next draft's corners while the person is busy with something else. */
 export const useLookAhead = (): void => {
-  const { photos } = useServices()
+  const dispatch = useAppDispatch()
   const photo = useAppSelector((state) => selectNextDraft(state)?.photo)
 
   useEffect(() => {
     if (!photo) return
     const looking = new AbortController()
-    photos.lookAhead(photo, looking.signal).catch(() => undefined)
+    void dispatch(lookAhead(photo, looking.signal))
     return () => looking.abort()
-  }, [photos, photo])
+  }, [dispatch, photo])
 }

@@ -3,8 +3,8 @@ import { router } from "expo-router"
 import { useEffect, useRef, useState } from "react"
 import { isLibraryRestricted, PICKER_COPIES_FIRST, pickPhotos } from "@/components/capture/pickPhotos"
 import { useAppDispatch } from "@/hooks/storeHooks"
-import { useServices } from "@/hooks/useServices"
 import { bannerShown } from "@/reducers/bannerSlice"
+import { notingPick } from "@/reducers/draftResumeThunks"
 import { startGenerated } from "@/reducers/draftThunks"
 import { addPhotos } from "@/reducers/photoThunks"
 import type { PhotoPurpose } from "@/utils/drafts/draft"
@@ -27,7 +27,6 @@ export interface PhotoSources {
 /** The ways to a bib's image. `onDone` runs as the next screen opens. */
 export const usePhotoSources = (purpose: PhotoPurpose, onDone: () => void): PhotoSources => {
   const dispatch = useAppDispatch()
-  const { drafts } = useServices()
   const [refused, setRefused] = useState<RefusedSource>()
   const [isPreparing, setPreparing] = useState(false)
   const picking = useRef<AbortController>(undefined)
@@ -35,7 +34,6 @@ export const usePhotoSources = (purpose: PhotoPurpose, onDone: () => void): Phot
   useEffect(() => () => picking.current?.abort(), [])
 
   const pick = async (signal: AbortSignal): Promise<void> => {
-    void drafts.notePick(purpose)
     setPreparing(PICKER_COPIES_FIRST)
     let failure: unknown
     const files = await pickPhotos(isForNewBib ? MOST_PHOTOS_AT_ONCE : 1).catch((error: unknown) => {
@@ -81,7 +79,7 @@ export const usePhotoSources = (purpose: PhotoPurpose, onDone: () => void): Phot
     library: async () => {
       if (picking.current && !picking.current.signal.aborted) return
       const attempt = (picking.current = new AbortController())
-      await pick(attempt.signal).finally(() => attempt.abort())
+      await dispatch(notingPick(() => pick(attempt.signal))).finally(() => attempt.abort())
     },
 
     generated: () => {

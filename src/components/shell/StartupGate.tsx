@@ -5,6 +5,7 @@ import { useFonts } from "expo-font"
 import { hide, preventAutoHideAsync } from "expo-splash-screen"
 import { useEffect, type ReactNode } from "react"
 import StartupProblem from "@/components/shell/StartupProblem"
+import { useStartupWork } from "@/components/shell/useStartupWork"
 import { useAppSelector } from "@/hooks/storeHooks"
 
 void preventAutoHideAsync()
@@ -14,6 +15,7 @@ const StartupGate = ({ children }: { children: ReactNode }): ReactNode => {
   const startup = useAppSelector((state) => state.startup)
   const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold })
   const isWaiting = startup.status === "loading" || !(hasFonts || fontError)
+  useStartupWork()
 
   useEffect(() => {
     if (!isWaiting) hide()

@@ -4,6 +4,7 @@ import { Image } from "expo-image"
 import { ImageManipulator } from "expo-image-manipulator"
 import { photoIntake } from "@/files/photoIntake"
 import { inventBibImage } from "@testing/bibImages"
+import { SMALL_TIFF, webpWithOrientation } from "@testing/photoFormats"
 
 jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }))
 jest.mock("expo-image-manipulator", () => ({
@@ -13,6 +14,7 @@ jest.mock("expo-image-manipulator", () => ({
 
 const JPEG = inventBibImage().photo.image.bytes
 const PNG = inventBibImage({ isTraced: true }).photo.image.bytes
+const SMALL_WEBP = "UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA=="
 const EXIF = [0xff, 0xe1, 0, 8, ...Buffer.from("Exif\0\0")]
 
 const fileWith = (bytes, ...path) => {
@@ -22,13 +24,13 @@ const fileWith = (bytes, ...path) => {
   return file
 }
 
-const scaler = { release: jest.fn(), rotate: jest.fn(), written: null }
+const scaler = { release: jest.fn(), flip: jest.fn(), rotate: jest.fn(), written: null }
 const leftInCache = () => new Directory(Paths.cache, "ImageManipulator").list()
 
 beforeEach(() => {
   jest.clearAllMocks()
   let size = { width: 6000, height: 8000 }
-  const { release, rotate } = scaler
+  const { release, flip, rotate } = scaler
   scaler.written = Uint8Array.from([...JPEG.slice(0, 2), ...EXIF, ...JPEG.slice(2)])
   const saveAsync = async ({ format }) => ({
     ...size,
@@ -36,6 +38,7 @@ beforeEach(() => {
   })
   const context = {
     release,
+    flip,
     rotate,
     resize: (wanted) => (size = wanted) && context,
     renderAsync: async () => ({ ...size, release, saveAsync }),
@@ -66,10 +69,32 @@ test("a file that the system wrote only in part is a full disk", async () => {
 })
 
 test("the app's copies are removed, and never a file outside its cache", () => {
-  const [copy, stale] = ["ImagePicker", "Camera"].map((folder) => fileWith(JPEG, Paths.cache, folder, "with-gps.jpg"))
+  const [copy, stale, waiting] = ["ImagePicker", "Camera", "ImagePicker"].map((folder, index) =>
+    fileWith(JPEG, Paths.cache, folder, `${index}.jpg`),
+  )
   const theirs = fileWith(JPEG, Paths.document, "own.jpg")
   for (const { uri } of [copy, theirs]) photoIntake.release({ uri })
   expect([copy.exists, stale.exists, theirs.exists]).toEqual([false, true, true])
-  photoIntake.clear()
-  expect([stale.exists, theirs.exists]).toEqual([false, true])
+  expect(photoIntake.keepOnly([copy.uri, waiting.uri])).toEqual([waiting.uri])
+  expect([stale.exists, waiting.exists, theirs.exists]).toEqual([false, true, true])
+})
+
+test("a WebP's orientation is applied by the manipulator, and kept from the loader", async () => {
+  const webp = webpWithOrientation(Buffer.from(SMALL_WEBP, "base64"), { width: 1, height: 1 }, 7)
+  let loaded
+  Image.loadAsync.mockImplementation(
+    async (uri) => (loaded = Buffer.from(await new File(uri).bytes())) && { release: scaler.release },
+  )
+  await photoIntake.prepare({ uri: fileWith(new Uint8Array(webp), Paths.cache, "turned.webp").uri })
+  expect([scaler.flip.mock.calls, scaler.rotate.mock.calls]).toEqual([[["horizontal"]], [[90]]])
+  expect(scaler.flip.mock.invocationCallOrder[0]).toBeLessThan(scaler.rotate.mock.invocationCallOrder[0])
+  expect([loaded.length, loaded.includes("EXIF"), leftInCache()]).toEqual([webp.length, false, []])
+})
+
+test.each([
+  ["a TIFF", SMALL_TIFF, "This TIFF file can't be read here. Save it as a JPEG first."],
+  ["a JPEG", JPEG, "This photo can't be read. It may be damaged."],
+])("%s that the system can't decode is refused with its cause", async (_, bytes, cause) => {
+  Image.loadAsync.mockRejectedValue(new Error("Failed to load"))
+  await expect(photoIntake.prepare({ uri: fileWith(new Uint8Array(bytes), Paths.cache, "picked").uri })).rejects.toThrow(cause)
 })

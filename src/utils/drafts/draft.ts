@@ -2,7 +2,8 @@ import type { BibStyle, Box, ShapeChoice, Size } from "@/types"
 import type { RaceFormValues } from "@/utils/race/raceForm"
 
 /** "stored" is a saved bib's own photo, opened to adjust its shape. */
-export type DraftSource = "camera" | "library" | "generated" | "stored"
+export const DRAFT_SOURCES = ["camera", "library", "generated", "stored"] as const
+export type DraftSource = (typeof DRAFT_SOURCES)[number]
 
 /** The size is the preview's. A photo that is small already is its own preview. */
 export interface DraftPhoto extends Size {
@@ -20,6 +21,11 @@ export interface Batch {
   count: number
 }
 
+export interface PickedCopy {
+  uri: string
+  fileSize?: number
+}
+
 /** A bib on its way to the wall, or a new photo on its way to a saved bib. */
 export interface Draft {
   id: string
@@ -27,6 +33,8 @@ export interface Draft {
   /** The picked file's name. */
   label: string
   batch: Batch | null
+  /** The picker's copy, until it has been prepared. */
+  picked: PickedCopy | null
   replacesRaceId: string | null
   /** Null for a generated bib, and until a picked photo has been prepared. */
   photo: DraftPhoto | null
@@ -50,6 +58,7 @@ export const newDraft = (id: string, source: DraftSource, given: Partial<Draft> 
   source,
   label: "",
   batch: null,
+  picked: null,
   replacesRaceId: null,
   photo: null,
   shape: null,
@@ -65,6 +74,13 @@ export const isUnprepared = ({ photo, style }: Draft): boolean => !photo && !sty
 /** An untouched generator, or a saved shape that was only looked at, holds nothing to lose. */
 export const isWorthKeeping = ({ source, isEdited }: Draft): boolean => isEdited || source === "camera" || source === "library"
 
-/** The next new bib. The rest of a batch comes before whatever has waited longer. */
-export const nextDraft = (waiting: Draft[], batchId: string | undefined): Draft | undefined =>
-  waiting.find(({ batch }) => batch && batch.id === batchId) ?? waiting.find(({ replacesRaceId }) => !replacesRaceId)
+/** The drafts, numbered as if those that were left out had never been in their batches. */
+export const renumbered = (drafts: Draft[], leftOut: Draft[]): Draft[] =>
+  drafts.map((draft) => {
+    const { batch } = draft
+    const gaps = leftOut.flatMap((other) => (other.batch && other.batch.id === batch?.id ? other.batch.number : []))
+    if (!batch || gaps.length === 0) return draft
+    const count = batch.count - gaps.length
+    const number = batch.number - gaps.filter((gap) => gap < batch.number).length
+    return { ...draft, batch: count > 1 ? { ...batch, number, count } : null }
+  })

@@ -30,8 +30,34 @@ export const NOT_STORED = "Not enough space: lost if Bib Wall closes"
 
 export const waitingText = (count: number): string => `${countText(count, "bib")} waiting`
 
-export const namesText = (names: string[]): string =>
+const namesText = (names: string[]): string =>
   names.slice(0, MOST_NAMES).join(", ") + (names.length > MOST_NAMES ? ` and ${wholeText(names.length - MOST_NAMES)} more` : "")
+
+export interface LeftOut {
+  draft: Draft
+  cause: string
+}
+
+/** A line for each cause, with the photos that it kept out. */
+export const leftOutText = (leftOut: LeftOut[]): string =>
+  [...new Set(leftOut.map(({ cause }) => cause))]
+    .map((cause) => {
+      const labels = leftOut.filter((other) => other.cause === cause).map(({ draft }) => draft.label)
+      return `Left out ${namesText(labels)}. ${cause}`
+    })
+    .join("\n")
+
+/** A draft without a label stands for a pick that never came back. */
+export const lostText = (lost: Draft[]): string => {
+  const labels = lost.map(({ label }) => label).filter(Boolean)
+  const lines = [
+    labels.length < lost.length &&
+      "Picking photos was interrupted. Pick them again. If the library doesn't open, close Bib Wall and open it again.",
+    labels.length > 0 &&
+      `Bib Wall was closed before it had prepared ${countText(labels.length, "photo")}. Pick again: ${labels.join(", ")}`,
+  ]
+  return lines.filter(Boolean).join("\n")
+}
 
 /** What discarding a draft costs, and what it doesn't. */
 export const lossText = (draft: Draft): string => {

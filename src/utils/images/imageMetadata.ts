@@ -42,12 +42,15 @@ const orientationInTiff = (tiff: DataView): number => {
 }
 
 /** EXIF's number, from 1 to 8, for how the pixels must be turned or mirrored. */
+export const orientationInExif = (exif: Uint8Array): number => {
+  const start = lettersAt(exif, 0, EXIF_LABEL.length) === EXIF_LABEL ? EXIF_LABEL.length : 0
+  const orientation = orientationInTiff(viewOf(exif.subarray(start)))
+  return orientation >= 1 && orientation <= 8 ? orientation : UPRIGHT
+}
+
 export const orientationOf = (bytes: Uint8Array): number => {
   const exif = layoutOf(bytes)?.parts.find(
     (part) => part.type === "eXIf" || (part.type === "e1" && isLabelled(bytes, part, EXIF_LABEL)),
   )
-  if (!exif) return UPRIGHT
-  const start = exif.contentStart + (isLabelled(bytes, exif, EXIF_LABEL) ? EXIF_LABEL.length : 0)
-  const orientation = orientationInTiff(viewOf(bytes.subarray(start, exif.end)))
-  return orientation >= 1 && orientation <= 8 ? orientation : UPRIGHT
+  return exif ? orientationInExif(bytes.subarray(exif.contentStart, exif.end)) : UPRIGHT
 }
