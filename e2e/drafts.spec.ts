@@ -126,12 +126,17 @@ test("closing the sheet calls off a photo that is being prepared", async ({ app,
   await expect.poll(() => storedDrafts(page)).toMatchObject([{ photo: { width: 300 } }])
 })
 
-test("a replacement that was killed continues as a replacement", async ({ app, page }) => {
+test("a replacement that was killed continues as a replacement, and waits on Detail too", async ({ app, page }) => {
   await app.startWith({ races: [{ style: "NIGHT" }] })
   await app.tiles.tap()
   await app.tap("Replace photo")
   await app.pickPhoto()
   await app.start()
+  await app.tap("Continue")
+  await page.getByTestId("shape-photo").waitFor()
+  await app.tap("Back")
+  await app.tap("Finish later")
+  await expect(app.text("A new photo is waiting")).toBeVisible()
   await app.tap("Continue")
   await app.tap("Save")
   await heading(page, "City 10K").waitFor()

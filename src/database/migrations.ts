@@ -179,6 +179,10 @@ const CHOSEN_UNIT_ONLY = `
   UPDATE settings SET lastDistanceUnit = NULL;
 `
 
+const NO_LAST_PICK = `
+  DROP TABLE lastPick;
+`
+
 /** A released step never changes. A new schema is a new step at the end. */
 const STEPS = [
   VERSION_1,
@@ -193,6 +197,7 @@ const STEPS = [
   BRIGHTEN,
   NO_UNCHECKED_RECORDS,
   CHOSEN_UNIT_ONLY,
+  NO_LAST_PICK,
 ]
 
 const SCHEMA_VERSION = STEPS.length

@@ -33,7 +33,9 @@ export const createImportService = (device: Device, storage: CollectionStorage):
     },
 
     store: (choice, progress) =>
-      storage.change((collection) => storeBackup(device, collection, checkedBackup(), choice, progress)),
+      (choice.mode === "replace" ? storage.erase : storage.change)((collection) =>
+        storeBackup(device, collection, checkedBackup(), choice, progress),
+      ),
 
     restore: (progress) =>
       storage.replaceCollection((collection) => storeBackup(device, collection, checkedBackup(), { mode: "replace" }, progress)),

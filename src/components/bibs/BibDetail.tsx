@@ -9,6 +9,7 @@ import { useFlip } from "@/components/bibs/useFlip"
 import { useBibPages } from "@/components/bibs/useBibPages"
 import { usePager } from "@/components/bibs/usePager"
 import AddNextBib from "@/components/capture/AddNextBib"
+import WaitingChange from "@/components/capture/WaitingChange"
 import { goBack } from "@/components/ui/goBack"
 import { outOfReach } from "@/components/ui/overlays"
 import TitledScreen from "@/components/ui/TitledScreen"
@@ -67,6 +68,7 @@ const BibDetail = ({ opened, isJustAdded, isAlone }: Props): ReactElement => {
               <AddNextBib />
             </View>
           )}
+          <WaitingChange raceId={bib.id} />
           <BibToolbar
             bib={bib}
             suggestsPhoto={!showsAdded}

@@ -1,6 +1,7 @@
 import { router } from "expo-router"
 import { usePreventRemove } from "expo-router/react-navigation"
-import { useCallback, useState, type ReactElement } from "react"
+import { useState, type ReactElement } from "react"
+import { useCut } from "@/components/capture/useCut"
 import { useDraftTyping } from "@/components/capture/useDraftTyping"
 import { useLookAhead } from "@/components/capture/useLookAhead"
 import CutPicture from "@/components/forms/CutPicture"
@@ -8,8 +9,6 @@ import RaceForm from "@/components/forms/RaceForm"
 import type { FormPhoto } from "@/components/forms/ZoomedPhoto"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
 import { useBrowserExits } from "@/hooks/useBrowserExits"
-import { useLoaded } from "@/hooks/useLoaded"
-import { useServices } from "@/hooks/useServices"
 import { saveAsBib } from "@/reducers/draftThunks"
 import { bibToShow } from "@/reducers/wallSlice"
 import type { Bib, RaceEntry } from "@/types"
@@ -18,8 +17,7 @@ import type { Draft } from "@/utils/drafts/draft"
 /** The race form, on a draft. Back loses nothing: it leads to the draft's first screen. */
 const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
   const dispatch = useAppDispatch()
-  const { photos } = useServices()
-  const { id, photo, shape, style } = draft
+  const { id, photo, style } = draft
   const [isSaving, setSaving] = useState(false)
   const areStored = useAppSelector((state) => state.drafts.areStored)
   usePreventRemove(isSaving, () => undefined)
@@ -27,7 +25,7 @@ const NewRace = ({ draft }: { draft: Draft }): ReactElement => {
   useLookAhead()
   const typing = useDraftTyping(id, "form")
 
-  const { value: cut } = useLoaded(useCallback(() => (photo ? photos.cut({ photo, shape }) : undefined), [photos, photo, shape]))
+  const cut = useCut(draft)
   const picture: FormPhoto = {
     size: cut?.image ?? photo ?? { width: 1, height: 1 },
     draw: (size, isZoomable) => cut && <CutPicture image={isZoomable ? cut.image : cut.thumbnail} size={size} />,
