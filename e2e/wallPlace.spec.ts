@@ -88,6 +88,16 @@ test("an opened bib is in view after a turn of the phone, and one from Bests sta
   await expect(app.button(label)).toBeInViewport({ ratio: 1 })
 })
 
+test("an import shows the top of the wall", async ({ app, page }) => {
+  await app.startWith(PLAN)
+  await tapYear(page, 2004)
+  await app.tap("Settings")
+  await app.chooseFile("Import backup", "testing/backups/same/plain.zip")
+  for (const name of ["Merge", "Same person", "OK", "Back"]) await app.tap(name)
+
+  await expectAtTop(page, 2026)
+})
+
 test("the wall follows a bib into another year, though the phone was turned on the form", async ({ app, page }) => {
   await app.startWith({ races: [2026, 2025, 2024, 2023].map((year) => ({ name: `Race of ${year}`, date: `${year}-05-01` })) })
   await app.tiles.first().tap()

@@ -41,6 +41,20 @@ test("closing a search stays at the year that it found", async ({ app, page }) =
   await expect(page.getByTestId(`year-header-${oldest}`).first()).toBeInViewport()
 })
 
+test("on a small phone on its side with doubled text, the search and Detail's flip are readable", async ({ app, page }) => {
+  await page.setViewportSize({ width: 568, height: 320 })
+  await page.addInitScript(() =>
+    addEventListener("readystatechange", () => (document.documentElement.style.fontSize = "200%"), true),
+  )
+  await app.startWith({ races: RACES })
+  for (const name of ["Filters", "Zoë", "Apply", "Search"]) await app.tap(name)
+  await expect(app.field("Search bibs")).toHaveCSS("font-size", "32px")
+  expect((await app.field("Search bibs").boundingBox()).width).toBeGreaterThan(200)
+  await app.tap("Remove filter Zoë")
+  await app.tiles.first().tap()
+  expect((await app.text("Details").boundingBox()).height).toBeLessThan(2 * 28)
+})
+
 test.describe("on a small phone", () => {
   test.use({ viewport: { width: 320, height: 568 } })
 

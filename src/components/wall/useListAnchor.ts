@@ -3,7 +3,7 @@ import { useInsertionEffect, useMemo, useRef, type Ref } from "react"
 import type { WallLayout } from "@/utils/wall/wallLayout"
 import { indexAtOffset } from "@/utils/wall/wallPlace"
 
-// A fling may push on for this long after a jump.
+// A wall that moved this recently is still gliding, and may push on for as long after a jump.
 const HOLD_MS = 300
 
 interface ListAnchor<Item> {
@@ -19,22 +19,21 @@ export const useListAnchor = <Item>({ items, window }: WallLayout, onScrolled: (
   const list = useRef<FlashListRef<Item>>(null)
   const anchor = useRef({ index: 0, viewOffset: 0 })
   const listOffset = useRef(0)
-  // Until then, a scroll belongs to a jump and not to the user.
-  const heldUntil = useRef(0)
+  const userScrolledAt = useRef(-Infinity)
+  // While it lasts, a scroll belongs to a jump and not to the user.
+  const hold = useRef({ until: 0, wasGliding: false })
 
   // It remembers heights by index, where a new layout has other items. This has to come before its own effects.
   useInsertionEffect(() => list.current?.clearLayoutCacheOnUpdate(), [items])
 
   return useMemo(() => {
     const topOf = (index: number): number => list.current?.getLayout(index)?.y ?? 0
-    const release = (): void => void (heldUntil.current = 0)
+    const release = (): void => void (hold.current.until = 0)
 
-    /** Says whether the list had to move. */
-    const moveToAnchor = (): boolean => {
-      const offset = topOf(anchor.current.index) + anchor.current.viewOffset
-      const isOff = Math.abs(offset - listOffset.current) >= 1
-      if (isOff) list.current?.scrollToOffset({ offset, animated: false })
-      return isOff
+    const anchorOffset = (): number => topOf(anchor.current.index) + anchor.current.viewOffset
+    const isAtAnchor = (): boolean => Math.abs(anchorOffset() - listOffset.current) < 1
+    const moveToAnchor = (): void => {
+      if (!isAtAnchor()) list.current?.scrollToOffset({ offset: anchorOffset(), animated: false })
     }
 
     return {
@@ -42,7 +41,8 @@ export const useListAnchor = <Item>({ items, window }: WallLayout, onScrolled: (
       jumpTo: (offset) => {
         const index = indexAtOffset(items, offset)
         anchor.current = { index, viewOffset: offset - items[index].top }
-        if (moveToAnchor()) heldUntil.current = Infinity
+        if (!isAtAnchor()) hold.current = { until: Infinity, wasGliding: performance.now() - userScrolledAt.current < HOLD_MS }
+        moveToAnchor()
       },
 
       listProps: {
@@ -51,13 +51,15 @@ export const useListAnchor = <Item>({ items, window }: WallLayout, onScrolled: (
         onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
           listOffset.current = contentOffset.y
           if (!list.current) return
-          if (performance.now() < heldUntil.current) {
-            heldUntil.current = Math.min(heldUntil.current, performance.now() + HOLD_MS)
+          const now = performance.now()
+          if (now < hold.current.until) {
+            hold.current.until = isAtAnchor() && !hold.current.wasGliding ? 0 : Math.min(hold.current.until, now + HOLD_MS)
             return void list.current.scrollToIndex({ ...anchor.current, animated: false })
           }
           const index = list.current.getFirstVisibleIndex()
           // A frame that changes its size may push the wall before the new layout is there.
           if (!items[index] || Math.abs(layoutMeasurement.height - window.height) > 1) return
+          userScrolledAt.current = now
           anchor.current = { index, viewOffset: contentOffset.y - topOf(index) }
           onScrolled(items[index].top + anchor.current.viewOffset)
         },
