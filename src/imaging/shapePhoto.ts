@@ -44,7 +44,7 @@ const cutFor = (photo: SkImage, { quarterTurns, shape }: ShapeChoice, scene: Sce
 const cutBib = (photo: SkImage, choice: ShapeChoice, scene: Scene, hold: Hold, wantedEdge = 0): { bib: SkImage; cut: Cut } => {
   const cut = cutFor(photo, choice, scene)
   const finish = {
-    size: savedSize(cut, wantedEdge),
+    size: savedSize(cut, sizeOf(photo), wantedEdge),
     isTransparent: hasTransparency(scene),
     colorFilter: choice.isBrightened ? brightening(photo, cut, hold) : null,
   }

@@ -3,6 +3,7 @@ import { Skia } from "@shopify/react-native-skia"
 import { decodeImage, drawOffscreen, drawScaled, encodeImage, withSkia } from "@/imaging/canvas"
 import { generatedContentOf, renderGeneratedBib } from "@/imaging/generatedBib"
 import { shapePhoto } from "@/imaging/shapePhoto"
+import { soundPhoto } from "@/services/backup/soundPhoto"
 import { INSET_CORNERS, WHOLE_PHOTO } from "@/utils/shape/corners"
 import { areaOf } from "@/utils/shape/geometry"
 import { rectangleToCorners } from "@/utils/shape/homography"
@@ -170,18 +171,18 @@ test("what the frame cut off is filled, and a backup's corners stay within the o
   expect(fromStoredShape(stored).shape).toEqual(shape)
 })
 
-test("a slanted bib whose original had to be shrunk keeps most of its size when it is cut again", () => {
-  const slanted = [
-    [0.15, 0.25],
-    [0.85, 0.25],
-    [0.97, 0.7],
-    [0.03, 0.7],
+test("a bib whose original had to be shrunk keeps its size in a backup's re-cut, but a part of it isn't enlarged", async () => {
+  const corners = [
+    [0.05, 0.2],
+    [0.95, 0.21],
+    [0.96, 0.8],
+    [0.04, 0.8],
   ]
-  const first = shapePhoto(photoOfCard(slanted, { width: 3000, height: 2250 }), cornered(slanted))
-  const again = (wantedEdge) =>
-    shapePhoto(first.original, { quarterTurns: 0, shape: first.shape }, first.placeInFrame, wantedEdge).image
-  expect(again(0).width / first.image.width).toBeLessThan(0.9)
-  expect(again(first.image.width).width / first.image.width).toBeGreaterThan(0.9)
+  const first = shapePhoto(photoOfCard(corners, { width: 2400, height: 600 }), cornered(corners))
+  const stored = { ...first.image, ...toStoredShape(first), fileName: null, originalFileName: "original.jpg" }
+  const { shaped } = await soundPhoto(stored, async () => first.original.bytes)
+  expect([first.image.width, shaped.width]).toEqual([2000, 2000])
+  expect(shapePhoto(first.original, cornered(INSET_CORNERS), first.placeInFrame, 2000).image.width).toBeLessThanOrEqual(1600)
 })
 
 test.each([

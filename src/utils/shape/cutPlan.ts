@@ -39,6 +39,8 @@ const UNIT: Size = { width: 1, height: 1 }
 const MOST_REACH = 1
 /** The least that an original keeps on each side of the bib, as a fraction of the bib, so that its shape can be widened later. */
 const LEAST_SURROUND = 0.025
+/** What is left of an original without that surround and the trimmed slivers. */
+const FILLS_ORIGINAL = 0.9
 
 /** A part of a patch, given from 0 to 1 across it. The part may reach beyond it. */
 export const partOf = ({ corners, size }: Patch, part: Box): Patch => {
@@ -107,9 +109,13 @@ export const planCut = (shape: Shape, photo: Size, picture: Box): Cut => {
   return { corners: cornersOf(bounds), size: pixels, mask: outline.map((point) => withinBox(point, bounds)), leeway: 1 }
 }
 
-/** In whole pixels. A bib that is cut again keeps the long edge that it had, as far as the cut's leeway goes. */
-export const savedSize = ({ size, leeway }: Cut, wantedEdge: number): Size => {
-  const scale = clamp(wantedEdge / longEdgeOf(size), 1, leeway)
+/**
+ * In whole pixels. A bib that is cut again keeps the long edge that it had, as far as the cut's leeway goes. One that fills
+ * its original was shrunk with it to leave a surround, and gets that back too.
+ */
+export const savedSize = ({ corners, size, leeway }: Cut, photo: Size, wantedEdge: number): Size => {
+  const span = longEdgeOf(boundsOf(corners.map((corner) => scalePoint(corner, photo))))
+  const scale = clamp(wantedEdge / longEdgeOf(size), 1, span > FILLS_ORIGINAL * IMAGE_EDGE ? Infinity : leeway)
   return shrinkToEdge({ width: scale * size.width, height: scale * size.height }, IMAGE_EDGE)
 }
 
