@@ -9,13 +9,20 @@ import { pixelsOf } from "@testing/pixels"
 const SIZE = { width: 200, height: 150 }
 const WHITE = [245, 245, 245]
 const BLACK = [20, 20, 20]
-const LIGHTS = { shade: [157, 186, 205], dusk: [81, 98, 140], dull: [176, 176, 176], overcast: [196, 196, 196] }
+const LIGHTS = {
+  shade: [157, 186, 205],
+  dusk: [81, 98, 140],
+  violet: [196, 190, 232],
+  dull: [176, 176, 176],
+  overcast: [196, 196, 196],
+}
 const PAPERS = {
   yellow: [245, 220, 40],
   "pale yellow": [245, 235, 160],
   turquoise: [64, 224, 208],
   "pale turquoise": [165, 230, 225],
   pink: [245, 185, 200],
+  lilac: [205, 175, 230],
   lime: [190, 235, 90],
 }
 const IN_CORNERS = { mode: "CORNERS", corners: INSET_CORNERS }

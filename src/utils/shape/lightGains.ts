@@ -15,10 +15,10 @@ const LIGHTER: Range = [1.03, 1.045]
 /** Below this it is dark print, and not paper in poor light. */
 const LIT: Range = [60, 90]
 /** How far fluorescent ink can outshine white. What is outshone further is grey or blue print. */
-const OUTSHONE: Range = [1.35, 1.2]
+const OUTSHONE: Range = [1.45, 1.25]
 
-/** The brightest channel of well-lit paper. White stays short of the top, which leaves room for creases. */
-const LEVELS = { white: 238, pale: 245, strong: 200 }
+/** The brightest channel of well-lit paper. White paper stays short of the top, which leaves room for creases. */
+const LEVELS = { white: 238, lettering: 248, pale: 245, strong: 200 }
 /** The darkest channel over the brightest, from a strong colour to a pale one. */
 const PALE: Range = [0.35, 0.7]
 /** Paper that is this bright already keeps a faint tint of its own. */
@@ -53,14 +53,15 @@ const couldBeWhite = (color: Color): number => {
     ramp(blueness, [-0.11, -0.08]),
     ramp(blueness, [bluest + 0.1, bluest]),
     ramp(greenness - 0.12 * shade, [0.07, 0.04]),
-    ramp(greenness + 0.18 * shade, [-0.06, -0.03]),
+    // Cameras often turn that blue a little violet.
+    ramp(greenness + Math.min(0.55 * shade, 0.11), [-0.06, -0.03]),
   )
 }
 
 /** The gains that turn a colour white, and how sure it is that it was. `brightest` is the bib's top level in each channel. */
-const whitening = (color: Color, brightest: Color): { gains: Color; sureness: number } => {
+const whitening = (color: Color, wanted: number, brightest: Color): { gains: Color; sureness: number } => {
   const top = Math.max(...color)
-  const level = clamp(LEVELS.white, top, MOST_LIFT.white * top)
+  const level = clamp(wanted, top, MOST_LIFT.white * top)
   const keptTint = ramp(top, WELL_LIT) * Math.min(1, FAINT_TINT / Math.hypot(...tintOf(color)))
   const outshone = Math.max(...eachChannel((channel) => brightest[channel] / color[channel]))
   return {
@@ -105,7 +106,8 @@ export const lightGains = (rgba: Uint8Array): Color => {
     return Math.max(1, levels[Math.floor(PAPER[1] * levels.length)])
   })
 
-  const [byPaper, byLettering] = [whitening(paper, brightest), whitening(lettering, brightest)]
+  const byPaper = whitening(paper, LEVELS.white, brightest)
+  const byLettering = whitening(lettering, LEVELS.lettering, brightest)
   const forColoredPaper = mixColors(exposureOnly(paper, brightest), byLettering.gains, byLettering.sureness)
   return mixColors(forColoredPaper, byPaper.gains, byPaper.sureness * (1 - standsOut(lettering, paper)))
 }
