@@ -7,7 +7,7 @@ import { yearOf } from "@/utils/race/days"
 const MOST_SUGGESTIONS = 5
 
 /** "12th Harbour Run 2019" and "harbour run" are one race. */
-const nameKey = (name: string): string => bareName(tidyTyped(name))
+const nameKey = (name: string): string => tidyTyped(bareName(name))
 
 // Names repeat, and tidying one is a call into the system on phones.
 const racesByName = lruMemoize((races: Race[]): Map<string, Race[]> => {
@@ -24,7 +24,7 @@ const racesByName = lruMemoize((races: Race[]): Map<string, Race[]> => {
 
 /** Of races that come newest first, those with that name. The runner's own come before anyone else's. */
 export const racesNamed = (name: string, runnerId: string | null, races: Race[]): Race[] =>
-  [...(racesByName(races).get(nameKey(name)) ?? [])].sort(
+  [...((name && racesByName(races).get(nameKey(name))) || [])].sort(
     (one, other) => Number(other.runnerId === runnerId) - Number(one.runnerId === runnerId),
   )
 

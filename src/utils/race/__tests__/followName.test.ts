@@ -61,7 +61,7 @@ test.each([
 ])("%j is suggested whole", (name) => expect(suggestNames(name, [raceDetails({ name })])).toEqual([name]))
 
 test("editions of a race are one suggestion, which keeps the edition that was typed", () => {
-  const editions = ["13th Lake Loop", "12th Lake Loop", "Lake Loop '19"].map((name) => raceDetails({ name }))
+  const editions = ["13th Lake Loop", "12ª Lake Loop", "Lake Loop '19"].map((name) => raceDetails({ name }))
   expect(suggestNames("14th lake", editions)).toEqual(["14th Lake Loop"])
 })
 
