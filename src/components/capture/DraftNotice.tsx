@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.row,
     backgroundColor: theme.colors.row,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 4 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 8 },
   buttons: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
 })
 
