@@ -24,3 +24,9 @@ test.each([
   ["a shield that is cropped tight", (x, y) => y > 180 - Math.abs(x - 120) / 4],
   ["a tight rectangle with its corners cut", (x, y) => Math.min(x, 239 - x) + Math.min(y, 179 - y) < 8],
 ])("%s is a cut-out", (_, isClear) => expect(outlineWhere(isClear)).not.toBeNull())
+
+test.each([1, 2, 5, 16, 41])("an opaque image that is %d pixels wide is no cut-out", (width) =>
+  expect(
+    runAtOnce(findCutOutOutline({ width, height: 1 + (width >> 1), rgba: new Uint8Array(4 * width ** 2).fill(255) })),
+  ).toBeNull(),
+)

@@ -1,6 +1,6 @@
 import type { Pixels } from "@/imaging/pixels"
-import type { Point } from "@/types"
-import { areaOf, boundsOf, longEdgeOf } from "@/utils/shape/geometry"
+import type { Point, Size } from "@/types"
+import { areaOf, boundsOf } from "@/utils/shape/geometry"
 import { isClockwise } from "./curves"
 import { normalised } from "./finishEdge"
 import { scissorLine } from "./scissors"
@@ -74,9 +74,11 @@ const boxAround = (points: Point[]): Point[] => {
 }
 
 /** Cropping or stitching can leave transparent strips along a photo, or through it. They are no surround. */
-const isPhotoWithStrips = (outline: Point[]): boolean => {
-  const bounds = boundsOf(outline)
-  return longEdgeOf(bounds) > SPANS_PHOTO && areaOf(outline) > FILLS_BOUNDS * bounds.width * bounds.height
+const isRectangleAcross = (edge: Point[], photo: Size): boolean => {
+  const box = boundsOf(boxAround(edge))
+  const spansPhoto = Math.max(box.width / photo.width, box.height / photo.height) > SPANS_PHOTO
+  // Walking round a rectangle cuts an eighth of a pixel off each corner.
+  return spansPhoto && areaOf(edge) + 1 > FILLS_BOUNDS * box.width * box.height
 }
 
 /** From 0 to 1, or null unless the image has a transparent surround. One in several pieces gets a box round them all. */
@@ -86,7 +88,7 @@ export function* findCutOutOutline(pixels: Pixels): Generator<void, Point[] | nu
   if (largest === 0) return null
   const pieces = found.filter(({ area }) => area > SPECK * largest).map(({ points }) => points)
   yield
-  const outline = pieces.length > 1 ? boxAround(pieces.flat()) : scissorLine({ points: pieces[0], isClosed: true }, 2, 0.4)
-  const onPhoto = normalised(outline, true, pixels)
-  return isPhotoWithStrips(onPhoto) ? null : onPhoto
+  const edge = pieces.length > 1 ? boxAround(pieces.flat()) : pieces[0]
+  if (isRectangleAcross(edge, pixels)) return null
+  return normalised(pieces.length > 1 ? edge : scissorLine({ points: edge, isClosed: true }, 2, 0.4), true, pixels)
 }
