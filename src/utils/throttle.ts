@@ -3,27 +3,27 @@ export interface Throttled<T> {
   put: (value: T) => void
   /** Passes on a value that is waiting. */
   flush: () => void
-  /** The value that was put last. */
-  latest: () => T | undefined
+  lastPassed: () => T | undefined
 }
 
-export const throttle = <T>(take: (value: T) => void, pauseMs: number): Throttled<T> => {
-  let latest: T
-  let isWaiting = false
+export const throttle = <T extends object>(take: (value: T) => void, pauseMs: number): Throttled<T> => {
+  let waiting: T | undefined
+  let passed: T | undefined
   let pause: ReturnType<typeof setTimeout> | undefined
 
   const flush = (): void => {
     clearTimeout(pause)
-    pause = isWaiting ? setTimeout(flush, pauseMs) : undefined
-    if (!isWaiting) return
-    isWaiting = false
-    take(latest)
+    pause = undefined
+    if (!waiting) return
+    passed = waiting
+    waiting = undefined
+    pause = setTimeout(flush, pauseMs)
+    take(passed)
   }
 
   const put = (value: T): void => {
-    latest = value
-    isWaiting = true
+    waiting = value
     if (pause === undefined) flush()
   }
-  return { put, flush, latest: () => latest }
+  return { put, flush, lastPassed: () => passed }
 }

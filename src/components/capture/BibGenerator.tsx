@@ -28,7 +28,7 @@ const BibGenerator = ({ draft }: { draft: Draft }): ReactElement => {
 
   // The race form works on the same draft while it covers this screen, and may write its last keys only as it leaves.
   const catchUp = useEffectEvent(() => {
-    if (draft.typed !== typing.latest()) race.form.reset({ ...race.form.getValues(), ...draft.typed })
+    if (draft.typed !== typing.lastPassed()) race.form.reset({ ...race.form.getValues(), ...draft.typed })
   })
   useEffect(() => catchUp(), [draft.typed])
 

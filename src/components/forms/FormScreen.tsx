@@ -15,6 +15,8 @@ import theme from "@/theme"
 const NOTE_ROOM = 80
 // From here on, the name at the top of the large picture is out of sight.
 const SCROLLED = 16
+// What the title and the way back leave of the title bar.
+const SHARE_OF_BAR = 0.7
 
 interface Props {
   title: string
@@ -44,7 +46,7 @@ const FormScreen = ({
   const { isShort } = useWindowClass()
   const [footer, measureFooter] = useFrameSize()
   const [isScrolled, setScrolled] = useState(false)
-  const maxWidth = useWindowDimensions().width * 0.7
+  const maxWidth = useWindowDimensions().width * SHARE_OF_BAR
   const submit = (
     <>
       {remark}

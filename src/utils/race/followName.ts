@@ -24,12 +24,10 @@ export const distanceValues = (distance: Distance | undefined, usualUnit: Unit):
 }
 
 /** "Marathon" or "12 km". */
-export const distanceLabel = ({ distanceCategory, distanceMeters, distanceUnit }: DistanceValues): string =>
-  distanceCategory === "CUSTOM"
-    ? `${distanceMeters} ${UNIT_LABELS[distanceUnit]}`
-    : distanceCategory
-      ? CATEGORY_LABELS[distanceCategory]
-      : ""
+export const distanceLabel = ({ distanceCategory, distanceMeters, distanceUnit }: DistanceValues): string => {
+  if (!distanceCategory) return ""
+  return distanceCategory === "CUSTOM" ? `${distanceMeters} ${UNIT_LABELS[distanceUnit]}` : CATEGORY_LABELS[distanceCategory]
+}
 
 /** What the person hasn't picked follows the name. Events have several distances, so an earlier race gives only its course. */
 export const followName = (values: RaceFormValues, races: Race[], usualUnit: Unit): Partial<RaceFormValues> => {
