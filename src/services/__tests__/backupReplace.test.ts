@@ -1,4 +1,4 @@
-import { loadDrafts } from "@/reducers/draftThunks"
+import { resumeDrafts } from "@/reducers/draftResumeThunks"
 import { addPhotos } from "@/reducers/photoThunks"
 import { bibNamed, contentsOf, launch, launchWith, sampleBackup } from "@testing/backupRig"
 import { inventBibImage } from "@testing/bibImages"
@@ -20,6 +20,13 @@ test("Replace all ends a Replace photo draft with its race, and keeps one whose 
   expect(app.store.getState().drafts.list).toEqual([held])
   expect(contentsOf(app.device).strayFiles).toEqual([held.photo.fileName])
   const { store } = await launch(createTestDevice(app.device.storage))
-  await store.dispatch(loadDrafts())
+  await store.dispatch(resumeDrafts())
   expect(store.getState().drafts.list).toMatchObject([{ replacesRaceId: heldId }])
+})
+
+test("what Replace all removes can't be read in the database file", async () => {
+  const app = await launchWith({ races: [{ ...PRIVATE, notes: `${PRIVATE.notes}. `.repeat(150) }, ...Array(9).fill(PRIVATE)] })
+  await app.importFile(PLAIN, "replace")
+  const file = Buffer.from(app.device.storage.databases.get("bibwall-1").export())
+  expect([...Object.values(PRIVATE), "Castle Park 10K"].filter((text) => file.includes(text))).toEqual(["Castle Park 10K"])
 })
