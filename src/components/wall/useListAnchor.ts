@@ -63,6 +63,8 @@ export const useListAnchor = <Item>({ items, window }: WallLayout, onScrolled: (
           anchor.current = { index, viewOffset: contentOffset.y - topOf(index) }
           onScrolled(items[index].top + anchor.current.viewOffset)
         },
+        // Its first estimates came before any row was measured.
+        onLoad: () => list.current?.clearLayoutCacheOnUpdate(),
         onCommitLayoutEffect: moveToAnchor,
         // Android cuts a scroll short until the new content is mounted.
         onContentSizeChange: moveToAnchor,
