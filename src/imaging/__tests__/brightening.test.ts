@@ -159,6 +159,11 @@ test.each([[WHITE], [[255, 255, 255]], [[240, 238, 232]], [[245, 236, 212]], [[2
   },
 )
 
+test("a scan is saved exactly as it is without", () => {
+  const scan = bibIn(WHITE, [252, 252, 252])
+  expect(Buffer.compare(shaped(scan, true).image.bytes, shaped(scan, false).image.bytes)).toBe(0)
+})
+
 test("no strong colour is bleached or changes its hue", () => {
   const paper = fc
     .tuple(fc.nat(245), fc.nat(245), fc.nat(245))

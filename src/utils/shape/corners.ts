@@ -17,7 +17,7 @@ export const WHOLE_PHOTO: Corners = [
 ]
 
 /** How far outside the photo a corner may lie, as a fraction of the photo. */
-export const OVERHANG = 0.15
+const OVERHANG = 0.15
 
 /** How far, as a fraction of the photo, each corner stays from the line through its neighbours. */
 const CLEARANCE = 0.03

@@ -1,5 +1,5 @@
 import * as fc from "fast-check"
-import { fromTopLeft, gripAt, INSET_CORNERS, moveCorner, moveSide, OVERHANG } from "@/utils/shape/corners"
+import { fromTopLeft, gripAt, INSET_CORNERS, moveCorner, moveSide } from "@/utils/shape/corners"
 import { areaOf, turnOf } from "@/utils/shape/geometry"
 import { invertMatrix, rectangleToCorners, transformPoint } from "@/utils/shape/homography"
 import { outerEdge } from "@/utils/shape/outerEdge"
@@ -44,7 +44,7 @@ describe("corners", () => {
   test("no run of drags takes a corner further outside, crosses two sides or collapses the shape", () => {
     fc.assert(
       fc.property(dragged, (corners) => {
-        expect(corners.flat().every((value) => value >= -OVERHANG && value <= 1 + OVERHANG)).toBe(true)
+        expect(corners.flat().every((value) => value >= -0.15 && value <= 1.15)).toBe(true)
         corners.forEach((corner, index) =>
           expect(turnOf(corner, corners[(index + 1) % 4], corners[(index + 2) % 4])).toBeGreaterThan(0.0008),
         )
