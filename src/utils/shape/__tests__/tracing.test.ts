@@ -95,6 +95,7 @@ test.each([
   ["60% of a ring", [arc(0.3, 0, 0.6)], true],
   ["70% of a ring", [arc(0.3, 0, 0.7)], true],
   ["80% of a ring", [arc(0.3, 0, 0.8)], false],
+  ["60% of a ring, and a slip on it", [arc(0.3, 0, 0.6), arc(0.3, 0.3, 0.32)], true],
   ["two opposite sides", [line(A, B), line(C, D)], true],
   ["60% of a ring, and then most of the rest", [arc(0.3, 0, 0.6), arc(0.3, 0.61, 0.85)], false],
 ])("an outline is unfinished where over a quarter is undrawn: %s", async (_, strokes, isUnfinished) =>
