@@ -138,7 +138,8 @@ export const createTestDevice = (storage = emptyStorage(), overrides = {}) => {
       // Scaling is the system's work, which tests reach through the browser. A source here carries its own images.
       prepare: async ({ image, preview = image, problem }) => (problem ? Promise.reject(problem) : { full: image, preview }),
       release: (source) => void released.push(source),
-      keepOnly: () => [],
+      has: () => false,
+      keepOnly: async () => undefined,
       released,
     },
     fonts: async () => testFonts(),

@@ -83,6 +83,8 @@ export interface PhotoIntake {
   prepare: (source: PhotoSource) => Promise<PreparedPhoto>
   /** Removes the camera's or the picker's copy, which still carries its GPS position. Never the person's own file. */
   release: (source: PhotoSource) => void
-  /** Removes the other copies that an earlier run left, and returns those of these addresses that are still there. */
-  keepOnly: (uris: string[]) => string[]
+  /** Whether the picker's copy is still there. */
+  has: (uri: string) => boolean
+  /** Removes the copies that an earlier run left, apart from these. */
+  keepOnly: (uris: string[]) => Promise<void>
 }

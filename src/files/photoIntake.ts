@@ -67,11 +67,11 @@ export const photoIntake: PhotoIntake = {
   release: ({ uri }) => {
     if (uri.startsWith(Paths.cache.uri)) removeIfPresent(new File(uri))
   },
-  keepOnly: (uris) => {
+  has: (uri) => new File(uri).exists,
+  keepOnly: async (uris) => {
     // By name, since iOS has two spellings for the cache's path.
     const names = uris.map((uri) => new File(uri).name)
     const folders = CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)).filter(({ exists }) => exists)
     for (const entry of folders.flatMap((folder) => folder.list())) if (!names.includes(entry.name)) entry.delete()
-    return uris.filter((uri) => new File(uri).exists)
   },
 }

@@ -16,5 +16,6 @@ export const photoIntake: PhotoIntake = {
   },
   release: ({ uri }) => URL.revokeObjectURL(uri),
   // The browser reads a picked file where it is, and makes no copy.
-  keepOnly: () => [],
+  has: () => false,
+  keepOnly: async () => undefined,
 }

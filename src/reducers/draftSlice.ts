@@ -93,6 +93,9 @@ export const selectDraft = ({ drafts }: WithDrafts, draftId: string | null): Dra
 export const selectDraftsFor = ({ drafts }: WithDrafts, raceId: string): Draft[] =>
   drafts.list.filter(({ replacesRaceId }) => replacesRaceId === raceId)
 
+export const selectDraftsOf = ({ drafts }: WithDrafts, runnerId: string): Draft[] =>
+  drafts.list.filter(({ typed }) => typed.runnerId === runnerId)
+
 export const selectOpenDraft = (state: WithDrafts): Draft | undefined => selectDraft(state, state.drafts.openId)
 
 export const selectWaitingDrafts = createSelector(

@@ -9,6 +9,7 @@ import {
   draftsRemoved,
   selectDraft,
   selectDraftsFor,
+  selectDraftsOf,
   selectWaitingDrafts,
   storingEnded,
   type WithDrafts,
@@ -93,7 +94,7 @@ export const skipDraft =
 export const handOverDrafts =
   (runnerId: string, heirId: string): DraftThunk<boolean> =>
   (dispatch, getState) => {
-    const theirs = getState().drafts.list.filter(({ typed }) => typed.runnerId === runnerId)
+    const theirs = selectDraftsOf(getState(), runnerId)
     return dispatch(changeDrafts(theirs.map((draft) => ({ ...draft, typed: { ...draft.typed, runnerId: heirId } }))))
   }
 

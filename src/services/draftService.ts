@@ -72,8 +72,10 @@ export const createDraftService = (
       storage.change(async ({ sql }) => {
         await deleteOrphanedDrafts(sql)
         const stored = await selectDrafts(sql)
-        const surviving = device.photoIntake.keepOnly(stored.flatMap(({ picked }) => picked?.uri ?? []))
-        return stored.map((draft) => (draft.picked && surviving.includes(draft.picked.uri) ? draft : { ...draft, picked: null }))
+        const { has, keepOnly } = device.photoIntake
+        // A copy that can't be removed must not hide the drafts.
+        await keepOnly(stored.flatMap(({ picked }) => picked?.uri ?? [])).catch(() => undefined)
+        return stored.map((draft) => (draft.picked && has(draft.picked.uri) ? draft : { ...draft, picked: null }))
       }),
 
     put: (drafts) => {

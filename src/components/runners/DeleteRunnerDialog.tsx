@@ -6,6 +6,7 @@ import AppText from "@/components/ui/AppText"
 import Dialog from "@/components/ui/Dialog"
 import TextButton from "@/components/ui/TextButton"
 import { useAppDispatch, useAppSelector } from "@/hooks/storeHooks"
+import { selectDraftsOf } from "@/reducers/draftSlice"
 import { deleteRunner } from "@/reducers/runnersSlice"
 import { selectAllRunners } from "@/reducers/selectors"
 import type { Runner } from "@/types"
@@ -17,20 +18,22 @@ interface Props {
   onClose: () => void
 }
 
-/** A runner goes only once someone else has taken their races. */
+/** A runner goes only once someone else has taken their races and waiting bibs. */
 const DeleteRunnerDialog = ({ runner, raceCount, onClose }: Props): ReactElement => {
   const dispatch = useAppDispatch()
   const others = useAppSelector(selectAllRunners).filter(({ id }) => id !== runner.id)
   const [heirId, setHeirId] = useState(others.length === 1 ? others[0].id : null)
   const title = `Delete ${runner.name}?`
-  const owned = `This runner has ${countText(raceCount, "race")}.`
+  const draftCount = useAppSelector((state) => selectDraftsOf(state, runner.id).length)
+  const counts = [raceCount > 0 && countText(raceCount, "race"), draftCount > 0 && countText(draftCount, "waiting bib")]
+  const owned = `This runner has ${counts.filter(Boolean).join(" and ")}.`
 
   const remove = (): void => {
     onClose()
     void dispatch(deleteRunner(runner.id, heirId))
   }
 
-  if (raceCount === 0) {
+  if (raceCount + draftCount === 0) {
     return (
       <ConfirmDialog
         title={title}

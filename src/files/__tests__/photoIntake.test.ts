@@ -68,14 +68,15 @@ test("a file that the system wrote only in part is a full disk", async () => {
   expect(leftInCache()).toEqual([])
 })
 
-test("the app's copies are removed, and never a file outside its cache", () => {
+test("the app's copies are removed, and never a file outside its cache", async () => {
   const [copy, stale, waiting] = ["ImagePicker", "Camera", "ImagePicker"].map((folder, index) =>
     fileWith(JPEG, Paths.cache, folder, `${index}.jpg`),
   )
   const theirs = fileWith(JPEG, Paths.document, "own.jpg")
   for (const { uri } of [copy, theirs]) photoIntake.release({ uri })
   expect([copy.exists, stale.exists, theirs.exists]).toEqual([false, true, true])
-  expect(photoIntake.keepOnly([copy.uri, waiting.uri])).toEqual([waiting.uri])
+  await photoIntake.keepOnly([copy.uri, waiting.uri])
+  expect([copy.uri, waiting.uri].map(photoIntake.has)).toEqual([false, true])
   expect([stale.exists, waiting.exists, theirs.exists]).toEqual([false, true, true])
 })
 

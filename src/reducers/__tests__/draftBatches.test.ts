@@ -52,7 +52,7 @@ describe("a batch that is cut short by a kill", () => {
     return copyStorage(app.device.storage)
   }
   const withCopiesOf = (names) => ({
-    keepOnly: (uris) => uris.filter((uri) => names.includes(uri)),
+    has: (uri) => names.includes(uri),
     prepare: async ({ uri }) => ({ full: imageNamed(uri), preview: imageNamed(uri) }),
   })
 
@@ -71,6 +71,12 @@ describe("a batch that is cut short by a kill", () => {
     }
     await again.dispatch(dismissLost())
     expect([again.lost(), (await again.restart()).lost()]).toEqual([[], []])
+  })
+
+  test("spares its copies when the cache is cleared, and shows its drafts even where that fails", async () => {
+    const keepOnly = jest.fn().mockRejectedValue(new Error("Can't delete"))
+    const app = await launch(await killedBatch(), { keepOnly })
+    expect([keepOnly.mock.calls, places(app)]).toEqual([[[NAMES.slice(1)]], ["a alone"]])
   })
 
   test("gives up on a photo that brings the app down a second time", async () => {
