@@ -2,13 +2,15 @@
 // Fits the edge finder's networks to rendered scenes, and writes src/imaging/outline/networks.json.
 import { writeFileSync } from "node:fs"
 import { decodeImage, withSkia } from "@/imaging/canvas"
+import { colorDistance } from "@/imaging/outline/band"
 import type { Candidate } from "@/imaging/outline/candidates"
-import { directionBetween, reversed, simplify } from "@/imaging/outline/curves"
+import { directionBetween, reversed, scaled, simplify, sizeOfBib } from "@/imaging/outline/curves"
 import { NETWORKS, probe, searchEdge, shortlist, type Probe, type SearchKind } from "@/imaging/outline/edgeSearch"
-import { REACHES, sizeOfBib } from "@/imaging/outline/findOutline"
+import { REACHES } from "@/imaging/outline/findOutline"
 import { FINE_REACH } from "@/imaging/outline/finishEdge"
 import { standoutOval, surveyPhoto, type Overview } from "@/imaging/outline/overview"
 import { pyramidOf } from "@/imaging/outline/pyramid"
+import { bestRoute } from "@/imaging/outline/route"
 import { joined } from "@/imaging/outline/stretches"
 import type { Point } from "@/types"
 import {
@@ -29,7 +31,7 @@ import { randomFrom, type Random } from "@training/scenes/random"
 import { fitNetwork, type Example } from "./descent"
 import { cachedScene, retouched } from "./scenes"
 
-const [folder, count = 1000] = process.argv.slice(2)
+const [folder, count = 800] = process.argv.slice(2)
 const SCENES = Number(count)
 const photos = folder ? readPhotos(folder) : []
 const RAYS_PER_GUIDE = 90
@@ -56,10 +58,6 @@ const loop = ({ overview }: Lesson, points: Point[]): Curve => ({
   points: points.map((point) => scalePoint(point, overview)),
   isClosed: true,
 })
-const scaled = (points: Point[], factor: number): Point[] => {
-  const middle = meanOf(points)
-  return points.map((point) => pointBetween(middle, point, factor))
-}
 const partOf = ({ points }: Curve, random: Random): Curve => {
   const first = Math.floor(random.between(0, points.length))
   return {
@@ -97,6 +95,32 @@ const quadAround = (lesson: Lesson): Point[] => {
   ])
 }
 
+/** What a corner detector gives when it takes a band for the surface: a side or two lie well inside the bib. */
+const croppedQuad = (lesson: Lesson): Point[] => {
+  const { random } = lesson
+  const quad = quadAround(lesson)
+  random.repeat(1, 2, () => {
+    const [side, depth] = [random.pick([0, 1, 2, 3]), random.between(0.06, 0.3)]
+    quad[side] = pointBetween(quad[side], quad[(side + 3) % 4], depth)
+    quad[(side + 1) % 4] = pointBetween(quad[(side + 1) % 4], quad[(side + 2) % 4], depth)
+  })
+  return quad
+}
+
+/** A guess moved onto the boldest lines nearby, which are the print's own where it lies inside the bib. */
+const onBoldLines = ({ overview }: Lesson, points: Point[]): Point[] => {
+  const { band, spacing, candidates } = runAtOnce(
+    probe(overview, { points, isClosed: true }, "near", REACHES.near * sizeOfBib(points)),
+  )
+  for (const candidate of candidates.flat()) {
+    const at = candidate.ray * band.cells + candidate.cell
+    const contrast = colorDistance(band, at - 1, at + 1)
+    candidate.probability = contrast / (contrast + 80)
+  }
+  const route = runAtOnce(bestRoute(candidates, true, spacing, 4))
+  return route.length > 20 ? route.map(({ point }) => point) : points
+}
+
 const guessGuides = (reach: number, guesses: (Point[] | null)[]): Guide[] =>
   guesses.flatMap((points): Guide[] => (points ? [[{ points, isClosed: true }, reach * sizeOfBib(points)]] : []))
 
@@ -104,7 +128,13 @@ const GUIDES: Record<SearchKind, (lesson: Lesson) => Guide[]> = {
   wide: (lesson) => {
     const { overview, outline, random } = lesson
     const rough = () => loop(lesson, scaled(unsteadyFinger(outline, overview, random, 0.015), random.between(0.7, 1.25))).points
-    return guessGuides(REACHES.wide, [quadAround(lesson), standoutOval(overview), rough(), rough()])
+    return guessGuides(REACHES.wide, [
+      quadAround(lesson),
+      standoutOval(overview),
+      rough(),
+      croppedQuad(lesson),
+      onBoldLines(lesson, croppedQuad(lesson)),
+    ])
   },
   near: (lesson) => {
     const { overview, outline, random } = lesson
@@ -122,7 +152,7 @@ const GUIDES: Record<SearchKind, (lesson: Lesson) => Guide[]> = {
       fingerGuide(lesson, astray),
       fingerGuide(lesson, heartAt(meanOf(outline), size * random.between(0.2, 0.45), overview)),
       [random.chance(0.3) ? reversed(stroke) : stroke, reach],
-      ...guessGuides(REACHES.near, [quadAround(lesson)]),
+      ...guessGuides(REACHES.near, [quadAround(lesson), onBoldLines(lesson, croppedQuad(lesson))]),
     ]
   },
   fine: (lesson) =>
@@ -186,8 +216,8 @@ const fit = (kinds: SearchKind[], stage: Stage, scenes: number, hiddenUnits: num
 }
 
 // Each network learns from what the ones before it give.
-fit(["wide", "near"], "shortlist", SCENES / 4, [4], 6000)
-fit(["wide", "near"], "choice", SCENES, [20, 12], 30_000)
+fit(["wide", "near"], "shortlist", SCENES / 3, [8], 12_000)
+fit(["wide", "near"], "choice", SCENES, [32, 16], 70_000)
 fit(["fine"], "shortlist", SCENES / 8, [4], 4000)
-fit(["fine"], "choice", SCENES / 3, [8], 12_000)
+fit(["fine"], "choice", SCENES / 3, [12], 16_000)
 writeFileSync("src/imaging/outline/networks.json", `${JSON.stringify(NETWORKS)}\n`)

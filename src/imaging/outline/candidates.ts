@@ -38,7 +38,7 @@ const exitCell = (band: Band, ray: number, { width, height }: Size): number => {
   return (band.cells - 1) / 2 + Math.min(room(0, width), room(1, height)) / band.step
 }
 
-/** The `most` peaks of a ray's slope that stand out best from what lies just outside them. */
+/** The `most` peaks of a ray's slope that stand out best from their calmer side: the table, or on a carpet the paper. */
 export const candidatesOn = (band: Band, slopes: Int16Array, ray: number, photo: Size, most: number): Candidate[] => {
   const start = ray * band.cells
   const exit = exitCell(band, ray, photo)
@@ -50,8 +50,9 @@ export const candidatesOn = (band: Band, slopes: Int16Array, ray: number, photo:
     const outer = slopes[index + 1]
     if (slope <= inner || slope < outer || slope < FAINTEST_SLOPE) continue
     const shift = (outer - inner) / (2 * (slope - (inner < outer ? inner : outer)))
-    const roughness = slopes[index + 3] + slopes[index + 4] + slopes[index + 5] + slopes[index + 6]
-    peaks.push({ at: index - start + shift, prominence: slope / (roughness + 48) })
+    const inside = slopes[index - 2] + slopes[index - 3] + slopes[index - 4] + slopes[index - 5]
+    const outside = slopes[index + 3] + slopes[index + 4] + slopes[index + 5] + slopes[index + 6]
+    peaks.push({ at: index - start + shift, prominence: slope / ((inside < outside ? inside : outside) + 48) })
   }
   const places = peaks
     .sort((a, b) => b.prominence - a.prominence)

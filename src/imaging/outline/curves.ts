@@ -1,5 +1,5 @@
 import type { Point } from "@/types"
-import { distanceBetween, distanceToSegment, pointBetween, turnOf } from "@/utils/shape/geometry"
+import { areaOf, distanceBetween, distanceToSegment, meanOf, pointBetween, turnOf } from "@/utils/shape/geometry"
 import { lengthOf, spreadAround, spreadEvenly } from "@/utils/shape/outline"
 import { blur, type Curve } from "@/utils/shape/smoothing"
 
@@ -8,6 +8,15 @@ import { blur, type Curve } from "@/utils/shape/smoothing"
 const endToEnd = ({ points, isClosed }: Curve): Point[] => (isClosed ? [...points, points[0]] : points)
 
 export const curveLength = (curve: Curve): number => lengthOf(endToEnd(curve))
+
+/** The root of its area. */
+export const sizeOfBib = (outline: Point[]): number => Math.sqrt(areaOf(outline))
+
+/** About its middle. */
+export const scaled = (points: Point[], factor: number): Point[] => {
+  const middle = meanOf(points)
+  return points.map((point) => pointBetween(middle, point, factor))
+}
 
 export const isClockwise = (points: Point[]): boolean =>
   points.reduce((sum, point, index) => sum + turnOf(points[0], point, points[(index + 1) % points.length]), 0) > 0

@@ -12,11 +12,11 @@ import { bestRoute } from "./route"
 /** For each kind: cells within reach on either side, cells between rays, candidates on a ray, and what a radian of turn costs. */
 export const SEARCHES = {
   /** From a rough guess at the bib. */
-  wide: { cells: 24, spacing: 2.8, candidates: 5, turnCost: 0.6 },
+  wide: { cells: 24, spacing: 2.8, candidates: 7, turnCost: 0.6 },
   /** From a finger's path, or a good guess. */
-  near: { cells: 22, spacing: 3.6, candidates: 5, turnCost: 1.3 },
+  near: { cells: 22, spacing: 3.6, candidates: 7, turnCost: 1.3 },
   /** From a found edge, to the pixel. */
-  fine: { cells: 8, spacing: 3.2, candidates: 3, turnCost: 1.6 },
+  fine: { cells: 8, spacing: 3.2, candidates: 4, turnCost: 1.6 },
 }
 export type SearchKind = keyof typeof SEARCHES
 
@@ -87,12 +87,15 @@ export interface FoundEdge {
   support: number
 }
 
+export const supportOf = (route: Candidate[], rays: number): number =>
+  route.reduce((sum, { probability }) => sum + probability, 0) / rays
+
 /** The bib's outer edge, wherever it lies within `reach` pixels of the guide. */
 export function* searchEdge(overview: Overview, guide: Curve, kind: SearchKind, reach: number): Generator<void, FoundEdge> {
   const probed = yield* probe(overview, guide, kind, reach)
   const candidates = yield* shortlist(probed, kind)
   yield* weighUp(candidates, NETWORKS[kind].choice)
   const route = yield* bestRoute(candidates, guide.isClosed, probed.spacing, SEARCHES[kind].turnCost)
-  const support = route.reduce((sum, { probability }) => sum + probability, 0) / candidates.length
+  const support = supportOf(route, candidates.length)
   return { guide: { ...guide, points: probed.band.rays.map(({ middle }) => middle) }, reach, route, support }
 }

@@ -55,6 +55,7 @@ export function* describer(
   const outerLikeBorder = atEnd(border, cells - 5)
   const outerRoughness = FAINT[ZERO + atEnd(roughness, cells - 5)]
   const innerLikeOuter = atEnd(outer, 0)
+  const grain = FAINT[ZERO + overview.grain]
   const depthStep = 1.5 * overview.grid.step
   const [faint, bold, zero] = [FAINT, BOLD, ZERO]
 
@@ -77,6 +78,8 @@ export function* describer(
     const outY = rays[ray].outward[1] * depthStep
     const offset = ((ONE * (cell - half)) / (half - CONTEXT_CELLS)) | 0
     const flanks = slopes[at - 2] + slopes[at + 2]
+    const before = ray > 0 ? at - cells : at + cells
+    const after = ray < rays.length - 1 ? at + cells : at - cells
     return [
       isPhotoBorder ? ONE : 0,
       offset,
@@ -96,6 +99,11 @@ export function* describer(
       (light[at + 2] >> 2) - ONE,
       bold[zero + Math.abs(redness[at - 2]) + Math.abs(blueness[at - 2])],
       bold[zero + Math.abs(redness[at + 2]) + Math.abs(blueness[at + 2])],
+      // A pattern changes along the edge as well as across it, and a margin doesn't.
+      faint[zero + slopes[at - 2]],
+      faint[zero + slopes[at + 2]],
+      faint[zero + Math.min(colorDistance(band, at - 2, before - 3), colorDistance(band, at - 2, after - 3))],
+      faint[zero + Math.min(colorDistance(band, at + 2, before + 3), colorDistance(band, at + 2, after + 3))],
       // Outside the outer edge, there is only surface.
       faint[zero + innerToSurface],
       faint[zero + outerToSurface],
@@ -122,6 +130,7 @@ export function* describer(
       outerLikeBorder,
       innerLikeOuter,
       outerRoughness,
+      grain,
     ]
   }
 }

@@ -5,6 +5,8 @@ import type { Pyramid } from "./pyramid"
 
 const LONG_EDGE_CELLS = 64
 const BORDER_CELLS = 2
+/** Small samples across each cell. */
+const SPECKS = 4
 
 /** What the whole photo says about the surface under the bib, on a coarse grid. */
 export interface Overview extends Size {
@@ -13,12 +15,16 @@ export interface Overview extends Size {
   grid: Band
   /** For each colour bin, how typical it is of the photo's border. */
   likeBorder: Uint8Array
+  /** For each cell, from 0 to ONE for each of its specks: how untypical of the border they are. */
+  unlikeBorder: Int32Array
   /** For each cell, from 0 to ONE: how much the colour changes on the gentlest way in from the border. */
   depth: Int32Array
+  /** A change of colour that most steps from one cell to the next stay under. */
+  grain: number
 }
 
 /** Steps no rougher than most of the photo's are the surface's grain, and count for nothing. */
-function* measureDepth(grid: Band): Generator<void, Int32Array> {
+function* measureDepth(grid: Band): Generator<void, Pick<Overview, "depth" | "grain">> {
   const { cells: columns, light } = grid
   const count = light.length
   const [across, down] = [1, columns].map((stride) =>
@@ -40,7 +46,7 @@ function* measureDepth(grid: Band): Generator<void, Int32Array> {
       if (least < depth[cell]) depth[cell] = least
     }
   }
-  return depth.map((change) => (ONE * change) / (change + 60))
+  return { grain, depth: depth.map((change) => (ONE * change) / (change + 60)) }
 }
 
 export function* surveyPhoto(pyramid: Pyramid): Generator<void, Overview> {
@@ -52,14 +58,18 @@ export function* surveyPhoto(pyramid: Pyramid): Generator<void, Overview> {
     outward: [1, 0],
   }))
   const grid = yield* sampleBand(pyramid, rays, columns, step, step)
+  // A whole cell would blend a pattern's colours into ones that no ray sees.
+  const { bins, cells } = yield* sampleBand(pyramid, rays, SPECKS * columns, step / SPECKS, step / SPECKS)
 
-  const atBorder = grid.bins.filter((_, cell) => {
-    const inRow = (cell + BORDER_CELLS) % columns
-    return inRow < 2 * BORDER_CELLS || cell < BORDER_CELLS * columns || cell >= (rows - BORDER_CELLS) * columns
+  const atBorder = bins.filter((_, speck) => {
+    const inRow = (speck + SPECKS * BORDER_CELLS) % cells
+    return inRow < 2 * SPECKS * BORDER_CELLS || speck < BORDER_CELLS * cells || speck >= (rows - BORDER_CELLS) * cells
   })
-  const likeBorder = typicality(histogramOf(atBorder), histogramOf(grid.bins))
+  const likeBorder = typicality(histogramOf(atBorder), histogramOf(bins))
+  const unlikeBorder = new Int32Array(grid.bins.length)
+  bins.forEach((bin, speck) => (unlikeBorder[(speck / SPECKS) | 0] += ONE - likeBorder[bin]))
   yield
-  return { width, height, pyramid, grid, likeBorder, depth: yield* measureDepth(grid) }
+  return { width, height, pyramid, grid, likeBorder, unlikeBorder, ...(yield* measureDepth(grid)) }
 }
 
 export const depthAt = ({ grid: { step, cells, rays }, depth }: Overview, x: number, y: number): number => {
@@ -69,8 +79,8 @@ export const depthAt = ({ grid: { step, cells, rays }, depth }: Overview, x: num
 }
 
 /** An oval over whatever stands out from the border, as a first guess at the bib. Null for an even photo. */
-export const standoutOval = ({ grid, likeBorder, depth }: Overview): Point[] | null => {
-  const standing = Array.from(depth, (value, cell) => Math.sqrt(value) * (1.05 * ONE - likeBorder[grid.bins[cell]]))
+export const standoutOval = ({ grid, unlikeBorder, depth }: Overview): Point[] | null => {
+  const standing = Array.from(depth, (value, cell) => Math.sqrt(value) * (0.05 * ONE + unlikeBorder[cell] / SPECKS))
   const least = 0.35 * [...standing].sort((a, b) => b - a)[Math.floor(standing.length * 0.04)]
   const places = standing.flatMap((value, cell): Point[] =>
     value > least ? [[cell % grid.cells, Math.floor(cell / grid.cells)]] : [],

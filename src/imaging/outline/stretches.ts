@@ -60,7 +60,7 @@ const bridgeAfter = (edge: FoundEdge, index: number): Point[] | null => {
   const { guide, route, reach } = edge
   const passed = passedAfter(edge, index)
   if (!guide.isClosed && index === route.length - 1) return passed.length > LOOSE_END ? null : []
-  if (passed.length < 2) return []
+  if (passed.length === 0) return []
   if (passed.length > LONGEST_GAP) return null
 
   const found: Curve = { ...guide, points: route.map(({ point }) => point) }

@@ -40,13 +40,16 @@ const distanceToPath = (point: Point, path: Point[]) =>
   Math.min(...path.slice(1).map((to, index) => distanceToSegment(point, path[index], to)))
 
 const CORNERS = pixels(150, 120, 650, 120, 650, 480, 150, 480)
-/** Its white margin is much fainter against the table than the print is against the margin. */
-const marginedBib = paint((brush) => {
-  brush.fill([205, 198, 185])
+const paintPlainBib = (brush: Brush) => {
   brush.polygon(CORNERS, [245, 245, 245])
   brush.box(162, 132, 476, 336, BLUE)
   brush.box(200, 215, 400, 180, WHITE)
   brush.text("418", 400, 365, 170, BLACK)
+}
+/** Its white margin is much fainter against the table than the print is against the margin. */
+const marginedBib = paint((brush) => {
+  brush.fill([205, 198, 185])
+  paintPlainBib(brush)
   brush.mottle(2, 2, 0.03)
 })
 
@@ -58,6 +61,24 @@ describe("outline", () => {
       expect(strayPercent(await analyse(photo).outline(), outline)).toBeLessThan(CLEAN_PERCENT)
     },
   )
+
+  it.each([1, 2, 3])("finds a bib on busy carpet %d", async (index) => {
+    const { photo, outline } = renderShapedScene(UNSEEN_SEED + 100 + index, {
+      dieCut: "square",
+      setting: "carpet",
+      isClear: true,
+    })
+    expect(strayPercent(await analyse(photo).outline(), outline)).toBeLessThan(CLEAN_PERCENT)
+  })
+
+  it("leaves out a ribbon that lies along the bib", async () => {
+    const photo = paint((brush) => {
+      brush.fill(TABLE)
+      brush.stroke(pixels(620, 230, 675, 260, 675, 340, 620, 370), 46, [240, 200, 30])
+      paintPlainBib(brush)
+    })
+    expect(strayPercent(await analyse(photo).outline(), onPhoto(CORNERS))).toBeLessThan(1)
+  })
 
   it("takes in a white margin", async () => {
     expect(strayPercent(await analyse(marginedBib).outline(), onPhoto(CORNERS))).toBeLessThan(0.5)
@@ -93,12 +114,22 @@ describe("outline", () => {
 })
 
 describe("snap", () => {
+  const expectSharpCorners = (snapped: Point[]) => {
+    for (const corner of CORNERS)
+      expect(Math.min(...inPixels(snapped).map((point) => distanceBetween(point, corner)))).toBeLessThan(2)
+  }
+
   it.each(["clockwise", "anticlockwise"])("moves a loop drawn %s to the outer edge, with sharp corners", async (way) => {
     const finger = unsteadyFinger(onPhoto(CORNERS), PHOTO, randomFrom(3))
     const snapped = await analyse(marginedBib).snap(way === "clockwise" ? finger : finger.reverse(), LOOP)
     expect(strayPercent(snapped, onPhoto(CORNERS))).toBeLessThan(0.5)
-    for (const corner of CORNERS)
-      expect(Math.min(...inPixels(snapped).map((point) => distanceBetween(point, corner)))).toBeLessThan(2)
+    expectSharpCorners(snapped)
+  })
+
+  it("sharpens the corners wherever the rays happen to fall", async () => {
+    const { snap } = analyse(marginedBib)
+    for (let seed = 4; seed < 10; seed++)
+      expectSharpCorners(await snap(unsteadyFinger(onPhoto(CORNERS), PHOTO, randomFrom(seed)), LOOP))
   })
 
   it("leaves a heart across the digits as it was drawn", async () => {
