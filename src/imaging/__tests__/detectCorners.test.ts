@@ -5,7 +5,7 @@ import { decodeImage, drawOffscreen, drawScaled, encodeImage, withSkia } from "@
 import { cornersIn } from "@/imaging/detectCorners"
 import type { Corners, EncodedImage, Point, Size } from "@/types"
 import { WHOLE_PHOTO } from "@/utils/shape/corners"
-import { fromBox, mapCorners, meanOf } from "@/utils/shape/geometry"
+import { distanceBetween, fromBox, mapCorners, meanOf } from "@/utils/shape/geometry"
 import { FOUND_OVERLAP, overlap, tally } from "@testing/overlap"
 import labels from "@testing/photos/corners.json"
 import { runAtOnce } from "@testing/runAtOnce"
@@ -14,7 +14,7 @@ import { BLACK, WHITE, type Rgb } from "@training/scenes/colors"
 import { randomFrom } from "@training/scenes/random"
 import type { KindName } from "@training/scenes/kinds"
 import { renderScene, UNSEEN_SEED } from "@training/scenes/renderScene"
-import { paintRaceBib } from "@training/scenes/raceBib"
+import { paintMarginedBib, paintRaceBib } from "@training/scenes/raceBib"
 
 const PHOTO = { width: 640, height: 480 }
 const TABLE: Rgb = [120, 85, 55]
@@ -68,10 +68,12 @@ const collage = (size: Size, parts: [Uint8Array, Size & { x?: number; y?: number
   }).bytes
 
 describe("cornersIn", () => {
-  it.each(PHOTOS)("finds the bib in $file, and again when it is saved as a coarse JPEG", ({ bytes, corners }) => {
+  it.each(PHOTOS)("finds the bib in $file unsheared, and again when it is saved as a coarse JPEG", ({ bytes, corners }) => {
     const savedAgain = withSkia((hold) => decodeImage(bytes, hold).encodeToBytes(ImageFormat.JPEG, 50))
-    expect(overlapFound(bytes, corners)).toBeGreaterThan(FOUND_OVERLAP)
-    expect(overlapFound(savedAgain, detect(bytes))).toBeGreaterThan(0.95)
+    const found = detect(bytes) ?? WHOLE_PHOTO
+    expect(overlap(found, corners)).toBeGreaterThan(FOUND_OVERLAP)
+    found.forEach((corner, index) => expect(distanceBetween(corner, corners[index])).toBeLessThan(0.02))
+    expect(overlapFound(savedAgain, found)).toBeGreaterThan(0.95)
   })
 
   it("finds most bibs in the kinds of photo that runners take, and is never far wrong", () => {
@@ -96,6 +98,7 @@ describe("cornersIn", () => {
   it.each([
     ["lies in a corner of the photo", framedBib(30, 30, 240, 180)],
     ["covers a twentieth of the photo", framedBib(240, 190, 143, 107)],
+    ["nearly fills the photo", framedBib(24, 20, 592, 440)],
   ])("finds a bib that %s", (_, { photo, corners }) => {
     expect(overlapFound(photo.bytes, corners)).toBeGreaterThan(0.95)
   })
@@ -115,6 +118,11 @@ describe("cornersIn", () => {
   it.each([1, 2, 3, 4, 5, 6])("gives the whole frame for scan %d", (seed) => {
     const size = { width: 560, height: 440 }
     expect(detect(paintPhoto(size, (brush) => paintRaceBib(brush, randomFrom(seed), size)).bytes)).toEqual(WHOLE_PHOTO)
+  })
+
+  it.each([1, 2, 3])("gives the whole frame for scan %d with wide white margins", (seed) => {
+    const size = { width: 560, height: 440 }
+    expect(detect(paintPhoto(size, (brush) => paintMarginedBib(brush, randomFrom(seed), size)).bytes)).toEqual(WHOLE_PHOTO)
   })
 
   it("gives the whole frame for a scan whose plain head and foot look like a screenshot's bars", () => {

@@ -9,6 +9,8 @@ const STATIONS = 20
 const REACH = 0.025
 /** How far its ends may swing in opposite directions, which the network judges less well. */
 const LEAN = 0.07
+/** A medal or a joint leads one end astray, so a side may swing about a point this far from its middle towards an end. */
+const PIVOT = 0.5
 /** A step in colour of this many levels counts half. A faint edge counts almost as much as a bold one, or print would win. */
 const HALF_STEP = 14
 /** The support that a line gives up to lie at the end of its reach, or of its swing. */
@@ -51,17 +53,19 @@ const profileAt = ({ width, height, rgba }: Pixels, [x, y]: Point, [outX, outY]:
 
 const snapSide = (pixels: Pixels, line: Line, size: number): Line => {
   const [mostShift, mostLean] = [REACH, LEAN].map((fraction) => Math.max(2, Math.round(fraction * size)))
-  const reach = mostShift + mostLean
+  const reach = mostShift + Math.ceil((1 + PIVOT) * mostLean)
   const normal = normalOf(line)
   const profiles = ALONG.map((along) => profileAt(pixels, pointBetween(...line, along), normal, reach))
 
   let best: { score: number; places?: number[] } = { score: LEAST_SUPPORT }
   for (let lean = -mostLean; lean <= mostLean; lean++) {
     const places = ALONG.map((along) => reach + 1 + Math.round(lean * (2 * along - 1)))
-    for (let shift = -mostShift; shift <= mostShift; shift++) {
+    const slack = PIVOT * Math.abs(lean)
+    for (let shift = -Math.floor(mostShift + slack); shift <= mostShift + slack; shift++) {
       let support = 0
       for (let station = 0; station < STATIONS; station++) support += profiles[station].supports[places[station] + shift]
-      const score = support / STATIONS - TOLL * (shift / mostShift) ** 2 - LEAN_TOLL * (lean / mostLean) ** 2
+      const score =
+        support / STATIONS - TOLL * (Math.max(0, Math.abs(shift) - slack) / mostShift) ** 2 - LEAN_TOLL * (lean / mostLean) ** 2
       if (score > best.score) best = { score, places: places.map((place) => place + shift) }
     }
   }
