@@ -1,4 +1,5 @@
 import { expect, test } from "./support/app"
+import { expectAtTop, FAMILY, tapYear } from "./support/wall"
 
 for (const count of [2, 7, 61]) {
   test(`a wall of ${count} loses its last row while covered`, async ({ app, page }) => {
@@ -23,4 +24,17 @@ test("a wall under the Favorites filter loses a row, and then every row, while c
   }
   await app.tap("Clear filters")
   await expect(app.tiles).toHaveCount(2)
+})
+
+test("a wall that is covered just after it moved is drawn on the way back", async ({ app, page }) => {
+  await app.startWith(FAMILY)
+  await tapYear(page, 2015)
+  await page.getByTestId("wall").evaluate(async (wall) => {
+    const scroller = [...wall.querySelectorAll("div")].find((part) => part.scrollTop)
+    scroller.scrollTop += 1
+    await new Promise((scrolled) => scroller.addEventListener("scroll", scrolled))
+    wall.querySelector("[data-testid=bib-tile][aria-label*='2014']").click()
+  })
+  await app.tap("Back")
+  await expectAtTop(page, 2015)
 })

@@ -20,6 +20,10 @@ test("a pinch steps through the sizes around the bib under the fingers, until th
     await expect.poll(async () => Math.abs((await centreOf(app.button(label)))[1] - y)).toBeLessThan(5)
     await expect(app.button(label).getByTestId("bib-caption")).toHaveCount(expected <= 3 ? 1 : 0)
   }
+  // At its end, the list gets shorter under cells that were just drawn.
+  await page.getByTestId("year-jump-2004").tap()
+  await pinchWall(page, -2, [160, 200])
+  await pinchWall(page, 2, [160, 200])
   await tapYear(page, 2005)
 
   await app.tap("Search")

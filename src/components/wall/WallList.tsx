@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list"
 import { memo, useImperativeHandle, useMemo, type ReactElement, type Ref } from "react"
-import { Keyboard, StyleSheet, View } from "react-native"
+import { Keyboard, StyleSheet, View, type ViewProps } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
 import TileRow from "@/components/wall/TileRow"
 import { useListAnchor } from "@/components/wall/useListAnchor"
@@ -29,6 +29,13 @@ type ListItem = WallItem | { type: "room"; key: string; height: number }
 
 const keyOf = ({ key }: ListItem): string => key
 const typeOf = ({ type }: ListItem): string => type
+
+/** Without FlashList's onLayout, which throws if it comes after the list has got shorter. Each render measures the cells anyway. */
+const Cell = ({ ref, style, children }: ViewProps & { ref?: Ref<View> }): ReactElement => (
+  <View ref={ref} collapsable={false} style={style}>
+    {children}
+  </View>
+)
 
 const renderItem: ListRenderItem<ListItem> = ({ item, target }) => {
   if (target === "StickyHeader") {
@@ -62,6 +69,7 @@ const WallList = ({ ref, layout, onScrolled }: Props): ReactElement => {
       )}
       renderItem={renderItem}
       keyExtractor={keyOf}
+      CellRendererComponent={Cell}
       getItemType={typeOf}
       stickyHeaderIndices={useMemo(() => items.flatMap(({ type }, index) => (type === "header" ? index : [])), [items])}
       ListHeaderComponent={cover}

@@ -59,6 +59,8 @@ export const useWallPosition = (layout: WallLayout): WallControl => {
   useLayoutEffect(() => {
     const before = shown.current
     shown.current = { layout, filter, search }
+    // A change that moves nothing, such as a mended thumbnail, must not stop a drag or a fling.
+    if (layout.arrangement === before.layout.arrangement && filter === before.filter && search === before.search) return
     goTo(positionAfter(position.current, before, shown.current))
   }, [layout, filter, search, goTo])
 

@@ -72,6 +72,8 @@ export interface WallLayout {
   cell: Size
   items: WallItem[]
   sections: YearSection[]
+  /** Equal for two layouts whose headers and rows lie at the same places, whichever bibs they hold. */
+  arrangement: string
   rowsHeight: number
   /** With room below the oldest year, so that its header too can reach the top. */
   contentHeight: number
@@ -84,7 +86,7 @@ const captionAt = (step: number, cellWidth: number, textScale: number, tallestCe
   const height = 2 * lineHeight + CAPTION_MARGIN
   // Where large text in a low window would leave no room for the bib, the bib comes first.
   return height + SMALLEST_CELL_HEIGHT <= tallestCell
-    ? { width: cellWidth - CAPTION_MARGIN, height, fontSize, lineHeight }
+    ? { width: cellWidth - CAPTION_MARGIN / 2, height, fontSize, lineHeight }
     : undefined
 }
 
@@ -151,6 +153,7 @@ export const layOutWall = (bibs: Bib[], window: WallWindow, pinchedStep: number 
     cell,
     items,
     sections,
+    arrangement: [window.width, window.height, headerHeight, cell.height, top, ...sections.map((year) => year.top)].join(),
     rowsHeight: top,
     contentHeight: Math.max(top + window.coveredCorner.height, (section?.top ?? 0) + Math.ceil(window.height)),
   }

@@ -115,6 +115,14 @@ test("captions grow with the text, and leave the picture its size", () => {
   expect(large.height - large.caption.height).toBe(usual.height - usual.caption.height)
 })
 
+test("the arrangement outlasts a star, and not a bib's move to another year", () => {
+  const bibs = bibsOf({ count: 100, years: 2 })
+  const [before, starred, moved] = [{}, { isFavorite: true }, { date: "2027-01-01" }].map(
+    (change) => layOutWall([{ ...bibs[0], ...change }, ...bibs.slice(1)], PHONE).arrangement,
+  )
+  expect([starred === before, moved === before]).toEqual([true, false])
+})
+
 describe("the wall's position", () => {
   const bibs = bibsOf({ count: 100 })
   const viewOf = (shown, search = null, filter = NO_FILTER) => ({ layout: layOutWall(shown, PHONE), filter, search })
