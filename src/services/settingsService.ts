@@ -14,7 +14,8 @@ export const createSettingsService = (storage: CollectionStorage): SettingsServi
       inTransaction(sql, async () => {
         const settings = await readSettings(sql)
         if (settings.unit !== unit) {
-          await putSettings(sql, { ...settings, unit })
+          // This is the newer choice, so the next custom distance follows it too.
+          await putSettings(sql, { ...settings, unit, lastDistanceUnit: null })
           await dropThumbnailsWithUnit(sql)
         }
         return readCollection(sql)

@@ -1,5 +1,7 @@
 import { repairThumbnail } from "@/reducers/imagesSlice"
 import { switchUnit } from "@/reducers/settingsSlice"
+import { addBib } from "@testing/addBib"
+import { raceDetails } from "@testing/races"
 import { restart, startWith } from "@testing/startedApp"
 
 const PLAN = {
@@ -17,6 +19,14 @@ test("the unit is kept across a restart", async () => {
   await dispatch(switchUnit("MI"))
   expect(getState().settings.unit).toBe("MI")
   expect((await restart(device)).getState().settings).toEqual({ unit: "MI", lastRunnerId, lastDistanceUnit: null })
+})
+
+test("a switch outranks the unit that was last chosen for a custom distance", async () => {
+  const { dispatch, getState } = await startWith({ count: 0 })
+  await dispatch(addBib({ details: raceDetails({ distanceMeters: 12000 }), runnerId: null, distanceUnit: "KM" }))
+  expect(getState().settings.lastDistanceUnit).toBe("KM")
+  await dispatch(switchUnit("MI"))
+  expect(getState().settings).toMatchObject({ unit: "MI", lastDistanceUnit: null })
 })
 
 test("only a generated bib that prints the unit is drawn again, and its old thumbnail is deleted", async () => {
