@@ -4,7 +4,7 @@ const ORDINAL = "\\d{1,3}(?:st|nd|rd|th|\\.|e|[eè]me|\\.?[ªº°])"
 // After these the number is part of the name: "5th Avenue Mile", "4th of July 5K".
 const NUMBERED_THINGS =
   "ave(?:nue)?|st(?:reet)?|road|ward|district|precinct|of|july?|juli|juni|mai|century|hour|day|grade|man|hole|heaven|" +
-  "division|regiment|battalion|brigade|infantry|airborne|cavalry|wing|fleet"
+  "division|regiment|battalion|brigade|infantry|airborne|cavalry|wing|fleet|parallel|meridian|inning|amendment|anniversary|birthday"
 const EDITION = new RegExp(`^${ORDINAL} (?:annual |edition (?:of (?:the )?)?|(?!(?:${NUMBERED_THINGS})\\b))(?=\\S)`, "i")
 // "1st Responders 5K", "2nd Chance Run".
 const MAY_BE_A_NAME = /^(?:1st|2nd|[12]\.) $/i

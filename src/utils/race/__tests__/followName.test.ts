@@ -53,6 +53,8 @@ test.each([
 test.each([
   "5th Avenue Mile",
   "4th of July 5K",
+  "49th Parallel Marathon",
+  "50th Anniversary Run",
   "1st Responders 5K",
   "1916 Rising 5K",
   "Club 2000 m",
