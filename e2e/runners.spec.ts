@@ -49,3 +49,29 @@ test("a filtered runner's races are reassigned before the runner goes", async ({
   await app.tab("Bests")
   await expect(page.getByTestId("bests")).toHaveText(/^All runners.*Me10K.*Race of Zoë.*Ann10K.*Race of Ann/s)
 })
+
+test("a runner who has only a waiting bib hands it over too", async ({ app, page }) => {
+  await app.startWith({ races: ["Me", "Ann", "Zoë"].map((runner) => ({ runner })) })
+  await app.tap("Add Bib")
+  await app.pickPhoto()
+  for (const name of ["Save", "Add runner"]) await app.tap(name)
+  await app.fill({ Name: "Finn" })
+  await app.field("Name").press("Enter")
+  await app.button("Finn").waitFor()
+  await app.fill({ "Race name": "Quay 5K", Date: "2019" })
+  await app.tap("Adjust shape")
+  await page.getByTestId("shape-photo").waitFor()
+  for (const name of ["Back", "Finish later"]) await app.tap(name)
+
+  await openRunners(app)
+  for (const name of ["Finn, 0 races", "Delete"]) await app.tap(name)
+  await expect(app.text("This runner has 1 waiting bib.", false)).toBeVisible()
+  await expect(app.button("Delete runner")).toBeDisabled()
+  // Ann is neither the first runner nor the last used, whom the form would fall back on.
+  for (const name of ["Ann", "Delete runner", "Back", "Back", "Continue", "Save"]) await app.tap(name)
+  await expect(app.field("Race name")).toHaveValue("Quay 5K")
+  await app.tap("Save")
+  await app.button("Add another").waitFor()
+  const query = "SELECT runners.name FROM races JOIN runners ON runners.id = runnerId WHERE races.name = 'Quay 5K'"
+  expect(await readRows(page, query)).toEqual([{ name: "Ann" }])
+})
