@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 12,
     minHeight: theme.touchTarget,
+    paddingVertical: 4,
     paddingHorizontal: theme.gap,
     borderRadius: theme.radii.row,
     backgroundColor: theme.colors.row,

@@ -4,6 +4,7 @@ import { durationText, FASTEST_RUN, paceOf } from "@/utils/race/durations"
 
 // Paces, in seconds per km.
 const FASTEST_SPRINT = 90
+const SLOWEST_ULTRA = 1000
 const SLOWEST_WALK = 1800
 
 // Each has the groups hours, minutes, seconds and fraction, in that order. Units are h, m and s by now.
@@ -39,6 +40,9 @@ export interface TimeDoubt {
   choices: number[]
 }
 
+/** A phone's number pad has no colon. */
+export const DIGITS_HINT = "Digits are enough: 14507 is 1:45:07"
+
 const TOO_FAST = "That is very fast for this distance. It may be hours and minutes."
 const TOO_SLOW = "That is very slow for this distance. Its last two digits may be hundredths, which round up."
 
@@ -51,7 +55,7 @@ export type DurationReading = Reading<number> & { doubt?: TimeDoubt }
 export const readDuration = (typed: string, meters = NaN, isGuess = false): DurationReading => {
   const text = withUnitLetters(tidyTyped(typed))
   const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean)
-  if (!match) return { problem: "Enter the time in digits as H:MM:SS, such as 1:45:07" }
+  if (!match) return { problem: `Enter the time as H:MM:SS. ${DIGITS_HINT}` }
 
   const [hasHours, hasMinutes] = [Boolean(match[1]), Boolean(match[2])]
   const [hours, minutes, seconds, fraction] = match.slice(1).map((part) => Number(part ?? 0))
@@ -70,8 +74,10 @@ export const readDuration = (typed: string, meters = NaN, isGuess = false): Dura
   if (!hasHours && value > 0 && paceOf(value, meters) < FASTEST_RUN) {
     const shortest = isGuess ? Math.min(meters, PRESET_METERS["5K"]) : meters
     const choices = [value, ...(fraction ? [] : [value * 60])].filter((time) => fits(time, FASTEST_RUN, shortest))
+    // Hours that suit the distance are likelier than a shorter race.
+    if (paceOf(value * 60, meters) <= SLOWEST_ULTRA) choices.reverse()
     if (choices.length === 0)
-      return { problem: `${durationText(value)} is too fast for this distance. Enter it with hours, as H:MM:SS` }
+      return { problem: `${durationText(value)} is too fast for this distance. Enter it with hours, as H:MM:SS. ${DIGITS_HINT}` }
     return choices.includes(value * 60) ? { value: choices[0], doubt: { reason: TOO_FAST, choices } } : { value }
   }
   return hundredthsFit && paceOf(value, meters) > SLOWEST_WALK

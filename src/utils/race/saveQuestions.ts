@@ -35,25 +35,22 @@ const isSameDistance = (one: Distance, other: Distance): boolean => distanceGrou
 const isTooFast = (seconds: number, { distanceCategory, distanceMeters }: Distance): boolean =>
   seconds < (FASTEST_LIKELY_SECONDS[distanceCategory] ?? (FASTEST_LIKELY_PACE * distanceMeters) / 1000)
 
-/** The preset that the time fits best, unless it is too short for any. */
-const fittingPreset = (seconds: number): Distance | undefined => {
+/** The distance that the time fits best, unless it is too short for any. */
+const bestFit = (seconds: number, distances: Distance[]): Distance | undefined => {
   const misfit = ({ distanceMeters }: Distance): number => Math.abs(paceOf(seconds, distanceMeters) - USUAL_PACE)
-  const possible = PRESETS.filter(({ distanceMeters }) => paceOf(seconds, distanceMeters) >= FASTEST_RUN)
+  const possible = distances.filter(({ distanceMeters }) => paceOf(seconds, distanceMeters) >= FASTEST_RUN)
   return possible.sort((one, other) => misfit(one) - misfit(other))[0]
 }
 
-const distanceQuestion = (
-  named: Distance | undefined,
-  seconds: number | null,
-  namesakes: Race[],
-): DistanceQuestion | undefined => {
-  const earlier = namesakes.filter((race, index) => index === namesakes.findIndex((other) => isSameDistance(race, other)))
+const distanceQuestion = (named: Distance | undefined, seconds: number | null, earlier: Race[]): DistanceQuestion | undefined => {
   const tooFast = named && seconds && isTooFast(seconds, named) ? seconds : undefined
   if (named && !tooFast && earlier.every((race) => isSameDistance(race, named))) return undefined
 
-  const likely = tooFast ? [...earlier.filter((race) => !isTooFast(tooFast, race)), fittingPreset(tooFast)] : earlier
-  const offers = [...likely, named && (PRESETS.find((preset) => isSameDistance(preset, named)) ?? named), ...PRESETS]
-  return { about: "distance", named, tooFast, offers: [...new Set(offers)].filter((offer) => offer !== undefined) }
+  const fitting = tooFast ? bestFit(tooFast, [...earlier, ...PRESETS]) : undefined
+  const offers = [fitting, ...earlier, named, ...PRESETS]
+    .filter((offer) => offer !== undefined)
+    .filter((offer, index, all) => index === all.findIndex((other) => isSameDistance(offer, other)))
+  return { about: "distance", named, tooFast, offers }
 }
 
 const isSameStart = (one: RaceDetails, other: RaceDetails): boolean =>

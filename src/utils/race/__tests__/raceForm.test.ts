@@ -111,6 +111,10 @@ describe("finish time", () => {
     ["1:05.5", /too fast/],
   ])("%j is refused", (finishSeconds, cause) => expect(read({ finishSeconds }).finishSeconds.problem).toMatch(cause))
 
+  test.each(["45", "48.5"])("the refusal of %j says what a number pad can type", (finishSeconds) =>
+    expect(read({ finishSeconds }).finishSeconds.problem).toContain("14507 is 1:45:07"),
+  )
+
   const slow = (choices) => ({ reason: expect.stringContaining("hundredths"), choices })
   const over = (distanceMeters, finishSeconds) =>
     read({ distanceCategory: "CUSTOM", distanceMeters, finishSeconds }).finishSeconds

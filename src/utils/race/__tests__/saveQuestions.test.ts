@@ -12,6 +12,8 @@ const races = [
   { name: "Hill Classic", date: "2021-06-01", distanceMeters: 16093.44 },
   { name: "Hill Classic", date: "2020-06-01", distanceMeters: 12000 },
   { name: "Coast Marathon", date: "2019-06-01", distanceMeters: 89000 },
+  { name: "Lake Marathon", date: "2019-05-01", distanceCategory: "5K" },
+  { name: "Lake Marathon", date: "2018-07-01", distanceCategory: "HALF" },
   { name: "Harbour Half", date: "2018-06-01", distanceCategory: "HALF" },
 ].map((given, id) => raceDetails({ id, runnerId: "me", ...given }))
 
@@ -28,8 +30,13 @@ const offers = (...typed) =>
   ask(...typed)?.offers.map((offer) => [distanceLabel(distanceValues(offer, "KM")), offer.date?.slice(0, 4)].join(" ").trim())
 
 describe("the distance", () => {
-  test("of each earlier race is offered, the runner's own first", () => {
-    expect(offers("hill classic")).toEqual(["12 km 2022", "10 mi 2021", "5K 2023", "5K", "10K", "Half marathon", "Marathon"])
+  test("of each earlier race is offered once, the runner's own first", () => {
+    expect(offers("hill classic")).toEqual(["12 km 2022", "10 mi 2021", "5K 2023", "10K", "Half marathon", "Marathon"])
+  })
+
+  test("that fits a time too fast for the name comes before other earlier ones", () => {
+    expect(offers("Lake Marathon", "1:37:00")).toEqual(["Half marathon 2018", "5K 2019", "Marathon", "10K"])
+    expect(offers("Lake Marathon", "52:00")).toEqual(["10K", "5K 2019", "Half marathon 2018", "Marathon"])
   })
 
   test.each([
@@ -78,6 +85,8 @@ describe("a time without hours", () => {
     ["City Marathon", "3.28", {}, ["3:28:00"]],
     ["City Marathon", "1:20", {}, ["1:20:00"]],
     ["City Marathon", "20:30", {}, ["0:20:30", "20:30:00"]],
+    ["Comrades Marathon", "10:45", {}, ["10:45:00", "0:10:45"]],
+    ["Moor 100 Miler", "28:29", {}, ["28:29:00", "0:28:29"]],
   ])("for %j, %j with %j is offered as %j", (name, time, given, choices) =>
     expect(ask(name, time, given).choices.map(durationText)).toEqual(choices),
   )
