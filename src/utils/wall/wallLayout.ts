@@ -25,6 +25,10 @@ const CAPTION_SIZES = { usual: 14, narrow: 12 }
 const NARROW_CELL_WIDTH = 130
 const CAPTION_LINE_RATIO = 1.3
 const CAPTION_MARGIN = 8
+// The rest keeps two names that fill their lines from reading as one.
+const CAPTION_WIDTH_RATIO = 0.9
+// Large text stops growing where a line would hold less than this, since three letters name no race.
+const SHORTEST_CAPTION_LINE = "0:00:00"
 
 export interface WallWindow extends Size {
   isTablet: boolean
@@ -81,13 +85,13 @@ export interface WallLayout {
 
 const captionAt = (step: number, cellWidth: number, textScale: number, tallestCell: number): Caption | undefined => {
   if (step >= STEPS_WITH_CAPTIONS) return undefined
-  const fontSize = CAPTION_SIZES[cellWidth < NARROW_CELL_WIDTH ? "narrow" : "usual"] * textScale
+  const width = Math.round(cellWidth * CAPTION_WIDTH_RATIO)
+  const wantedSize = CAPTION_SIZES[cellWidth < NARROW_CELL_WIDTH ? "narrow" : "usual"] * textScale
+  const fontSize = fittedSize(wantedSize, width, SHORTEST_CAPTION_LINE)
   const lineHeight = Math.round(fontSize * CAPTION_LINE_RATIO)
   const height = 2 * lineHeight + CAPTION_MARGIN
   // Where large text in a low window would leave no room for the bib, the bib comes first.
-  return height + SMALLEST_CELL_HEIGHT <= tallestCell
-    ? { width: cellWidth - CAPTION_MARGIN / 2, height, fontSize, lineHeight }
-    : undefined
+  return height + SMALLEST_CELL_HEIGHT <= tallestCell ? { width, height, fontSize, lineHeight } : undefined
 }
 
 /** The exact place of every header and row. `bibs` run newest first. Heights are whole, so that no rounding adds up. */

@@ -115,6 +115,14 @@ test("captions grow with the text, and leave the picture its size", () => {
   expect(large.height - large.caption.height).toBe(usual.height - usual.caption.height)
 })
 
+test.each([230, 480])("with doubled text on a wall %d wide, captions stand apart and hold more than three letters", (width) => {
+  const { caption, cellWidth } = layOutWall(bibsOf({ count: 7 }), { ...PHONE, width, textScale: 2 }).items[1]
+  // A space is a quarter of the font's size, and three letters with an ellipsis are about three times it.
+  expect((cellWidth - caption.width) / caption.fontSize).toBeGreaterThan(0.4)
+  expect(caption.width / caption.fontSize).toBeGreaterThan(3.9)
+  expect(caption.fontSize).toBeGreaterThan(17)
+})
+
 test("the arrangement outlasts a star, and not a bib's move to another year", () => {
   const bibs = bibsOf({ count: 100, years: 2 })
   const [before, starred, moved] = [{}, { isFavorite: true }, { date: "2027-01-01" }].map(
