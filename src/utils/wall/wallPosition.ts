@@ -42,11 +42,10 @@ export const positionAfter = (position: WallPosition, before: WallView, { layout
   if (layout.bibCount === 0) return { offset: 0, returnPlace }
 
   const kept = place ? offsetOfPlace(layout, place) : 0
-  // A wall that has lost bibs fills the screen with those above, where the room below its oldest year would show.
+  // A wall that has lost bibs or was pinched smaller fills the screen from above, where the room below its oldest year would show.
+  const lost = before.layout.bibCount - layout.bibCount
+  const hasShrunk = lost > 0 || (lost === 0 && layout.step > before.layout.step)
   const lastFull = Math.max(0, layout.rowsHeight - layout.window.height)
-  const settled =
-    layout.bibCount < before.layout.bibCount && kept > lastFull
-      ? positionAt(layout, lastFull)
-      : { offset: kept, place, returnPlace }
+  const settled = hasShrunk && kept > lastFull ? positionAt(layout, lastFull) : { offset: kept, place, returnPlace }
   return raceId ? { ...settled, raceId, offset: offsetShowing(layout, raceId, settled.offset) } : settled
 }

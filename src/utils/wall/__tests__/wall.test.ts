@@ -163,6 +163,15 @@ describe("the wall's position", () => {
     expect(offsetAfter(before.layout.sections.at(-1).top, before, after)).toBe(0)
   })
 
+  test("a pinch to smaller tiles at the oldest year fills the screen with the years above", () => {
+    const large = { ...whole, layout: layOutWall(bibs, PHONE, 0) }
+    const offset = large.layout.sections.at(-1).top
+    const place = placeUnder(large.layout, offset, [50, 100])
+    expect(positionAfter({ offset, place, raceId: place.bib.id }, large, whole).offset).toBe(
+      whole.layout.rowsHeight - PHONE.height,
+    )
+  })
+
   test("through a pinch, the bib under the fingers stays in full view", () => {
     const fraction = fc.double({ min: 0, max: 1, noNaN: true })
     fc.assert(
