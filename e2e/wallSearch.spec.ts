@@ -17,7 +17,7 @@ test("the wall, its headers and its strip follow the search, which combines with
   expect((await tileWidth(page)) / width).toBeCloseTo(3 / 2, 1)
 
   for (const name of ["Filters", "Zoë"]) await app.tap(name)
-  await expect(app.text("1 bib matches")).toBeVisible()
+  await expect(app.text("1 bib matches “zurich”")).toBeVisible()
   await app.tap("Apply")
   await expect(app.tiles).toHaveAccessibleName(/^Harbour 10K/)
   await app.field("Search bibs").fill("zurich rain")

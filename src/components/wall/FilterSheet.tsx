@@ -35,8 +35,7 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
     [bibs],
   )
   const search = useAppSelector(selectSearch).trim()
-  const found = useAppSelector(selectFoundBibs)
-  const matches = filterBibs(found, filter, bestIds).length
+  const matches = filterBibs(useAppSelector(selectFoundBibs), filter, bestIds).length
 
   const apply = (): void => {
     dispatch(filterApplied(filter))
@@ -55,7 +54,7 @@ const FilterSheet = ({ onClose }: { onClose: () => void }): ReactElement => {
   const footer = (
     <View style={styles.footer}>
       <AppText variant="strong" aria-live="polite" numberOfLines={1} style={styles.matches}>
-        {found.length === 0 ? `0 bibs match “${search}”` : `${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}`}
+        {`${countText(matches, "bib")} ${matches === 1 ? "matches" : "match"}${search && ` “${search}”`}`}
       </AppText>
       <View style={styles.buttons}>
         <ButtonRow>
