@@ -15,6 +15,7 @@ export const test = base.extend({
   hasOwnProfile: [false, { option: true }],
 
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await serveBuild()
       await provide(server.origin)
