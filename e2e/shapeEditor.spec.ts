@@ -221,6 +221,28 @@ test("Trace opens on the bib's outline and hangs it straight, and a short stroke
   expect(areaOf((await storedImage()).outline) - areaOf(found.outline)).toBeCloseTo(0.02, 2)
 })
 
+test("Adjust shape saves a stroke that is still being snapped when Save is tapped", async ({ app, page }) => {
+  await app.pickPhoto()
+  await app.tap("Trace")
+  await app.saveRace({ "Race name": "City 10K", Date: "2023-04-02" })
+  await app.tap("Adjust shape")
+  await app.button("Enlarge the result").waitFor()
+  const [finger, save] = [await fingerOn(page), await centreOf(app.button("Save"))]
+  const [first, ...rest] = ring(0.15).map(await onPhoto(page))
+  const session = await page.context().newCDPSession(page)
+
+  await finger.down(first)
+  for (const point of rest) await finger.moveTo(point, 1)
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 15 })
+  await finger.up()
+  await finger.drag([save])
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 1 })
+
+  await app.button("Edit").waitFor()
+  const [{ outline }] = await readRows(page, "SELECT outline FROM images")
+  expect(areaOf(JSON.parse(outline))).toBeCloseTo(Math.PI * 0.15 ** 2, 2)
+})
+
 test("Brighten shows in the enlarged result, and Adjust shape takes it back", async ({ app, page }) => {
   const inShade = (context, width, height) => {
     context.fillStyle = "rgb(157, 186, 205)"

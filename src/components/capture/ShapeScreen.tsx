@@ -33,9 +33,9 @@ const ShapeScreen = ({ draft }: { draft: Draft }): ReactElement => {
   const leave = useEffectEvent(() => exit.finish(goBack))
   useEffect(() => void (isLeftEmpty && leave()), [isLeftEmpty])
 
-  const save = async (shape: ShapeChoice): Promise<void> => {
+  const save = async (shape: ShapeChoice, isChanged: boolean): Promise<void> => {
     // Nothing has changed, and the saved bib may have been cut from a larger photo than its original.
-    if (!isWorthKeeping(draft)) return goBack()
+    if (!isChanged && !isWorthKeeping(draft)) return goBack()
     void dispatch(editDraft(id, { shape }))
     setSaving(true)
     if (replacesRaceId) {

@@ -28,7 +28,8 @@ interface Props extends Subject {
   actions?: ReactNode
   /** Told after each change that the person makes. */
   onChange: (choice: ShapeChoice) => void
-  onSave: (choice: ShapeChoice) => Promise<void>
+  /** `isChanged` includes a stroke that was still being snapped at the tap, of which `onChange` hadn't told. */
+  onSave: (choice: ShapeChoice, isChanged: boolean) => Promise<void>
 }
 
 const ShapeEditor = ({ placeInFrame = null, actions, onChange, onSave, ...subject }: Props): ReactElement => {
@@ -56,13 +57,13 @@ const ShapeEditor = ({ placeInFrame = null, actions, onChange, onSave, ...subjec
       const settled = await settle()
       const finished = choiceOf(settled, settled.mode === "TRACE" ? sceneNow() : undefined)
       if (finished && settled.mode === "TRACE" && shownTrace(settled).isUnfinished) return setUnfinished(finished)
-      if (finished) return onSave(finished)
+      if (finished) return onSave(finished, settled.isTouched)
       setRefused(settled)
       edit({ type: "refuse" })
     })
   const saveAnyway = (confirmed: ShapeChoice): void => {
     setUnfinished(undefined)
-    void runSave(() => onSave(confirmed))
+    void runSave(() => onSave(confirmed, true))
   }
   const editAndZoomOut = (change: Edit): void => {
     edit(change)
