@@ -99,13 +99,13 @@ export function* searchPhoto(pixels: Pixels): Generator<void, Candidate | null> 
   return yield* bestOf(pixels, [...guesses.slice(0, 2), heart], () => true)
 }
 
-/** The best shape that holds the point. The zoomed view leaves out most of what misled the first search. */
+/** The best shape that holds the point. The zoomed view goes first, as it leaves out most of what misled the first search. */
 export function* searchAround(pixels: Pixels, point: Point): Generator<void, Candidate | null> {
   const holdsPoint = (quad: Corners): boolean => isWithinCorners(quad, point)
   const squareOf = (fraction: number): Corners => {
     const side = fraction * Math.min(pixels.width, pixels.height)
     return cornersOf({ left: point[0] - side / 2, top: point[1] - side / 2, width: side, height: side })
   }
-  const guesses = [...(yield* guessesIn(pixels, frameOf(pixels))), ...(yield* guessesIn(pixels, squareOf(TAP_ZOOM)))]
+  const guesses = [...(yield* guessesIn(pixels, squareOf(TAP_ZOOM))), ...(yield* guessesIn(pixels, frameOf(pixels)))]
   return yield* bestOf(pixels, [...guesses.filter(holdsPoint), squareOf(TAP_ZOOM / 2)], holdsPoint)
 }
