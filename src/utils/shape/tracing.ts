@@ -82,7 +82,9 @@ export const addStroke = async (trace: Trace, fingerPath: Point[], settings: Str
   const carriesOn = earlier.some(meetsStroke) && turns + turnsSoFar < MOST_TURNS
   const isSlip = (path: Point[]): boolean => !carriesOn && lengthOf(path) < SHORTEST_STROKE * fingertip
   const redraws = joinsOutline && !carriesOn && (!soFar || turnsSoFar > 0.5)
-  if (isSlip(stroke) && (soFar || !redraws) && !trace.isTooSmall) return trace
+  // A slip across the outline has no stretch between its ends, and would cut a slit.
+  const spansStretch = redraws && distanceBetween(from.at, to.at) > distanceBetween(...endsOf(stroke)) / 2
+  if (isSlip(stroke) && (soFar || !spansStretch) && !trace.isTooSmall) return trace
   if (turns > 0.5 && !carriesOn) return drawnWith([stroke])
 
   if (redraws) {

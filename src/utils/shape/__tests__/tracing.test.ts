@@ -91,6 +91,11 @@ test("a stray stroke beside a sound outline is ignored, wherever it goes", () =>
   )
 })
 
+test("a stray stroke across the outline cuts no slit, while one as short along it redraws", async () => {
+  expect(await after([line([0.5, 0.2], [0.505, 0.24])], SQUARE)).toBe(SQUARE)
+  expect(areaOf((await after([line([0.47, 0.2], [0.5, 0.22], [0.53, 0.2])], SQUARE)).outline)).toBeCloseTo(0.3594, 4)
+})
+
 test.each([
   ["60% of a ring", [arc(0.3, 0, 0.6)], true],
   ["70% of a ring", [arc(0.3, 0, 0.7)], true],
