@@ -11,6 +11,8 @@ const BOWING = 0.025
 const LEAST_SIDE_SUPPORT = 0.3
 /** In candidates. A detour that carries a side straight on for so long goes round a tag or a band of the bib's own. */
 const SHORTEST_TAG = 5
+/** A detour this near a corner, which stays close beside the line for as long as a tag, is the bib's own flared tip. */
+const NEAR_CORNER = 0.05
 
 type Side = [from: Point, to: Point]
 
@@ -40,14 +42,16 @@ export const heldToCorners = (edge: FoundEdge, quad: Corners): FoundEdge => {
   const [sides, size] = [sidesOf(quad), sizeOfBib(quad)]
   const isInLine = (point: Point): boolean =>
     sides.some((side) => Math.abs(turnOf(...side, point)) / distanceBetween(...side) < ON_SIDE * size)
-  const within = route.flatMap(({ point }, index) =>
-    distanceBetween(point, broughtWithin(quad, point)) < BOWING * size ? [index] : [],
-  )
+  const beyond = (point: Point): number => distanceBetween(point, broughtWithin(quad, point)) / size
+  const within = route.flatMap(({ point }, index) => (beyond(point) < BOWING ? [index] : []))
   const kept = within.flatMap((from, place) => {
     const to = within[(place + 1) % within.length]
     const detour = to > from ? route.slice(from + 1, to) : [...route.slice(from + 1), ...route.slice(0, to)]
     const isTag = detour.filter(({ point }) => isInLine(point)).length >= SHORTEST_TAG
-    return isTag ? [route[from], ...detour] : [route[from]]
+    const isTip =
+      detour.some(({ point }) => quad.some((corner) => distanceBetween(point, corner) < NEAR_CORNER * size)) &&
+      detour.filter(({ point }) => beyond(point) < 2 * BOWING).length >= SHORTEST_TAG
+    return isTag || isTip ? [route[from], ...detour] : [route[from]]
   })
   // Gaps in the route follow the guide, which may make the same detour.
   const points = guide.points.map((point) => broughtWithin(quad, point))

@@ -18,6 +18,7 @@ const RIBBON = edgeAlong(100, 100, 700, 100, 700, 200, 780, 240, 780, 360, 700, 
 const MEDAL_ON_CORNER = edgeAlong(100, 100, 700, 100, 700, 420, 770, 470, 750, 560, 660, 570, 620, 500, 100, 500)
 const TAG = edgeAlong(100, 100, 700, 100, 700, 500, 350, 500, 350, 580, 100, 580)
 const TORN_CORNER = edgeAlong(100, 100, 700, 100, 700, 420, 450, 420, 450, 500, 100, 500)
+const FLARED_TIP = edgeAlong(100, 100, 600, 100, 725, 75, 700, 200, 700, 500, 100, 500)
 const SHIELD = edgeAlong(100, 100, 700, 100, 700, 400, 400, 600, 100, 400)
 
 const areaWithin = (edge: FoundEdge) => areaOf(joined(edge).points)
@@ -38,5 +39,6 @@ describe("heldToCorners", () => {
   it.each([
     ["a tag that sticks out", TAG],
     ["a torn corner", TORN_CORNER],
+    ["a flared tip", FLARED_TIP],
   ])("keeps %s", (_, edge) => expect(areaWithin(heldToCorners(edge, QUAD))).toBeCloseTo(areaWithin(edge)))
 })
