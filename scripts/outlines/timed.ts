@@ -6,7 +6,7 @@ import { findCutOutOutline } from "@/imaging/outline/cutOutOutline"
 import { findOutline } from "@/imaging/outline/findOutline"
 import { surveyPhoto } from "@/imaging/outline/overview"
 import { snapPath } from "@/imaging/outline/snapPath"
-import type { Point } from "@/types"
+import type { Corners, Point } from "@/types"
 import { runAtOnce } from "@testing/runAtOnce"
 import { FINGERTIP } from "@training/outlines/fingers"
 import type { Task } from "./withoutJit"
@@ -16,12 +16,16 @@ const { pyramid, cornerPixels, isJpeg, trace }: Task = deserialize(readFileSync(
 // Deserialised bytes may start anywhere in their buffer, and the search reads them four at a time.
 for (const level of pyramid) level.rgba = new Uint8Array(level.rgba)
 
+function* corners(mayGuess: boolean): Generator<void, Corners | null> {
+  return cornerPixels && (yield* findCorners(cornerPixels, undefined, mayGuess))
+}
+
 function* search(): Generator<void, Point[] | null> {
   const cutOut = trace || isJpeg ? null : yield* findCutOutOutline(pyramid[0])
   if (cutOut) return cutOut
   const overview = yield* surveyPhoto(pyramid)
   if (trace) return yield* snapPath(overview, trace, { reach: FINGERTIP, isClosed: true })
-  return yield* findOutline(overview, cornerPixels && (yield* findCorners(cornerPixels)))
+  return yield* findOutline(overview, yield* corners(false), () => corners(true))
 }
 
 const start = process.cpuUsage()

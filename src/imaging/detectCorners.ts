@@ -13,9 +13,9 @@ export const scaledPixels = (image: SkImage, size: Size): Pixels =>
   })
 
 /** `findCorners` for a decoded photo, which is read only before the first pause. */
-export function* cornersIn(image: SkImage, around?: Point): Generator<void, Corners | null> {
+export function* cornersIn(image: SkImage, around?: Point, mayGuess = false): Generator<void, Corners | null> {
   const size = workingSize(sizeOf(image))
   const pixels = size && scaledPixels(image, size)
   yield
-  return pixels && (yield* findCorners(pixels, around))
+  return pixels && (yield* findCorners(pixels, around, mayGuess))
 }

@@ -59,8 +59,8 @@ export const analysePhoto = (photo: EncodedImage, signal: AbortSignal): PhotoAna
     photo.extension === "jpg" ? null : runOn(pyramid(), ([pixels]) => findCutOutOutline(pixels)),
   )
   const searchOutline = async (): Promise<Point[] | null> => {
-    const guess = await corners()
-    return runOn(overview(), (ready) => findOutline(ready, guess))
+    const found = await corners()
+    return runOn(overview(), (ready) => findOutline(ready, found, () => cornersIn(image(), undefined, true)))
   }
 
   return {

@@ -76,6 +76,12 @@ describe("cornersIn", () => {
     expect(overlapFound(savedAgain, found)).toBeGreaterThan(0.95)
   })
 
+  it("leaves no wedge of lid above a bib in a scanner's corner", () => {
+    const [{ bytes, corners }] = PHOTOS.filter(({ file }) => file === "flatbed-corner.jpg")
+    const found = detect(bytes) ?? WHOLE_PHOTO
+    for (const top of [0, 1]) expect(Math.abs(found[top][1] - corners[top][1])).toBeLessThan(0.001)
+  })
+
   it("finds most bibs in the kinds of photo that runners take, and is never far wrong", () => {
     const kinds: KindName[] = ["table", "shirt", "sameColorBand", "medal", "cutOff", "paper", "bed", "handlebar"]
     const attempts = [...kinds, ...kinds].map((kind, index) => {

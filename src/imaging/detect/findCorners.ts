@@ -5,7 +5,7 @@ import { quadBetween, sideOf, SIDES } from "./geometry"
 import { findPictureArea } from "./pictureArea"
 import type { Pixels } from "@/imaging/pixels"
 import { searchAround, searchPhoto } from "./search"
-import { snapToEdges } from "./snap"
+import { edgesBeside } from "./snap"
 import { UNIT_SQUARE } from "./view"
 
 /** The detector is trained on photos of this many pixels. */
@@ -56,29 +56,34 @@ const sidesOnBorder = (corners: Corners): boolean[] => {
   return onBorder.map((isOn) => isOn || isCrop)
 }
 
-function* cornersWithin(photo: Pixels, area: Box, around?: Point): Generator<void, Corners | null> {
+function* cornersWithin(photo: Pixels, area: Box, around: Point | undefined, mayGuess: boolean): Generator<void, Corners | null> {
   const pixels = cropped(photo, area)
   const best = yield* around ? searchAround(pixels, scalePoint(withinBox(around, area), pixels)) : searchPhoto(pixels)
   if (!best) return null
   const isSmall = areaOf(best.quad) < SMALL_FRACTION * pixels.width * pixels.height
-  if (best.confidence < (around ? LEAST_CONFIDENCE_AT_TAP : isSmall ? LEAST_CONFIDENCE_IF_SMALL : LEAST_CONFIDENCE)) return null
+  const needed = around ? LEAST_CONFIDENCE_AT_TAP : isSmall ? LEAST_CONFIDENCE_IF_SMALL : LEAST_CONFIDENCE
+  if (best.confidence < needed && !mayGuess) return null
 
-  const toFractions = (quad: Corners): Corners => mapCorners(quad, (corner) => normalisePoint(corner, pixels))
   const quad = fromTopLeft(best.quad, UNIT_SQUARE)
-  const isBorder = sidesOnBorder(toFractions(quad))
-  const snapped = toFractions(yield* snapToEdges(pixels, quad))
-  const outline = quadBetween(SIDES.map((side) => sideOf(isBorder[side] ? WHOLE_PHOTO : snapped, side)))
-  const corners = mapCorners(outline, (corner) => limitOverhang(fromBox(corner, area)))
+  const border = mapCorners(WHOLE_PHOTO, (corner) => scalePoint(corner, pixels))
+  const isBorder = sidesOnBorder(mapCorners(quad, (corner) => normalisePoint(corner, pixels)))
+  const sides = (yield* edgesBeside(pixels, quad)).map((edge, side) => {
+    // Where the bib spans the photo, an edge by the border is print. In a scanner's corner it is the bib's own.
+    const spansPhoto = isBorder[side] && isBorder[(side + 2) % 4]
+    return edge && !spansPhoto ? edge : sideOf(isBorder[side] ? border : quad, side)
+  })
+  const corners = mapCorners(quadBetween(sides), (corner) => limitOverhang(fromBox(normalisePoint(corner, pixels), area)))
   return areSoundCorners(corners) ? corners : null
 }
 
 /**
- * The bib's corners, clockwise from the top left, or null when unsure. With `around`, it is the bib at that point.
- * Points run from 0 to 1 across the photo, and a corner may lie a little outside. It yields wherever its caller may pause.
+ * The bib's corners, clockwise from the top left, or null when unsure, unless it `mayGuess`. With `around`, it is the bib at
+ * that point. Points run from 0 to 1 across the photo, and a corner may lie a little outside. It yields wherever its caller
+ * may pause.
  */
-export function* findCorners(photo: Pixels, around?: Point): Generator<void, Corners | null> {
+export function* findCorners(photo: Pixels, around?: Point, mayGuess = false): Generator<void, Corners | null> {
   const area = findPictureArea(photo)
-  const corners = yield* cornersWithin(photo, area, around)
+  const corners = yield* cornersWithin(photo, area, around, mayGuess)
   // What passed for a screenshot's bars may be the plain bands of a scanned bib.
-  return corners || area.width * area.height === 1 ? corners : yield* cornersWithin(photo, WHOLE_FRAME, around)
+  return corners || area.width * area.height === 1 ? corners : yield* cornersWithin(photo, WHOLE_FRAME, around, mayGuess)
 }

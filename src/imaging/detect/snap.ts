@@ -1,6 +1,6 @@
 import type { Corners, Point } from "@/types"
 import { areaOf, pointBetween } from "@/utils/shape/geometry"
-import { normalOf, quadBetween, sideOf, SIDES, type Line } from "./geometry"
+import { normalOf, sideOf, SIDES, type Line } from "./geometry"
 import type { Pixels } from "@/imaging/pixels"
 import { lineThrough, type Crossing } from "./sides"
 
@@ -51,7 +51,7 @@ const profileAt = ({ width, height, rgba }: Pixels, [x, y]: Point, [outX, outY]:
   return { steps, supports }
 }
 
-const snapSide = (pixels: Pixels, line: Line, size: number): Line => {
+const snapSide = (pixels: Pixels, line: Line, size: number): Line | null => {
   const [mostShift, mostLean] = [REACH, LEAN].map((fraction) => Math.max(2, Math.round(fraction * size)))
   const reach = mostShift + Math.ceil((1 + PIVOT) * mostLean)
   const normal = normalOf(line)
@@ -70,7 +70,7 @@ const snapSide = (pixels: Pixels, line: Line, size: number): Line => {
     }
   }
   const { places } = best
-  if (!places) return line
+  if (!places) return null
 
   const offsetAt = lineThrough(
     profiles.map(({ steps, supports }, station): Crossing => {
@@ -83,12 +83,12 @@ const snapSide = (pixels: Pixels, line: Line, size: number): Line => {
   return line.map(([x, y], along): Point => [x + normal[0] * offsetAt(along), y + normal[1] * offsetAt(along)]) as Line
 }
 
-/** Lays each side on the edge close to it, to a fraction of a pixel. A side with no edge to see stays where it is. */
-export function* snapToEdges(pixels: Pixels, quad: Corners): Generator<void, Corners> {
-  const lines: Line[] = []
+/** The edge close to each side, to a fraction of a pixel, or null where there is none to see. */
+export function* edgesBeside(pixels: Pixels, quad: Corners): Generator<void, (Line | null)[]> {
+  const lines: (Line | null)[] = []
   for (const side of SIDES) {
     lines.push(snapSide(pixels, sideOf(quad, side), Math.sqrt(areaOf(quad))))
     yield
   }
-  return quadBetween(lines)
+  return lines
 }

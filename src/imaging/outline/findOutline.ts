@@ -33,8 +33,7 @@ function* widened(overview: Overview, points: Point[]): Generator<void, Point[]>
   return joined(yield* searchFrom(overview, points, "wide")).points
 }
 
-/** The bib's outline from 0 to 1, clockwise, or null when unsure or too small. `corners` are the corner detector's. */
-export function* findOutline(overview: Overview, corners: Corners | null): Generator<void, Point[] | null> {
+function* outlineFrom(overview: Overview, corners: Corners | null): Generator<void, Point[] | null> {
   const quad = corners && mapCorners(corners, (corner) => scalePoint(clampToPhoto(corner), overview))
   const besideQuad = quad && (yield* searchFrom(overview, quad, "near"))
   const isSure = besideQuad && confirmsCorners(besideQuad, quad)
@@ -70,4 +69,19 @@ export function* findOutline(overview: Overview, corners: Corners | null): Gener
   const finished = yield* finishEdge(overview, { points, isClosed: true }, REACHES.near * sizeOfBib(points))
   const outline = normalised(finished, true, overview)
   return areaOf(outline) < SMALLEST_AREA ? null : outline
+}
+
+/**
+ * The bib's outline from 0 to 1, clockwise, or null when unsure or too small. `corners` are the corner detector's. Nothing
+ * stands out from a busy surface, so without them its `guessCorners` is the last resort.
+ */
+export function* findOutline(
+  overview: Overview,
+  corners: Corners | null,
+  guessCorners: () => Generator<void, Corners | null>,
+): Generator<void, Point[] | null> {
+  const outline = yield* outlineFrom(overview, corners)
+  if (outline || corners) return outline
+  const guess = yield* guessCorners()
+  return guess && (yield* outlineFrom(overview, guess))
 }

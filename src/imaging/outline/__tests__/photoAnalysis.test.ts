@@ -71,6 +71,13 @@ describe("outline", () => {
     expect(strayPercent(await analyse(photo).outline(), outline)).toBeLessThan(CLEAN_PERCENT)
   })
 
+  it("finds an oval on a carpet, whose corners are unsure", async () => {
+    const { photo, outline } = renderShapedScene(UNSEEN_SEED + 203, { dieCut: "oval", setting: "carpet", isClear: true })
+    const analysis = analyse(photo)
+    expect(await analysis.corners()).toBeNull()
+    expect(strayPercent(await analysis.outline(), outline)).toBeLessThan(CLEAN_PERCENT)
+  })
+
   it("leaves out a ribbon that lies along the bib", async () => {
     const photo = paint((brush) => {
       brush.fill(TABLE)
