@@ -1,7 +1,7 @@
 import { useMemo } from "react"
 import { Easing, useSharedValue, withDecay, withTiming, type SharedValue } from "react-native-reanimated"
 import type { Point } from "@/types"
-import { panRanges, rescaled, withinLimits, type Pinch, type Zoom, type ZoomLayout } from "@/utils/images/zoom"
+import { NO_ZOOM, panRanges, rescaled, withinLimits, type Pinch, type Zoom, type ZoomLayout } from "@/utils/images/zoom"
 import { clamp } from "@/utils/numbers"
 
 const SETTLE = { duration: 200, easing: Easing.out(Easing.cubic) }
@@ -9,7 +9,6 @@ const SETTLE = { duration: 200, easing: Easing.out(Easing.cubic) }
 const OVERSHOOT = 1.3
 // A smaller zoom hardly shows, and would only keep the next swipe from turning the page.
 const LEAST_KEPT_SCALE = 1.25
-const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
 
 export interface ZoomValues {
   /** The page whose picture is zoomed. It keeps its zoom while it slides away. */

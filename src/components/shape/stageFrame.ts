@@ -14,8 +14,6 @@ const HANDLE_MARGIN = 14
 const ROOM_STEP = 0.05
 const MOST_ZOOM = 6
 
-export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
-
 /** Where the photo lies on the stage before any zoom. It shrinks to show handles that lie outside it. */
 export const frameOnStage = (photo: Size, stage: Size, handles: Corners | null): Box => {
   const withRoom = (room: number): Box => {

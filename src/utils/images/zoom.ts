@@ -10,6 +10,8 @@ export interface Zoom {
   y: number
 }
 
+export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
+
 /** A picture where it lies before any zoom, and the frame through which it is seen. */
 export interface ZoomLayout {
   picture: Box
