@@ -3,7 +3,8 @@ import { isWallDrawn } from "@testing/wallProbes"
 import { expect, test } from "./support/app"
 import { applyFilter, expectAtTop, FAMILY, tapYear, tileWidth } from "./support/wall"
 
-const PLAN = { count: 92, years: 23 }
+// Too many to stay drawn.
+const PLAN = { count: 115, years: 23 }
 const UPRIGHT = { width: 390, height: 844 }
 const ON_ITS_SIDE = { width: 844, height: 390 }
 

@@ -8,6 +8,8 @@ import YearHeader from "@/components/wall/YearHeader"
 import type { WallItem, WallLayout } from "@/utils/wall/wallLayout"
 
 const DRAW_DISTANCE = 250
+// A large wall has about as many tiles mounted. One this small stays drawn, so that a jump waits for no picture.
+const MOST_BIBS_KEPT_DRAWN = 100
 // useWallPosition keeps the place.
 const NO_POSITION_KEEPING = { disabled: true }
 
@@ -50,7 +52,7 @@ const renderItem: ListRenderItem<ListItem> = ({ item, target }) => {
 }
 
 const WallList = ({ ref, layout, onScrolled }: Props): ReactElement => {
-  const { items, sections, rowsHeight, contentHeight } = layout
+  const { items, sections, bibCount, rowsHeight, contentHeight } = layout
   const { jumpTo, listProps } = useListAnchor<ListItem>(layout, onScrolled)
   useImperativeHandle(ref, () => ({ jumpTo }), [jumpTo])
 
@@ -75,7 +77,7 @@ const WallList = ({ ref, layout, onScrolled }: Props): ReactElement => {
       ListHeaderComponent={cover}
       ListHeaderComponentStyle={styles.overRows}
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={bibCount <= MOST_BIBS_KEPT_DRAWN ? 2 * contentHeight : DRAW_DISTANCE}
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={1}
