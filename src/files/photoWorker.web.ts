@@ -26,10 +26,13 @@ const encode = async (bitmap: ImageBitmap, turn: Turn, size: Size, extension: Im
 }
 
 const prepare = async (uri: string): Promise<PreparedPhoto> => {
-  const file = new Uint8Array(await (await fetch(uri)).arrayBuffer())
+  const picked = await (await fetch(uri)).blob()
+  const file = new Uint8Array(await picked.arrayBuffer())
   let held: ImageBitmap | undefined
   const decode: Decode = async (bytes, turn) => {
-    const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>])).catch(() => null)
+    // With a copy of each photo, Chromium's memory grows through a sitting.
+    const source = bytes === file ? picked : new Blob([bytes as Uint8Array<ArrayBuffer>])
+    const bitmap = await createImageBitmap(source).catch(() => null)
     if (!bitmap) return null
     held = bitmap
     return { ...turnSize(bitmap, turn.quarterTurns), encode: (size, extension) => encode(bitmap, turn, size, extension) }
