@@ -13,19 +13,21 @@ const hashOf = (bytes) => createHash("sha1").update(bytes).digest("hex")
 
 /** Every stored row, with a hash of each photo in place of its name. The page is left outside the app. */
 const storedContents = async (page) => {
-  await leaveApp(page)
   const images = await readRows(page, "SELECT * FROM images ORDER BY id")
   for (const image of images) {
     for (const column of FILE_COLUMNS.filter((name) => image[name]))
       image[column] = image.kind === "PHOTO" ? hashOf(await readImage(page, image[column])) : DRAWN_AGAIN
   }
-  return {
+  const contents = {
     images,
     runners: await readRows(page, "SELECT * FROM runners ORDER BY id"),
     races: await readRows(page, "SELECT * FROM races ORDER BY id"),
     bests: await readRows(page, "SELECT * FROM personalBests ORDER BY raceId"),
     fileCount: (await listImages(page)).length,
   }
+  // Not before: leaving may cut a commit short, which only the app's next start rolls back.
+  await leaveApp(page)
+  return contents
 }
 
 const exportFile = async (page, app) => {

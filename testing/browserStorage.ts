@@ -10,10 +10,10 @@ const SEED_CACHE = ".cache/seeds"
 const COLLECTION = "bibwall-1"
 
 // expo-sqlite keeps each database in a file with a random name, behind a header that holds its real one.
-const findDatabase = `async (collection) => {
+const findDatabase = `async (collection, ending = ".db") => {
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite")
   for await (const handle of pool.values()) {
-    if ((await (await handle.getFile()).slice(0, 512).text()).includes(collection + ".db\\0")) return handle
+    if ((await (await handle.getFile()).slice(0, 512).text()).includes(collection + ending + "\\0")) return handle
   }
 }`
 const HEADER_BYTES = 4096
@@ -135,10 +135,22 @@ const readDatabaseFile = async (page, collection) =>
     "base64",
   )
 
-/** The app may be committing, as it sweeps after each change. A copy counts once the file has stayed the same across two reads. */
+/** Between transactions, the journal starts with zeros. Only an app that holds its lock can finish one. */
+const isCommitting = (page, collection) =>
+  page.evaluate(
+    async ([finder, name, start]) => {
+      const journal = (await navigator.locks.query()).held.length > 0 && (await eval(finder)(name, ".db-journal"))
+      return journal && new Uint8Array(await (await journal.getFile()).slice(start, start + 1).arrayBuffer())[0] > 0
+    },
+    [findDatabase, collection, HEADER_BYTES],
+  )
+
+/** The app tidies after each change. A copy counts once the file has stayed the same across two reads, with no commit under way. */
 export const readDatabase = async (page, collection = COLLECTION) => {
   const read = () =>
-    readDatabaseFile(page, collection).catch((error) => (/NotReadableError/.test(error.message) ? null : Promise.reject(error)))
+    isCommitting(page, collection)
+      .then((isBusy) => (isBusy ? null : readDatabaseFile(page, collection)))
+      .catch((error) => (/NotReadableError/.test(error.message) ? null : Promise.reject(error)))
   let earlier = await read()
   for (;;) {
     const later = await read()
