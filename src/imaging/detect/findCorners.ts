@@ -4,7 +4,7 @@ import { areaOf, fromBox, mapCorners, normalisePoint, scalePoint, turnOf, WHOLE_
 import { quadBetween, sideOf, SIDES } from "./geometry"
 import { findPictureArea } from "./pictureArea"
 import type { Pixels } from "@/imaging/pixels"
-import { searchAround, searchPhoto } from "./search"
+import { frameOf, searchAround, searchPhoto } from "./search"
 import { edgesBeside } from "./snap"
 import { UNIT_SQUARE } from "./view"
 
@@ -65,7 +65,7 @@ function* cornersWithin(photo: Pixels, area: Box, around: Point | undefined, may
   if (best.confidence < needed && !mayGuess) return null
 
   const quad = fromTopLeft(best.quad, UNIT_SQUARE)
-  const border = mapCorners(WHOLE_PHOTO, (corner) => scalePoint(corner, pixels))
+  const border = frameOf(pixels)
   const isBorder = sidesOnBorder(mapCorners(quad, (corner) => normalisePoint(corner, pixels)))
   const sides = (yield* edgesBeside(pixels, quad)).map((edge, side) => {
     // Where the bib spans the photo, an edge by the border is print. In a scanner's corner it is the bib's own.

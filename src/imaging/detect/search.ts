@@ -89,7 +89,7 @@ function* bestOf(pixels: Pixels, guesses: Corners[], isAllowed: (quad: Corners) 
   return best
 }
 
-const frameOf = ({ width, height }: Pixels): Corners => cornersOf({ left: 0, top: 0, width, height })
+export const frameOf = ({ width, height }: Pixels): Corners => cornersOf({ left: 0, top: 0, width, height })
 
 export function* searchPhoto(pixels: Pixels): Generator<void, Candidate | null> {
   const guesses = yield* guessesIn(pixels, frameOf(pixels))
